@@ -1,0 +1,4 @@
+import commentary from "./commentary.json";
+import mail from "./mail.json";
+
+export default { commentary, mail };

@@ -1,0 +1,57 @@
+import { z } from "zod";
+import { teamSummarySchema } from "./catalog";
+import { doneSchema, idSchema, languageSchema, type RouteTable, timeSchema } from "./common";
+
+export const alertSchema = z.object({
+  /** Unique within its match. */
+  eventId: z.string(),
+  matchId: idSchema,
+  type: z.enum(["goal", "correction", "red_card", "kickoff", "full_time", "lineups"]),
+  homeTeam: teamSummarySchema,
+  awayTeam: teamSummarySchema,
+  homeScore: z.int(),
+  awayScore: z.int(),
+  minute: z.int().nullable(),
+  addedMinute: z.int().nullable(),
+  /** The team that scored or lost a player. */
+  teamId: idSchema.nullable(),
+  playerName: z.string().nullable(),
+  /** For a correction, the goal alert that it takes back. */
+  correctedEventId: z.string().nullable(),
+  detectedAt: timeSchema,
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+export const notificationPrefsSchema = z.object({
+  goal: z.boolean(),
+  redCard: z.boolean(),
+  kickoff: z.boolean(),
+  fullTime: z.boolean(),
+  lineups: z.boolean().default(true),
+});
+export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;
+
+export const alertRoutes = {
+  "GET /alerts": {
+    summary: "Alerts of the last five minutes after a cursor; without one, only the cursor",
+    access: "public",
+    query: z.object({
+      after: z
+        .string()
+        .regex(/^\d{1,15}$/)
+        .optional(),
+    }),
+    response: z.object({ items: z.array(alertSchema), cursor: z.string() }),
+  },
+  "PUT /devices/:deviceId": {
+    summary: "Store a device's registration and alert preferences",
+    access: "optional",
+    params: z.object({ deviceId: idSchema }),
+    body: z.object({
+      pushToken: z.string().max(500),
+      language: languageSchema,
+      prefs: notificationPrefsSchema,
+    }),
+    response: doneSchema,
+  },
+} satisfies RouteTable;

@@ -1,0 +1,40 @@
+import { z } from "zod";
+import { type RouteTable, timeSchema } from "./common";
+
+const modeSchema = z.enum(["live", "demo", "replay"]);
+export type Mode = z.infer<typeof modeSchema>;
+
+const providerHealthSchema = z.object({
+  /** False while the provider fails, so the scores served are the last stored ones. */
+  available: z.boolean(),
+  updatedAt: timeSchema.nullable(),
+  /** From 0 to 1 during the first import, then null. */
+  importProgress: z.number().nullable(),
+});
+export type ProviderHealth = z.infer<typeof providerHealthSchema>;
+
+const feedHealthSchema = z.object({
+  sources: z.int(),
+  failing: z.int(),
+  updatedAt: timeSchema.nullable(),
+});
+export type FeedHealth = z.infer<typeof feedHealthSchema>;
+
+const healthSchema = z.object({
+  mode: modeSchema,
+  /** The server's clock, which decides when picks lock. */
+  time: timeSchema,
+  /** True when sign-in mails are printed in the server's terminal and not sent. */
+  mailsPrinted: z.boolean(),
+  provider: providerHealthSchema,
+  feeds: feedHealthSchema,
+});
+export type Health = z.infer<typeof healthSchema>;
+
+export const healthRoutes = {
+  "GET /health": {
+    summary: "The server's mode and clock, and how fresh its data is",
+    access: "public",
+    response: healthSchema,
+  },
+} satisfies RouteTable;
