@@ -1,0 +1,60 @@
+import type { Language } from "@football/domain/languages";
+
+export interface CatalogTeam {
+  id: string;
+  name: string;
+  /** In English. It tells Barcelona of Spain from Barcelona of Ecuador. */
+  country: string | null;
+  national: boolean;
+}
+
+export interface CatalogPlayer {
+  id: string;
+  /** As lists show it, perhaps abbreviated: "M. Neuer". */
+  name: string;
+  /** Given and family names in full, where known: "Manuel Peter Neuer". */
+  fullName?: string | null;
+  teamId: string | null;
+  nationality: string | null;
+}
+
+export interface TaggingCatalog {
+  teams: readonly CatalogTeam[];
+  players: readonly CatalogPlayer[];
+}
+
+/** A headline and its lead, as plain text. */
+export interface ArticleText {
+  title: string;
+  text: string;
+  language: Language;
+}
+
+export type ArticleField = "title" | "text";
+export type Category = "news" | "transfer";
+
+/** Where a tag is named: `article[field].slice(start, end)`. */
+export interface Mention {
+  kind: "team" | "player";
+  id: string;
+  field: ArticleField;
+  start: number;
+  end: number;
+}
+
+export interface Tags {
+  /** In order of first mention. Empty for other sports and for women's football. */
+  teamIds: string[];
+  playerIds: string[];
+  category: Category;
+  football: boolean;
+  women: boolean;
+  /** At most two sentences; empty when the lead adds nothing to the headline. */
+  summary: string;
+  /** In reading order, the title's first. */
+  mentions: Mention[];
+}
+
+export interface Tagger {
+  tag(article: ArticleText): Tags;
+}
