@@ -1,0 +1,92 @@
+import { decodeXML } from "entities";
+import { type DateContext, parseFeedDate } from "./dates";
+import { type FeedElement, type FeedEntry, readEntries } from "./entries";
+import { chooseImage } from "./images";
+import { MAX_LEAD_LENGTH, MAX_TITLE_LENGTH, MAX_URL_LENGTH } from "./limits";
+import { articleUrl } from "./links";
+import { type Markup, readMarkup, shorten, tidyText } from "./markup";
+
+export interface FeedItem {
+  /** The publisher's own id, which outlives a change of address. */
+  guid: string | null;
+  url: string;
+  title: string;
+  /** The opening of the article, as plain text. */
+  lead: string;
+  imageUrl: string | null;
+  publishedAt: number | null;
+}
+
+const leadNames = ["description", "summary", "content:encoded", "content", "dc:description"];
+const dateNames = ["pubdate", "published", "dc:date", "dcterms:issued", "issued", "updated"];
+
+/** The entry's own children with these names, in the order of the names. */
+function children({ elements }: FeedEntry, names: string[]): FeedElement[] {
+  return names.flatMap((wanted) =>
+    elements.filter(
+      ({ name, depth }) => depth === 1 && name.replace(/^(atom|a10):/, "") === wanted,
+    ),
+  );
+}
+
+function readText({ attributes, content }: FeedElement, endSentences: boolean): Markup {
+  if (attributes.type === "text") return { text: tidyText(content), images: [] };
+  return readMarkup(content, { endSentences });
+}
+
+function readLink(entry: FeedEntry): string | null {
+  const links = children(entry, ["feedburner:origlink", "link"])
+    .filter(({ attributes }) => (attributes.rel ?? "alternate") === "alternate")
+    // Inside CDATA, a link's "&amp;" has not been decoded yet.
+    .map(({ attributes, content }) =>
+      articleUrl(attributes.href ?? decodeXML(content), entry.base),
+    );
+  const permalinks = children(entry, ["guid", "id"])
+    .filter(({ attributes }) => attributes.ispermalink !== "false")
+    .map(({ content }) => articleUrl(content));
+  const about = articleUrl(entry.elements[0]?.attributes["rdf:about"] ?? "");
+  return [...links, ...permalinks].find(Boolean) ?? about;
+}
+
+function readGuid(entry: FeedEntry): string | null {
+  const guid = tidyText(children(entry, ["guid", "id"])[0]?.content ?? "");
+  if (guid === "" || Buffer.byteLength(guid) > MAX_URL_LENGTH) return null;
+  return articleUrl(guid) ?? guid;
+}
+
+function readItem(entry: FeedEntry, dates: DateContext): FeedItem | null {
+  const url = readLink(entry);
+  const titles = children(entry, ["title", "dc:title"]).map((title) => readText(title, false).text);
+  const title = titles.find(Boolean);
+  if (!url || !title) return null;
+
+  const bodies = children(entry, leadNames).map((body) => readText(body, true));
+  const times = children(entry, dateNames).map(({ content }) => parseFeedDate(content, dates));
+  return {
+    guid: readGuid(entry),
+    url,
+    title: shorten(title, MAX_TITLE_LENGTH),
+    lead: shorten(bodies.find(({ text }) => text)?.text ?? "", MAX_LEAD_LENGTH),
+    imageUrl: chooseImage(
+      entry,
+      bodies.flatMap(({ images }) => images),
+    ),
+    publishedAt: times.find((time) => time !== null) ?? null,
+  };
+}
+
+/** The items of an RSS, Atom or RDF feed that have a headline and a web link, each link once. */
+export function parseFeed(xml: string, feedUrl: string, dates: DateContext): FeedItem[] {
+  const items = new Map<string, FeedItem>();
+  const guidUses = new Map<string | null, number>();
+  for (const entry of readEntries(xml, feedUrl)) {
+    const item = readItem(entry, dates);
+    if (!item || items.has(item.url)) continue;
+    items.set(item.url, item);
+    guidUses.set(item.guid, (guidUses.get(item.guid) ?? 0) + 1);
+  }
+  // An id that a feed gives to several articles identifies none of them.
+  return [...items.values()].map((item) =>
+    guidUses.get(item.guid) === 1 ? item : { ...item, guid: null },
+  );
+}
