@@ -1,0 +1,29 @@
+import type { Score } from "./api/matches";
+
+export const tiers = ["exact", "difference", "outcome", "miss"] as const;
+export type Tier = (typeof tiers)[number];
+
+export const tierPoints: Record<Tier, number> = { exact: 5, difference: 3, outcome: 2, miss: 0 };
+
+export const MAX_PICK_GOALS = 20;
+
+/** The best tier that a pick reaches. Goal difference is signed, so any two draws share it. */
+export function tierOf(pick: Score, result: Score): Tier {
+  if (isSameScore(pick, result)) return "exact";
+  const picked = pick.home - pick.away;
+  const actual = result.home - result.away;
+  if (picked === actual) return "difference";
+  return Math.sign(picked) === Math.sign(actual) ? "outcome" : "miss";
+}
+
+export function pointsFor(pick: Score, result: Score): number {
+  return tierPoints[tierOf(pick, result)];
+}
+
+export function isSameScore(one: Score, other: Score): boolean {
+  return one.home === other.home && one.away === other.away;
+}
+
+export function scoreOfPick(pick: { homeGoals: number; awayGoals: number }): Score {
+  return { home: pick.homeGoals, away: pick.awayGoals };
+}
