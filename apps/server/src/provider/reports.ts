@@ -8,7 +8,6 @@ export interface SeasonReport {
   /** The starting year. */
   season: string;
   badgeUrl: string | null;
-  hasStandings: boolean;
 }
 
 export interface TeamReport {
@@ -166,7 +165,7 @@ export interface MatchReport {
   /** After 90 minutes plus stoppage time, once that is known. */
   regularScore: Score | null;
   shootOut: Score | null;
-  /** In time order. Null when this kind of reply carries no events. */
+  /** In any order. Null when this kind of reply carries no events. */
   events: EventReport[] | null;
   /** Null when this kind of reply carries no details. */
   details: MatchDetailsReport | null;

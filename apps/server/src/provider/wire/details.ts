@@ -1,0 +1,162 @@
+import type { MatchStat } from "@football/domain/api/matches";
+import { z } from "zod";
+import type {
+  KitReport,
+  LineupPlayerReport,
+  LineupReport,
+  MatchDetailsReport,
+  PlayerFiguresReport,
+} from "../reports";
+import {
+  count,
+  countOrZero,
+  figure,
+  id,
+  imageUrl,
+  keyword,
+  optional,
+  position,
+  readable,
+  text,
+} from "./fields";
+
+const slot = z
+  .string()
+  .regex(/^[1-9]:[1-9]$/)
+  .transform((grid) => ({ row: Number(grid[0]), column: Number(grid[2]) }));
+
+const lineupPlayer = z
+  .object({
+    player: z.object({
+      id: optional(id),
+      name: text,
+      number: optional(count),
+      pos: position,
+      grid: optional(slot),
+    }),
+  })
+  .transform(({ player: { pos, grid, ...player } }): LineupPlayerReport => ({
+    ...player,
+    position: pos,
+    slot: grid,
+  }));
+
+const colour = z
+  .string()
+  .regex(/^[\da-f]{6}$/i)
+  .transform((digits) => `#${digits.toLowerCase()}`);
+
+const kit = optional(
+  z
+    .object({ primary: colour, number: optional(colour) })
+    .transform(({ primary, number }): KitReport => ({ shirt: primary, number })),
+);
+
+export const wireLineup = z
+  .object({
+    team: z.object({ id, colors: optional(z.object({ player: kit, goalkeeper: kit })) }),
+    formation: optional(z.string().regex(/^\d(-\d){1,5}$/)),
+    coach: optional(z.object({ id: optional(id), name: text, photo: imageUrl })),
+    startXI: readable(lineupPlayer),
+    substitutes: readable(lineupPlayer),
+  })
+  .transform(({ team, formation, coach, startXI, substitutes }): LineupReport => ({
+    teamId: team.id,
+    formation,
+    coach: coach && { id: coach.id, name: coach.name, photoUrl: coach.photo },
+    kit: team.colors?.player ?? null,
+    goalkeeperKit: team.colors?.goalkeeper ?? null,
+    starters: startXI,
+    subs: substitutes,
+  }));
+
+const performance = z.object({
+  games: z.object({
+    minutes: optional(count),
+    number: optional(count),
+    rating: optional(figure.pipe(z.number().positive().max(10))),
+    captain: z.boolean().catch(false),
+  }),
+  goals: optional(z.object({ total: countOrZero, assists: countOrZero, saves: countOrZero })),
+  shots: optional(z.object({ total: countOrZero, on: countOrZero })),
+  passes: optional(z.object({ total: countOrZero, key: countOrZero })),
+  tackles: optional(z.object({ total: countOrZero })),
+});
+
+const playerFigures = z
+  .object({
+    player: z.object({ id: optional(id), name: text }),
+    statistics: z.tuple([performance], z.unknown()),
+  })
+  .transform(({ player, statistics: [{ games, goals, shots, passes, tackles }] }) => ({
+    playerId: player.id,
+    name: player.name,
+    ...games,
+    goals: goals?.total ?? 0,
+    assists: goals?.assists ?? 0,
+    saves: goals?.saves ?? 0,
+    shots: shots?.total ?? 0,
+    shotsOnTarget: shots?.on ?? 0,
+    passes: passes?.total ?? 0,
+    keyPasses: passes?.key ?? 0,
+    tackles: tackles?.total ?? 0,
+  }));
+
+export const wireTeamFigures = z
+  .object({ team: z.object({ id }), players: readable(playerFigures) })
+  .transform(({ team, players }): PlayerFiguresReport[] =>
+    players.map((figures) => ({ teamId: team.id, ...figures })),
+  );
+
+export const wireTeamStats = z.object({
+  team: z.object({ id }),
+  statistics: readable(z.object({ type: keyword, value: optional(figure) })),
+});
+type WireTeamStats = z.output<typeof wireTeamStats>;
+
+const statNames: [MatchStat["type"], string][] = [
+  ["possession", "ball possession"],
+  ["shots", "total shots"],
+  ["shotsOnTarget", "shots on goal"],
+  ["corners", "corner kicks"],
+  ["yellowCards", "yellow cards"],
+  ["redCards", "red cards"],
+];
+
+function readStats(teams: WireTeamStats[], teamIds: string[]): MatchStat[] {
+  const sides = teamIds.map((teamId) => teams.find(({ team }) => team.id === teamId));
+  const stats = statNames.map(([type, name]) => {
+    const [home = null, away = null] = sides.map(
+      (side) => side?.statistics.find((stat) => stat.type === name)?.value,
+    );
+    return { type, home, away };
+  });
+  const isKnown = ({ home, away }: (typeof stats)[number]): boolean => (home ?? away) !== null;
+  if (sides.includes(undefined) || !stats.some(isKnown)) return [];
+  // Null on both sides means zero for cards, and unknown for anything else.
+  return stats
+    .filter((stat) => isKnown(stat) || stat.type.endsWith("Cards"))
+    .map(({ type, home, away }) => ({ type, home: home ?? 0, away: away ?? 0 }));
+}
+
+interface WireDetails {
+  lineups: LineupReport[] | null;
+  players: PlayerFiguresReport[][] | null;
+  statistics: WireTeamStats[] | null;
+}
+
+/** `teamIds` is home then away; the provider lists the teams in either order. */
+export function readDetails(
+  { lineups, players, statistics }: WireDetails,
+  teamIds: string[],
+): MatchDetailsReport | null {
+  if (!lineups && !players && !statistics) return null;
+  return {
+    lineups: teamIds.flatMap(
+      (teamId) =>
+        lineups?.find((lineup) => lineup.teamId === teamId && lineup.starters.length > 0) ?? [],
+    ),
+    playerFigures: (players ?? []).flat().filter(({ teamId }) => teamIds.includes(teamId)),
+    stats: readStats(statistics ?? [], teamIds),
+  };
+}
