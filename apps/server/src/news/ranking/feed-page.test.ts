@@ -1,0 +1,153 @@
+import { feedFilters } from "@football/domain/feed-ranking";
+import { DAY, HOUR } from "@football/domain/time";
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { createArticleIndex, type Indexable } from "./article-index";
+import { feedPage, type PageRequest } from "./feed-page";
+
+const NOW = Date.UTC(2026, 7, 20, 12);
+
+function article(id: string, overrides: Partial<Indexable> = {}): Indexable {
+  return {
+    id,
+    language: "en",
+    publishedAt: NOW - HOUR,
+    category: "news",
+    teamIds: [],
+    playerIds: [],
+    storyId: id,
+    publisher: id,
+    shownIn: 1,
+    hiddenIn: null,
+    ...overrides,
+  };
+}
+
+const someIds = fc.subarray(["1", "2", "3", "4", "5"], { maxLength: 3 });
+// Whole hours make exact ties common.
+const hoursAgo = fc.oneof(fc.nat(14), fc.nat(100), fc.nat(400));
+const someArticles = (prefix: string, shownIn: number) =>
+  fc
+    .array(
+      fc.record({
+        language: fc.constantFrom("en" as const, "es" as const, "es" as const),
+        publishedAt: hoursAgo.map((hours) => NOW - hours * HOUR),
+        category: fc.constantFrom("news" as const, "transfer" as const),
+        teamIds: someIds,
+        playerIds: someIds,
+        storyId: fc.nat(8).map(String),
+        publisher: fc.nat(9).map(String),
+      }),
+      { maxLength: 160, size: "max" },
+    )
+    .map((list) => list.map((facts, n) => article(`${prefix}${n}`, { ...facts, shownIn })));
+const someRequest = fc.record({
+  language: fc.constantFrom("en" as const, "es" as const, "fr" as const),
+  filter: fc.constantFrom(...feedFilters),
+  teams: someIds,
+  players: someIds,
+});
+
+/** The product's rules written out plainly, with no thought for speed. */
+function expectedOrder(articles: Indexable[], request: PageRequest): string[] {
+  const recent = articles.filter(({ publishedAt }) => NOW - publishedAt <= 12 * HOUR);
+  const publishers = (story: string) =>
+    new Set(recent.filter(({ storyId }) => storyId === story).map((a) => a.publisher)).size;
+  const top = Math.max(5, ...recent.map(({ storyId }) => publishers(storyId)));
+
+  const ranked = articles
+    .map((a) => {
+      const matches =
+        a.teamIds.filter((id) => request.teams.includes(id)).length +
+        a.playerIds.filter((id) => request.players.includes(id)).length;
+      const trend = Math.max(0, publishers(a.storyId) - 1) / (top - 1);
+      const score = 3 * matches + trend - (NOW - a.publishedAt) / HOUR / 24;
+      return { ...a, matches, score: request.filter === "trending" ? trend : score };
+    })
+    .filter((a) => NOW - a.publishedAt <= 14 * DAY)
+    .filter((a) => request.filter !== "following" || a.matches > 0)
+    .filter((a) => request.filter !== "transfers" || a.category === "transfer")
+    .toSorted((a, b) =>
+      Math.abs(a.score - b.score) > 1e-9
+        ? b.score - a.score
+        : b.publishedAt - a.publishedAt || (a.id < b.id ? -1 : 1),
+    );
+
+  const own = ranked.filter(({ language }) => language === request.language);
+  const fill = ranked
+    .filter((a) => a.language === "en" && !own.some(({ storyId }) => storyId === a.storyId))
+    .slice(0, Math.max(0, 10 - own.length));
+  return [...own, ...fill].map(({ id }) => id);
+}
+
+/** Reads the first page of one set of articles, and the rest a day later of another. */
+function readAll(atFirst: Indexable[], later: Indexable[], request: PageRequest): string[] {
+  let page = feedPage(createArticleIndex(atFirst, 1), request, NOW);
+  const served = [...page.articles];
+  const laterIndex = createArticleIndex(later, 2);
+  while (page.next) {
+    page = feedPage(laterIndex, { ...request, cursor: page.next }, NOW + DAY);
+    served.push(...page.articles);
+  }
+  return served.map(({ id }) => id);
+}
+
+describe("the served order", () => {
+  it("equals the formula on every page, while time passes and articles arrive", () => {
+    fc.assert(
+      fc.property(
+        someArticles("a", 1),
+        someArticles("b", 2),
+        someRequest,
+        (old, added, request) => {
+          expect(readAll(old, [...old, ...added], request)).toEqual(expectedOrder(old, request));
+        },
+      ),
+      { seed: 5, numRuns: 300 },
+    );
+  });
+
+  it("loses only the hidden article when one is hidden between pages", () => {
+    fc.assert(
+      fc.property(someArticles("a", 1), someRequest, fc.nat(), (articles, request, pick) => {
+        const hiddenId = `a${pick % (articles.length + 1)}`;
+        const later = articles.map((a) => (a.id === hiddenId ? { ...a, hiddenIn: 2 } : a));
+        const expected = expectedOrder(articles, request).filter(
+          (id, position) => position < 20 || id !== hiddenId,
+        );
+        expect(readAll(articles, later, request)).toEqual(expected);
+      }),
+      { seed: 6, numRuns: 150 },
+    );
+  });
+
+  it("is newest first on a team's own page, however much a story trends", () => {
+    const older = { teamIds: ["1"], storyId: "hot", publishedAt: NOW - 2 * HOUR };
+    const articles = [article("a", older), article("b", older), article("c", { teamIds: ["1"] })];
+    const request: PageRequest = { language: "en", filter: "latest", teams: ["1"], players: [] };
+    expect(readAll([...articles, article("other")], [], request)).toEqual(["c", "a", "b"]);
+  });
+});
+
+describe("the trend score", () => {
+  const trendsOf = (articles: Indexable[]) =>
+    Object.fromEntries(createArticleIndex(articles, 1).trends({ time: NOW, revision: 1 }));
+  const story = (storyId: string, publishers: number) =>
+    Array.from({ length: publishers }, (_, n) => article(`${storyId}${n}`, { storyId }));
+
+  it("is measured against five publishers, or the top story if it has more", () => {
+    expect(trendsOf([...story("a", 3), ...story("b", 1)])).toEqual({ a: 0.5 });
+    expect(trendsOf([...story("a", 3), ...story("b", 9)])).toEqual({ a: 0.25, b: 1 });
+  });
+
+  it("counts other languages, but no repeated publisher, old article or hidden article", () => {
+    const trends = trendsOf([
+      article("first", { storyId: "s" }),
+      article("french", { storyId: "s", language: "fr" }),
+      article("again", { storyId: "s", publisher: "first" }),
+      article("old", { storyId: "s", publishedAt: NOW - 13 * HOUR }),
+      article("hidden", { storyId: "s", hiddenIn: 1 }),
+    ]);
+    expect(trends).toEqual({ s: 0.25 });
+  });
+});

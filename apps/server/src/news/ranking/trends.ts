@@ -1,0 +1,29 @@
+import { TREND_WINDOW, trendScore } from "@football/domain/feed-ranking";
+import type { Moment } from "./moment";
+import type { RankingFacts } from "./timeline";
+
+/** Each trending story's score. A story that is absent scores 0. */
+export type Trends = ReadonlyMap<string, number>;
+
+/** An article hidden since the moment still counts, or hiding it would reorder pages being read. */
+function countedAt({ shownIn, hiddenIn }: RankingFacts, { revision }: Moment): boolean {
+  return shownIn <= revision && (hiddenIn === null || hiddenIn > revision);
+}
+
+export function computeTrends(newestFirst: readonly RankingFacts[], moment: Moment): Trends {
+  const publishers = new Map<string, Set<string>>();
+  let top = 0;
+  for (const article of newestFirst) {
+    if (article.publishedAt < moment.time - TREND_WINDOW) break;
+    if (!countedAt(article, moment)) continue;
+    const story = publishers.get(article.storyId) ?? new Set();
+    publishers.set(article.storyId, story.add(article.publisher));
+    top = Math.max(top, story.size);
+  }
+
+  const trends = new Map<string, number>();
+  for (const [storyId, { size }] of publishers) {
+    if (size > 1) trends.set(storyId, trendScore(size, top));
+  }
+  return trends;
+}
