@@ -1,6 +1,7 @@
 // What the provider tells us, in our own terms. Ids are strings, times are epoch milliseconds and
 // names are plain text. Nothing outside this folder sees the provider's format.
 import type { Position } from "@football/domain/api/catalog";
+import type { AbsenceReason, Figures } from "@football/domain/api/lineups";
 import type { MatchStat, MatchStatus, Score, StatusDetail } from "@football/domain/api/matches";
 
 export interface SeasonReport {
@@ -129,14 +130,8 @@ export interface PlayerFiguresReport {
   minutes: number | null;
   rating: number | null;
   captain: boolean;
-  goals: number;
-  assists: number;
-  shots: number;
-  shotsOnTarget: number;
-  passes: number;
-  keyPasses: number;
-  tackles: number;
-  saves: number;
+  photoUrl: string | null;
+  figures: Figures;
 }
 
 export interface MatchState {
@@ -183,9 +178,10 @@ export interface AbsenceReport {
   teamId: string;
   playerId: string | null;
   name: string;
+  photoUrl: string | null;
   /** The player may yet play. */
   doubtful: boolean;
-  cause: "injury" | "illness" | "suspension" | "international_duty" | "other";
+  reason: AbsenceReason;
 }
 
 export interface TransferReport {

@@ -1,13 +1,32 @@
+import type { AbsenceReason } from "@football/domain/api/lineups";
 import { z } from "zod";
 import type { AbsenceReport } from "../reports";
-import { classify, id, keyword, optional, text } from "./fields";
+import { classify, id, imageUrl, keyword, optional, text } from "./fields";
 
-// The reason is free text, and most of its forms name an injury or a part of the body.
-const causes: [RegExp, AbsenceReport["cause"]][] = [
-  [/suspen|card\b|cards\b/, "suspension"],
-  [/international|national (team|selection)/, "international_duty"],
-  [/illness|\bill\b|virus|\bflu\b|fever|health|heart|stomach/, "illness"],
-  [/inactive|personal|\brest\b|ineligible|decision|loan|transfer|other|^$/, "other"],
+// The reason is free text, so the more specific patterns come first.
+const reasons: [RegExp, AbsenceReason][] = [
+  [/red card/, "red_card"],
+  [/yellow/, "yellow_cards"],
+  [/suspen/, "suspended"],
+  [/national/, "international_duty"],
+  [/knee|cruciate|menisc/, "knee"],
+  [/thigh|hamstring/, "thigh"],
+  [/calf/, "calf"],
+  [/ankle|achilles/, "ankle"],
+  [/foot|\btoe|heel/, "foot"],
+  [/groin|adductor/, "groin"],
+  [/\bhip/, "hip"],
+  [/\bback/, "back"],
+  [/shoulder/, "shoulder"],
+  [/\barm|wrist|\bhand|finger|elbow/, "arm"],
+  [/head|face|concuss/, "head"],
+  [/musc/, "muscle"],
+  [/\bill|virus|\bflu\b|stomach|heart|health/, "illness"],
+  [/fit/, "fitness"],
+  [/personal/, "personal"],
+  [/\brest/, "rest"],
+  [/inactive|ineligible|coach|loan/, "not_in_squad"],
+  [/injur|knock|contusion|wound|broken|surgery|inflamm|problem/, "injury"],
 ];
 
 export const wireAbsence = z
@@ -17,6 +36,7 @@ export const wireAbsence = z
     player: z.object({
       id: optional(id),
       name: text,
+      photo: imageUrl,
       type: optional(keyword),
       reason: optional(keyword),
     }),
@@ -27,5 +47,5 @@ export const wireAbsence = z
     playerId: player.id,
     name: player.name,
     doubtful: player.type === "questionable",
-    cause: classify(player.reason, causes) ?? "injury",
+    reason: classify(player.reason, reasons) ?? "other",
   }));

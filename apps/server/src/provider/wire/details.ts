@@ -1,3 +1,4 @@
+import type { Figure, Figures } from "@football/domain/api/lineups";
 import type { MatchStat } from "@football/domain/api/matches";
 import { z } from "zod";
 import type {
@@ -7,18 +8,7 @@ import type {
   MatchDetailsReport,
   PlayerFiguresReport,
 } from "../reports";
-import {
-  count,
-  countOrZero,
-  figure,
-  id,
-  imageUrl,
-  keyword,
-  optional,
-  position,
-  readable,
-  text,
-} from "./fields";
+import { count, figure, id, imageUrl, keyword, optional, position, readable, text } from "./fields";
 
 const slot = z
   .string()
@@ -70,6 +60,8 @@ export const wireLineup = z
     subs: substitutes,
   }));
 
+const counts = optional(z.record(z.string(), optional(count)));
+
 const performance = z.object({
   games: z.object({
     minutes: optional(count),
@@ -77,29 +69,46 @@ const performance = z.object({
     rating: optional(figure.pipe(z.number().positive().max(10))),
     captain: z.boolean().catch(false),
   }),
-  goals: optional(z.object({ total: countOrZero, assists: countOrZero, saves: countOrZero })),
-  shots: optional(z.object({ total: countOrZero, on: countOrZero })),
-  passes: optional(z.object({ total: countOrZero, key: countOrZero })),
-  tackles: optional(z.object({ total: countOrZero })),
+  goals: counts,
+  shots: counts,
+  passes: counts,
+  dribbles: counts,
+  duels: counts,
+  tackles: counts,
+  fouls: counts,
 });
+
+function readFigures(wire: z.output<typeof performance>): Figures {
+  const figures: Record<Figure, number | null | undefined> = {
+    saves: wire.goals?.saves,
+    goalsConceded: wire.goals?.conceded,
+    shots: wire.shots?.total,
+    shotsOnTarget: wire.shots?.on,
+    passes: wire.passes?.total,
+    keyPasses: wire.passes?.key,
+    dribbles: wire.dribbles?.attempts,
+    dribblesWon: wire.dribbles?.success,
+    duels: wire.duels?.total,
+    duelsWon: wire.duels?.won,
+    tackles: wire.tackles?.total,
+    interceptions: wire.tackles?.interceptions,
+    foulsCommitted: wire.fouls?.committed,
+    foulsDrawn: wire.fouls?.drawn,
+  };
+  return Object.fromEntries(Object.entries(figures).filter(([, value]) => value != null));
+}
 
 const playerFigures = z
   .object({
-    player: z.object({ id: optional(id), name: text }),
+    player: z.object({ id: optional(id), name: text, photo: imageUrl }),
     statistics: z.tuple([performance], z.unknown()),
   })
-  .transform(({ player, statistics: [{ games, goals, shots, passes, tackles }] }) => ({
+  .transform(({ player, statistics: [inMatch] }) => ({
     playerId: player.id,
     name: player.name,
-    ...games,
-    goals: goals?.total ?? 0,
-    assists: goals?.assists ?? 0,
-    saves: goals?.saves ?? 0,
-    shots: shots?.total ?? 0,
-    shotsOnTarget: shots?.on ?? 0,
-    passes: passes?.total ?? 0,
-    keyPasses: passes?.key ?? 0,
-    tackles: tackles?.total ?? 0,
+    photoUrl: player.id === null ? null : player.photo,
+    ...inMatch.games,
+    figures: readFigures(inMatch),
   }));
 
 export const wireTeamFigures = z
