@@ -46,6 +46,7 @@ export const wireAbsence = z
     teamId: team.id,
     playerId: player.id,
     name: player.name,
+    photoUrl: player.photo,
     doubtful: player.type === "questionable",
     reason: classify(player.reason, reasons) ?? "other",
   }));
