@@ -1,0 +1,83 @@
+import type { Route, RouteInput, RouteOutput } from "@football/domain/api";
+import { SECOND } from "@football/domain/time";
+import axios, { type AxiosAdapter, type AxiosResponse } from "axios";
+import { ApiError, isOutage } from "./api-error";
+import { setOnline } from "./connection";
+
+const TIMEOUT = 10 * SECOND;
+
+interface ClientSettings {
+  /** Without `/api`. Empty for the page's own origin. */
+  serverUrl: string;
+  sessionToken?: string;
+  /** Called when the server refuses the current session token. */
+  onSessionRefused?: () => void;
+  /** Replaces the network. */
+  adapter?: AxiosAdapter;
+}
+
+const settings: ClientSettings = { serverUrl: "" };
+
+export function configureClient(changes: Partial<ClientSettings>): void {
+  Object.assign(settings, changes);
+}
+
+interface Input {
+  params?: Record<string, string>;
+  query?: unknown;
+  body?: unknown;
+}
+
+function refusal({ status, data }: AxiosResponse<unknown>): ApiError {
+  const { error } = (data ?? {}) as { error?: { code: string; message: string } };
+  return new ApiError(error?.code ?? "server_error", error?.message ?? `HTTP ${status}`, status);
+}
+
+async function send(route: Route, input: Input, signal?: AbortSignal): Promise<unknown> {
+  const { serverUrl, sessionToken, adapter } = settings;
+  const [method, path = ""] = route.split(" ");
+  const response = await axios
+    .request<unknown>({
+      method,
+      baseURL: `${serverUrl}/api`,
+      url: path.replace(/:(\w+)/g, (_, name: string) =>
+        encodeURIComponent(input.params?.[name] ?? ""),
+      ),
+      params: input.query,
+      data: input.body,
+      headers: sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {},
+      timeout: TIMEOUT,
+      validateStatus: null,
+      signal,
+      adapter,
+    })
+    .catch((error: unknown) => {
+      if (axios.isCancel(error) || !axios.isAxiosError(error)) throw error;
+      throw new ApiError(error.code === "ECONNABORTED" ? "timeout" : "network", error.message, 0);
+    });
+
+  // A late refusal of an older token must not end the session that replaced it.
+  if (response.status === 401 && sessionToken && sessionToken === settings.sessionToken) {
+    settings.onSessionRefused?.();
+  }
+  if (response.status >= 400) throw refusal(response);
+  // A hotel's Wi-Fi login page answers 200 as well.
+  if (typeof response.data !== "object") throw new ApiError("network", "The reply is not JSON", 0);
+  return response.data;
+}
+
+/** One request to a route of the table. It fails with an `ApiError`. */
+export async function call<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  signal?: AbortSignal,
+): Promise<RouteOutput<R>> {
+  try {
+    const reply = await send(route, input as Input, signal);
+    setOnline(true);
+    return reply as RouteOutput<R>;
+  } catch (error) {
+    if (error instanceof ApiError) setOnline(!isOutage(error));
+    throw error;
+  }
+}

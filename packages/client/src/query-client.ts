@@ -1,0 +1,27 @@
+import { DAY, SECOND } from "@football/domain/time";
+import { QueryClient } from "@tanstack/react-query";
+import { isOutage } from "./api-error";
+import { freshness } from "./freshness";
+
+const RETRIES = 2;
+
+/** Doubles with each failure. The random part keeps a crowd of phones from returning together. */
+export function backoff(failures: number): number {
+  return Math.min(SECOND * 2 ** failures, 30 * SECOND) * (0.75 + Math.random() / 2);
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Always try the request: see connection.ts. Nothing is ever queued for later.
+      queries: {
+        networkMode: "always",
+        staleTime: freshness.recent,
+        gcTime: DAY,
+        retry: (failures, error) => failures < RETRIES && isOutage(error),
+        retryDelay: backoff,
+      },
+      mutations: { networkMode: "always" },
+    },
+  });
+}

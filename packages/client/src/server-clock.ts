@@ -1,0 +1,31 @@
+import { SECOND } from "@football/domain/time";
+import { useEffect, useState } from "react";
+
+let offset = 0;
+const listeners = new Set<() => void>();
+
+/** Takes the server's time from a reply to a request that left at `sentAt` on this device. */
+export function setServerClock(serverTime: number, sentAt: number): void {
+  offset = serverTime - (sentAt + Date.now()) / 2;
+  for (const listener of listeners) listener();
+}
+
+/** The server's time in epoch milliseconds, right even when the device's clock is not. */
+export function serverNow(): number {
+  return Math.round(Date.now() + offset);
+}
+
+/** `serverNow()`, read again at the given interval and whenever the clock is corrected. */
+export function useServerNow(interval = SECOND): number {
+  const [now, setNow] = useState(serverNow);
+  useEffect(() => {
+    const tick = (): void => setNow(serverNow());
+    const timer = setInterval(tick, interval);
+    listeners.add(tick);
+    return () => {
+      clearInterval(timer);
+      listeners.delete(tick);
+    };
+  }, [interval]);
+  return now;
+}

@@ -1,0 +1,64 @@
+import { Image } from "expo-image";
+import { type ReactNode, useState } from "react";
+import { Column } from "./stack";
+import { Text } from "./text";
+
+interface AvatarProps {
+  name: string;
+  imageUrl?: string | null;
+  size?: number;
+}
+
+function initials(name: string): string {
+  const letters = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}']*/gu) ?? [];
+  const [first = "", ...others] = letters.map((word) => Array.from(word)[0]);
+  return (first + (others.at(-1) ?? "")).toUpperCase();
+}
+
+function Picture({
+  name,
+  imageUrl,
+  size = 40,
+  round,
+}: AvatarProps & { round: boolean }): ReactNode {
+  // The address is kept, not a flag, because a recycled list row moves on to another picture.
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const pictured = imageUrl && imageUrl !== failedUrl;
+  return (
+    <Column
+      aria-hidden
+      width={size}
+      height={size}
+      alignItems="center"
+      justifyContent="center"
+      overflow="hidden"
+      borderRadius={pictured && !round ? 0 : "$round"}
+      backgroundColor={pictured && !round ? undefined : "$infoFill"}
+    >
+      {pictured ? (
+        <Image
+          source={imageUrl}
+          recyclingKey={imageUrl}
+          accessibilityLabel=""
+          contentFit={round ? "cover" : "contain"}
+          style={{ width: size, height: size }}
+          onError={() => setFailedUrl(imageUrl)}
+        />
+      ) : (
+        <Text weight="bold" color="$info" fontSize={size * 0.38} lineHeight={size * 0.5}>
+          {initials(name)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** A person's round photo, or their initials. Hidden from screen readers: put the name beside it. */
+export function Avatar(props: AvatarProps): ReactNode {
+  return <Picture {...props} round />;
+}
+
+/** A team's or competition's badge, uncropped, or its initials. */
+export function TeamBadge(props: AvatarProps): ReactNode {
+  return <Picture {...props} round={false} />;
+}

@@ -1,0 +1,1 @@
+export { GrowingFill, Swipeable } from "./parts";

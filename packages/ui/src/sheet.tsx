@@ -1,0 +1,73 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "./icon-button";
+import { Column, Row } from "./stack";
+import { Text } from "./text";
+import { COLUMN_WIDTH, space } from "./theme";
+
+interface SheetProps {
+  open: boolean;
+  title: string;
+  closeLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ open, title, closeLabel, onClose, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Column
+        aria-hidden
+        position="absolute"
+        inset={0}
+        backgroundColor="$scrim"
+        onPress={onClose}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{
+          flex: 1,
+          justifyContent: "flex-end",
+          paddingTop: insets.top + space.xxl,
+          pointerEvents: "box-none",
+        }}
+      >
+        <Column
+          flexShrink={1}
+          alignSelf="center"
+          width="100%"
+          maxWidth={COLUMN_WIDTH}
+          paddingBottom={insets.bottom}
+          borderTopLeftRadius="$feature"
+          borderTopRightRadius="$feature"
+          backgroundColor="$card"
+        >
+          <Row paddingLeft="$lg" paddingRight="$sm" paddingTop="$sm">
+            <Text role="heading" aria-level={2} variant="title" flex={1}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={closeLabel} color="muted" onPress={onClose} />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ gap: space.md, padding: space.lg, paddingTop: space.sm }}
+          >
+            {children}
+          </ScrollView>
+        </Column>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
