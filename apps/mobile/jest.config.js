@@ -1,0 +1,20 @@
+const shippedAsModules =
+  "react-native|@react-native|expo|@expo|standard-navigation|tamagui|@tamagui|lucide-react-native|@shopify/flash-list|@reduxjs|react-redux|immer";
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/{src,test}/**/*.test.{ts,tsx}"],
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/setup.js"],
+  transform: {
+    "\\.mjs$": ["babel-jest", { caller: { name: "metro", bundler: "jest", platform } }],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${shippedAsModules}))`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+});
+
+// The first test of a run compiles the whole app.
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 180_000 };

@@ -1,0 +1,37 @@
+import { EmptyState } from "@football/ui/empty-state";
+import { router } from "expo-router";
+import Trophy from "lucide-react-native/icons/trophy";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useSignedIn } from "./use-profile";
+
+/** Opens sign-in, which comes back to the current screen. */
+export function useOpenSignIn(): () => void {
+  return () => router.push("/sign-in");
+}
+
+interface SignInPromptProps {
+  /** What signing in gives here. By default, the prediction game. */
+  hint?: string;
+}
+
+export function SignInPrompt({ hint }: SignInPromptProps): ReactNode {
+  const { t } = useTranslation("accounts");
+  const openSignIn = useOpenSignIn();
+  return (
+    <EmptyState
+      icon={Trophy}
+      title={t("prompt.title")}
+      hint={hint ?? t("prompt.hint")}
+      action={{ label: t("signIn"), onPress: openSignIn }}
+    />
+  );
+}
+
+/** Its children for a signed-in user, the prompt for a guest. */
+export function SignInGate({
+  hint,
+  children,
+}: SignInPromptProps & { children: ReactNode }): ReactNode {
+  return useSignedIn() ? children : <SignInPrompt hint={hint} />;
+}

@@ -1,0 +1,48 @@
+import { isOnline, onConnectionChange, useOnline } from "@football/client/connection";
+import { healthQuery } from "@football/client/health";
+import { SECOND } from "@football/domain/time";
+import { focusManager, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { onNetworkChange } from "../../device/network";
+
+const WHEN_WELL = 30 * SECOND;
+const WHEN_WAITING = 5 * SECOND;
+
+/** Keeps the server's health current, pauses polling in the background and recovers from outages. */
+export function useConnectionWatcher(): void {
+  const queryClient = useQueryClient();
+  const online = useOnline();
+  const { data: importProgress } = useQuery({
+    ...healthQuery,
+    select: ({ provider }) => provider.importProgress,
+    refetchInterval: ({ state: { data } }) =>
+      online && data?.provider.available && data.provider.importProgress === null
+        ? WHEN_WELL
+        : WHEN_WAITING,
+  });
+
+  useEffect(() => {
+    const appState = AppState.addEventListener("change", (state) =>
+      focusManager.setFocused(state !== "background"),
+    );
+    const stopNetwork = onNetworkChange(
+      () => void queryClient.refetchQueries({ queryKey: healthQuery.queryKey }),
+    );
+    const stopConnection = onConnectionChange(() => {
+      if (!isOnline()) return;
+      void queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
+    });
+    return () => {
+      appState.remove();
+      stopNetwork();
+      stopConnection();
+    };
+  }, [queryClient]);
+
+  // Screens fill as the first import goes on.
+  useEffect(() => {
+    if (typeof importProgress !== "number") return undefined;
+    return () => void queryClient.invalidateQueries({}, { cancelRefetch: false });
+  }, [importProgress, queryClient]);
+}

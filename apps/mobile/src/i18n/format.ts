@@ -1,0 +1,90 @@
+import type { Locale } from "@football/domain/languages";
+import { MINUTE } from "@football/domain/time";
+import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { dateLocaleOf, i18n } from "./i18n";
+
+/** An ISO time, epoch milliseconds or a date. */
+type Instant = string | number | Date;
+
+export interface Format {
+  /** 20:45, or 8:45 PM where the device says so. */
+  time: (instant: Instant) => string;
+  /** Sat */
+  weekday: (instant: Instant) => string;
+  /** 12 Jun */
+  shortDate: (instant: Instant) => string;
+  /** 12 June 2026 */
+  date: (instant: Instant) => string;
+  /** Today, Tomorrow, Yesterday or Sat 12 Jun; with the year once that is not obvious. */
+  day: (instant: Instant) => string;
+  /** Today, 20:45 */
+  dayAndTime: (instant: Instant) => string;
+  /** 5 minutes ago */
+  timeAgo: (instant: Instant) => string;
+  number: (value: number) => string;
+  /** 45% for 0.45 */
+  percent: (share: number) => string;
+  /** €62.5m for 62500000 and EUR */
+  fee: (amount: number, currency: string) => string;
+}
+
+interface FormatSettings {
+  locale: Locale;
+  timeZone: string | null;
+  uses24hourClock: boolean | null;
+  now: () => number;
+}
+
+const currencySymbols: Record<string, string> = { EUR: "€", GBP: "£", USD: "US$", BRL: "R$" };
+const nearDays = ["day.yesterday", "day.today", "day.tomorrow"] as const;
+const HALF_A_YEAR_IN_DAYS = 183;
+
+export function createFormat({ locale, timeZone, uses24hourClock, now }: FormatSettings): Format {
+  const t = i18n.getFixedT(locale, "common");
+  const options = { locale: dateLocaleOf(locale) };
+  const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const percents = new Intl.NumberFormat(locale, { style: "percent" });
+  const clock = (uses24hourClock ?? locale !== "es-419") ? "HH:mm" : "h:mm\u00a0a";
+
+  const time: Format["time"] = (instant) =>
+    timeZone
+      ? formatInTimeZone(instant, timeZone, clock, options)
+      : format(instant, clock, options);
+
+  const day: Format["day"] = (instant) => {
+    const distance = differenceInCalendarDays(instant, now());
+    const near = nearDays[distance + 1];
+    if (near) return t(near);
+    const far = Math.abs(distance) > HALF_A_YEAR_IN_DAYS;
+    return format(instant, t(far ? "datePattern.dayWithYear" : "datePattern.day"), options);
+  };
+
+  return {
+    time,
+    day,
+    weekday: (instant) => format(instant, t("datePattern.weekday"), options),
+    shortDate: (instant) => format(instant, "d MMM", options),
+    date: (instant) => format(instant, t("datePattern.long"), options),
+    dayAndTime: (instant) => `${day(instant)}, ${time(instant)}`,
+    timeAgo: (instant) =>
+      now() - new Date(instant).getTime() < MINUTE
+        ? t("justNow")
+        : formatDistanceStrict(instant, now(), {
+            ...options,
+            addSuffix: true,
+            roundingMethod: "floor",
+          }),
+    number: (value) => numbers.format(value),
+    percent: (share) => percents.format(share),
+    // Written out by hand, since Hermes on iOS has no compact notation.
+    fee: (amount, currency) => {
+      const symbol = currencySymbols[currency] ?? currency;
+      return amount >= 1e6
+        ? t("fee.millions", { symbol, amount: numbers.format(amount / 1e6) })
+        : t("fee.thousands", { symbol, amount: numbers.format(amount / 1e3) });
+    },
+  };
+}

@@ -1,0 +1,90 @@
+// The provider names everything in English. A name that is not known here is shown as it came.
+import type { Position } from "@football/domain/api/catalog";
+import { supportedCompetitions } from "@football/domain/competitions";
+import { foldText } from "@football/domain/fold-text";
+import type { TFunction } from "i18next";
+
+export interface Names {
+  competition: (competitionId: string) => string;
+  competitionCountry: (competitionId: string) => string;
+  country: (name: string) => string;
+  /** A national team in the reader's language, a club as it is. */
+  team: (team: { name: string; national: boolean }) => string;
+  shortTeam: (team: { name: string; shortName: string; national: boolean }) => string;
+  round: (round: string) => string;
+  group: (group: string) => string;
+  position: (position: Position) => string;
+}
+
+const countryAliases: Record<string, string> = {
+  azerbaidjan: "azerbaijan",
+  bosnia: "bosnia-herzegovina",
+  "bosnia-and-herzegovina": "bosnia-herzegovina",
+  "cape-verde-islands": "cape-verde",
+  "china-pr": "china",
+  "congo-dr": "dr-congo",
+  "cote-d-ivoire": "ivory-coast",
+  "czech-republic": "czechia",
+  "fyr-macedonia": "north-macedonia",
+  "ir-iran": "iran",
+  "korea-republic": "south-korea",
+  macedonia: "north-macedonia",
+  "rep-of-ireland": "ireland",
+  "republic-of-ireland": "ireland",
+  "trinidad-and-tobago": "trinidad-tobago",
+  turkey: "turkiye",
+  usa: "united-states",
+};
+
+/** Stages that hold a number or a letter. */
+const numberedStages = [
+  [/^group (\w{1,2})$/i, "numbered.group"],
+  [/^league ([a-d])$/i, "numbered.league"],
+  [/^(\d)\w\w qualifying round$/i, "numbered.qualifyingRound"],
+  [/^(\d)\w\w round$/i, "numbered.round"],
+  [/^(\d)\w\w phase$/i, "numbered.phase"],
+  [/^(\d+)$/, "numbered.matchday"],
+] as const;
+
+function slug(name: string): string {
+  return foldText(name).replace(/[^a-z0-9]+/g, "-");
+}
+
+export function createNames(t: TFunction<"names">): Names {
+  const lookUp = (key: string, fallback: string): string => t(key, { defaultValue: fallback });
+  const supported = (id: string): { name: string; country: string } | undefined =>
+    supportedCompetitions.find((competition) => competition.id === id);
+
+  const country: Names["country"] = (name) =>
+    lookUp(`country.${countryAliases[slug(name)] ?? slug(name)}`, name);
+
+  function stage(name: string): string {
+    for (const [pattern, key] of numberedStages) {
+      const value = pattern.exec(name)?.[1];
+      if (value) return t(key, { value });
+    }
+    return lookUp(`stage.${slug(name)}`, name);
+  }
+
+  return {
+    country,
+    competition: (id) => lookUp(`competition.${id}`, supported(id)?.name ?? ""),
+    competitionCountry: (id) => country(supported(id)?.country ?? "World"),
+    team: ({ name, national }) => (national ? country(name) : name),
+    shortTeam: ({ name, shortName, national }) => (national ? country(name) : shortName),
+    round: (round) =>
+      round
+        .replace(/^Regular Season - /i, "")
+        .split(" - ")
+        .map(stage)
+        .join(" · "),
+    // The competition's own name and the year, which often come first, add nothing.
+    group: (group) =>
+      group
+        .split(/[,:] /)
+        .filter((part, index, parts) => index === parts.length - 1 || !/\d{4}|^UEFA/.test(part))
+        .map((part) => stage(part.replace(/ \d{4}$/, "")))
+        .join(" · "),
+    position: (position) => t(`position.${position}`),
+  };
+}

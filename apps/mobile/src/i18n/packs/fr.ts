@@ -1,0 +1,5 @@
+import texts from "@football/locales/fr/app";
+import { fr } from "date-fns/locale/fr";
+import type { LanguagePack } from "../language-pack";
+
+export const pack: LanguagePack = { fr: { texts, dates: fr } };

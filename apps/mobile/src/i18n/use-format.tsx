@@ -1,0 +1,24 @@
+import { serverNow } from "@football/client/server-clock";
+import { useCalendars } from "expo-localization";
+import { createContext, type ReactNode, use, useMemo } from "react";
+import { createFormat, type Format } from "./format";
+import { useLocale } from "./use-locale";
+
+const FormatContext = createContext<Format | null>(null);
+
+export function FormatProvider({ children }: { children: ReactNode }): ReactNode {
+  const locale = useLocale();
+  const [{ timeZone, uses24hourClock }] = useCalendars();
+  const format = useMemo(
+    () => createFormat({ locale, timeZone, uses24hourClock, now: serverNow }),
+    [locale, timeZone, uses24hourClock],
+  );
+  return <FormatContext value={format}>{children}</FormatContext>;
+}
+
+/** Times, dates and numbers as this reader writes them. */
+export function useFormat(): Format {
+  const format = use(FormatContext);
+  if (!format) throw new Error("useFormat needs a FormatProvider above it");
+  return format;
+}

@@ -1,0 +1,33 @@
+import type { NotificationPrefs } from "@football/domain/api/alerts";
+import type { Language } from "@football/domain/languages";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+export interface Preferences {
+  /** Null follows the device. */
+  language: Language | null;
+  theme: "system" | "light" | "dark";
+  onboarded: boolean;
+  alerts: NotificationPrefs;
+  /** Remind before a followed team's match that has no pick yet. */
+  reminders: boolean;
+}
+
+const initialState: Preferences = {
+  language: null,
+  theme: "system",
+  onboarded: false,
+  alerts: { goal: true, redCard: true, kickoff: true, fullTime: true, lineups: true },
+  reminders: true,
+};
+
+export const preferencesSlice = createSlice({
+  name: "preferences",
+  initialState,
+  reducers: {
+    preferencesChanged(state, { payload }: PayloadAction<Partial<Preferences>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;
