@@ -1,0 +1,19 @@
+/** One hidden layer of rectified units. Each list of weights ends with its bias. */
+export interface Network {
+  hidden: number[][];
+  output: number[];
+}
+
+export function weightedSum(weights: readonly number[], inputs: readonly number[]): number {
+  let sum = weights[inputs.length] ?? 0;
+  for (let index = 0; index < inputs.length; index++) sum += weights[index]! * inputs[index]!;
+  return sum;
+}
+
+export function activations(network: Network, inputs: readonly number[]): number[] {
+  return network.hidden.map((unit) => Math.max(0, weightedSum(unit, inputs)));
+}
+
+export function probability(network: Network, hidden: readonly number[]): number {
+  return 1 / (1 + Math.exp(-weightedSum(network.output, hidden)));
+}
