@@ -1,0 +1,67 @@
+import { DAY, MINUTE } from "@football/domain/time";
+import { LRUCache } from "lru-cache";
+import type { DataContext } from "../context";
+import type { Database } from "../database/schema";
+import type { Session } from "../http/router";
+import { hashSecret, newToken } from "./secrets";
+
+/** A session ends when it has not been used for this long. */
+const IDLE_LIFETIME = 180 * DAY;
+const RENEW_EVERY = 7 * DAY;
+const RECHECK_EVERY = 5 * MINUTE;
+
+export async function openSession(db: Database, userId: string, now: number): Promise<string> {
+  const token = newToken();
+  await db
+    .insertInto("sessions")
+    .values({ tokenHash: hashSecret(token), userId, expiresAt: now + IDLE_LIFETIME })
+    .execute();
+  return token;
+}
+
+export async function closeSession({ db, changes }: DataContext, session: Session): Promise<void> {
+  await db.deleteFrom("sessions").where("tokenHash", "=", session.tokenHash).execute();
+  await changes.announce("sessions");
+}
+
+async function loadSession(
+  { db, now }: DataContext,
+  tokenHash: string,
+): Promise<Session | undefined> {
+  const row = await db
+    .selectFrom("sessions")
+    .select(["userId", "expiresAt"])
+    .where("tokenHash", "=", tokenHash)
+    .where("expiresAt", ">", now())
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const expiresAt = now() + IDLE_LIFETIME;
+  if (expiresAt - row.expiresAt > RENEW_EVERY) {
+    await db
+      .updateTable("sessions")
+      .set({ expiresAt })
+      .where("tokenHash", "=", tokenHash)
+      .execute();
+  }
+  return { userId: row.userId, tokenHash };
+}
+
+/** Looks a bearer token up, from memory until any session is revoked. */
+export function createSessionFinder(
+  context: DataContext,
+): (token: string) => Promise<Session | undefined> {
+  const known = new LRUCache<string, { session: Session; version: number; checkedAt: number }>({
+    max: 100_000,
+  });
+  return async (token) => {
+    const tokenHash = hashSecret(token);
+    const version = context.changes.version(["sessions"]);
+    const entry = known.get(tokenHash);
+    if (entry?.version === version && context.now() - entry.checkedAt < RECHECK_EVERY) {
+      return entry.session;
+    }
+    const session = await loadSession(context, tokenHash);
+    if (session) known.set(tokenHash, { session, version, checkedAt: context.now() });
+    return session;
+  };
+}

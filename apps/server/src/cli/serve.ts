@@ -1,0 +1,18 @@
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+import { type ServerOptions, startServer } from "../server";
+import type { Settings } from "../settings";
+
+// The build puts the web app beside the bundled command line.
+const builtWebApp = fileURLToPath(new URL("web", import.meta.url));
+
+/** Serves until the process is told to stop. */
+export async function serve(settings: Settings, options: ServerOptions = {}): Promise<void> {
+  const stopped = Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
+  const webDirectory = existsSync(builtWebApp) ? builtWebApp : undefined;
+  const server = await startServer(settings, { webDirectory, ...options });
+  process.stdout.write(`Football News Scores (${settings.mode}) is at ${server.url}\n`);
+  await stopped;
+  await server.close();
+}

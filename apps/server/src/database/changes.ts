@@ -1,0 +1,105 @@
+import { sql } from "kysely";
+import type { Database } from "./schema";
+
+export type Topic =
+  | "alerts"
+  | "articles"
+  | "catalog"
+  | "forecasts"
+  | "leaderboard"
+  | "lineups"
+  | "matches"
+  | "picks"
+  | "rumors"
+  | "sessions"
+  | "standings";
+
+/** Tells every process on one database that what it keeps in memory is out of date. */
+export interface Changes {
+  /** Call after the commit. This process sees it at once, the others at their next `sync`. */
+  announce: (...topics: Topic[]) => Promise<void>;
+  /** A number that rises whenever one of the topics changes. */
+  version: (topics: readonly Topic[]) => number;
+  sync: () => Promise<void>;
+  /** A value loaded on first use, and again on the first use after one of the topics changed. */
+  derive: <Value>(
+    topics: readonly Topic[],
+    load: (previous: Value | undefined) => Promise<Value>,
+  ) => () => Promise<Value>;
+}
+
+export function createChanges(db: Database): Changes {
+  const versions = new Map<Topic, number>();
+  const unannounced = new Set<Topic>();
+
+  function learn(rows: { topic: Topic; version: number }[]): void {
+    for (const row of rows) {
+      versions.set(row.topic, Math.max(row.version, versions.get(row.topic) ?? 0));
+    }
+  }
+
+  function version(topics: readonly Topic[]): number {
+    return topics.reduce((sum, topic) => sum + (versions.get(topic) ?? 0), 0);
+  }
+
+  async function announce(...topics: Topic[]): Promise<void> {
+    if (topics.length === 0) return;
+    // One order for all writers, so that their row locks cannot deadlock.
+    const rows = [...new Set(topics)].sort().map((topic) => ({ topic, version: 1 }));
+    try {
+      learn(
+        await db
+          .insertInto("changes")
+          .values(rows)
+          .onConflict((conflict) =>
+            conflict.column("topic").doUpdateSet({ version: sql`changes.version + 1` }),
+          )
+          .returningAll()
+          .execute(),
+      );
+    } catch {
+      // The caller's change is committed, so it must not fail now. `sync` tries again.
+      for (const topic of topics) unannounced.add(topic);
+    }
+  }
+
+  async function sync(): Promise<void> {
+    const pending = [...unannounced];
+    unannounced.clear();
+    await announce(...pending);
+    learn(await db.selectFrom("changes").selectAll().execute());
+  }
+
+  function derive<Value>(
+    topics: readonly Topic[],
+    load: (previous: Value | undefined) => Promise<Value>,
+  ): () => Promise<Value> {
+    let latest: Value | undefined;
+    let current: Promise<Value> | undefined;
+    let loading = false;
+    let loadedVersion: number | undefined;
+
+    async function reload(): Promise<Value> {
+      loading = true;
+      loadedVersion = version(topics);
+      try {
+        latest = await load(latest);
+        return latest;
+      } catch (error) {
+        loadedVersion = undefined;
+        throw error;
+      } finally {
+        loading = false;
+      }
+    }
+
+    return async () => {
+      // Loads never overlap, so one may update the previous value in place.
+      if (loading && loadedVersion !== version(topics)) await current;
+      if (!current || (!loading && loadedVersion !== version(topics))) current = reload();
+      return current;
+    };
+  }
+
+  return { announce, version, sync, derive };
+}

@@ -1,0 +1,21 @@
+import type { Migration } from "kysely";
+import * as core from "./001-core";
+import * as accounts from "./002-accounts";
+import * as matchData from "./003-match-data";
+import * as lineups from "./004-lineups";
+import * as news from "./005-news";
+import * as rumors from "./006-rumors";
+import * as game from "./007-game";
+import * as forecasts from "./008-forecasts";
+
+/** Run in the order of their names. A released migration is never edited: add another. */
+export const migrations: Record<string, Migration> = {
+  "001-core": core,
+  "002-accounts": accounts,
+  "003-match-data": matchData,
+  "004-lineups": lineups,
+  "005-news": news,
+  "006-rumors": rumors,
+  "007-game": game,
+  "008-forecasts": forecasts,
+};

@@ -1,0 +1,50 @@
+import type { IncomingMessage } from "node:http";
+import { SECOND } from "@football/domain/time";
+import ipaddr from "ipaddr.js";
+import { LRUCache } from "lru-cache";
+import proxyAddress from "proxy-addr";
+import type { Settings } from "../settings";
+import { tooManyRequests } from "./api-error";
+
+/** Requests from the server's own machine, which no per-address limit counts. */
+export const LOCAL_CLIENT = "local";
+
+const WINDOW_SECONDS = 10;
+
+function clientAt(address: string): string {
+  if (!ipaddr.isValid(address)) return "unknown";
+  const parsed = ipaddr.process(address);
+  if (parsed.range() === "loopback") return LOCAL_CLIENT;
+  // One IPv6 subscriber holds a whole /64.
+  return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(":") : parsed.toString();
+}
+
+/**
+ * Names the client behind a request, and refuses one that floods this process.
+ * A forwarded-for header counts only when it comes from a trusted proxy.
+ */
+export function createClientGate(
+  { trustedProxies, requestsPerSecond }: Settings,
+  now: () => number,
+): (request: IncomingMessage) => string {
+  const trusted = trustedProxies.length > 0 ? proxyAddress.compile(trustedProxies) : undefined;
+  const clients = new LRUCache<string, string>({ max: 50_000, memoMethod: clientAt });
+  const counts = new Map<string, number>();
+  let windowEnd = 0;
+
+  return (request) => {
+    const address = trusted ? proxyAddress(request, trusted) : request.socket.remoteAddress;
+    const client = clients.get(address ?? "") ?? clients.memo(address ?? "");
+    if (client === LOCAL_CLIENT) return client;
+    if (now() >= windowEnd) {
+      counts.clear();
+      windowEnd = now() + WINDOW_SECONDS * SECOND;
+    }
+    const count = (counts.get(client) ?? 0) + 1;
+    counts.set(client, count);
+    if (count > requestsPerSecond * WINDOW_SECONDS) {
+      throw tooManyRequests(Math.ceil((windowEnd - now()) / SECOND));
+    }
+    return client;
+  };
+}

@@ -1,0 +1,38 @@
+import { hash } from "node:crypto";
+import { SECOND } from "@football/domain/time";
+import type { DataContext } from "../context";
+import { tooManyRequests } from "./api-error";
+
+export interface RateLimit {
+  name: string;
+  count: number;
+  /** In milliseconds. */
+  period: number;
+}
+
+/** Counts one use by a subject (a user, address or client) across all servers, and refuses past the limit. */
+export async function spend(
+  { db, now }: DataContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const key = hash("sha256", `${limit.name} ${subject}`, "base64url");
+  await db
+    .deleteFrom("rateLimits")
+    .where("key", "=", key)
+    .where("expiresAt", "<=", now())
+    .execute();
+  const { count, expiresAt } = await db
+    .insertInto("rateLimits")
+    .values({ key, count: 1, expiresAt: now() + limit.period })
+    .onConflict((conflict) =>
+      conflict.column("key").doUpdateSet((eb) => ({ count: eb("rateLimits.count", "+", 1) })),
+    )
+    .returning(["count", "expiresAt"])
+    .executeTakeFirstOrThrow();
+  if (count > limit.count) throw tooManyRequests(Math.ceil((expiresAt - now()) / SECOND));
+}
+
+export async function pruneRateLimits({ db, now }: DataContext): Promise<void> {
+  await db.deleteFrom("rateLimits").where("expiresAt", "<=", now()).execute();
+}

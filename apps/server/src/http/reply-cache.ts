@@ -1,0 +1,63 @@
+import { MINUTE } from "@football/domain/time";
+import { LRUCache } from "lru-cache";
+import type { DataContext } from "../context";
+import type { Topic } from "../database/changes";
+import { ApiError } from "./api-error";
+import type { Reply } from "./reply";
+
+export interface CacheRule {
+  topics: readonly Topic[];
+  /** For replies that also depend on the clock, in milliseconds. A minute by default. */
+  maxAge?: number;
+}
+
+interface Entry {
+  reply: Reply;
+  version: number;
+  builtAt: number;
+}
+
+export interface ReplyCache {
+  fresh: (url: string, rule: CacheRule) => Reply | undefined;
+  /** Builds the reply once for all who ask meanwhile. If the database fails, the old one serves. */
+  rebuild: (url: string, rule: CacheRule, build: () => Promise<Reply>) => Promise<Reply>;
+}
+
+export function createReplyCache({ changes, now, log }: DataContext): ReplyCache {
+  const entries = new LRUCache<string, Entry>({
+    max: 20_000,
+    maxSize: 48 * 1024 * 1024,
+    sizeCalculation: ({ reply }, url) => reply.bytes.length + url.length,
+  });
+  const building = new Map<string, Promise<Reply>>();
+
+  async function store(url: string, version: number, build: () => Promise<Reply>): Promise<Reply> {
+    const builtAt = now();
+    try {
+      const reply = await build();
+      entries.set(url, { reply, version, builtAt });
+      return reply;
+    } catch (err) {
+      const stale = entries.get(url);
+      if (!stale || err instanceof ApiError) throw err;
+      log.warn({ err }, "served a stored reply");
+      return stale.reply;
+    }
+  }
+
+  return {
+    fresh(url, { topics, maxAge = MINUTE }) {
+      const entry = entries.get(url);
+      const usable = entry?.version === changes.version(topics) && now() - entry.builtAt < maxAge;
+      return usable ? entry.reply : undefined;
+    },
+    rebuild(url, { topics }, build) {
+      const version = changes.version(topics);
+      const key = `${version} ${url}`;
+      const reply =
+        building.get(key) ?? store(url, version, build).finally(() => building.delete(key));
+      building.set(key, reply);
+      return reply;
+    },
+  };
+}

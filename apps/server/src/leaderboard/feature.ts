@@ -1,0 +1,5 @@
+import type { Context, Feature } from "../context";
+
+export function leaderboardFeature(_context: Context): Feature {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Context, Feature } from "../context";
+
+export function predictionsFeature(_context: Context): Feature {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Context, Feature } from "../context";
+
+export function rumorsFeature(_context: Context): Feature {
+  return {};
+}

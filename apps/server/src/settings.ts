@@ -1,0 +1,124 @@
+import { join } from "node:path";
+import type { Mode } from "@football/domain/api/health";
+import { SECOND } from "@football/domain/time";
+import envPaths from "env-paths";
+import proxyAddress from "proxy-addr";
+import { z } from "zod";
+import { OperatorError } from "./operator-error";
+
+const httpUrl = z
+  .url({ protocol: /^https?$/, error: "must be an http(s) address" })
+  .transform((url) => url.replace(/\/+$/, ""));
+
+function numberBetween(min: number, max: number): z.ZodCoercedNumber {
+  const error = `must be a number from ${min} to ${max}`;
+  return z.coerce.number({ error }).min(min, { error }).max(max, { error });
+}
+
+function isAddressRange(range: string): boolean {
+  try {
+    proxyAddress.compile(range);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const variables = z.object({
+  HOST: z.string().default("127.0.0.1"),
+  PORT: numberBetween(0, 65_535).int("must be a whole number").default(3000),
+  PUBLIC_URL: httpUrl.optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^(postgres(ql)?:\/\/|(?!\w+:\/\/))/, "must be a file path or a postgres:// address")
+    .optional(),
+  PROVIDER_KEY: z
+    .string()
+    .regex(/^[!-~]+$/, "must hold no spaces or accents")
+    .optional(),
+  PROVIDER_URL: httpUrl.default("https://v3.football.api-sports.io"),
+  PROVIDER_POLL_SECONDS: numberBetween(0.1, 3600).default(5),
+  NEWS_SOURCES: z.string().optional(),
+  NEWS_POLL_SECONDS: numberBetween(0.1, 86_400).default(120),
+  SMTP_URL: z
+    .string()
+    .regex(/^(console|smtps?:\/\/\S+)$/, "must be smtp://… or console")
+    .optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(/^[^\r\n]+@[^\r\n]+$/, "must hold an e-mail address")
+    .optional(),
+  TAGGER_URL: httpUrl.optional(),
+  TAGGER_MODEL: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .refine((ranges) => ranges.every(isAddressRange), "must list IP addresses or ranges")
+    .default([]),
+  REQUESTS_PER_SECOND: numberBetween(1, 1_000_000).default(1000),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).optional(),
+});
+
+export interface Settings {
+  mode: Mode;
+  host: string;
+  port: number;
+  /** Unset, it is the address that the server listens on. */
+  publicUrl: string | undefined;
+  databaseUrl: string;
+  provider: { url: string; key: string; pollInterval: number };
+  /** With no `sourcesFile`, the shipped list serves. */
+  news: { sourcesFile: string | undefined; pollInterval: number };
+  mail: { smtpUrl: string; from: string | undefined };
+  tagger: { url: string; model: string | undefined } | undefined;
+  trustedProxies: string[];
+  requestsPerSecond: number;
+  logLevel: string;
+}
+
+export type Environment = Record<string, string | undefined>;
+
+interface ReadOptions {
+  mode?: Mode;
+  /** The operator's tools send no mail, so they need no mail settings. */
+  sendsMail?: boolean;
+}
+
+/** Reads the settings once, and reports every bad one together. Durations become milliseconds. */
+export function readSettings(environment: Environment, options: ReadOptions = {}): Settings {
+  const given: Environment = Object.fromEntries(
+    Object.keys(variables.shape).map((name) => [name, environment[name]?.trim() || undefined]),
+  );
+  const mode = options.mode ?? (given.PROVIDER_KEY ? "live" : "demo");
+  const parsed = variables.safeParse(given);
+  const problems =
+    parsed.error?.issues.map(({ path, message }) => `${path.join(".")} ${message}`) ?? [];
+  if (mode === "live" && options.sendsMail !== false && !given.SMTP_URL) {
+    problems.push("SMTP_URL is required when PROVIDER_KEY is set: smtp://… or console");
+  }
+  if (!parsed.success || problems.length > 0) {
+    throw new OperatorError(["These settings need fixing:", ...problems].join("\n  "));
+  }
+
+  const values = parsed.data;
+  const dataFolder = envPaths("football-news-scores", { suffix: "" }).data;
+  return {
+    mode,
+    host: values.HOST,
+    port: values.PORT,
+    publicUrl: values.PUBLIC_URL,
+    databaseUrl: values.DATABASE_URL ?? join(dataFolder, `${mode}.db`),
+    provider: {
+      url: values.PROVIDER_URL,
+      key: values.PROVIDER_KEY ?? "",
+      pollInterval: values.PROVIDER_POLL_SECONDS * SECOND,
+    },
+    news: { sourcesFile: values.NEWS_SOURCES, pollInterval: values.NEWS_POLL_SECONDS * SECOND },
+    mail: { smtpUrl: values.SMTP_URL ?? "console", from: values.MAIL_FROM },
+    tagger: values.TAGGER_URL ? { url: values.TAGGER_URL, model: values.TAGGER_MODEL } : undefined,
+    trustedProxies: values.TRUSTED_PROXIES,
+    requestsPerSecond: values.REQUESTS_PER_SECOND,
+    // The demo keeps its terminal clear for the sign-in mails that it prints.
+    logLevel: values.LOG_LEVEL ?? (mode === "live" ? "info" : "warn"),
+  };
+}

@@ -1,0 +1,46 @@
+import { cp, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
+import { brotliCompress, constants, gzip } from "node:zlib";
+import { build } from "esbuild";
+
+const root = fileURLToPath(new URL("..", import.meta.url));
+const dist = join(root, "dist");
+
+async function bundleCommandLine(): Promise<void> {
+  await build({
+    entryPoints: [join(root, "apps/server/src/cli/main.ts")],
+    outfile: join(dist, "cli.mjs"),
+    bundle: true,
+    platform: "node",
+    format: "esm",
+    target: "node20",
+    external: ["libsql", "pg"],
+    // Bundled CommonJS libraries still `require` Node's own modules.
+    banner: {
+      js: `#!/usr/bin/env node
+import { createRequire as createBundleRequire } from "node:module";
+const require = createBundleRequire(import.meta.url);`,
+    },
+    logLevel: "warning",
+  });
+}
+
+async function precompress(path: string): Promise<void> {
+  const bytes = await readFile(path);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
+  await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+async function copyWebApp(): Promise<void> {
+  const web = join(dist, "web");
+  await cp(join(root, "apps/mobile/dist/web"), web, { recursive: true });
+  const files = await readdir(web, { recursive: true });
+  const compressible = files.filter((file) => /\.(js|css|html|json|svg|ttf)$/.test(file));
+  await Promise.all(compressible.map((file) => precompress(join(web, file))));
+}
+
+await rm(dist, { recursive: true, force: true });
+await Promise.all([bundleCommandLine(), copyWebApp()]);
