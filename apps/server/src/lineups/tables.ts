@@ -1,1 +1,15 @@
-export interface LineupTables {}
+export interface LineupTables {
+  lineups: {
+    matchId: string;
+    teamId: string;
+    /** A `LineupReport` as JSON, with the names and numbers of that day. */
+    sheet: string;
+    /** The team's `PlayerFiguresReport`s as JSON. */
+    figures: string;
+  };
+  absences: {
+    matchId: string;
+    /** Both teams' `AbsenceReport`s as JSON. */
+    players: string;
+  };
+}
