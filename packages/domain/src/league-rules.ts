@@ -1,3 +1,4 @@
+import type { BoardQuery } from "./api/leaderboard";
 import { tidyDisplayName } from "./display-name";
 
 export const MIN_LEAGUE_NAME_LENGTH = 3;
@@ -30,4 +31,9 @@ export function readInviteCode(text: string): string | null {
 
 export function formatInviteCode(code: string): string {
   return `${code.slice(0, INVITE_CODE_LENGTH / 2)}-${code.slice(INVITE_CODE_LENGTH / 2)}`;
+}
+
+/** The table that a league plays for. */
+export function homeBoardOf({ competitionId }: { competitionId: string | null }): BoardQuery {
+  return competitionId === null ? { period: "overall" } : { period: "season", competitionId };
 }
