@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../navigation/not-found-screen";
+export { FeedScreen as default } from "../../features/feed/feed-screen";

@@ -1,0 +1,49 @@
+import type { Article } from "@football/domain/api/news";
+import { TeamBadge } from "@football/ui/avatar";
+import { Icon } from "@football/ui/icon";
+import { Row, type StackProps } from "@football/ui/stack";
+import { Image } from "expo-image";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+interface ArticleImageProps extends Omit<StackProps, "children"> {
+  article: Article;
+  large?: boolean;
+}
+
+/** The article's picture or, without one, a tinted panel with the badges of its teams. */
+export function ArticleImage({ article, large = false, ...frame }: ArticleImageProps): ReactNode {
+  const { imageUrl, teams } = article;
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const pictured = imageUrl !== null && imageUrl !== failedUrl;
+  const badges = teams.filter(({ badgeUrl }) => badgeUrl).slice(0, large ? 2 : 1);
+  return (
+    <Row
+      aria-hidden
+      justifyContent="center"
+      gap="$xl"
+      overflow="hidden"
+      backgroundColor={large ? "$navy" : "$track"}
+      {...frame}
+    >
+      {pictured ? (
+        <Image
+          source={imageUrl}
+          recyclingKey={imageUrl}
+          accessibilityLabel=""
+          priority={large ? "high" : "normal"}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailedUrl(imageUrl)}
+        />
+      ) : badges.length > 0 ? (
+        badges.map(({ id, name, badgeUrl }) => (
+          <TeamBadge key={id} name={name} imageUrl={badgeUrl} size={large ? 72 : 42} />
+        ))
+      ) : (
+        <Icon icon={Newspaper} size={large ? 56 : 28} color={large ? "onNavyMuted" : "outline"} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,113 @@
+import { useFeed } from "@football/client/news";
+import { type FeedFilter, feedFilters } from "@football/domain/feed-ranking";
+import { Chips } from "@football/ui/chips";
+import { EmptyState } from "@football/ui/empty-state";
+import { IconButton } from "@football/ui/icon-button";
+import { Screen } from "@football/ui/screen";
+import { Column, Row } from "@football/ui/stack";
+import { showToast } from "@football/ui/toast";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Search from "lucide-react-native/icons/search";
+import Star from "lucide-react-native/icons/star";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { QueryView } from "../../components/query-view";
+import { useLanguage } from "../../i18n/use-locale";
+import { useFollowedIds } from "../follows/use-follows";
+import { FeedSkeleton } from "./feed-skeleton";
+import { openSearch, PickTeams } from "./pick-teams";
+import { StoryList } from "./story-list";
+
+function EmptyFeed({
+  chip,
+  followsNothing,
+}: {
+  chip: FeedFilter;
+  followsNothing: boolean;
+}): ReactNode {
+  const { t } = useTranslation("feed");
+  if (chip !== "following") {
+    const title = chip === "transfers" ? t("empty.transfers") : t("empty.news");
+    return <EmptyState icon={Newspaper} title={title} hint={t("empty.hint")} />;
+  }
+  return (
+    <EmptyState
+      icon={Star}
+      title={followsNothing ? t("pickTeams.title") : t("empty.following")}
+      hint={followsNothing ? t("pickTeams.hint") : t("empty.followingHint")}
+      action={{ label: t("pickTeams.action"), onPress: openSearch }}
+    />
+  );
+}
+
+export function FeedScreen(): ReactNode {
+  const { t } = useTranslation(["feed", "common"]);
+  const [chip, setChip] = useState<FeedFilter>("all");
+  const [refreshing, setRefreshing] = useState(false);
+  const [refreshes, setRefreshes] = useState(0);
+  const language = useLanguage();
+  const teams = useFollowedIds("team");
+  const players = useFollowedIds("player");
+  const followsNothing = teams.length + players.length === 0;
+  const invites = followsNothing && chip === "all";
+  const feed = useFeed({ language, filter: invites ? "trending" : chip, teams, players });
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    const { isError } = await feed.refetch();
+    setRefreshing(false);
+    if (isError) showToast(t("refreshFailed"), { tone: "warning" });
+    else setRefreshes((count) => count + 1);
+  }
+
+  const actions = (
+    <Row>
+      {/* A browser has no pull to refresh. */}
+      {Platform.OS === "web" && (
+        <IconButton
+          icon={RotateCw}
+          label={t("refresh")}
+          disabled={refreshing}
+          onPress={() => void refresh()}
+        />
+      )}
+      <IconButton icon={Search} label={t("search")} onPress={openSearch} />
+    </Row>
+  );
+  const header = (
+    <Column paddingHorizontal="$lg" paddingTop="$xs" paddingBottom={invites ? "$md" : 0}>
+      {invites && <PickTeams />}
+    </Column>
+  );
+
+  return (
+    <Screen title={t("common:tabs.forYou")} action={actions}>
+      <Column paddingBottom="$xs">
+        <Chips
+          label={t("filter.label")}
+          options={feedFilters.map((value) => ({ value, label: t(`filter.${value}`) }))}
+          value={chip}
+          onChange={setChip}
+        />
+      </Column>
+      <QueryView query={feed} skeleton={<FeedSkeleton />}>
+        {(articles) => (
+          <StoryList
+            // Another list starts at its top.
+            key={`${chip} ${language} ${refreshes}`}
+            articles={articles}
+            header={header}
+            empty={<EmptyFeed chip={chip} followsNothing={followsNothing} />}
+            showsMoves={chip === "transfers"}
+            more={feed.more}
+            loadMore={feed.loadMore}
+            refreshing={refreshing}
+            onRefresh={() => void refresh()}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

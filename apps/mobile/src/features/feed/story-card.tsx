@@ -1,0 +1,50 @@
+import { Card } from "@football/ui/card";
+import { Column } from "@football/ui/stack";
+import { memo, type ReactNode } from "react";
+import { Headline } from "./headline";
+import { LeadHeadline } from "./lead-headline";
+import { Reason } from "./reason";
+import type { Story } from "./stories";
+import { TagRow } from "./tag-row";
+import { useTags } from "./use-tags";
+
+interface StoryCardProps extends Story {
+  lead: boolean;
+  /** Draws the transfer that the article reports, if any. */
+  showsMove: boolean;
+}
+
+export const StoryCard = memo(function StoryCard({
+  head,
+  others,
+  lead,
+  showsMove,
+}: StoryCardProps): ReactNode {
+  const tags = useTags(head);
+  const move = showsMove ? head.move : null;
+  const reason = <Reason article={head} tags={tags} onNavy={lead} />;
+  const hasFooter = move !== null || tags.length > 0;
+  return (
+    <Card
+      flush
+      role="article"
+      marginHorizontal="$lg"
+      marginBottom="$md"
+      borderRadius={lead ? "$feature" : "$tile"}
+    >
+      {lead ? (
+        <LeadHeadline article={head} kicker={reason} />
+      ) : (
+        <Headline article={head} kicker={reason} continued={hasFooter} />
+      )}
+      {hasFooter && (
+        <Column paddingHorizontal="$md" paddingTop={lead ? "$xs" : 0} paddingBottom="$xs">
+          {tags.length > 0 && <TagRow tags={tags} />}
+        </Column>
+      )}
+      {others.map((article, slot) => (
+        <Headline key={slot} article={article} brief divided />
+      ))}
+    </Card>
+  );
+});

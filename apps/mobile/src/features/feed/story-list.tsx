@@ -1,0 +1,71 @@
+import type { ArticleList } from "@football/client/news";
+import type { Article } from "@football/domain/api/news";
+import { Button } from "@football/ui/button";
+import { Column } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useScrollToTop } from "expo-router";
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { HeadlineSkeleton } from "./feed-skeleton";
+import { groupStories, type Story } from "./stories";
+import { StoryCard } from "./story-card";
+
+interface StoryListProps extends Pick<ArticleList, "more" | "loadMore"> {
+  articles: Article[];
+  header: ReactElement;
+  empty: ReactElement;
+  showsMoves: boolean;
+  refreshing: boolean;
+  onRefresh: () => void;
+}
+
+function ListEnd({ more, loadMore }: Pick<ArticleList, "more" | "loadMore">): ReactNode {
+  const { t } = useTranslation(["feed", "common"]);
+  return (
+    <Column gap="$md" paddingHorizontal="$lg" paddingBottom="$xl">
+      {more === "none" || more === "failed" ? (
+        <Text variant="small" muted centered paddingTop="$sm">
+          {more === "none" ? t("caughtUp") : t("moreFailed")}
+        </Text>
+      ) : (
+        <HeadlineSkeleton />
+      )}
+      {more === "failed" && (
+        <Button variant="outline" label={t("common:retry")} onPress={loadMore} />
+      )}
+    </Column>
+  );
+}
+
+const storyKey = ({ head }: Story): string => head.id;
+/** A card is recycled only into one of the same shape. */
+const storyShape = ({ others }: Story, index: number): string =>
+  index === 0 ? "lead" : others.length > 0 ? "group" : "single";
+
+export function StoryList(props: StoryListProps): ReactNode {
+  const { articles, header, empty, showsMoves, more, loadMore, refreshing, onRefresh } = props;
+  const list = useRef<FlashListRef<Story>>(null);
+  useScrollToTop(list);
+  return (
+    <FlashList
+      ref={list}
+      testID="feed-list"
+      data={groupStories(articles)}
+      keyExtractor={storyKey}
+      getItemType={storyShape}
+      renderItem={({ item, index }) => (
+        <StoryCard {...item} lead={index === 0} showsMove={showsMoves} />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={articles.length > 0 ? <ListEnd more={more} loadMore={loadMore} /> : null}
+      onEndReached={more === "failed" ? undefined : loadMore}
+      onEndReachedThreshold={2}
+      refreshing={refreshing}
+      onRefresh={onRefresh}
+      // Otherwise a refresh would put its new cards out of sight, above the old first one.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import type { RouteOutput } from "@football/domain/api";
+import type { Article, ArticlePage } from "@football/domain/api/news";
+import type { FeedFilter } from "@football/domain/feed-ranking";
+import type { Language } from "@football/domain/languages";
+import { MINUTE, SECOND } from "@football/domain/time";
+import {
+  type QueryClient,
+  type QueryKey,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useMemo } from "react";
+import { call } from "./call";
+import { freshness } from "./freshness";
+import { routeQuery } from "./route-query";
+
+type Page = RouteOutput<"GET /feed">;
+type FetchPage = (cursor: string | undefined, signal: AbortSignal) => Promise<Page>;
+
+export interface ArticleList {
+  data: Article[] | undefined;
+  error: unknown;
+  /** Starts again from a fresh first page. */
+  refetch: () => Promise<{ isError: boolean }>;
+  more: "none" | "available" | "loading" | "failed";
+  loadMore: () => void;
+}
+
+/** A reader who is past the first page keeps their place for this long. */
+const KEEP_PLACE = 30 * MINUTE;
+/** A server that has only just started has no news yet. */
+const RETRY_WHILE_EMPTY = 10 * SECOND;
+
+/**
+ * The first page is a query of its own, and the later ones hang from its cursor. So a refresh is
+ * one request however far the reader has scrolled, and only the first page is stored for offline.
+ */
+function useArticleList(queryKey: QueryKey, fetchPage: FetchPage): ArticleList {
+  const queryClient = useQueryClient();
+  const laterKey = (first: Page | undefined): QueryKey => [...queryKey, "after", first?.next];
+
+  const first = useQuery({
+    queryKey,
+    queryFn: ({ signal }) => fetchPage(undefined, signal),
+    staleTime: ({ state }) =>
+      queryClient.getQueryData(laterKey(state.data)) ? KEEP_PLACE : freshness.recent,
+    refetchInterval: ({ state }) => state.data?.items.length === 0 && RETRY_WHILE_EMPTY,
+  });
+  const later = useInfiniteQuery({
+    queryKey: laterKey(first.data),
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    initialPageParam: first.data?.next,
+    getNextPageParam: (page) => page.next,
+    enabled: false,
+    gcTime: 0,
+    meta: { stored: false },
+  });
+
+  const firstPage = first.data;
+  const laterPages = later.data?.pages;
+  const data = useMemo(
+    () => firstPage && withoutRepeats([firstPage, ...(laterPages ?? [])]),
+    [firstPage, laterPages],
+  );
+  const hasMore = (laterPages?.at(-1) ?? firstPage)?.next !== undefined;
+  return {
+    data,
+    error: first.error,
+    refetch: first.refetch,
+    more: later.isFetching ? "loading" : later.isError ? "failed" : hasMore ? "available" : "none",
+    loadMore() {
+      if (hasMore) void later.fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}
+
+/** An article that is tagged again between two pages can appear on both. */
+function withoutRepeats(pages: Page[]): Article[] {
+  const articles = pages.flatMap(({ items }) => items);
+  return [...new Map(articles.map((article) => [article.id, article])).values()];
+}
+
+export interface FeedChoice {
+  language: Language;
+  filter: FeedFilter;
+  teams: string[];
+  players: string[];
+}
+
+export function useFeed({ language, filter, teams, players }: FeedChoice): ArticleList {
+  // Trending is the same for everyone, so follows stay on the device.
+  const follows = filter === "trending" ? {} : { teams: teams.join(), players: players.join() };
+  const query = { language, filter, ...follows };
+  return useArticleList(["GET /feed", { query }], (cursor, signal) =>
+    call("GET /feed", { query: { ...query, cursor } }, signal),
+  );
+}
+
+export function useRelatedNews(
+  subject: "team" | "player",
+  id: string,
+  language: Language,
+): ArticleList {
+  const route = subject === "team" ? "GET /teams/:id/news" : "GET /players/:id/news";
+  return useArticleList([route, { params: { id }, query: { language } }], (cursor, signal) =>
+    call(route, { params: { id }, query: { language, cursor } }, signal),
+  );
+}
+
+function articleQuery(
+  id: string,
+  language: Language,
+): ReturnType<typeof routeQuery<"GET /articles/:id">> {
+  return routeQuery("GET /articles/:id", { params: { id }, query: { language } }, freshness.recent);
+}
+
+export function useArticle(id: string, language: Language): UseQueryResult<ArticlePage> {
+  return useQuery(articleQuery(id, language));
+}
+
+/** Lets an article's page open at once from its card, offline too, while its coverage loads. */
+export function primeArticle(queryClient: QueryClient, article: Article, language: Language): void {
+  const { queryKey } = articleQuery(article.id, language);
+  if (queryClient.getQueryData(queryKey)) return;
+  queryClient.setQueryData<ArticlePage>(queryKey, { ...article, coverage: [] }, { updatedAt: 0 });
+}
