@@ -1,4 +1,4 @@
-import commentary from "./commentary.json";
-import mail from "./mail.json";
+import commentary from "./commentary.json" with { type: "json" };
+import mail from "./mail.json" with { type: "json" };
 
 export default { commentary, mail };

@@ -10,6 +10,7 @@ export type Topic =
   | "lineups"
   | "matches"
   | "picks"
+  | "results"
   | "rumors"
   | "sessions"
   | "standings";
