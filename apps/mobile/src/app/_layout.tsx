@@ -1,1 +1,2 @@
 export { RootLayout as default } from "../navigation/root-layout";
+export { CrashScreen as ErrorBoundary } from "../navigation/crash-screen";

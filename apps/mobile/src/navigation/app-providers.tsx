@@ -7,6 +7,7 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { Provider } from "react-redux";
+import { describePage } from "../device/page";
 import type { AppData } from "../features/accounts/session";
 import { chooseLocale } from "../i18n/choose-locale";
 import { switchLocale } from "../i18n/i18n";
@@ -22,6 +23,7 @@ function Preferred({ children }: { children: ReactNode }): ReactNode {
   const locale = chooseLocale(language, useLocales());
 
   useEffect(() => void switchLocale(locale), [locale]);
+  useEffect(() => describePage(locale, theme), [locale, theme]);
 
   return (
     <ThemeProvider theme={theme}>

@@ -1,7 +1,13 @@
+import { useProfileSync } from "../features/accounts/use-session";
+import { useAlerts } from "../features/alerts/use-alerts";
 import { useConnectionWatcher } from "../features/connection/use-connection-watcher";
+import { useFollowSync } from "../features/follows/use-follow-sync";
 
 /** What runs on every screen. A component of its own, so that its updates redraw nothing. */
 export function BackgroundWork(): null {
   useConnectionWatcher();
+  useProfileSync();
+  useFollowSync();
+  useAlerts();
   return null;
 }

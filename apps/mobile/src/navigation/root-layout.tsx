@@ -6,12 +6,14 @@ import { type ReactNode, useEffect, useState } from "react";
 import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { loadFonts } from "../device/fonts";
+import { setUpPage } from "../device/page";
 import { StatusBanners } from "../features/connection/status-banners";
 import { type RunningApp, startApp } from "../start-app";
 import { AppProviders } from "./app-providers";
 import { BackgroundWork } from "./background-work";
 
 void SplashScreen.preventAutoHideAsync();
+setUpPage();
 
 function Frame(): ReactNode {
   const { top } = useSafeAreaInsets();
@@ -37,21 +39,22 @@ function Frame(): ReactNode {
 
 export function RootLayout(): ReactNode {
   const [app, setApp] = useState<RunningApp>();
+  const [failure, setFailure] = useState<unknown>();
 
   useEffect(() => {
     const starting = startApp();
-    void Promise.all([starting, loadFonts()]).then(([started]) => {
-      setApp(started);
-      void SplashScreen.hideAsync();
-    });
+    void Promise.all([starting, loadFonts()])
+      .then(([started]) => setApp(started), setFailure)
+      .finally(SplashScreen.hideAsync);
     return () => void starting.then(({ stop }) => stop());
   }, []);
 
+  if (failure) throw failure;
   if (!app) return null;
   return (
     <AppProviders app={app}>
-      <BackgroundWork />
       <Frame />
+      <BackgroundWork />
     </AppProviders>
   );
 }

@@ -2,22 +2,17 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 const REMEMBERED = 300;
 
-interface Bell {
-  matchId: string;
-  /** False mutes a match of a followed team. */
-  on: boolean;
-}
-
 interface AlertsState {
   deviceId: string | null;
+  /** Whether the system's permission prompt has been shown. */
+  asked: boolean;
   /** How far the server's alert log has been read. */
   cursor: string | null;
   /** The keys of the latest alerts raised on this device. */
   raised: string[];
-  bells: Bell[];
 }
 
-const initialState: AlertsState = { deviceId: null, cursor: null, raised: [], bells: [] };
+const initialState: AlertsState = { deviceId: null, asked: false, cursor: null, raised: [] };
 
 export const alertsSlice = createSlice({
   name: "alerts",
@@ -26,15 +21,15 @@ export const alertsSlice = createSlice({
     deviceIdChosen(state, { payload }: PayloadAction<string>) {
       state.deviceId = payload;
     },
+    permissionAsked(state) {
+      state.asked = true;
+    },
     alertLogRead(state, { payload }: PayloadAction<{ cursor: string; raised: string[] }>) {
       state.cursor = payload.cursor;
+      if (payload.raised.length === 0) return;
       state.raised = [...state.raised, ...payload.raised].slice(-REMEMBERED);
-    },
-    bellSet(state, { payload }: PayloadAction<Bell>) {
-      const others = state.bells.filter(({ matchId }) => matchId !== payload.matchId);
-      state.bells = [...others, payload].slice(-REMEMBERED);
     },
   },
 });
 
-export const { deviceIdChosen, alertLogRead, bellSet } = alertsSlice.actions;
+export const { deviceIdChosen, permissionAsked, alertLogRead } = alertsSlice.actions;

@@ -29,6 +29,14 @@ export function sameTarget(a: FollowTarget, b: FollowTarget): boolean {
   return a.targetType === b.targetType && a.targetId === b.targetId;
 }
 
+/** Sorted, so that the same follows always make the same query key. */
+export function selectFollowedIds(state: FollowsState, type: FollowTarget["targetType"]): string[] {
+  return state.items
+    .filter(({ targetType }) => targetType === type)
+    .map(({ targetId }) => targetId)
+    .sort();
+}
+
 function queue(state: FollowsState, target: FollowTarget, following: boolean): void {
   if (state.accountId === null) return;
   const { targetType, targetId } = target;

@@ -3,15 +3,22 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 interface SessionState {
   profile: UserProfile | null;
+  /** Where sign-in was opened. It is stored, since the mailed link may start the app afresh. */
+  returnTo: string | null;
 }
 
-const initialState: SessionState = { profile: null };
+const initialState: SessionState = { profile: null, returnTo: null };
 
 export const sessionSlice = createSlice({
   name: "session",
   initialState,
   reducers: {
-    signedIn: (_, { payload }: PayloadAction<UserProfile>) => ({ profile: payload }),
+    signInOpened(state, { payload }: PayloadAction<string>) {
+      state.returnTo = payload;
+    },
+    signedIn(state, { payload }: PayloadAction<UserProfile>) {
+      state.profile = payload;
+    },
     profileChanged(state, { payload }: PayloadAction<UserProfile>) {
       if (state.profile?.id === payload.id) state.profile = payload;
     },
@@ -22,4 +29,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, profileChanged, sessionExpired, signedOut } = sessionSlice.actions;
+export const { signInOpened, signedIn, profileChanged, sessionExpired, signedOut } = sessionSlice.actions;

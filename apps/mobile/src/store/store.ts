@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { combineSlices, configureStore, type EnhancedStore, type Reducer } from "@reduxjs/toolkit";
 import { persistReducer } from "redux-persist";
 import { alertsSlice } from "./alerts";
+import { bellsSlice } from "./bells";
 import { cacheReducer } from "./cache";
 import { draftsSlice } from "./drafts";
 import { followsSlice } from "./follows";
@@ -26,6 +27,7 @@ const reducer = combineSlices({
   drafts: persisted("drafts", draftsSlice.reducer),
   readArticles: persisted("readArticles", readArticlesSlice.reducer),
   alerts: persisted("alerts", alertsSlice.reducer),
+  bells: persisted("bells", bellsSlice.reducer),
   cache: persisted("cache", cacheReducer),
 });
 

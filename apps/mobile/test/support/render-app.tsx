@@ -34,7 +34,7 @@ export function storeSlice(name: string, state: object): Promise<void> {
 async function prepareDevice({ signedIn, follows = [], preferences }: Scene) {
   await AsyncStorage.clear();
   await storeSlice("preferences", { onboarded: true, ...preferences });
-  await storeSlice("follows", { items: follows });
+  await storeSlice("follows", { items: follows, accountId: signedIn ? testProfile.id : null });
   if (!signedIn) return;
   await storeSlice("session", { profile: testProfile });
   await saveToken("test-token");

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../navigation/not-found-screen";
+export { ProfileScreen as default } from "../../features/profile/profile-screen";

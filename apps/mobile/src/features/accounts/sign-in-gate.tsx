@@ -1,13 +1,20 @@
 import { EmptyState } from "@football/ui/empty-state";
-import { router } from "expo-router";
+import { router, useUnstableGlobalHref } from "expo-router";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useAppDispatch } from "../../store/hooks";
+import { signInOpened } from "../../store/session";
 import { useSignedIn } from "./use-profile";
 
 /** Opens sign-in, which comes back to the current screen. */
 export function useOpenSignIn(): () => void {
-  return () => router.push("/sign-in");
+  const dispatch = useAppDispatch();
+  const here = useUnstableGlobalHref();
+  return () => {
+    dispatch(signInOpened(here));
+    router.push("/sign-in");
+  };
 }
 
 interface SignInPromptProps {

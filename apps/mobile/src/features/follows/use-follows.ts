@@ -4,7 +4,7 @@ import { MAX_FOLLOWS } from "@football/domain/limits";
 import { showToast } from "@football/ui/toast";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
-import { type Followed, followed, sameTarget, unfollowed } from "../../store/follows";
+import { type Followed, followed, sameTarget, selectFollowedIds, unfollowed } from "../../store/follows";
 import { useAppSelector, useAppStore } from "../../store/hooks";
 
 export function teamTarget({ id, name, badgeUrl, national }: TeamSummary): Followed {
@@ -21,16 +21,8 @@ export function useFollows(): Followed[] {
   return useAppSelector((state) => state.follows.items);
 }
 
-/** Sorted, so that the same follows always make the same query key. */
 export function useFollowedIds(type: FollowTarget["targetType"]): string[] {
-  return useAppSelector(
-    (state) =>
-      state.follows.items
-        .filter(({ targetType }) => targetType === type)
-        .map(({ targetId }) => targetId)
-        .sort(),
-    shallowEqual,
-  );
+  return useAppSelector((state) => selectFollowedIds(state.follows, type), shallowEqual);
 }
 
 export function useFollowToggle(target: Followed): { following: boolean; toggle: () => void } {

@@ -1,0 +1,98 @@
+import * as Device from "expo-device";
+import * as Linking from "expo-linking";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { i18n } from "../i18n/i18n";
+import { type DeviceNotification, nearestReminders, type Permission, type Reminder } from "./notification";
+
+const CHANNEL = "matches";
+
+/** A phone shows its own banner over the open app, so no toast is needed beside it. */
+export const bannersOverApp: boolean = true;
+export const systemName: string = Device.osName ?? Platform.OS;
+export const openSystemSettings: (() => Promise<void>) | null = () => Linking.openSettings();
+
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+});
+
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: i18n.t("alerts:channel"),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+/** Android 13 reads "denied" before it has ever asked, and "can ask again" after one refusal. */
+export async function readPermission(askedBefore: boolean): Promise<Permission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return "granted";
+  return canAskAgain && !askedBefore ? "askable" : "denied";
+}
+
+export async function requestPermission(): Promise<void> {
+  // Android 13 shows no prompt until the app has a channel.
+  await createChannel();
+  await Notifications.requestPermissionsAsync();
+}
+
+function content({ title, body, path }: DeviceNotification): Notifications.NotificationContentInput {
+  return { title, body, sound: true, data: { path } };
+}
+
+export async function showNotification(key: string, notification: DeviceNotification): Promise<void> {
+  await createChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: key,
+    content: content(notification),
+    trigger: Platform.OS === "android" ? { channelId: CHANNEL } : null,
+  });
+}
+
+async function replaceReminders(reminders: readonly Reminder[]): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await createChannel();
+  for (const reminder of nearestReminders(reminders)) {
+    await Notifications.scheduleNotificationAsync({
+      content: content(reminder),
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: reminder.at,
+        channelId: CHANNEL,
+      },
+    });
+  }
+}
+
+let scheduling = Promise.resolve();
+
+/** Replaces all reminders with the nearest of these. They fire while the app is closed. */
+export function scheduleReminders(reminders: readonly Reminder[]): Promise<void> {
+  // One after another, or two overlapping calls would leave both sets behind.
+  scheduling = scheduling
+    .then(() => replaceReminders(reminders))
+    .catch(() => {
+      // iOS refuses to schedule without permission.
+    });
+  return scheduling;
+}
+
+/** Reports taps on notifications, including the one that started the app. Returns how to stop. */
+export function onNotificationOpened(listener: (path: string) => void): () => void {
+  function opened(response: Notifications.NotificationResponse | null): void {
+    const path = response?.notification.request.content.data?.path;
+    if (typeof path !== "string") return;
+    Notifications.clearLastNotificationResponse();
+    listener(path);
+  }
+  opened(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(opened);
+  return () => subscription.remove();
+}

@@ -1,0 +1,63 @@
+import { errorStatus, isOutage } from "@football/client/api-error";
+import { Button } from "@football/ui/button";
+import { TextField } from "@football/ui/text-field";
+import { showToast } from "@football/ui/toast";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useErrorMessage } from "../../components/use-error-message";
+import { FormIntro } from "./form-intro";
+import { useMailRequest } from "./use-mail-request";
+import type { Verification } from "./use-session";
+
+const CODE_LENGTH = 6;
+
+interface CodeFormProps {
+  email: string;
+  verification: Verification;
+  onChangeAddress: () => void;
+}
+
+export function CodeForm({ email, verification, onChangeAddress }: CodeFormProps): ReactNode {
+  const { t } = useTranslation("accounts");
+  const errorMessage = useErrorMessage();
+  const mail = useMailRequest();
+  const [code, setCode] = useState("");
+  const { mutate, reset, isPending, error } = verification;
+  const problem = isOutage(error) || errorStatus(error) === 429 ? errorMessage(error) : t("code.wrong");
+
+  function type(text: string): void {
+    setCode(text.replace(/\D/g, "").slice(0, CODE_LENGTH));
+    if (error) reset();
+  }
+
+  function submit(): void {
+    if (!isPending) mutate({ email, code });
+  }
+
+  function sendAgain(): void {
+    type("");
+    mail.mutate(email, {
+      onSuccess: () => showToast(t("code.sentAgain")),
+      onError: (failure) => showToast(errorMessage(failure), { tone: "danger" }),
+    });
+  }
+
+  return (
+    <>
+      <FormIntro title={t("code.title")} text={t("code.text", { email })} />
+      <TextField
+        label={t("code.label")}
+        value={code}
+        error={error ? problem : undefined}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="done"
+        onChangeText={type}
+        onSubmitEditing={submit}
+      />
+      <Button label={t("signIn")} busy={isPending} disabled={code.length < CODE_LENGTH} onPress={submit} />
+      <Button label={t("code.sendAgain")} variant="outline" busy={mail.isPending} onPress={sendAgain} />
+      <Button label={t("code.changeAddress")} variant="ghost" onPress={onChangeAddress} />
+    </>
+  );
+}

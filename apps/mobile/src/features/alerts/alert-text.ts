@@ -1,0 +1,43 @@
+import type { Alert } from "@football/domain/api/alerts";
+import type { Prediction } from "@football/domain/api/predictions";
+import type { DeviceNotification } from "../../device/notification";
+import { i18n } from "../../i18n/i18n";
+import { createNames } from "../../i18n/names";
+
+const symbols: Record<Alert["type"], string> = {
+  goal: "⚽",
+  correction: "❌",
+  red_card: "🟥",
+  kickoff: "⏱️",
+  full_time: "🏁",
+  lineups: "📋",
+};
+
+function clock({ minute, addedMinute }: Alert): string {
+  if (minute === null) return "";
+  return addedMinute ? ` (${minute}+${addedMinute}')` : ` (${minute}')`;
+}
+
+/** An alert in the language on screen, with the user's pick for the match if there is one. */
+export function describeAlert(alert: Alert, pick?: Prediction): DeviceNotification {
+  const t = i18n.getFixedT(null, "alerts");
+  const names = createNames(i18n.getFixedT(null, "names"));
+  const { type, homeTeam, awayTeam, homeScore, awayScore, teamId, playerName, matchId } = alert;
+
+  const beforePlay = type === "lineups" || type === "kickoff";
+  const middle = beforePlay ? "–" : `${homeScore}–${awayScore}`;
+  const minute = type === "goal" || type === "red_card" ? clock(alert) : "";
+  const title = `${symbols[type]} ${names.team(homeTeam)} ${middle} ${names.team(awayTeam)}${minute}`;
+
+  const team = [homeTeam, awayTeam].find(({ id }) => id === teamId);
+  const teamName = team && names.team(team);
+  const who = playerName && teamName ? `${playerName} (${teamName})` : (playerName ?? teamName);
+  const parts = [t(`event.${type}`), who];
+  if (pick && pick.state !== "void") {
+    parts.push(t("yourPick", { score: `${pick.homeGoals}–${pick.awayGoals}` }));
+    if (pick.points !== null) parts.push(t("points", { count: pick.points }));
+  }
+
+  const path = `/match/${matchId}${type === "lineups" ? "?tab=lineups" : ""}`;
+  return { title, body: parts.filter(Boolean).join(" · "), path };
+}

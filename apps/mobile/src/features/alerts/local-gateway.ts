@@ -1,0 +1,71 @@
+import { call } from "@football/client/call";
+import { alertKey, chooseAlerts } from "@football/domain/alert-choice";
+import type { Alert } from "@football/domain/api/alerts";
+import type { Language } from "@football/domain/languages";
+import { SECOND } from "@football/domain/time";
+import { readPermission } from "../../device/notifications";
+import { alertLogRead } from "../../store/alerts";
+import { selectFollowedIds } from "../../store/follows";
+import type { AppStore } from "../../store/store";
+import type { PushGateway } from "./push-gateway";
+
+export const ALERT_POLL_INTERVAL = 10 * SECOND;
+
+/** Polls the server's one alert log and picks from it here, so follows never leave the device. */
+export function createLocalGateway(store: AppStore): PushGateway {
+  let { alerts: prefs } = store.getState().preferences;
+  let registration: { deviceId: string; pushToken: string; language: Language } | undefined;
+
+  async function saveRegistration(): Promise<void> {
+    if (!registration) return;
+    const { deviceId, ...rest } = registration;
+    await call("PUT /devices/:deviceId", { params: { deviceId }, body: { ...rest, prefs } });
+  }
+
+  async function readLog(signal: AbortSignal): Promise<Alert[]> {
+    const after = store.getState().alerts.cursor ?? undefined;
+    const { items, cursor } = await call("GET /alerts", { query: { after } }, signal);
+    const { alerts, bells, follows } = store.getState();
+    const chosen = chooseAlerts(items, {
+      prefs,
+      teamIds: selectFollowedIds(follows, "team"),
+      bells: bells.items,
+      raised: alerts.raised,
+    });
+    store.dispatch(alertLogRead({ cursor, raised: chosen.map(alertKey) }));
+    return chosen;
+  }
+
+  return {
+    async register(deviceId, pushToken, language) {
+      registration = { deviceId, pushToken, language };
+      await saveRegistration();
+      return readPermission(store.getState().alerts.asked);
+    },
+
+    async setPrefs(changed) {
+      if (changed === prefs) return;
+      prefs = changed;
+      await saveRegistration();
+    },
+
+    onReceive(handler) {
+      const stopping = new AbortController();
+      let timer: ReturnType<typeof setTimeout> | undefined;
+
+      async function poll(): Promise<void> {
+        // After a failure the cursor is where it was, so the next poll misses nothing.
+        const chosen = await readLog(stopping.signal).catch(() => []);
+        if (stopping.signal.aborted) return;
+        timer = setTimeout(() => void poll(), ALERT_POLL_INTERVAL);
+        for (const alert of chosen) await handler(alert);
+      }
+
+      void poll();
+      return () => {
+        stopping.abort();
+        clearTimeout(timer);
+      };
+    },
+  };
+}

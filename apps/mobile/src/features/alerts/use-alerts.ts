@@ -1,0 +1,39 @@
+import { useOnline } from "@football/client/connection";
+import { getRandomBytes } from "expo-crypto";
+import { router } from "expo-router";
+import { useEffect, useState } from "react";
+import { onNotificationOpened, systemName } from "../../device/notifications";
+import { useLanguage } from "../../i18n/use-locale";
+import { deviceIdChosen } from "../../store/alerts";
+import { useAppSelector } from "../../store/hooks";
+import { useAppData } from "../accounts/use-session";
+import { createLocalGateway } from "./local-gateway";
+import { raiseAlert } from "./raise-alert";
+
+function newDeviceId(): string {
+  return Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, "0")).join("");
+}
+
+// A registration that fails is sent again when the connection returns, and at every start.
+function tryLater(): void {}
+
+/** Registers this device, raises its alerts on any screen, and opens the ones that are tapped. */
+export function useAlerts(): void {
+  const app = useAppData();
+  const [gateway] = useState(() => createLocalGateway(app.store));
+  const deviceId = useAppSelector((state) => state.alerts.deviceId);
+  const prefs = useAppSelector((state) => state.preferences.alerts);
+  const userId = useAppSelector((state) => state.session.profile?.id);
+  const language = useLanguage();
+  const online = useOnline();
+
+  useEffect(() => {
+    if (!deviceId) app.store.dispatch(deviceIdChosen(newDeviceId()));
+    else if (online) gateway.register(deviceId, `local:${systemName}:${deviceId}`, language).catch(tryLater);
+    // The server ties the device to whoever is signed in, so a change of user registers again.
+  }, [app, gateway, deviceId, language, online, userId]);
+
+  useEffect(() => void gateway.setPrefs(prefs).catch(tryLater), [gateway, prefs]);
+  useEffect(() => gateway.onReceive((alert) => raiseAlert(app, alert)), [app, gateway]);
+  useEffect(() => onNotificationOpened((path) => router.push(path)), []);
+}

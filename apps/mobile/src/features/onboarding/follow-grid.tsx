@@ -1,0 +1,79 @@
+import { Avatar, TeamBadge } from "@football/ui/avatar";
+import { PressableCard } from "@football/ui/card";
+import { EmptyState, type EmptyStateProps } from "@football/ui/empty-state";
+import { Icon } from "@football/ui/icon";
+import { Column } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import { space } from "@football/ui/theme";
+import { FlashList } from "@shopify/flash-list";
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { useNames } from "../../i18n/use-names";
+import type { Followed } from "../../store/follows";
+import { useFollowToggle } from "../follows/use-follows";
+
+export interface Candidate {
+  target: Followed;
+  /** A second line that tells namesakes apart. */
+  note?: string;
+}
+
+function Tile({ target, note }: Candidate): ReactNode {
+  const name = useNames().team(target);
+  const { following, toggle } = useFollowToggle(target);
+  const Picture = target.targetType === "team" ? TeamBadge : Avatar;
+  return (
+    <PressableCard
+      role="checkbox"
+      aria-checked={following}
+      flexGrow={1}
+      alignItems="center"
+      justifyContent="flex-start"
+      minHeight={116}
+      margin="$xs"
+      paddingTop="$md"
+      paddingBottom="$sm"
+      paddingHorizontal="$xxs"
+      borderRadius="$tile"
+      borderColor={following ? "$action" : "$divider"}
+      backgroundColor={following ? "$highlight" : "$card"}
+      onPress={toggle}
+    >
+      <Picture name={name} imageUrl={target.imageUrl} size={48} />
+      <Text variant="caption" weight="semibold" centered marginTop="$sm" maxWidth="100%">
+        {name}
+      </Text>
+      {note ? (
+        <Text variant="micro" muted centered maxWidth="100%">
+          {note}
+        </Text>
+      ) : null}
+      {following && (
+        <Column position="absolute" top={5} right={5} padding={3} borderRadius="$round" backgroundColor="$action">
+          <Icon icon={Check} size={13} color="onAction" />
+        </Column>
+      )}
+    </PressableCard>
+  );
+}
+
+interface FollowGridProps {
+  candidates: Candidate[];
+  empty: EmptyStateProps;
+}
+
+export function FollowGrid({ candidates, empty }: FollowGridProps): ReactNode {
+  if (candidates.length === 0) return <EmptyState {...empty} />;
+  return (
+    <FlashList
+      data={candidates}
+      numColumns={3}
+      keyExtractor={({ target }) => target.targetId}
+      renderItem={({ item }) => <Tile {...item} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: space.lg - space.xs, paddingBottom: space.md }}
+    />
+  );
+}
