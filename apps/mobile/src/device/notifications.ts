@@ -3,7 +3,12 @@ import * as Linking from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { i18n } from "../i18n/i18n";
-import { type DeviceNotification, nearestReminders, type Permission, type Reminder } from "./notification";
+import {
+  type DeviceNotification,
+  nearestReminders,
+  type Permission,
+  type Reminder,
+} from "./notification";
 
 const CHANNEL = "matches";
 
@@ -43,11 +48,18 @@ export async function requestPermission(): Promise<void> {
   await Notifications.requestPermissionsAsync();
 }
 
-function content({ title, body, path }: DeviceNotification): Notifications.NotificationContentInput {
+function content({
+  title,
+  body,
+  path,
+}: DeviceNotification): Notifications.NotificationContentInput {
   return { title, body, sound: true, data: { path } };
 }
 
-export async function showNotification(key: string, notification: DeviceNotification): Promise<void> {
+export async function showNotification(
+  key: string,
+  notification: DeviceNotification,
+): Promise<void> {
   await createChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: key,

@@ -1,5 +1,10 @@
 import { DAY } from "@football/domain/time";
-import { type DeviceNotification, nearestReminders, type Permission, type Reminder } from "./notification";
+import {
+  type DeviceNotification,
+  nearestReminders,
+  type Permission,
+  type Reminder,
+} from "./notification";
 
 export const bannersOverApp: boolean = false;
 export const systemName: string = "web";

@@ -35,5 +35,7 @@ export function describePage(locale: string, theme: ThemeName): void {
   documentElement.lang = locale;
   documentElement.style.colorScheme = theme;
   documentElement.style.backgroundColor = themes[theme].background;
-  document.querySelector("meta[name=theme-color]")?.setAttribute("content", themes[theme].background);
+  document
+    .querySelector("meta[name=theme-color]")
+    ?.setAttribute("content", themes[theme].background);
 }

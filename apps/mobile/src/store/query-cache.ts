@@ -12,7 +12,8 @@ const SAVE_DELAY = 1000;
 function snapshot(queryClient: QueryClient): CacheState["queries"] {
   const { queries } = dehydrate(queryClient, {
     // A reply stays worth keeping when the attempt to refresh it has failed.
-    shouldDehydrateQuery: ({ state }) =>
+    shouldDehydrateQuery: ({ state, meta }) =>
+      meta?.stored !== false &&
       state.status !== "pending" &&
       state.data !== undefined &&
       Date.now() - state.dataUpdatedAt < MAX_AGE,

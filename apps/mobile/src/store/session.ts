@@ -29,4 +29,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signInOpened, signedIn, profileChanged, sessionExpired, signedOut } = sessionSlice.actions;
+export const { signInOpened, signedIn, profileChanged, sessionExpired, signedOut } =
+  sessionSlice.actions;

@@ -1,4 +1,4 @@
-import { errorStatus, isOutage } from "@football/client/api-error";
+import { errorCode } from "@football/client/api-error";
 import { Button } from "@football/ui/button";
 import { TextField } from "@football/ui/text-field";
 import { showToast } from "@football/ui/toast";
@@ -23,7 +23,7 @@ export function CodeForm({ email, verification, onChangeAddress }: CodeFormProps
   const mail = useMailRequest();
   const [code, setCode] = useState("");
   const { mutate, reset, isPending, error } = verification;
-  const problem = isOutage(error) || errorStatus(error) === 429 ? errorMessage(error) : t("code.wrong");
+  const problem = errorCode(error) === "invalid_code" ? t("code.wrong") : errorMessage(error);
 
   function type(text: string): void {
     setCode(text.replace(/\D/g, "").slice(0, CODE_LENGTH));
@@ -31,7 +31,7 @@ export function CodeForm({ email, verification, onChangeAddress }: CodeFormProps
   }
 
   function submit(): void {
-    if (!isPending) mutate({ email, code });
+    if (!isPending && code.length === CODE_LENGTH) mutate({ email, code });
   }
 
   function sendAgain(): void {
@@ -55,8 +55,18 @@ export function CodeForm({ email, verification, onChangeAddress }: CodeFormProps
         onChangeText={type}
         onSubmitEditing={submit}
       />
-      <Button label={t("signIn")} busy={isPending} disabled={code.length < CODE_LENGTH} onPress={submit} />
-      <Button label={t("code.sendAgain")} variant="outline" busy={mail.isPending} onPress={sendAgain} />
+      <Button
+        label={t("signIn")}
+        busy={isPending}
+        disabled={code.length < CODE_LENGTH}
+        onPress={submit}
+      />
+      <Button
+        label={t("code.sendAgain")}
+        variant="outline"
+        busy={mail.isPending}
+        onPress={sendAgain}
+      />
       <Button label={t("code.changeAddress")} variant="ghost" onPress={onChangeAddress} />
     </>
   );

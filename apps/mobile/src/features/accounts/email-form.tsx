@@ -1,4 +1,4 @@
-import { errorStatus } from "@football/client/api-error";
+import { errorCode, errorStatus } from "@football/client/api-error";
 import { Button } from "@football/ui/button";
 import { TextField } from "@football/ui/text-field";
 import { type ReactNode, useState } from "react";
@@ -17,7 +17,11 @@ export function EmailForm({ email: lastEmail, onSent }: EmailFormProps): ReactNo
   const errorMessage = useErrorMessage();
   const [email, setEmail] = useState(lastEmail);
   const { mutate, reset, isPending, error } = useMailRequest();
-  const problem = errorStatus(error) === 400 ? t("email.invalid") : errorMessage(error);
+
+  function problem(): string {
+    if (errorCode(error) === "mail_unavailable") return t("email.notSent");
+    return errorStatus(error) === 400 ? t("email.invalid") : errorMessage(error);
+  }
 
   function send(): void {
     if (!isPending) mutate(email, { onSuccess: () => onSent(email.trim()) });
@@ -29,7 +33,7 @@ export function EmailForm({ email: lastEmail, onSent }: EmailFormProps): ReactNo
       <TextField
         label={t("email.label")}
         value={email}
-        error={error ? problem : undefined}
+        error={error ? problem() : undefined}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

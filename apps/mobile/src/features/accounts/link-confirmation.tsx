@@ -1,4 +1,4 @@
-import { errorStatus, isOutage } from "@football/client/api-error";
+import { errorCode } from "@football/client/api-error";
 import { Button } from "@football/ui/button";
 import { Notice } from "@football/ui/notice";
 import { router } from "expo-router";
@@ -27,7 +27,7 @@ export function LinkConfirmation({ token, verification }: LinkConfirmationProps)
     router.setParams({ token: undefined });
   }
 
-  if (error && !isOutage(error) && errorStatus(error) !== 429) {
+  if (errorCode(error) === "invalid_link") {
     return (
       <>
         <FormIntro title={t("link.spentTitle")} text={t("link.spentText")} />

@@ -1,5 +1,10 @@
-import { errorStatus } from "@football/client/api-error";
-import { isDisplayName, MAX_DISPLAY_NAME_LENGTH, MIN_DISPLAY_NAME_LENGTH, tidyDisplayName } from "@football/domain/display-name";
+import { errorCode } from "@football/client/api-error";
+import {
+  isDisplayName,
+  MAX_DISPLAY_NAME_LENGTH,
+  MIN_DISPLAY_NAME_LENGTH,
+  tidyDisplayName,
+} from "@football/domain/display-name";
 import { Button } from "@football/ui/button";
 import { TextField } from "@football/ui/text-field";
 import { type ReactNode, useState } from "react";
@@ -30,7 +35,7 @@ export function NameForm({ name, onChange, onSaved }: NameFormProps): ReactNode 
       {
         onSuccess: onSaved,
         onError: (error) =>
-          setProblem(errorStatus(error) === 409 ? t("name.taken") : errorMessage(error)),
+          setProblem(errorCode(error) === "name_taken" ? t("name.taken") : errorMessage(error)),
       },
     );
   }

@@ -2,7 +2,12 @@ import { call } from "@football/client/call";
 import { freshness } from "@football/client/freshness";
 import type { RouteInput, RouteOutput } from "@football/domain/api";
 import type { UserProfile } from "@football/domain/api/accounts";
-import { useMutation, type UseMutationResult, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useAppStore } from "../../store/hooks";
 import { profileChanged } from "../../store/session";

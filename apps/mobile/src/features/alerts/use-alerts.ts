@@ -29,7 +29,8 @@ export function useAlerts(): void {
 
   useEffect(() => {
     if (!deviceId) app.store.dispatch(deviceIdChosen(newDeviceId()));
-    else if (online) gateway.register(deviceId, `local:${systemName}:${deviceId}`, language).catch(tryLater);
+    else if (online)
+      gateway.register(deviceId, `local:${systemName}:${deviceId}`, language).catch(tryLater);
     // The server ties the device to whoever is signed in, so a change of user registers again.
   }, [app, gateway, deviceId, language, online, userId]);
 

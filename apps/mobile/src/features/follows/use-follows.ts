@@ -4,7 +4,13 @@ import { MAX_FOLLOWS } from "@football/domain/limits";
 import { showToast } from "@football/ui/toast";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
-import { type Followed, followed, sameTarget, selectFollowedIds, unfollowed } from "../../store/follows";
+import {
+  type Followed,
+  followed,
+  sameTarget,
+  selectFollowedIds,
+  unfollowed,
+} from "../../store/follows";
 import { useAppSelector, useAppStore } from "../../store/hooks";
 
 export function teamTarget({ id, name, badgeUrl, national }: TeamSummary): Followed {

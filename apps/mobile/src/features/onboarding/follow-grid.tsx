@@ -49,7 +49,14 @@ function Tile({ target, note }: Candidate): ReactNode {
         </Text>
       ) : null}
       {following && (
-        <Column position="absolute" top={5} right={5} padding={3} borderRadius="$round" backgroundColor="$action">
+        <Column
+          position="absolute"
+          top={5}
+          right={5}
+          padding={3}
+          borderRadius="$round"
+          backgroundColor="$action"
+        >
           <Icon icon={Check} size={13} color="onAction" />
         </Column>
       )}

@@ -40,7 +40,11 @@ export function LanguageStep(): ReactNode {
               onPress={() => dispatch(preferencesChanged({ language: value }))}
             >
               <Text variant="title">{label}</Text>
-              <Icon icon={chosen ? CircleCheck : Circle} size={22} color={chosen ? "action" : "outline"} />
+              <Icon
+                icon={chosen ? CircleCheck : Circle}
+                size={22}
+                color={chosen ? "action" : "outline"}
+              />
             </PressableCard>
           );
         })}

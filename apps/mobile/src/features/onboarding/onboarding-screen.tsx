@@ -20,7 +20,12 @@ const steps = [LanguageStep, TeamsStep, PlayersStep, AlertsStep];
 function Progress({ index }: { index: number }): ReactNode {
   const { t } = useTranslation("onboarding");
   return (
-    <Row role="img" aria-label={t("progress", { step: index + 1, steps: steps.length })} flex={1} gap="$xs">
+    <Row
+      role="img"
+      aria-label={t("progress", { step: index + 1, steps: steps.length })}
+      flex={1}
+      gap="$xs"
+    >
       {steps.map((_, position) => (
         <Column
           key={position}
@@ -62,14 +67,25 @@ export function OnboardingScreen(): ReactNode {
   return (
     <Column flex={1} paddingBottom={insets.bottom} backgroundColor="$background">
       <Row minHeight={56} gap="$sm" paddingLeft={index > 0 ? "$xs" : "$lg"} paddingRight="$xs">
-        {index > 0 && <IconButton icon={ChevronLeft} label={t("common:back")} onPress={() => setIndex(index - 1)} />}
+        {index > 0 && (
+          <IconButton
+            icon={ChevronLeft}
+            label={t("common:back")}
+            onPress={() => setIndex(index - 1)}
+          />
+        )}
         <Progress index={index} />
         <Button label={t("skip")} variant="ghost" onPress={next} />
       </Row>
       <Column flex={1}>
         <Step />
       </Column>
-      <Column paddingHorizontal="$lg" paddingVertical="$md" borderTopWidth={1} borderColor="$divider">
+      <Column
+        paddingHorizontal="$lg"
+        paddingVertical="$md"
+        borderTopWidth={1}
+        borderColor="$divider"
+      >
         <Button
           label={last ? t("alerts:permission.allow") : t("continue")}
           minHeight={52}

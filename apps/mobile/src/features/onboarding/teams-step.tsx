@@ -42,7 +42,12 @@ function TeamsByCompetition(): ReactNode {
 
   return (
     <>
-      <Chips label={t("common:tabs.competitions")} options={options} value={competitionId} onChange={setCompetitionId} />
+      <Chips
+        label={t("common:tabs.competitions")}
+        options={options}
+        value={competitionId}
+        onChange={setCompetitionId}
+      />
       <QueryView key={competitionId} query={teams}>
         {({ items }) => (
           <FollowGrid

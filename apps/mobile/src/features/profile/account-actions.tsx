@@ -22,8 +22,18 @@ export function AccountActions(): ReactNode {
   return (
     <>
       <SectionTitle title={t("account")} />
-      <Button label={t("signOut")} variant="outline" icon={LogOut} busy={signOut.isPending} onPress={() => signOut.mutate()} />
-      <Button label={t("deletion.open")} variant="dangerOutline" onPress={() => setConfirming(true)} />
+      <Button
+        label={t("signOut")}
+        variant="outline"
+        icon={LogOut}
+        busy={signOut.isPending}
+        onPress={() => signOut.mutate()}
+      />
+      <Button
+        label={t("deletion.open")}
+        variant="dangerOutline"
+        onPress={() => setConfirming(true)}
+      />
       <ConfirmDialog
         open={confirming}
         title={t("deletion.title")}

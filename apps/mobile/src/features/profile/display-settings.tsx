@@ -32,7 +32,12 @@ export function DisplaySettings(): ReactNode {
       <SectionTitle title={t("settings")} />
       <Card gap="$sm" padding="$md">
         <Text variant="label">{t("language")}</Text>
-        <SegmentedTabs label={t("language")} options={languageOptions} value={language} onChange={chooseLanguage} />
+        <SegmentedTabs
+          label={t("language")}
+          options={languageOptions}
+          value={language}
+          onChange={chooseLanguage}
+        />
         <Text variant="label" marginTop="$sm">
           {t("theme.title")}
         </Text>

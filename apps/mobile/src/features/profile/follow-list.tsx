@@ -42,7 +42,14 @@ function FollowRow({ target, divided }: { target: Followed; divided: boolean }):
         subtitle={t(`follows.${target.targetType}`)}
         divided={divided}
         leading={<Picture name={name} imageUrl={target.imageUrl} size={34} />}
-        action={<IconButton icon={X} color="muted" label={t("follows.removeName", { name })} onPress={remove} />}
+        action={
+          <IconButton
+            icon={X}
+            color="muted"
+            label={t("follows.removeName", { name })}
+            onPress={remove}
+          />
+        }
         onPress={() => router.push(`/${target.targetType}/${target.targetId}`)}
       />
     </SwipeRow>
@@ -55,14 +62,24 @@ export function FollowList(): ReactNode {
   const [unfolded, setUnfolded] = useState(false);
   const shown = unfolded ? follows : follows.slice(0, SHOWN_AT_FIRST);
   const add = (
-    <Button label={t("follows.add")} variant="ghost" icon={Plus} paddingRight={0} onPress={() => router.push("/search")} />
+    <Button
+      label={t("follows.add")}
+      variant="ghost"
+      icon={Plus}
+      paddingRight={0}
+      onPress={() => router.push("/search")}
+    />
   );
   return (
     <>
       <SectionTitle title={t("follows.title")} action={add} paddingTop={0} marginBottom={-10} />
       <Card flush>
         {shown.map((target, index) => (
-          <FollowRow key={`${target.targetType}/${target.targetId}`} target={target} divided={index > 0} />
+          <FollowRow
+            key={`${target.targetType}/${target.targetId}`}
+            target={target}
+            divided={index > 0}
+          />
         ))}
         {shown.length < follows.length && (
           <Button

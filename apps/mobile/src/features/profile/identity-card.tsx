@@ -52,9 +52,19 @@ export function IdentityCard({ profile }: { profile: UserProfile }): ReactNode {
             {profile.email}
           </Text>
         </Column>
-        <IconButton icon={Pencil} label={t("changeName")} color="onNavy" onPress={() => setEditing(true)} />
+        <IconButton
+          icon={Pencil}
+          label={t("changeName")}
+          color="onNavy"
+          onPress={() => setEditing(true)}
+        />
       </Card>
-      <Sheet open={editing} title={t("changeName")} closeLabel={t("common:close")} onClose={() => setEditing(false)}>
+      <Sheet
+        open={editing}
+        title={t("changeName")}
+        closeLabel={t("common:close")}
+        onClose={() => setEditing(false)}
+      >
         <NameForm name={typedName ?? profile.displayName} onChange={setTypedName} onSaved={saved} />
       </Sheet>
     </>
