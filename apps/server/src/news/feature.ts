@@ -1,5 +1,40 @@
+import { HOUR, SECOND } from "@football/domain/time";
 import type { Context, Feature } from "../context";
+import type { Job } from "../jobs/job";
+import { pruneArticles } from "./articles";
+import { createFeedFetcher } from "./feeds/fetch-feed";
+import { createPipeline, type Pipeline } from "./ingest/pipeline";
+import { createPollJob } from "./ingest/poll-job";
+import { addNewsRoutes } from "./routes";
 
-export function newsFeature(_context: Context): Feature {
-  return {};
+/** A first import changes the catalogue for hours, so retagging rests in proportion to its cost. */
+function createRetagJob(pipeline: Pipeline): Job {
+  const job: Job = {
+    name: "retag-articles",
+    interval: SECOND,
+    async run(signal) {
+      const started = performance.now();
+      await pipeline.retag(signal);
+      job.interval = Math.max(SECOND, 2 * (performance.now() - started));
+    },
+  };
+  return job;
+}
+
+export function newsFeature(context: Context): Feature {
+  return {
+    routes: (router) => addNewsRoutes(router, context),
+    jobs() {
+      const pipeline = createPipeline(context);
+      const prune = async (): Promise<void> => {
+        pipeline.forgetOldStories();
+        await pruneArticles(context);
+      };
+      return [
+        createRetagJob(pipeline),
+        createPollJob(context, createFeedFetcher(context.now), pipeline),
+        { name: "prune-articles", interval: HOUR, run: prune },
+      ];
+    },
+  };
 }

@@ -1,0 +1,114 @@
+import { DAY } from "@football/domain/time";
+import type { Context } from "../../context";
+import { inBatches } from "../../database/batches";
+import { createStoryIndex, STORY_WINDOW, type StoryIndex } from "../../stories/story-index";
+import { splitIds } from "../articles";
+import type { FeedItem } from "../feeds/parse-feed";
+import type { Source } from "../sources/sources";
+import type { ArticleRow } from "../tables";
+import { type Draft, draftArticles } from "./drafts";
+import { loadReader, type Reader } from "./reader";
+import { type FinishedArticle, storeArticles } from "./store";
+
+/** Articles first seen within this time are tagged again when the catalogue changes. */
+const RETAG_WINDOW = STORY_WINDOW + DAY;
+/** Small enough that requests are not kept waiting behind one batch. */
+const BATCH_SIZE = 25;
+
+export interface Pipeline {
+  /** Takes a feed's new and edited items through tag → story → rumor → store. */
+  ingest(source: Source, items: FeedItem[], signal: AbortSignal): Promise<void>;
+  /** Tags recent articles again if the catalogue has changed since they were tagged. */
+  retag(signal: AbortSignal): Promise<void>;
+  forgetOldStories(): void;
+}
+
+interface Desk {
+  reader: Reader;
+  stories: StoryIndex;
+  catalogVersion: number;
+}
+
+/** Runs tasks one at a time, in the order given. */
+function createQueue(): (task: () => Promise<unknown>) => Promise<unknown> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(() => {});
+    return result;
+  };
+}
+
+const oldestFirst = (a: Draft, b: Draft): number => a.publishedAt - b.publishedAt;
+
+export function createPipeline(context: Context): Pipeline {
+  const { db, changes, now } = context;
+  // In turn, so that no article is stored with an old catalogue's tags just after a retagging.
+  const inTurn = createQueue();
+  let current: Desk | undefined;
+
+  async function publish(
+    { reader, stories }: Desk,
+    drafts: Draft[],
+    signal: AbortSignal,
+  ): Promise<void> {
+    const finished: FinishedArticle[] = [];
+    for (const draft of drafts.toSorted(oldestFirst)) {
+      const reading = await reader.read(draft, signal);
+      signal.throwIfAborted();
+      const { tags } = reading;
+      const storyId = tags.football ? stories.assign({ ...draft, ...tags }) : draft.id;
+      finished.push({ draft, ...reading, storyId });
+    }
+    await storeArticles(context, finished);
+  }
+
+  /** Rebuilds the stories, and publishes again each recent article that now reads differently. */
+  async function reread(desk: Desk, signal: AbortSignal): Promise<void> {
+    const recent = await db
+      .selectFrom("articles")
+      .selectAll()
+      .where("firstSeenAt", ">", now() - RETAG_WINDOW)
+      .orderBy("publishedAt")
+      .execute();
+    const outdated: ArticleRow[] = [];
+    await inBatches(recent, BATCH_SIZE, async (rows) => {
+      signal.throwIfAborted();
+      for (const row of rows) {
+        if (desk.reader.embeddedReading(row) !== row.embeddedReading) outdated.push(row);
+        else if (row.football) restoreStory(desk.stories, row);
+      }
+    });
+    await inBatches(outdated, BATCH_SIZE, (rows) => publish(desk, rows, signal));
+  }
+
+  async function updateDesk(signal: AbortSignal): Promise<Desk> {
+    const catalogVersion = changes.version(["catalog"]);
+    if (current?.catalogVersion === catalogVersion) return current;
+    const reader = await loadReader(context, current?.reader);
+    if (reader === current?.reader) return (current = { ...current, catalogVersion });
+    const desk = { reader, stories: createStoryIndex(), catalogVersion };
+    await reread(desk, signal);
+    return (current = desk);
+  }
+
+  return {
+    ingest: (source, items, signal) =>
+      // Feeds list the newest first, and a story should open with its oldest article.
+      inBatches(items.toReversed(), BATCH_SIZE, (batch) =>
+        inTurn(async () => {
+          const desk = current ?? (await updateDesk(signal));
+          await publish(desk, await draftArticles(db, source, batch, now()), signal);
+        }),
+      ),
+    async retag(signal) {
+      await inTurn(() => updateDesk(signal));
+    },
+    forgetOldStories: () => current?.stories.forgetBefore(now() - RETAG_WINDOW),
+  };
+}
+
+function restoreStory(stories: StoryIndex, row: ArticleRow): void {
+  const ids = { teamIds: splitIds(row.teamIds), playerIds: splitIds(row.playerIds) };
+  stories.restore({ ...row, ...ids }, row.storyId);
+}

@@ -1,0 +1,73 @@
+import { hash } from "node:crypto";
+import type { Context } from "../../context";
+import type { Database } from "../../database/schema";
+import { createTagger } from "../../tagging/tagger";
+import { createTaggingStep } from "../../tagging/tagging-step";
+import type { ArticleText, TaggingCatalog, Tags } from "../../tagging/types";
+import type { Draft } from "./drafts";
+
+export interface Reading {
+  tags: Tags;
+  embeddedReading: string;
+}
+
+/** Tags articles against one state of the catalogue. */
+export interface Reader {
+  catalogDigest: string;
+  read(draft: Draft, signal: AbortSignal): Promise<Reading>;
+  /** Cheap, and tells whether `read` is worth asking again. */
+  embeddedReading(draft: Draft): string;
+}
+
+function digest(value: unknown): string {
+  return hash("sha1", JSON.stringify(value), "base64url");
+}
+
+export function textOf({ title, lead, language }: Draft): ArticleText {
+  return { title, text: lead, language };
+}
+
+export async function loadTaggingCatalog(db: Database): Promise<TaggingCatalog> {
+  const teams = await db
+    .selectFrom("teams")
+    .select(["id", "name", "country", "national"])
+    .orderBy("id")
+    .execute();
+  const players = await db
+    .selectFrom("players")
+    .select(["id", "name", "fullName", "teamId", "nationality"])
+    .orderBy("id")
+    .execute();
+  return { teams: teams.map((team) => ({ ...team, national: team.national === 1 })), players };
+}
+
+/** Gives `previous` back when no name has changed since. */
+export async function loadReader(context: Context, previous?: Reader): Promise<Reader> {
+  const { db, settings, fetch, log } = context;
+  const catalog = await loadTaggingCatalog(db);
+  const catalogDigest = digest(catalog);
+  if (catalogDigest === previous?.catalogDigest) return previous;
+
+  const embedded = createTagger(catalog);
+  const model =
+    settings.tagger &&
+    createTaggingStep(catalog, {
+      url: settings.tagger.url,
+      name: settings.tagger.model,
+      fetch: fetch as typeof globalThis.fetch,
+      onFailure: (err) =>
+        log.warn({ err }, "the language model failed; the embedded tagger served"),
+    });
+
+  return {
+    catalogDigest,
+    async read(draft, signal) {
+      const tags = embedded.tag(textOf(draft));
+      return {
+        tags: (await model?.tag(textOf(draft), signal)) ?? tags,
+        embeddedReading: digest(tags),
+      };
+    },
+    embeddedReading: (draft) => digest(embedded.tag(textOf(draft))),
+  };
+}

@@ -1,0 +1,70 @@
+import { sql } from "kysely";
+import type { DataContext } from "../../context";
+import { reviseArticles } from "../articles";
+import type { ArticleRow } from "../tables";
+import { type Draft, editable } from "./drafts";
+import { type Reading } from "./reader";
+
+export interface FinishedArticle extends Reading {
+  draft: Draft;
+  storyId: string;
+}
+
+const rewritten = [
+  ...editable,
+  "summary",
+  "category",
+  "football",
+  "teamIds",
+  "playerIds",
+  "embeddedReading",
+  "storyId",
+  "revision",
+] satisfies (keyof ArticleRow)[];
+
+function toRow(
+  { draft, tags, embeddedReading, storyId }: FinishedArticle,
+  revision: number,
+): ArticleRow {
+  return {
+    ...draft,
+    summary: tags.summary,
+    category: tags.category,
+    football: Number(tags.football),
+    teamIds: tags.teamIds.join(),
+    playerIds: tags.playerIds.join(),
+    embeddedReading,
+    storyId,
+    shownIn: revision,
+    hiddenIn: null,
+    revision,
+  };
+}
+
+/** Writes new and changed articles with their rumor reports. A hidden one stays hidden. */
+export async function storeArticles(
+  context: DataContext,
+  articles: FinishedArticle[],
+): Promise<void> {
+  if (articles.length === 0) return;
+  await reviseArticles(context, async (trx, revision) => {
+    await trx
+      .insertInto("articles")
+      .values(articles.map((article) => toRow(article, revision)))
+      .onConflict((conflict) =>
+        conflict.column("id").doUpdateSet((eb) => ({
+          ...Object.fromEntries(rewritten.map((column) => [column, sql.ref(`excluded.${column}`)])),
+          // One that turns out to be football after all arrives now, for readers who are paging.
+          shownIn: eb
+            .case()
+            .when("articles.football", "=", 1)
+            .then(eb.ref("articles.shownIn"))
+            .else(eb.ref("excluded.shownIn"))
+            .end(),
+        })),
+      )
+      .returning(["id", "hiddenIn"])
+      .execute();
+    return { rumorsChanged: false };
+  });
+}

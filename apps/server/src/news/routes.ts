@@ -1,0 +1,47 @@
+import type { DataContext } from "../context";
+import { notFound } from "../http/api-error";
+import { JsonText } from "../http/reply";
+import type { Router } from "../http/router";
+import { findArticle } from "./articles";
+import type { ArticleIndex } from "./ranking/article-index";
+import type { PageRequest } from "./ranking/feed-page";
+import { createEdition } from "./serve/edition";
+import { type IndexedArticle, loadArticleIndex, toIndexed } from "./serve/indexed-articles";
+
+const topics = ["articles", "catalog", "rumors"] as const;
+
+export function addNewsRoutes(router: Router, context: DataContext): void {
+  const { db, changes, now } = context;
+  const articleIndex = changes.derive<ArticleIndex<IndexedArticle>>(["articles"], (previous) =>
+    loadArticleIndex(context, previous),
+  );
+  const edition = changes.derive(topics, async () => {
+    const teamRows = await db.selectFrom("teams").selectAll().execute();
+    const teams = new Map(
+      teamRows.map((team) => [team.id, { ...team, national: team.national === 1 }]),
+    );
+    const playerRows = await db.selectFrom("players").selectAll().execute();
+    const players = new Map(playerRows.map((player) => [player.id, player]));
+    const moveOf = (): null => null;
+    return createEdition({ index: await articleIndex(), teams, players, moveOf }, now);
+  });
+  const page = async (request: PageRequest): Promise<JsonText> =>
+    new JsonText((await edition()).page(request));
+
+  // Never a cached route: its keys are addresses, and these hold a guest's follows.
+  router.route("GET /feed", ({ query }) => page(query));
+
+  router.cached("GET /teams/:id/news", { topics }, ({ params, query }) =>
+    page({ ...query, filter: "latest", teams: [params.id], players: [] }),
+  );
+
+  router.cached("GET /players/:id/news", { topics }, ({ params, query }) =>
+    page({ ...query, filter: "latest", teams: [], players: [params.id] }),
+  );
+
+  router.cached("GET /articles/:id", { topics }, async ({ params, query }) => {
+    const row = await findArticle(db, "id", params.id);
+    if (!row?.football || row.hiddenIn !== null) throw notFound("article");
+    return (await edition()).articlePage(toIndexed(row), query.language);
+  });
+}
