@@ -1,55 +1,76 @@
-import { foldText } from "@football/domain/fold-text";
-import type { ArticleField, Mention, Tagger, TaggingCatalog } from "./types";
+import { createModel, type Model, type Weights } from "./linear-model";
+import { link, type Link } from "./linker/link";
+import { readNameUsage, type NameCounts, type NameUsage } from "./linker/name-usage";
+import { indexPlayers } from "./linker/player-names";
+import { read, type Reading } from "./linker/reading";
+import { indexTeams } from "./linker/team-names";
+import classifierWeights from "./classifiers.weights.json";
+import nameCounts from "./names.weights.json";
+import { summarise } from "./summary";
+import { topicFeatures } from "./topic";
+import type { ArticleText, Mention, OtherName, Tagger, TaggingCatalog } from "./types";
 
-const transferWords = /\b(transfer|signs?|loan|bid|fichaje|traspaso|cesion|reforco|mercato)\b/;
-const sentences = new Intl.Segmenter("en", { granularity: "sentence" });
+export type ClassifierName = "team" | "player" | "football" | "women" | "transfer";
 
-function wordsOf(text: string): RegExpExecArray[] {
-  return [...text.matchAll(/[\p{L}\p{N}]+/gu)];
+/** Everything that training produces. */
+export interface Learned {
+  names: NameCounts;
+  classifiers: Record<ClassifierName, Weights>;
 }
 
-function keyOf(words: RegExpExecArray[]): string {
-  return words.map((word) => foldText(word[0])).join(" ");
+const committed: Learned = { names: nameCounts, classifiers: classifierWeights };
+
+export function createReader(
+  catalog: TaggingCatalog,
+  usage: NameUsage,
+): (article: ArticleText) => Reading {
+  const teams = indexTeams(catalog);
+  const names = { teams, players: indexPlayers(catalog.players, teams.byId, usage) };
+  return (article) => read(article, names, usage);
+}
+
+function placeOf({ words }: Reading, { from, to }: Link): Pick<Mention, "field" | "start" | "end"> {
+  const { field = "title", start = 0 } = words[from] ?? {};
+  return { field, start, end: words[to - 1]?.end ?? start };
+}
+
+function idsOf(mentions: readonly Mention[], kind: Mention["kind"]): string[] {
+  return [...new Set(mentions.filter((mention) => mention.kind === kind).map(({ id }) => id))];
 }
 
 /** The embedded AI step. Build a new one when the catalogue changes. */
-export function createTagger(catalog: TaggingCatalog): Tagger {
-  const names = new Map<string, Pick<Mention, "kind" | "id">>();
-  for (const { id, name } of catalog.players)
-    names.set(keyOf(wordsOf(name)), { kind: "player", id });
-  for (const { id, name } of catalog.teams) names.set(keyOf(wordsOf(name)), { kind: "team", id });
-
-  function mentionsIn(field: ArticleField, text: string): Mention[] {
-    const words = wordsOf(text);
-    return words.flatMap((first, index) => {
-      for (let length = 4; length > 0; length--) {
-        const last = words[index + length - 1];
-        const entity = last && names.get(keyOf(words.slice(index, index + length)));
-        if (entity)
-          return { ...entity, field, start: first.index, end: last.index + last[0].length };
-      }
-      return [];
-    });
-  }
+export function createTagger(catalog: TaggingCatalog, learned = committed): Tagger {
+  const readArticle = createReader(catalog, readNameUsage(learned.names));
+  const model = (name: ClassifierName): Model => createModel(learned.classifiers[name]);
+  const linkModels = { team: model("team"), player: model("player") };
+  const [isFootball, isWomen, isTransfer] = [model("football"), model("women"), model("transfer")];
 
   return {
-    tag({ title, text }) {
-      const mentions = [...mentionsIn("title", title), ...mentionsIn("text", text)];
-      const idsOf = (kind: Mention["kind"]): string[] => [
-        ...new Set(mentions.filter((mention) => mention.kind === kind).map(({ id }) => id)),
-      ];
+    tag(article) {
+      const reading = readArticle(article);
+      const links = link(reading, linkModels);
+      const topic = topicFeatures(reading, links);
+      const football = isFootball(topic) >= 0.5;
+      const women = football && isWomen(topic) >= 0.5;
+
+      const mentions: Mention[] = [];
+      const otherNames: OtherName[] = [];
+      for (const each of football ? links : []) {
+        const { kind, id } = each;
+        const place = placeOf(reading, each);
+        if (id !== null && !women)
+          mentions.push({ kind: kind === "team" ? kind : "player", id, ...place });
+        else otherNames.push({ kind: kind === "player" ? "name" : kind, ...place });
+      }
       return {
-        teamIds: idsOf("team"),
-        playerIds: idsOf("player"),
-        category: transferWords.test(foldText(`${title} ${text}`)) ? "transfer" : "news",
-        football: true,
-        women: false,
-        summary: [...sentences.segment(text)]
-          .slice(0, 2)
-          .map(({ segment }) => segment)
-          .join("")
-          .trim(),
+        teamIds: idsOf(mentions, "team"),
+        playerIds: idsOf(mentions, "player"),
+        category: football && isTransfer(topic) >= 0.5 ? "transfer" : "news",
+        football,
+        women,
+        summary: summarise(article.title, article.text),
         mentions,
+        otherNames,
       };
     },
   };

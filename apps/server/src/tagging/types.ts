@@ -42,6 +42,11 @@ export interface Mention {
   end: number;
 }
 
+/** A name that gives no tag: a team outside the catalogue, a coach or official, or anyone else. */
+export interface OtherName extends Omit<Mention, "kind" | "id"> {
+  kind: "team" | "coach" | "name";
+}
+
 export interface Tags {
   /** In order of first mention. Empty for other sports and for women's football. */
   teamIds: string[];
@@ -53,6 +58,7 @@ export interface Tags {
   summary: string;
   /** In reading order, the title's first. */
   mentions: Mention[];
+  otherNames?: OtherName[];
 }
 
 export interface Tagger {

@@ -1,0 +1,31 @@
+/** The names of the signs that are present. */
+export type Features = string[];
+export type Weights = Record<string, number>;
+
+/** Logistic regression: the probability that the features give. */
+export type Model = (features: Features) => number;
+
+export const BIAS = "bias";
+
+export function sigmoid(score: number): number {
+  return 1 / (1 + Math.exp(-score));
+}
+
+export function createModel(weights: Weights): Model {
+  const weightOf = new Map(Object.entries(weights));
+  const bias = weightOf.get(BIAS) ?? 0;
+  return (features) =>
+    sigmoid(features.reduce((score, feature) => score + (weightOf.get(feature) ?? 0), bias));
+}
+
+/** The names of the conditions that hold. */
+export function present(conditions: Record<string, boolean | undefined>): Features {
+  const features: Features = [];
+  for (const name in conditions) if (conditions[name]) features.push(name);
+  return features;
+}
+
+/** A count as steps ("fame>0", "fame>3"), so that a rare size borrows from the smaller ones. */
+export function steps(name: string, value: number, limits: readonly number[]): Features {
+  return limits.filter((limit) => value > limit).map((limit) => `${name}>${limit}`);
+}

@@ -1,0 +1,156 @@
+import { clubAffixes, speaks } from "../lexicon/known-teams";
+import { present, steps, type Features } from "../linear-model";
+import { wordSet } from "../words";
+import { besideOf, cuesAround, looksLikeName, neighbourOf, type Reading } from "./reading";
+import type { Span } from "./spans";
+import type { Team, TeamName } from "./team-names";
+
+export interface TeamCandidate {
+  team: Team;
+  features: Features;
+}
+
+/** What the article makes plain before the doubtful names are weighed. */
+interface Setting {
+  /** The spans in which each team has a name that is its alone. */
+  plainlyNamed: Map<Team, Span[]>;
+  /** The clubs, past or present, of the players it names. */
+  playersClubs: Set<string>;
+  nationCount: number;
+  topics: Features;
+}
+
+const venueWords = wordSet("estadio stade stadium arena aeroporto aeropuerto cidade ciudad ville");
+const sideWords = wordSet(
+  "b ii c u sub women ladies femenino femeni feminino feminin feminines juvenil academy youth espoirs under",
+);
+
+function settingOf({ spans, cues, words, usage }: Reading): Setting {
+  const plainlyNamed = new Map<Team, Span[]>();
+  const playersClubs = new Set<string>();
+  for (const span of spans) {
+    const [name, rival] = span.teams.filter(({ doubtful }) => !doubtful);
+    if (name?.form === "name" && !rival) {
+      plainlyNamed.set(name.team, [...(plainlyNamed.get(name.team) ?? []), span]);
+    }
+    if (span.teams.length > 0) continue;
+    for (const club of usage.alone(span.key).clubs) playersClubs.add(club);
+    for (const { player, form } of span.players.length <= 2 ? span.players : []) {
+      if (form === "given" || form === "middle") continue;
+      for (const club of [player.team?.name ?? "", ...player.use.clubs]) playersClubs.add(club);
+    }
+  }
+  const titleCues = cues.filter((_, index) => words[index]?.field === "title");
+  return {
+    plainlyNamed,
+    playersClubs,
+    nationCount: [...plainlyNamed.keys()].filter(({ national }) => national).length,
+    topics: [...new Set(titleCues.flat())].map((cue) => `title:${cue}`),
+  };
+}
+
+/** Signs that the words are part of something else: a person, a ground, a youth side. */
+function surroundings(reading: Reading, span: Span): Features {
+  const { words, cues, spanAt, usage, language } = reading;
+  const isStranger = (index: number | undefined): index is number =>
+    index !== undefined &&
+    looksLikeName(reading, index) &&
+    !spanAt[index]?.teams.length &&
+    !clubAffixes.has(words[index]?.key ?? "");
+  const before = neighbourOf(reading, span, -1);
+  const after = neighbourOf(reading, span, 1);
+  const adjoins = before === span.from - 1 && words[span.from]?.gap === "space";
+  const [previous, next] = [besideOf(reading, span, -1), besideOf(reading, span, 1)];
+  const nearby = cues.slice(Math.max(0, span.from - 4), span.to + 2).flat();
+  return present({
+    afterName: adjoins && isStranger(before),
+    afterGivenName: adjoins && usage.asGiven(words[span.from - 1]?.key ?? "") > 2,
+    beforeName: isStranger(after) && words[after]?.gap === "space",
+    affix: clubAffixes.has(previous) || clubAffixes.has(next),
+    venue: words
+      .slice(Math.max(0, span.from - 3), span.from)
+      .some(({ key }) => venueWords.has(key)),
+    otherSide: sideWords.has(next),
+    youthNearby: nearby.includes("youth"),
+    commonWord: span.to === span.from + 1 && usage.isCommonWord(span.key, language),
+    besideTeam: previous.endsWith("TEAM") || next.endsWith("TEAM"),
+    besideNumber: previous.endsWith("NUMBER") || next.endsWith("NUMBER"),
+  });
+}
+
+function wording(reading: Reading, span: Span, kind: string): Features {
+  const previous = besideOf(reading, span, -1);
+  const earlier =
+    previous === "STOP" ? "" : besideOf(reading, { ...span, from: span.from - 1 }, -1);
+  return [
+    `${reading.language}<${previous}`,
+    `<${earlier} ${previous}`,
+    `>${besideOf(reading, span, 1)}`,
+    ...cuesAround(reading, span, 1),
+    ...cuesAround(reading, span, 4),
+  ].map((feature) => `${kind} ${feature}`);
+}
+
+function supportOf(name: TeamName, span: Span, reading: Reading, setting: Setting): Features {
+  const { team } = name;
+  const elsewhere = [...setting.plainlyNamed].filter(([, spans]) =>
+    spans.some(({ key }) => key !== span.key),
+  );
+  return present({
+    namedElsewhere: elsewhere.some(([other]) => other === team),
+    playerNamed: setting.playersClubs.has(team.name),
+    compatriotNamed: elsewhere.some(([other]) => other !== team && other.country === team.country),
+    homePress: speaks(team.country, reading.language),
+  });
+}
+
+const supportValues: Record<string, number> = {
+  namedElsewhere: 6,
+  playerNamed: 2,
+  compatriotNamed: 2,
+  homePress: 1.5,
+};
+
+function standingOf({ team, doubtful, form }: TeamName, support: Features): number {
+  const value = support.reduce((sum, feature) => sum + (supportValues[feature] ?? 0), 0);
+  return value - team.rank - (doubtful ? 2 : 0) - (form === "shortened" ? 1 : 0);
+}
+
+/** For each span, the team that it most likely means if it means one, with the evidence. */
+export function teamCandidates(reading: Reading): Map<Span, TeamCandidate> {
+  const setting = settingOf(reading);
+  const candidates = new Map<Span, TeamCandidate>();
+  for (const span of reading.spans) {
+    const [best] = span.teams
+      .map((name) => ({ name, support: supportOf(name, span, reading, setting) }))
+      .sort(
+        (one, other) => standingOf(other.name, other.support) - standingOf(one.name, one.support),
+      );
+    if (!best) continue;
+    const { team, form, doubtful } = best.name;
+    const kind = team.national ? "nation" : "club";
+    const sort = `${kind} ${form}${doubtful ? "?" : ""}`;
+    const features = [
+      sort,
+      `alias:${reading.language} ${span.key}`,
+      ...[...best.support, ...surroundings(reading, span)].flatMap((sign) => [
+        sign,
+        `${sort} ${sign}`,
+      ]),
+      ...(form === "nickname" ? [] : wording(reading, span, kind)),
+      ...setting.topics.map((topic) => `${kind} ${topic}`),
+      ...(team.national
+        ? steps("nations", setting.nationCount, [1, 2])
+        : [
+            ...steps("rank", team.rank, [1, 2, 3]),
+            ...present({
+              hasSquad: team.hasSquad,
+              severalWords: span.to > span.from + 1,
+              alsoPlayer: span.players.length > 0,
+            }),
+          ]),
+    ];
+    candidates.set(span, { team, features });
+  }
+  return candidates;
+}

@@ -1,0 +1,83 @@
+import { createModel, type Model, type Weights } from "@football/server/tagging/linear-model";
+import { link, linkTeams } from "@football/server/tagging/linker/link";
+import { readNameUsage, type NameCounts } from "@football/server/tagging/linker/name-usage";
+import { playerCandidates } from "@football/server/tagging/linker/player-evidence";
+import type { Reading } from "@football/server/tagging/linker/reading";
+import { teamCandidates } from "@football/server/tagging/linker/team-evidence";
+import { createReader, type Learned } from "@football/server/tagging/tagger";
+import { topicFeatures } from "@football/server/tagging/topic";
+import type { TaggingCatalog } from "@football/server/tagging/types";
+import { fitLogistic, type Example, type Fitting } from "./fit-logistic";
+import { abbreviated, textOf, type ArticleRow } from "./material";
+
+const linkFitting: Fitting = { leastUses: 2, penaltyOf: () => 1 };
+// Single words are many and rare, so they are trusted less than the summary signs.
+const topicFitting: Fitting = { leastUses: 3, penaltyOf: (name) => (name.startsWith("#") ? 1 : 3) };
+
+function teamExamples(reading: Reading, { teams = [] }: ArticleRow): Example[] {
+  return [...teamCandidates(reading).values()].flatMap(({ team, features }) =>
+    team.id === null ? [] : { features, positive: teams.includes(team.id) },
+  );
+}
+
+function playerExamples(
+  reading: Reading,
+  { players = [] }: ArticleRow,
+  teamModel: Model,
+): Example[] {
+  const teams = new Set(linkTeams(reading, teamModel).map(({ team }) => team));
+  return [...playerCandidates(reading, teams).values()].map(({ player, features }) => ({
+    features,
+    positive: players.includes(player.id),
+  }));
+}
+
+export function fitClassifiers(
+  rows: readonly ArticleRow[],
+  catalog: TaggingCatalog,
+  names: NameCounts,
+): Learned["classifiers"] {
+  const usage = readNameUsage(names);
+  const read = createReader(catalog, usage);
+  const readAbbreviated = createReader(abbreviated(catalog, false), usage);
+  const linked = rows.filter(({ teams, football, women }) => teams && football && !women);
+
+  const team = fitLogistic(
+    linked.flatMap((row) => teamExamples(read(textOf(row)), row)),
+    linkFitting,
+  );
+  const teamModel = createModel(team);
+  const player = fitLogistic(
+    linked.flatMap((row) => [
+      ...playerExamples(read(textOf(row)), row, teamModel),
+      // Only a catalogue of initials shows what "M. Neuer" beside "Manuel Neuer" is worth.
+      ...playerExamples(readAbbreviated(textOf(row)), row, teamModel).filter(({ features }) =>
+        features.includes("whole before:initial"),
+      ),
+    ]),
+    linkFitting,
+  );
+
+  const models = { team: teamModel, player: createModel(player) };
+  const topics = rows.map((row) => {
+    const reading = read(textOf(row));
+    return { row, features: topicFeatures(reading, link(reading, models)) };
+  });
+  const fitTopic = (labelOf: (row: ArticleRow) => boolean | undefined): Weights =>
+    fitLogistic(
+      topics.flatMap(({ row, features }) => {
+        const positive = labelOf(row);
+        return positive === undefined ? [] : { features, positive };
+      }),
+      topicFitting,
+    );
+  return {
+    team,
+    player,
+    football: fitTopic(({ football }) => football),
+    women: fitTopic(({ football, women }) => (football ? women : undefined)),
+    transfer: fitTopic(({ football, category }) =>
+      football === false || !category ? undefined : category === "transfer",
+    ),
+  };
+}

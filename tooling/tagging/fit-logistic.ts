@@ -1,0 +1,63 @@
+import { BIAS, sigmoid, type Features, type Weights } from "@football/server/tagging/linear-model";
+
+export interface Example {
+  features: Features;
+  positive: boolean;
+  weight?: number;
+}
+
+export interface Fitting {
+  /** How hard a feature's weight is pulled towards zero. */
+  penaltyOf: (feature: string) => number;
+  /** Rarer features are left out. */
+  leastUses: number;
+}
+
+const STEPS = 250;
+const STEP_SIZE = 0.5;
+const SMALLEST_WEIGHT = 0.03;
+
+/** L2-regularised logistic regression by full-batch AdaGrad, so the result is repeatable. */
+export function fitLogistic(examples: readonly Example[], fitting: Fitting): Weights {
+  const uses = new Map<string, number>();
+  for (const { features } of examples) {
+    for (const feature of features) uses.set(feature, (uses.get(feature) ?? 0) + 1);
+  }
+  const names = [
+    BIAS,
+    ...[...uses]
+      .filter(([, count]) => count >= fitting.leastUses)
+      .map(([name]) => name)
+      .sort(),
+  ];
+  const indexOf = new Map(names.map((name, index) => [name, index]));
+  const rows = examples.map(({ features, positive, weight = 1 }) => ({
+    columns: Int32Array.from([0, ...features.flatMap((feature) => indexOf.get(feature) ?? [])]),
+    target: Number(positive),
+    weight,
+  }));
+  const penalties = Float64Array.from(names, (name) =>
+    name === BIAS ? 0 : fitting.penaltyOf(name),
+  );
+  const weights = new Float64Array(names.length);
+  const squares = new Float64Array(names.length).fill(1);
+
+  for (let step = 0; step < STEPS; step++) {
+    const slopes = weights.map((weight, column) => weight * penalties[column]!);
+    for (const { columns, target, weight } of rows) {
+      let score = 0;
+      for (const column of columns) score += weights[column]!;
+      const error = weight * (sigmoid(score) - target);
+      for (const column of columns) slopes[column]! += error;
+    }
+    slopes.forEach((slope, column) => {
+      squares[column]! += slope * slope;
+      weights[column]! -= (STEP_SIZE * slope) / Math.sqrt(squares[column]!);
+    });
+  }
+  return Object.fromEntries(
+    names
+      .map((name, column) => [name, Number(weights[column]!.toFixed(2))] as const)
+      .filter(([, weight]) => Math.abs(weight) >= SMALLEST_WEIGHT),
+  );
+}
