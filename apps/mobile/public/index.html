@@ -32,6 +32,9 @@
       #root {
         display: flex;
       }
+      button {
+        text-align: start;
+      }
     </style>
   </head>
   <body>

@@ -47,7 +47,7 @@ export function Button({
       gap="$sm"
       paddingHorizontal="$md"
       paddingVertical="$sm"
-      borderRadius="$card"
+      borderRadius="$box"
       borderWidth={1}
       borderColor={edge ? `$${edge}` : "transparent"}
       backgroundColor={fill ? `$${fill}` : "transparent"}

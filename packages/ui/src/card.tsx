@@ -6,7 +6,7 @@ const surface = {
   backgroundColor: "$card",
   borderColor: "$divider",
   borderWidth: 1,
-  borderRadius: "$card",
+  borderRadius: "$box",
   padding: "$lg",
 } as const;
 

@@ -17,7 +17,7 @@ interface NoticeProps {
 export function Notice({ icon, tone = "info", title, message, children }: NoticeProps): ReactNode {
   const { fill, text } = tones[tone];
   return (
-    <Column gap="$md" padding="$md" borderRadius="$card" backgroundColor={`$${fill}`}>
+    <Column gap="$md" padding="$md" borderRadius="$box" backgroundColor={`$${fill}`}>
       <Row gap="$sm" alignItems="flex-start">
         <Icon icon={icon} size={18} color={text} />
         <Column flex={1} gap="$xxs">

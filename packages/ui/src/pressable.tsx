@@ -9,7 +9,6 @@ const platformDefaults = isWeb
       backgroundColor: "transparent",
       borderWidth: 0,
       padding: 0,
-      textAlign: "left",
       focusVisibleStyle: {
         outlineColor: "$action",
         outlineStyle: "solid",

@@ -24,7 +24,7 @@ export function SegmentedTabs<Value extends string>({
         role="tablist"
         aria-label={label}
         flexGrow={1}
-        borderRadius="$card"
+        borderRadius="$box"
         backgroundColor="$track"
       >
         {options.map((option) => {

@@ -15,7 +15,7 @@ export const tamaguiConfig = createTamagui({
   themes,
   tokens: createTokens({
     space: { ...space, true: space.md },
-    radius: { ...radius, true: radius.card },
+    radius: { ...radius, true: radius.box },
     size: { tap: TAP_SIZE, true: TAP_SIZE },
     zIndex: { true: 0 },
   }),

@@ -26,7 +26,7 @@ export function TextField(props: TextFieldProps): ReactNode {
       <Row
         gap="$sm"
         paddingLeft="$md"
-        borderRadius="$card"
+        borderRadius="$box"
         borderWidth={1}
         borderColor={focused ? "$action" : restingEdge}
         boxShadow={focused ? "0 0 0 1px $action" : undefined}

@@ -98,10 +98,11 @@ export const tones = {
 export type Tone = keyof typeof tones;
 
 export const space = { xxs: 2, xs: 4, sm: 7, md: 13, lg: 18, xl: 24, xxl: 32 };
+/** No name here may also be a colour's: Tamagui would take the colour. */
 export const radius = {
   badge: 5,
   segment: 7,
-  card: 9,
+  box: 9,
   tile: 12,
   feature: 16,
   pill: 28,

@@ -22,7 +22,7 @@ function ToastCard({ toast: shown, index, handleClose }: ToastItemRenderProps): 
     <Toast.Item toast={shown} index={index} unstyled position="absolute" left={0} right={0}>
       <Pressable
         padding="$md"
-        borderRadius="$card"
+        borderRadius="$box"
         borderWidth={1}
         borderColor={`$${text}`}
         backgroundColor={`$${fill}`}

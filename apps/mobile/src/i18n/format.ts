@@ -1,6 +1,6 @@
 import type { Locale } from "@football/domain/languages";
 import { MINUTE } from "@football/domain/time";
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+import { toZonedTime } from "date-fns-tz/toZonedTime";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
@@ -49,10 +49,9 @@ export function createFormat({ locale, timeZone, uses24hourClock, now }: FormatS
   const percents = new Intl.NumberFormat(locale, { style: "percent" });
   const clock = (uses24hourClock ?? locale !== "es-419") ? "HH:mm" : "h:mm\u00a0a";
 
+  // `formatInTimeZone` does the same, but imports all of date-fns.
   const time: Format["time"] = (instant) =>
-    timeZone
-      ? formatInTimeZone(instant, timeZone, clock, options)
-      : format(instant, clock, options);
+    format(timeZone ? toZonedTime(instant, timeZone) : instant, clock, options);
 
   const day: Format["day"] = (instant) => {
     const distance = differenceInCalendarDays(instant, now());

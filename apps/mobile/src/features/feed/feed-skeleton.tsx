@@ -10,7 +10,7 @@ export function HeadlineSkeleton(): ReactNode {
         <Skeleton width="75%" />
         <Skeleton width="40%" height={10} marginTop="$xs" />
       </Column>
-      <Skeleton width={84} height={72} borderRadius="$card" />
+      <Skeleton width={84} height={72} borderRadius="$box" />
     </Row>
   );
 }

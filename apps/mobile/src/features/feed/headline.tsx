@@ -47,7 +47,7 @@ export function Headline({ article, kicker, brief, divided, continued }: Headlin
             article={article}
             width={84}
             height={72}
-            borderRadius="$card"
+            borderRadius="$box"
             opacity={read ? 0.5 : 1}
           />
         )}
