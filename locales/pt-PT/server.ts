@@ -1,4 +1,5 @@
 import commentary from "./commentary.json" with { type: "json" };
 import mail from "./mail.json" with { type: "json" };
+import names from "./names.json" with { type: "json" };
 
-export default { commentary, mail };
+export default { commentary, mail, names };

@@ -1,7 +1,7 @@
 // The provider names everything in English. A name that is not known here is shown as it came.
 import type { Position } from "@football/domain/api/catalog";
 import { supportedCompetitions } from "@football/domain/competitions";
-import { foldText } from "@football/domain/fold-text";
+import { countryKey, nameKey } from "@football/domain/country-key";
 import type { TFunction } from "i18next";
 
 export interface Names {
@@ -16,26 +16,6 @@ export interface Names {
   position: (position: Position) => string;
 }
 
-const countryAliases: Record<string, string> = {
-  azerbaidjan: "azerbaijan",
-  bosnia: "bosnia-herzegovina",
-  "bosnia-and-herzegovina": "bosnia-herzegovina",
-  "cape-verde-islands": "cape-verde",
-  "china-pr": "china",
-  "congo-dr": "dr-congo",
-  "cote-d-ivoire": "ivory-coast",
-  "czech-republic": "czechia",
-  "fyr-macedonia": "north-macedonia",
-  "ir-iran": "iran",
-  "korea-republic": "south-korea",
-  macedonia: "north-macedonia",
-  "rep-of-ireland": "ireland",
-  "republic-of-ireland": "ireland",
-  "trinidad-and-tobago": "trinidad-tobago",
-  turkey: "turkiye",
-  usa: "united-states",
-};
-
 /** Stages that hold a number or a letter. */
 const numberedStages = [
   [/^group (\w{1,2})$/i, "numbered.group"],
@@ -46,24 +26,19 @@ const numberedStages = [
   [/^(\d+)$/, "numbered.matchday"],
 ] as const;
 
-function slug(name: string): string {
-  return foldText(name).replace(/[^a-z0-9]+/g, "-");
-}
-
 export function createNames(t: TFunction<"names">): Names {
   const lookUp = (key: string, fallback: string): string => t(key, { defaultValue: fallback });
   const supported = (id: string): { name: string; country: string } | undefined =>
     supportedCompetitions.find((competition) => competition.id === id);
 
-  const country: Names["country"] = (name) =>
-    lookUp(`country.${countryAliases[slug(name)] ?? slug(name)}`, name);
+  const country: Names["country"] = (name) => lookUp(`country.${countryKey(name)}`, name);
 
   function stage(name: string): string {
     for (const [pattern, key] of numberedStages) {
       const value = pattern.exec(name)?.[1];
       if (value) return t(key, { value });
     }
-    return lookUp(`stage.${slug(name)}`, name);
+    return lookUp(`stage.${nameKey(name)}`, name);
   }
 
   return {
