@@ -19,10 +19,10 @@ export function trendScore(publishers: number, topPublishers: number): number {
 
 /**
  * The feed's score is 3 × follows matched + trend − age in days. All articles age alike, so the
- * order is that of the publish time moved forward by a day for each point, whatever the time now.
+ * order is that of the publish time plus this lift of a day for each point, whatever the time now.
  */
-export function feedRank(publishedAt: number, followsMatched: number, trend: number): number {
-  return publishedAt + Math.round((POINTS_PER_FOLLOW * followsMatched + trend) * DAY);
+export function feedLift(followsMatched: number, trend: number): number {
+  return Math.round((POINTS_PER_FOLLOW * followsMatched + trend) * DAY);
 }
 
 export interface Ranked {

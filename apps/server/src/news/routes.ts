@@ -6,14 +6,14 @@ import { findArticle } from "./articles";
 import type { ArticleIndex } from "./ranking/article-index";
 import type { PageRequest } from "./ranking/feed-page";
 import { createEdition } from "./serve/edition";
-import { type IndexedArticle, loadArticleIndex, toIndexed } from "./serve/indexed-articles";
+import { type IndexedArticle, updateArticleIndex, toIndexed } from "./serve/indexed-articles";
 
 const topics = ["articles", "catalog", "rumors"] as const;
 
 export function addNewsRoutes(router: Router, context: DataContext): void {
   const { db, changes, now } = context;
   const articleIndex = changes.derive<ArticleIndex<IndexedArticle>>(["articles"], (previous) =>
-    loadArticleIndex(context, previous),
+    updateArticleIndex(context, previous),
   );
   const edition = changes.derive(topics, async () => {
     const teamRows = await db.selectFrom("teams").selectAll().execute();

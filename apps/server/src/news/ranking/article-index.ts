@@ -1,53 +1,84 @@
 import type { Language } from "@football/domain/languages";
 import { LRUCache } from "lru-cache";
 import type { Moment } from "./moment";
-import { append, createTimeline, type RankingFacts, type Timeline } from "./timeline";
+import { type RankingFacts, Stacks, Timeline } from "./timeline";
 import { computeTrends, type Trends } from "./trends";
 
 export type Indexable = RankingFacts & { language: Language };
 
-/** The recent articles at one revision. Its views are built when first asked for. */
-export interface ArticleIndex<Article extends Indexable> {
-  revision: number;
-  /** Hidden ones included. */
-  newestFirst: readonly Article[];
-  timeline(language: Language): Timeline<Article>;
-  /** A story's articles in every language, newest first. */
-  story(storyId: string): readonly Article[];
-  trends(moment: Moment): Trends;
-}
-
 const MOMENTS_KEPT = 200;
 
-export function createArticleIndex<Article extends Indexable>(
-  articles: readonly Article[],
-  revision: number,
-): ArticleIndex<Article> {
-  const newestFirst = articles.toSorted((a, b) => b.publishedAt - a.publishedAt);
-  const shown = newestFirst.filter(({ hiddenIn }) => hiddenIn === null);
-  const timelines = new Map<Language, Timeline<Article>>();
-  const trendsByMoment = new LRUCache<string, Trends>({ max: MOMENTS_KEPT });
-  const stories = new Map<string, Article[]>();
-  for (const article of shown) append(stories, article.storyId, article);
-
-  return {
-    revision,
-    newestFirst,
-    timeline(language) {
-      const timeline =
-        timelines.get(language) ??
-        createTimeline(shown.filter((article) => article.language === language));
-      timelines.set(language, timeline);
-      return timeline;
-    },
-    story: (storyId) => stories.get(storyId) ?? [],
-    trends(moment) {
-      const key = `${moment.time}.${moment.revision}`;
-      const known = trendsByMoment.get(key);
-      if (known) return known;
-      const trends = computeTrends(newestFirst, moment);
-      trendsByMoment.set(key, trends);
-      return trends;
-    },
+/**
+ * The recent articles in time order. News changes at its newest end, so an update takes articles
+ * off that end as far back as the oldest change, and puts them on again.
+ */
+export class ArticleIndex<Article extends Indexable> {
+  /** The last stored change that it holds. */
+  revision = 0;
+  /** Oldest first, hidden ones included. */
+  readonly #all: Article[] = [];
+  readonly #stories = new Stacks<Article>();
+  readonly #trends = new LRUCache<string, Trends>({ max: MOMENTS_KEPT });
+  readonly #timelines: Record<Language, Timeline<Article>> = {
+    en: new Timeline(),
+    es: new Timeline(),
+    pt: new Timeline(),
+    fr: new Timeline(),
   };
+
+  get oldestTime(): number {
+    return this.#all[0]?.publishedAt ?? Infinity;
+  }
+
+  timeline(language: Language): Timeline<Article> {
+    return this.#timelines[language];
+  }
+
+  /** A story's articles in every language, oldest first. */
+  story(storyId: string): readonly Article[] {
+    return this.#stories.get(storyId) ?? [];
+  }
+
+  trends(moment: Moment): Trends {
+    const key = `${moment.time}.${moment.revision}`;
+    const known = this.#trends.get(key);
+    if (known) return known;
+    const trends = computeTrends(this.#all, moment);
+    this.#trends.set(key, trends);
+    return trends;
+  }
+
+  /** Adds or replaces some articles and removes others. An article's time never changes. */
+  update(revision: number, changed: readonly Article[], removed: readonly Article[] = []): void {
+    const touched = [...changed, ...removed];
+    const ids = new Set(touched.map(({ id }) => id));
+    const since = touched.reduce((time, { publishedAt }) => Math.min(time, publishedAt), Infinity);
+    this.#pushAll([...this.#popSince(since).filter(({ id }) => !ids.has(id)), ...changed]);
+    this.#trends.clear();
+    this.revision = revision;
+  }
+
+  /** Rewrites the whole index. */
+  forgetBefore(time: number): void {
+    this.#pushAll(this.#popSince(-Infinity).filter(({ publishedAt }) => publishedAt >= time));
+  }
+
+  #popSince(time: number): Article[] {
+    const popped = this.#all.splice(this.#all.findLastIndex((a) => a.publishedAt < time) + 1);
+    for (const { hiddenIn, language, storyId } of popped) {
+      if (hiddenIn !== null) continue;
+      this.#timelines[language].pop();
+      this.#stories.pop(storyId);
+    }
+    return popped;
+  }
+
+  #pushAll(articles: Article[]): void {
+    for (const article of articles.sort((a, b) => a.publishedAt - b.publishedAt)) {
+      this.#all.push(article);
+      if (article.hiddenIn !== null) continue;
+      this.#timelines[article.language].push(article);
+      this.#stories.push(article.storyId, article);
+    }
+  }
 }

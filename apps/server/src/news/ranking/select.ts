@@ -1,14 +1,20 @@
-import { compareRanked, FEED_WINDOW, feedRank, type Ranked } from "@football/domain/feed-ranking";
+import { compareRanked, FEED_WINDOW, feedLift, type Ranked } from "@football/domain/feed-ranking";
 import type { Moment } from "./moment";
-import { countMatches, type Follows, type RankingFacts, type Timeline } from "./timeline";
+import type { Follows, RankingFacts, Timeline } from "./timeline";
 import type { Trends } from "./trends";
 
-/** Each gives a whole number that never falls when one of its arguments rises. */
+interface Order {
+  /** 1 if a later time ranks higher, or else 0. */
+  timeWeight: number;
+  /** What is added to that: a whole number that never falls when an argument rises. */
+  lift: (matches: number, trend: number) => number;
+}
+
 const orders = {
-  score: feedRank,
-  trend: (_publishedAt: number, _matches: number, trend: number) => Math.round(trend * 1e9),
-  time: (publishedAt: number) => publishedAt,
-};
+  score: { timeWeight: 1, lift: feedLift },
+  trend: { timeWeight: 0, lift: (_matches, trend) => Math.round(trend * 1e9) },
+  time: { timeWeight: 1, lift: () => 0 },
+} satisfies Record<string, Order>;
 
 export interface Selection {
   order: keyof typeof orders;
@@ -31,25 +37,27 @@ export function selectArticles<Article extends RankingFacts>(
   timeline: Timeline<Article>,
   { order, follows, onlyFollowed, moment, trends, after, limit, accepts }: Selection,
 ): Selected<Article>[] {
-  const rankOf = orders[order];
-  const { matches, most } = countMatches(timeline, follows);
+  const { timeWeight, lift }: Order = orders[order];
+  const { matches, most } = timeline.countMatches(follows);
+  const topLifts = new Float64Array(most + 1).map((_, matched) => lift(matched, 1));
+  const topLift = lift(most, 1);
   const { articles, times } = timeline;
   const best: Selected<Article>[] = [];
   const oldest = moment.time - FEED_WINDOW;
   const ceiling = after?.rank ?? Infinity;
   let floor = -Infinity;
 
-  for (let position = 0; position < times.length; position++) {
+  for (let position = times.length - 1; position >= 0; position--) {
     const matched = matches[position] ?? 0;
-    if (onlyFollowed && matched === 0) continue;
     const publishedAt = times[position] ?? 0;
-    if (publishedAt < oldest || rankOf(publishedAt, most, 1) < floor) break;
-    if (rankOf(publishedAt, matched, 1) < floor) continue;
-    if (rankOf(publishedAt, matched, 0) > ceiling) continue;
+    const base = timeWeight * publishedAt;
+    if (publishedAt < oldest || base + topLift < floor) break;
+    if (base + (topLifts[matched] ?? 0) < floor || (onlyFollowed && matched === 0)) continue;
+    if (base + lift(matched, 0) > ceiling) continue;
 
     const article = articles[position];
     if (!article || article.shownIn > moment.revision || !accepts(article)) continue;
-    const rank = rankOf(publishedAt, matched, trends.get(article.storyId) ?? 0);
+    const rank = base + lift(matched, trends.get(article.storyId) ?? 0);
     if (rank < floor) continue;
     const candidate = { rank, publishedAt, id: article.id, article };
     if (after && compareRanked(candidate, after) <= 0) continue;

@@ -20,52 +20,60 @@ export interface Follows {
   players: readonly string[];
 }
 
-/** Articles newest first, laid out so that ranking reads numbers and few objects. */
-export interface Timeline<Article extends RankingFacts> {
-  articles: Article[];
-  times: Float64Array;
-  /** Each tag's positions in `articles`. */
-  teams: Map<string, number[]>;
-  players: Map<string, number[]>;
-}
-
-export function append<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
-}
-
-export function createTimeline<Article extends RankingFacts>(
-  newestFirst: Article[],
-): Timeline<Article> {
-  const times = new Float64Array(newestFirst.length);
-  const teams = new Map<string, number[]>();
-  const players = new Map<string, number[]>();
-  newestFirst.forEach((article, position) => {
-    times[position] = article.publishedAt;
-    for (const id of article.teamIds) append(teams, id, position);
-    for (const id of article.playerIds) append(players, id, position);
-  });
-  return { articles: newestFirst, times, teams, players };
-}
-
-/** How many of the follows each position matches, and the highest of those counts. */
-export function countMatches(
-  timeline: Timeline<RankingFacts>,
-  follows: Follows,
-): { matches: Uint8Array; most: number } {
-  const matches = new Uint8Array(timeline.times.length);
-  const lists = [
-    ...follows.teams.map((id) => timeline.teams.get(id)),
-    ...follows.players.map((id) => timeline.players.get(id)),
-  ];
-  let most = 0;
-  for (const positions of lists) {
-    for (const position of positions ?? []) {
-      const count = (matches[position] ?? 0) + 1;
-      matches[position] = count;
-      if (count > most) most = count;
-    }
+/** Lists by key, each changed only at its end. */
+export class Stacks<Value> extends Map<string, Value[]> {
+  push(key: string, value: Value): void {
+    const stack = this.get(key);
+    if (stack) stack.push(value);
+    else this.set(key, [value]);
   }
-  return { matches, most };
+
+  pop(key: string): void {
+    const stack = this.get(key);
+    stack?.pop();
+    if (stack?.length === 0) this.delete(key);
+  }
+}
+
+/** One language's articles, oldest first, laid out so that ranking reads numbers and few objects. */
+export class Timeline<Article extends RankingFacts> {
+  readonly articles: Article[] = [];
+  readonly times: number[] = [];
+  /** Each tag's positions in `articles`. */
+  readonly #teams = new Stacks<number>();
+  readonly #players = new Stacks<number>();
+
+  push(article: Article): void {
+    const position = this.articles.push(article) - 1;
+    this.times.push(article.publishedAt);
+    for (const id of article.teamIds) this.#teams.push(id, position);
+    for (const id of article.playerIds) this.#players.push(id, position);
+  }
+
+  pop(): void {
+    const article = this.articles.pop();
+    this.times.pop();
+    for (const id of article?.teamIds ?? []) this.#teams.pop(id);
+    for (const id of article?.playerIds ?? []) this.#players.pop(id);
+  }
+
+  /** How many of the follows each position matches, and the highest of those counts. */
+  countMatches({ teams, players }: Follows): { matches: Uint8Array; most: number } {
+    const matches = new Uint8Array(this.times.length);
+    let most = 0;
+    for (const id of teams) most = Math.max(most, countInto(matches, this.#teams.get(id)));
+    for (const id of players) most = Math.max(most, countInto(matches, this.#players.get(id)));
+    return { matches, most };
+  }
+}
+
+function countInto(matches: Uint8Array, positions: readonly number[] = []): number {
+  let most = 0;
+  for (let index = 0; index < positions.length; index++) {
+    const position = positions[index] ?? 0;
+    const count = (matches[position] ?? 0) + 1;
+    matches[position] = count;
+    if (count > most) most = count;
+  }
+  return most;
 }

@@ -10,11 +10,11 @@ function countedAt({ shownIn, hiddenIn }: RankingFacts, { revision }: Moment): b
   return shownIn <= revision && (hiddenIn === null || hiddenIn > revision);
 }
 
-export function computeTrends(newestFirst: readonly RankingFacts[], moment: Moment): Trends {
+export function computeTrends(oldestFirst: readonly RankingFacts[], moment: Moment): Trends {
   const publishers = new Map<string, Set<string>>();
   let top = 0;
-  for (const article of newestFirst) {
-    if (article.publishedAt < moment.time - TREND_WINDOW) break;
+  const lastOld = oldestFirst.findLastIndex((a) => a.publishedAt < moment.time - TREND_WINDOW);
+  for (const article of oldestFirst.slice(lastOld + 1)) {
     if (!countedAt(article, moment)) continue;
     const story = publishers.get(article.storyId) ?? new Set();
     publishers.set(article.storyId, story.add(article.publisher));

@@ -52,7 +52,8 @@ export function createEdition(sources: CardSources, now: () => number): Edition 
       const coverage = index
         .story(article.storyId)
         .filter((other) => other.language === language && other.id !== article.id)
-        .slice(0, MAX_COVERAGE)
+        .slice(-MAX_COVERAGE)
+        .toReversed()
         .map((other) => toCard(other, trendScore, sources));
       return { ...toCard(article, trendScore, sources), coverage };
     },

@@ -2,8 +2,9 @@ import { FEED_WINDOW } from "@football/domain/feed-ranking";
 import { DAY } from "@football/domain/time";
 import { setImmediate } from "node:timers/promises";
 import type { DataContext } from "../../context";
+import type { Database } from "../../database/schema";
 import { splitIds } from "../articles";
-import { type ArticleIndex, createArticleIndex, type Indexable } from "../ranking/article-index";
+import { ArticleIndex, type Indexable } from "../ranking/article-index";
 import type { ArticleRow } from "../tables";
 
 /** A little longer than the feed shows, for readers who opened it a while ago. */
@@ -33,39 +34,46 @@ export function toIndexed(row: ArticleRow): IndexedArticle {
   };
 }
 
-/** The index as it is now, reading only the rows that changed since `previous`. */
-export async function loadArticleIndex(
+/** Brings the index up to date, reading only the rows that changed since it last was. */
+export async function updateArticleIndex(
   { db, now }: DataContext,
-  previous: ArticleIndex<IndexedArticle> | undefined,
+  index = new ArticleIndex<IndexedArticle>(),
 ): Promise<ArticleIndex<IndexedArticle>> {
   const oldest = now() - INDEX_WINDOW;
-  const changed = new Map<string, IndexedArticle | null>();
-  let revision = previous?.revision ?? 0;
-  let after = { revision: revision + 1, id: "" };
+  if (index.oldestTime < oldest - DAY) index.forgetBefore(oldest);
 
+  // By id, since an article may change again between two reads.
+  const changed = new Map<string, IndexedArticle>();
+  const removed = new Map<string, IndexedArticle>();
+  let revision = index.revision;
+  let after = { revision: revision + 1, id: "" };
   for (;;) {
-    const { revision: afterRevision, id: afterId } = after;
-    const rows = await db
-      .selectFrom("articles")
-      .selectAll()
-      .where((eb) => eb(eb.refTuple("revision", "id"), ">", eb.tuple(afterRevision, afterId)))
-      .where("publishedAt", ">=", oldest)
-      .orderBy("revision")
-      .orderBy("id")
-      .limit(ROWS_PER_READ)
-      .execute();
+    const rows = await readChanges(db, after, oldest);
     for (const row of rows) {
-      changed.set(row.id, row.football ? toIndexed(row) : null);
+      changed.delete(row.id);
+      (row.football ? changed : removed).set(row.id, toIndexed(row));
       revision = row.revision;
       after = row;
     }
     if (rows.length < ROWS_PER_READ) break;
     await setImmediate();
   }
+  index.update(revision, [...changed.values()], [...removed.values()]);
+  return index;
+}
 
-  const kept = previous?.newestFirst.filter(
-    ({ id, publishedAt }) => publishedAt >= oldest && !changed.has(id),
-  );
-  const added = [...changed.values()].filter((article) => article !== null);
-  return createArticleIndex(added.concat(kept ?? []), revision);
+function readChanges(
+  db: Database,
+  after: Pick<ArticleRow, "revision" | "id">,
+  oldest: number,
+): Promise<ArticleRow[]> {
+  return db
+    .selectFrom("articles")
+    .selectAll()
+    .where((eb) => eb(eb.refTuple("revision", "id"), ">", eb.tuple(after.revision, after.id)))
+    .where("publishedAt", ">=", oldest)
+    .orderBy("revision")
+    .orderBy("id")
+    .limit(ROWS_PER_READ)
+    .execute();
 }
