@@ -39,37 +39,37 @@ export function selectArticles<Article extends RankingFacts>(
 ): Selected<Article>[] {
   const { timeWeight, lift }: Order = orders[order];
   const { matches, most } = timeline.countMatches(follows);
-  const topLifts = new Float64Array(most + 1).map((_, matched) => lift(matched, 1));
-  const topLift = lift(most, 1);
   const { articles, times } = timeline;
   const best: Selected<Article>[] = [];
   const oldest = moment.time - FEED_WINDOW;
   const ceiling = after?.rank ?? Infinity;
   let floor = -Infinity;
 
-  for (let position = times.length - 1; position >= 0; position--) {
-    const matched = matches[position] ?? 0;
-    const publishedAt = times[position] ?? 0;
-    const base = timeWeight * publishedAt;
-    if (publishedAt < oldest || base + topLift < floor) break;
-    if (base + (topLifts[matched] ?? 0) < floor || (onlyFollowed && matched === 0)) continue;
-    if (base + lift(matched, 0) > ceiling) continue;
-
-    const article = articles[position];
-    if (!article || article.shownIn > moment.revision || !accepts(article)) continue;
-    const rank = base + lift(matched, trends.get(article.storyId) ?? 0);
-    if (rank < floor) continue;
-    const candidate = { rank, publishedAt, id: article.id, article };
-    if (after && compareRanked(candidate, after) <= 0) continue;
-
-    insertInOrder(best, candidate);
+  function consider(article: Article, matched: number): void {
+    if (article.shownIn > moment.revision || !accepts(article)) return;
+    const { id, publishedAt, storyId } = article;
+    const rank = timeWeight * publishedAt + lift(matched, trends.get(storyId) ?? 0);
+    const candidate = { rank, publishedAt, id, article };
+    if (rank < floor || (after && compareRanked(candidate, after) <= 0)) return;
+    best.splice(
+      best.findLastIndex((other) => compareRanked(other, candidate) < 0) + 1,
+      0,
+      candidate,
+    );
     if (best.length > limit) best.pop();
     floor = best[limit - 1]?.rank ?? floor;
   }
-  return best;
-}
 
-function insertInOrder<Item extends Ranked>(items: Item[], item: Item): void {
-  const index = items.findLastIndex((other) => compareRanked(other, item) < 0) + 1;
-  items.splice(index, 0, item);
+  // The most matches first and the newest first, so that the floor rises early and ends each scan.
+  for (let matched = most; matched >= (onlyFollowed ? 1 : 0); matched--) {
+    const [leastLift, mostLift] = [lift(matched, 0), lift(matched, 1)];
+    let position = matches.length;
+    while (position > 0 && (position = matches.lastIndexOf(matched, position - 1)) >= 0) {
+      const publishedAt = times[position] ?? 0;
+      if (publishedAt < oldest || timeWeight * publishedAt + mostLift < floor) break;
+      const article = articles[position];
+      if (article && timeWeight * publishedAt + leastLift <= ceiling) consider(article, matched);
+    }
+  }
+  return best;
 }

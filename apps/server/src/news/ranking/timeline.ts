@@ -58,8 +58,9 @@ export class Timeline<Article extends RankingFacts> {
   }
 
   /** How many of the follows each position matches, and the highest of those counts. */
-  countMatches({ teams, players }: Follows): { matches: Uint8Array; most: number } {
-    const matches = new Uint8Array(this.times.length);
+  countMatches({ teams, players }: Follows): { matches: Buffer; most: number } {
+    // A Buffer, for its fast search of one byte.
+    const matches = Buffer.alloc(this.times.length);
     let most = 0;
     for (const id of teams) most = Math.max(most, countInto(matches, this.#teams.get(id)));
     for (const id of players) most = Math.max(most, countInto(matches, this.#players.get(id)));
