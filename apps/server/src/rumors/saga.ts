@@ -1,0 +1,166 @@
+import { createHash } from "node:crypto";
+import type { MoveKind, Rumor } from "@football/domain/api/rumors";
+import { rumorStages } from "@football/domain/rumor-stages";
+import { DAY } from "@football/domain/time";
+import { feeRange } from "./fees";
+import type { Named, Report, TransferRecord } from "./move";
+import { clubKey, isSameClub, isShortFor, nameWords, subjectOf } from "./names";
+import { type Progress, progressOf } from "./stage";
+
+/** After this much silence, the same player and club make a new rumor. */
+export const RUMOR_WINDOW = 90 * DAY;
+export const STALE_AFTER = 21 * DAY;
+/** A pre-contract signed in January is recorded for July. */
+const CONFIRMS_UNTIL = 200 * DAY;
+/** The provider may date a move from before the press wrote about it. */
+const CONFIRMS_FROM = 30 * DAY;
+/** Reports that go on this long after a transfer are about the player's next move. */
+const CLOSES_FROM = 14 * DAY;
+
+/** All that is known of one player's move to one club: a rumor, before the catalogue dresses it. */
+export interface Saga extends Progress {
+  id: string;
+  player: Named;
+  from: Named | null;
+  to: Named;
+  kind: MoveKind | null;
+  fees: Rumor["fees"];
+  /** The provider's record of this move, or of the move elsewhere that closed it. */
+  record: TransferRecord | null;
+  confirmed: boolean;
+  /** Oldest first. */
+  reports: Report[];
+  firstReportedAt: number;
+  lastReportedAt: number;
+}
+
+type Run = [Report, ...Report[]];
+
+function compareReports(one: Report, other: Report): number {
+  return (
+    one.publishedAt - other.publishedAt ||
+    rumorStages.indexOf(one.stage) - rumorStages.indexOf(other.stage) ||
+    (one.articleId < other.articleId ? -1 : 1)
+  );
+}
+
+function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Tells namesakes outside the catalogue apart, and gives a bare surname to its only bearer. */
+function fullNames(reports: readonly Report[]): Map<string, string> {
+  const names = [...new Set(reports.map(({ player }) => player.name))];
+  const longest = names.filter(
+    (name, index) =>
+      !names.some((other, at) => isShortFor(name, other) && (!isShortFor(other, name) || at < index)),
+  );
+  return new Map(
+    names.map((name) => {
+      const [bearer = name, ...others] = longest.filter((full) => isShortFor(name, full));
+      return [name, others.length === 0 ? bearer : name];
+    }),
+  );
+}
+
+function splitAtSilences(reports: readonly Report[]): Run[] {
+  const runs: Run[] = [];
+  let previousAt = -Infinity;
+  for (const report of reports) {
+    if (report.publishedAt - previousAt > RUMOR_WINDOW) runs.push([report]);
+    else runs.at(-1)?.push(report);
+    previousAt = report.publishedAt;
+  }
+  return runs;
+}
+
+/** The selling club that most reports name; the earliest named on a tie. */
+function agreedSeller(reports: readonly Report[]): Named | null {
+  const sellers = groupBy(
+    reports.flatMap(({ from }) => from ?? []),
+    clubKey,
+  );
+  return [...sellers.values()].sort((one, other) => other.length - one.length)[0]?.[0] ?? null;
+}
+
+function sagaOf(id: string, player: Named, reports: Run, records: readonly TransferRecord[]): Saga {
+  const [{ to, publishedAt: firstReportedAt }] = reports;
+  const lastReportedAt = reports.at(-1)?.publishedAt ?? firstReportedAt;
+  const seller = agreedSeller(reports);
+  const confirming = records.find(
+    (record) =>
+      isSameClub(record.to, to) &&
+      record.date >= firstReportedAt - CONFIRMS_FROM &&
+      record.date <= lastReportedAt + CONFIRMS_UNTIL,
+  );
+  const closing = records.find(
+    (record) =>
+      // A club that has just bought him may be lending him on.
+      !(seller && isSameClub(record.to, seller)) &&
+      record.date >= lastReportedAt - CLOSES_FROM &&
+      record.date <= lastReportedAt + RUMOR_WINDOW,
+  );
+  const record = confirming ?? closing ?? null;
+  const reported = progressOf(reports);
+  const progress: Progress = confirming
+    ? { stage: "official", reached: "official" }
+    : { stage: closing ? "denied" : reported.stage, reached: reported.reached };
+  return {
+    ...progress,
+    id,
+    player,
+    from: confirming?.from ?? seller ?? record?.from ?? null,
+    to,
+    kind: confirming?.kind ?? reports.findLast(({ kind }) => kind)?.kind ?? null,
+    fees: feeRange(reports.flatMap(({ fee }) => fee ?? [])),
+    record,
+    confirmed: Boolean(confirming),
+    reports,
+    firstReportedAt,
+    lastReportedAt,
+  };
+}
+
+function idOf(...parts: (string | number)[]): string {
+  return createHash("sha256").update(parts.join("\n")).digest("hex").slice(0, 16);
+}
+
+/**
+ * The rumors about one subject. They depend on nothing but the two lists' contents, so the order
+ * in which articles and records arrived cannot matter.
+ */
+export function sagasOf(reports: readonly Report[], records: readonly TransferRecord[]): Saga[] {
+  const datedRecords = records.toSorted(
+    (one, other) => one.date - other.date || one.to.name.localeCompare(other.to.name, "en"),
+  );
+  const byClub = groupBy(reports.toSorted(compareReports), ({ to }) => clubKey(to));
+  return [...byClub].flatMap(([club, clubReports]) => {
+    const names = fullNames(clubReports);
+    const nameOf = ({ player }: Report): string => names.get(player.name) ?? player.name;
+    const byPlayer = groupBy(clubReports, (report) => report.player.id ?? nameWords(nameOf(report)).join(" "));
+    return [...byPlayer].flatMap(([fullName, playerReports], namesake) =>
+      splitAtSilences(playerReports).map((run, index, runs) => {
+        const [first] = run;
+        // Shared links hold the id, so it must not change when a report is added or hidden.
+        const who = namesake === 0 ? subjectOf(first.player) : fullName;
+        const id = index === runs.length - 1 ? idOf(who, club) : idOf(who, club, first.publishedAt);
+        return sagaOf(id, { id: first.player.id, name: nameOf(first) }, run, datedRecords);
+      }),
+    );
+  });
+}
+
+export function isOpen({ stage }: Saga): boolean {
+  return stage !== "official" && stage !== "denied";
+}
+
+export function isStale(saga: Saga, now: number): boolean {
+  return isOpen(saga) && now - saga.lastReportedAt >= STALE_AFTER;
+}

@@ -1,0 +1,39 @@
+import { type ProgressStage, progressStages, type RumorStage } from "@football/domain/rumor-stages";
+import { DAY } from "@football/domain/time";
+import type { Report } from "./move";
+
+/** This long after a denial, any report is a fresh start rather than an echo of the old story. */
+const ECHO_PERIOD = 7 * DAY;
+
+export interface Progress {
+  stage: RumorStage;
+  /** The furthest stage reported, whether or not it was denied since. */
+  reached: ProgressStage | null;
+}
+
+function rankOf(stage: ProgressStage | null): number {
+  return stage ? progressStages.indexOf(stage) : -1;
+}
+
+/** Where a move stands after its reports, which come oldest first. */
+export function progressOf(reports: readonly Report[]): Progress {
+  let reached: ProgressStage | null = null;
+  let deniedAt: number | null = null;
+  const announcers = new Set<string>();
+
+  for (const { stage, publisher, publishedAt } of reports) {
+    if (stage === "denied") {
+      // One denial does not undo a signing that several publishers have reported.
+      if (announcers.size < 2) deniedAt = publishedAt;
+      continue;
+    }
+    if (stage === "official") announcers.add(publisher);
+    const goesFurther = rankOf(stage) > rankOf(reached);
+    const startsAfresh = deniedAt !== null && publishedAt - deniedAt >= ECHO_PERIOD;
+    if (goesFurther || startsAfresh) reached = stage;
+    if (stage === reached && (goesFurther || startsAfresh || rankOf(stage) >= rankOf("agreed"))) {
+      deniedAt = null;
+    }
+  }
+  return { stage: deniedAt === null && reached ? reached : "denied", reached };
+}
