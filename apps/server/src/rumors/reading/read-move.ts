@@ -1,0 +1,70 @@
+import type { Fee, MoveKind } from "@football/domain/api/rumors";
+import type { RumorStage } from "@football/domain/rumor-stages";
+import type { ArticleText, Tags } from "../../tagging/types";
+import type { Move, Named } from "../move";
+import type { Scene } from "./context";
+import { likeliest, weigh, type Weights } from "./model";
+import learnedWeights from "./moves.weights.json";
+import { type Direction, directionOptions, feeOptions, playerOptions, stageOptions } from "./questions";
+import { type Party, tokenize } from "./tokens";
+
+/** How likely an answer must be before we print it. Chosen by cross-validation. */
+const floors = { player: 0.25, club: 0.4, stage: 0.2, official: 0.6, fee: 0.2 };
+/** A buyer this likely to be the seller gets no arrow. */
+const MAX_REVERSAL_RISK = 0.35;
+
+const shippedWeights: Weights = new Map(Object.entries(learnedWeights));
+
+function readDirection(scene: Scene, weights: Weights): Direction {
+  const beliefs = weigh(directionOptions(scene), weights);
+  const likeliestAs = (role: keyof Direction, opposite: keyof Direction): Party | null => {
+    const club = likeliest(
+      beliefs.map(({ answer, probability }) => ({ answer: answer[role], probability })),
+      floors.club,
+    );
+    const risk = beliefs.reduce((sum, { answer, probability }) => sum + (answer[opposite] === club ? probability : 0), 0);
+    return risk <= MAX_REVERSAL_RISK ? club : null;
+  };
+  return { from: likeliestAs("from", "to"), to: likeliestAs("to", "from") };
+}
+
+function readStage(scene: Scene, weights: Weights): RumorStage | null {
+  const beliefs = weigh(stageOptions(scene), weights).filter(
+    ({ answer, probability }) => answer !== "official" || probability >= floors.official,
+  );
+  return likeliest(beliefs, floors.stage);
+}
+
+function readKind({ tokens }: Scene, fee: Fee | "free" | null): MoveKind | null {
+  // The first word on the matter decides: "signs permanently after his loan" is no loan.
+  const stated = tokens.find(
+    ({ cue, word, sentence }) => sentence < 2 && (cue === "permanent" || loanStem.test(word)),
+  );
+  if (stated) return stated.cue === "permanent" ? "permanent" : "loan";
+  if (fee === "free") return "free";
+  return fee && "permanent";
+}
+
+const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|prêt(é|e\b)|en prêt|^prêt$/;
+
+function named(party: Party | null): Named | null {
+  return party && { id: party.id, name: party.name };
+}
+
+/** The lead move of an article on men's transfers; null for any other, and for a mere round-up. */
+export function readMove(article: ArticleText, tags: Tags, weights = shippedWeights): Move | null {
+  if (tags.category !== "transfer" || !tags.football || tags.women) return null;
+  const scene: Scene = { tokens: tokenize(article, tags), language: article.language };
+  const player = likeliest(weigh(playerOptions(scene), weights), floors.player);
+  const { from, to } = readDirection({ ...scene, player }, weights);
+  if (!player && !from && !to) return null;
+  const fee = likeliest(weigh(feeOptions({ ...scene, player }), weights), floors.fee);
+  return {
+    player: named(player),
+    from: named(from),
+    to: named(to),
+    stage: readStage({ ...scene, player, to }, weights),
+    kind: readKind(scene, fee),
+    fee: fee === "free" ? null : fee,
+  };
+}
