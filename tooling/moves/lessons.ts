@@ -1,0 +1,41 @@
+import { isShortFor } from "@football/server/rumors/names";
+import type { Option } from "@football/server/rumors/reading/model";
+import { directionOptions, feeOptions, playerOptions, stageOptions } from "@football/server/rumors/reading/questions";
+import { type Party, tokenize } from "@football/server/rumors/reading/tokens";
+import type { Tags } from "@football/server/tagging/types";
+import type { LabelledArticle, Role } from "./labelled";
+
+/** One question about one article: every option's features, and which options are right. */
+export type Lesson = { features: string[]; right: boolean }[];
+
+function lesson<Answer>(options: Option<Answer>[], isRight: (answer: Answer) => boolean): Lesson {
+  return options.map(({ answer, features }) => ({ features, right: isRight(answer) }));
+}
+
+export function isLabelledAs(party: Pick<Party, "id" | "name">, role: Role, { move, names }: LabelledArticle): boolean {
+  const name = names?.[role];
+  if (party.id && party.id === move?.[role]) return true;
+  return name !== undefined && (isShortFor(party.name, name) || isShortFor(name, party.name));
+}
+
+/** What one labelled article teaches. Each step learns from the right answers to the earlier ones. */
+export function lessonsOf(article: LabelledArticle, tags: Tags): Lesson[] {
+  const { move, language } = article;
+  if (article.category !== "transfer" && tags.category !== "transfer") return [];
+  const tokens = tokenize(article, tags);
+  const [player = null, from = null, to = null] = (["player", "from", "to"] as const).map(
+    (role) => tokens.find(({ party }) => party && isLabelledAs(party, role, article))?.party,
+  );
+  const scene = { tokens, language };
+  const lessons = [
+    lesson(playerOptions(scene), (answer) => answer === player),
+    lesson(directionOptions({ ...scene, player }), (answer) => answer.from === from && answer.to === to),
+  ];
+  if (move) {
+    lessons.push(
+      lesson(stageOptions({ ...scene, player, to }), (answer) => answer === move.stage),
+      lesson(feeOptions({ ...scene, player }), (answer) => (answer === "free" ? 0 : answer?.amount) === move.fee?.amount),
+    );
+  }
+  return lessons.filter((options) => options.length > 1 && options.some(({ right }) => right));
+}
