@@ -3,6 +3,7 @@ import type { MoveKind, Rumor } from "@football/domain/api/rumors";
 import { rumorStages } from "@football/domain/rumor-stages";
 import { DAY } from "@football/domain/time";
 import { feeRange } from "./fees";
+import { groupBy } from "./group-by";
 import type { Named, Report, TransferRecord } from "./move";
 import { clubKey, isSameClub, isShortFor, nameWords, subjectOf } from "./names";
 import { type Progress, progressOf } from "./stage";
@@ -42,17 +43,6 @@ function compareReports(one: Report, other: Report): number {
     rumorStages.indexOf(one.stage) - rumorStages.indexOf(other.stage) ||
     (one.articleId < other.articleId ? -1 : 1)
   );
-}
-
-function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }
 
 /** Tells namesakes outside the catalogue apart, and gives a bare surname to its only bearer. */

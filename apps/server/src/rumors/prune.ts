@@ -1,0 +1,51 @@
+import { DAY } from "@football/domain/time";
+import { sql } from "kysely";
+import type { DataContext } from "../context";
+import { inBatches } from "../database/batches";
+import type { Database } from "../database/schema";
+import { ledgerOf } from "./ledger";
+import { withdrawMoves } from "./reports";
+import { loadSagas } from "./subjects";
+import { tallyTrackRecords } from "./track-records";
+
+/** Long enough for a pre-contract signed in January to be confirmed in July. */
+const KEEP_RUMORS = 210 * DAY;
+const KEEP_TRANSFERS = 800 * DAY;
+
+async function pruneSubjects(db: Database, subjects: string[], now: number): Promise<void> {
+  const sagas = [...(await loadSagas(db, subjects)).values()].flat();
+  const old = sagas.filter(({ lastReportedAt }) => now - lastReportedAt > KEEP_RUMORS);
+  for (const [publisher, { cameTrue, settled }] of tallyTrackRecords(old, now)) {
+    await db
+      .insertInto("prunedTrackRecords")
+      .values({ publisher, cameTrue, settled })
+      .onConflict((conflict) =>
+        conflict.column("publisher").doUpdateSet({
+          cameTrue: sql`${sql.ref("prunedTrackRecords.cameTrue")} + ${cameTrue}`,
+          settled: sql`${sql.ref("prunedTrackRecords.settled")} + ${settled}`,
+        }),
+      )
+      .execute();
+  }
+  await withdrawMoves(db, old.flatMap(({ reports }) => reports.map(({ articleId }) => articleId)));
+  await db
+    .deleteFrom("rumorSubjects")
+    .where("subject", "in", subjects)
+    .where("subject", "not in", db.selectFrom("rumorReports").select("subject").where("subject", "in", subjects))
+    .execute();
+}
+
+/** Deletes old rumors, keeping what they added to each publisher's track record. */
+export async function pruneRumors(context: DataContext): Promise<void> {
+  const { db, changes } = context;
+  const now = context.now();
+  const { subjects } = await ledgerOf(context);
+  const due = [...subjects].flatMap(([subject, { sagas }]) =>
+    sagas.length === 0 || sagas.some(({ lastReportedAt }) => now - lastReportedAt > KEEP_RUMORS) ? subject : [],
+  );
+  await inBatches(due, 200, async (batch) => {
+    await db.transaction().execute((transaction) => pruneSubjects(transaction, batch, now));
+    await changes.announce("rumors");
+  });
+  await db.deleteFrom("transfers").where("date", "<", now - KEEP_TRANSFERS).execute();
+}
