@@ -42,6 +42,6 @@ export function rumorsFeature(context: Context): Feature {
         items: await list((await board()).involving("player", id, now())),
       }));
     },
-    jobs: () => [{ name: "prune rumors", interval: HOUR, run: () => pruneRumors(context) }],
+    jobs: () => [{ name: "prune-rumors", interval: HOUR, run: () => pruneRumors(context) }],
   };
 }

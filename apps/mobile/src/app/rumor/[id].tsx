@@ -1,0 +1,1 @@
+export { RumorScreen as default } from "../../features/rumors/rumor-screen";

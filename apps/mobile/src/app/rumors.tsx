@@ -1,0 +1,1 @@
+export { RumorBoardScreen as default } from "../features/rumors/rumor-board-screen";

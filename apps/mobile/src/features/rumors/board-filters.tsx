@@ -1,0 +1,81 @@
+import { supportedCompetitions } from "@football/domain/competitions";
+import { type RumorSort, rumorSorts, type RumorStage, rumorStages } from "@football/domain/rumor-stages";
+import { SegmentedTabs } from "@football/ui/segmented-tabs";
+import { Column, Row } from "@football/ui/stack";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { useNames } from "../../i18n/use-names";
+import { FilterPicker } from "./filter-picker";
+
+export const ANY = "any";
+
+export interface Filters {
+  scope: "all" | "following";
+  sort: RumorSort;
+  stage: RumorStage | typeof ANY;
+  competition: string;
+}
+
+export const noFilters: Filters = { scope: "all", sort: "hottest", stage: ANY, competition: ANY };
+
+// National teams sign nobody, and the other two add no club that the rest lack.
+const withoutTransfers = new Set(["5", "14", "531"]);
+
+interface BoardFiltersProps {
+  filters: Filters;
+  onChange: (filters: Filters) => void;
+}
+
+export function BoardFilters({ filters, onChange }: BoardFiltersProps): ReactNode {
+  const { t } = useTranslation("rumors");
+  const names = useNames();
+  const competitions = supportedCompetitions
+    .filter(({ id }) => !withoutTransfers.has(id))
+    .map(({ id, type }) => ({
+      value: id,
+      label: type === "league" ? `${names.competition(id)} · ${names.competitionCountry(id)}` : names.competition(id),
+    }));
+  return (
+    <Column gap="$xs" paddingBottom="$xs">
+      <Column paddingHorizontal="$lg">
+        <SegmentedTabs
+          label={t("board.scope")}
+          options={[
+            { value: "all", label: t("board.all") },
+            { value: "following", label: t("board.following") },
+          ]}
+          value={filters.scope}
+          onChange={(scope) => onChange({ ...filters, scope })}
+        />
+      </Column>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <Row gap="$sm" paddingHorizontal="$lg">
+          <FilterPicker
+            label={t("board.sort")}
+            options={rumorSorts.map((value) => ({ value, label: t(`sort.${value}`) }))}
+            value={filters.sort}
+            onChange={(sort) => onChange({ ...filters, sort })}
+          />
+          <FilterPicker<Filters["stage"]>
+            label={t("board.stage")}
+            options={[
+              { value: ANY, label: t("board.anyStage") },
+              ...rumorStages.map((value) => ({ value, label: t(`stageFilter.${value}`) })),
+            ]}
+            value={filters.stage}
+            anyValue={ANY}
+            onChange={(stage) => onChange({ ...filters, stage })}
+          />
+          <FilterPicker<string>
+            label={t("board.competition")}
+            options={[{ value: ANY, label: t("board.anyCompetition") }, ...competitions]}
+            value={filters.competition}
+            anyValue={ANY}
+            onChange={(competition) => onChange({ ...filters, competition })}
+          />
+        </Row>
+      </ScrollView>
+    </Column>
+  );
+}

@@ -1,0 +1,40 @@
+import type { MoveParty, Rumor } from "@football/domain/api/rumors";
+import { TeamBadge } from "@football/ui/avatar";
+import { Icon } from "@football/ui/icon";
+import { Row } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import type { ReactNode } from "react";
+
+interface MoveRouteProps {
+  move: Pick<Rumor, "from" | "to">;
+  compact?: boolean;
+}
+
+function Club({ club, compact, buyer }: { club: MoveParty; compact?: boolean; buyer?: boolean }): ReactNode {
+  return (
+    <Row gap={compact ? "$xs" : "$sm"} flexShrink={1} minWidth={0}>
+      <TeamBadge name={club.name} imageUrl={club.imageUrl} size={compact ? 18 : 26} />
+      <Text
+        variant={compact ? "caption" : "small"}
+        weight={buyer ? "semibold" : "regular"}
+        muted={!buyer}
+        numberOfLines={1}
+        flexShrink={1}
+      >
+        {club.name}
+      </Text>
+    </Row>
+  );
+}
+
+/** The selling club, if known, an arrow and the buying club. */
+export function MoveRoute({ move: { from, to }, compact }: MoveRouteProps): ReactNode {
+  return (
+    <Row gap="$sm">
+      {from && <Club club={from} compact={compact} />}
+      <Icon icon={ArrowRight} size={compact ? 14 : 16} color="muted" />
+      <Club club={to} compact={compact} buyer />
+    </Row>
+  );
+}

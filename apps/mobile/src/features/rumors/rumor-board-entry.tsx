@@ -1,0 +1,33 @@
+import { useRumorBoard } from "@football/client/rumors";
+import { PressableCard } from "@football/ui/card";
+import { Icon } from "@football/ui/icon";
+import { Column } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import { router } from "expo-router";
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+/** The way from the feed to the board. It asks for the board's first page, which then opens at once. */
+export function RumorBoardEntry(): ReactNode {
+  const { t } = useTranslation("rumors");
+  const hottest = useRumorBoard({ sort: "hottest" }).data?.pages[0]?.items ?? [];
+  const players = [...new Set(hottest.map(({ player }) => player.name))].slice(0, 3).join(", ");
+  return (
+    <PressableCard navy flexDirection="row" alignItems="center" gap="$md" padding="$md" onPress={() => router.push("/rumors")}>
+      <Column padding={10} borderRadius="$tile" backgroundColor="$navyDeep">
+        <Icon icon={ArrowLeftRight} size={22} color="onNavy" />
+      </Column>
+      <Column flex={1}>
+        <Text variant="title" color="$onNavy">
+          {t("board.title")}
+        </Text>
+        <Text variant="caption" color="$onNavyMuted" numberOfLines={1}>
+          {players || t("board.hint")}
+        </Text>
+      </Column>
+      <Icon icon={ChevronRight} color="onNavy" />
+    </PressableCard>
+  );
+}
