@@ -1,12 +1,12 @@
 import { supportedCompetitions } from "@football/domain/competitions";
 import { type RumorSort, rumorSorts, type RumorStage, rumorStages } from "@football/domain/rumor-stages";
+import { PickerChip } from "@football/ui/picker-chip";
 import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column, Row } from "@football/ui/stack";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useNames } from "../../i18n/use-names";
-import { FilterPicker } from "./filter-picker";
 
 export const ANY = "any";
 
@@ -28,7 +28,7 @@ interface BoardFiltersProps {
 }
 
 export function BoardFilters({ filters, onChange }: BoardFiltersProps): ReactNode {
-  const { t } = useTranslation("rumors");
+  const { t } = useTranslation(["rumors", "common"]);
   const names = useNames();
   const competitions = supportedCompetitions
     .filter(({ id }) => !withoutTransfers.has(id))
@@ -51,14 +51,16 @@ export function BoardFilters({ filters, onChange }: BoardFiltersProps): ReactNod
       </Column>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <Row gap="$sm" paddingHorizontal="$lg">
-          <FilterPicker
+          <PickerChip
             label={t("board.sort")}
+            closeLabel={t("common:close")}
             options={rumorSorts.map((value) => ({ value, label: t(`sort.${value}`) }))}
             value={filters.sort}
             onChange={(sort) => onChange({ ...filters, sort })}
           />
-          <FilterPicker<Filters["stage"]>
+          <PickerChip<Filters["stage"]>
             label={t("board.stage")}
+            closeLabel={t("common:close")}
             options={[
               { value: ANY, label: t("board.anyStage") },
               ...rumorStages.map((value) => ({ value, label: t(`stageFilter.${value}`) })),
@@ -67,8 +69,9 @@ export function BoardFilters({ filters, onChange }: BoardFiltersProps): ReactNod
             anyValue={ANY}
             onChange={(stage) => onChange({ ...filters, stage })}
           />
-          <FilterPicker<string>
+          <PickerChip<string>
             label={t("board.competition")}
+            closeLabel={t("common:close")}
             options={[{ value: ANY, label: t("board.anyCompetition") }, ...competitions]}
             value={filters.competition}
             anyValue={ANY}

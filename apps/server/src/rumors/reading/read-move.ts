@@ -4,7 +4,7 @@ import type { ArticleText, Tags } from "../../tagging/types";
 import type { Move, Named } from "../move";
 import type { Scene } from "./context";
 import { likeliest, weigh, type Weights } from "./model";
-import learnedWeights from "./moves.weights.json";
+import learnedWeights from "./moves.weights.json" with { type: "json" };
 import { type Direction, directionOptions, feeOptions, playerOptions, stageOptions } from "./questions";
 import { type Party, tokenize } from "./tokens";
 

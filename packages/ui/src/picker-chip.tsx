@@ -1,23 +1,22 @@
-import type { ChoiceProps } from "@football/ui/choice";
-import { Icon } from "@football/ui/icon";
-import { Pressable } from "@football/ui/pressable";
-import { Sheet } from "@football/ui/sheet";
-import { Column, Row } from "@football/ui/stack";
-import { Text } from "@football/ui/text";
 import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
+import type { ChoiceProps } from "./choice";
+import { Icon } from "./icon";
+import { Pressable } from "./pressable";
+import { Sheet } from "./sheet";
+import { Column, Row } from "./stack";
+import { Text } from "./text";
 
-interface FilterPickerProps<Value extends string> extends ChoiceProps<Value> {
+interface PickerChipProps<Value extends string> extends ChoiceProps<Value> {
   /** The choice that filters nothing. While it holds, the chip shows the filter's name. */
   anyValue?: Value;
+  closeLabel: string;
 }
 
 /** A chip that opens its choices in a sheet. */
-export function FilterPicker<Value extends string>(props: FilterPickerProps<Value>): ReactNode {
-  const { label, options, value, anyValue, onChange } = props;
-  const { t } = useTranslation();
+export function PickerChip<Value extends string>(props: PickerChipProps<Value>): ReactNode {
+  const { label, options, value, anyValue, closeLabel, onChange } = props;
   const [open, setOpen] = useState(false);
   const chosenLabel = options.find((option) => option.value === value)?.label ?? "";
   const filtering = anyValue !== undefined && value !== anyValue;
@@ -45,7 +44,7 @@ export function FilterPicker<Value extends string>(props: FilterPickerProps<Valu
           <Icon icon={ChevronDown} size={15} color={color} />
         </Row>
       </Pressable>
-      <Sheet open={open} title={label} closeLabel={t("close")} onClose={() => setOpen(false)}>
+      <Sheet open={open} title={label} closeLabel={closeLabel} onClose={() => setOpen(false)}>
         <Column role="radiogroup" aria-label={label}>
           {options.map((option) => (
             <Pressable

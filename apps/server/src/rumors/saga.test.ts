@@ -1,0 +1,143 @@
+import type { RumorStage } from "@football/domain/rumor-stages";
+import { DAY, HOUR } from "@football/domain/time";
+import { describe, expect, it } from "vitest";
+import type { Report, TransferRecord } from "./move";
+import { isStale, sagasOf } from "./saga";
+import { shownTrackRecord, tallyTrackRecords } from "./track-records";
+
+const START = Date.parse("2026-07-01T12:00:00Z");
+const porto = { id: "212", name: "Porto" };
+const arsenal = { id: "42", name: "Arsenal" };
+const chelsea = { id: "49", name: "Chelsea" };
+let count = 0;
+
+function report(stage: RumorStage, day: number, overrides?: Partial<Report>): Report {
+  return {
+    articleId: `a${++count}`,
+    publisher: "Courier",
+    publishedAt: START + day * DAY,
+    player: { id: "7", name: "Tiago Valadim" },
+    from: porto,
+    to: arsenal,
+    stage,
+    kind: null,
+    fee: null,
+    ...overrides,
+  };
+}
+
+function record(day: number, to = arsenal): TransferRecord {
+  return { date: START - 12 * HOUR + day * DAY, from: porto, to, kind: "permanent" };
+}
+
+function only(reports: Report[], records: TransferRecord[] = []) {
+  const sagas = sagasOf(reports, records);
+  expect(sagas).toHaveLength(1);
+  return sagas[0]!;
+}
+
+describe("a rumor's stage", () => {
+  it.each([
+    ["interest talks bid", "bid"],
+    ["agreed interest talks", "agreed"],
+    ["talks denied", "denied"],
+    ["denied", "denied"],
+    ["talks denied interest talks", "denied"],
+    ["talks denied bid", "bid"],
+    ["agreed denied agreed", "agreed"],
+    ["official denied", "denied"],
+  ])("after %s on successive days is %s", (story, expected) => {
+    const reports = story.split(" ").map((stage, day) => report(stage as RumorStage, day));
+    expect(only(reports).stage).toBe(expected);
+  });
+
+  it("starts afresh a week after a denial", () => {
+    expect(only([report("bid", 0), report("denied", 1), report("interest", 9)]).stage).toBe("interest");
+  });
+
+  it("stays done when two publishers report the signing and one denies it", () => {
+    const reports = [report("official", 0), report("official", 0, { publisher: "Diario" }), report("denied", 1)];
+    expect(only(reports)).toMatchObject({ stage: "official", confirmed: false });
+  });
+
+  it("goes stale after three quiet weeks, unless it has ended", () => {
+    const open = only([report("talks", 0)]);
+    expect([20.9, 21].map((day) => isStale(open, START + day * DAY))).toEqual([false, true]);
+    expect(isStale(only([report("official", 0)]), START + 30 * DAY)).toBe(false);
+  });
+});
+
+describe("grouping", () => {
+  it("keeps suitors and transfer windows apart", () => {
+    const sagas = sagasOf([report("bid", 0), report("talks", 1, { to: chelsea }), report("interest", 150)], []);
+    expect(sagas.map(({ to, stage }) => `${to.name} ${stage}`)).toEqual(["Arsenal bid", "Arsenal interest", "Chelsea talks"]);
+    expect(new Set(sagas.map(({ id }) => id)).size).toBe(3);
+  });
+
+  it("keeps its id when an earlier report arrives", () => {
+    expect(only([report("interest", 0), report("bid", 5)]).id).toBe(only([report("bid", 5)]).id);
+  });
+
+  it("joins names outside the catalogue, and tells namesakes apart", () => {
+    const about = (name: string, club: string, day: number) =>
+      report("talks", day, { player: { id: null, name }, to: { id: null, name: club } });
+    expect(only([about("Valadim", "Malmö FC", 0), about("Tiago Valadim", "Malmo", 1)]).player.name).toBe("Tiago Valadim");
+    const brothers = sagasOf([about("Tiago Valadim", "Malmo", 0), about("Rui Valadim", "Malmo", 1)], []);
+    expect(new Set(brothers.map(({ id }) => id)).size).toBe(2);
+  });
+
+  it("takes the seller that most reports name, and orders fees across currencies", () => {
+    const saga = only([
+      report("bid", 0, { from: chelsea, fee: { amount: 55e6, currency: "GBP" } }),
+      report("bid", 1, { fee: { amount: 60e6, currency: "EUR" } }),
+      report("bid", 2, { fee: { amount: 300e6, currency: "BRL" } }),
+    ]);
+    expect(saga.from).toEqual(porto);
+    expect([saga.fees?.low.currency, saga.fees?.high.currency]).toEqual(["BRL", "GBP"]);
+  });
+});
+
+describe("the provider's records", () => {
+  it("confirm a move, even a denied one, and close its rivals", () => {
+    const sagas = sagasOf([report("denied", 0), report("bid", 0, { to: chelsea })], [record(0)]);
+    expect(sagas.map(({ to, stage, confirmed }) => [to.name, stage, confirmed])).toEqual([
+      ["Chelsea", "denied", false],
+      ["Arsenal", "official", true],
+    ]);
+  });
+
+  it("do neither from an earlier season", () => {
+    const saga = only([report("talks", 0)], [record(-365), record(-180, chelsea)]);
+    expect(saga).toMatchObject({ stage: "talks", record: null });
+  });
+
+  it("leave open a loan from the club that has just bought him", () => {
+    expect(only([report("talks", 3, { from: chelsea })], [record(0, chelsea)]).stage).toBe("talks");
+  });
+});
+
+describe("track records", () => {
+  const tally = (reports: Report[], records: TransferRecord[], day: number) =>
+    Object.fromEntries(tallyTrackRecords(sagasOf(reports, records), START + day * DAY));
+
+  it("credit those who told of a move before it was done, once each", () => {
+    const reports = [report("talks", 0), report("bid", 1), report("official", 2, { publisher: "Diario" })];
+    expect(tally(reports, [record(2)], 3)).toEqual({ Courier: { cameTrue: 1, settled: 1 } });
+  });
+
+  it("wait while a denial could be overtaken, and spare the publisher that denied it", () => {
+    const reports = [report("talks", 0), report("denied", 1, { publisher: "Diario" })];
+    expect(tally(reports, [], 10)).toEqual({});
+    expect(tally(reports, [], 22)).toEqual({ Courier: { cameTrue: 0, settled: 1 } });
+  });
+
+  it("count a rumor that faded away as untrue", () => {
+    expect(tally([report("interest", 0)], [], 60)).toEqual({});
+    expect(tally([report("interest", 0)], [], 90)).toEqual({ Courier: { cameTrue: 0, settled: 1 } });
+  });
+
+  it("show from ten settled rumors", () => {
+    const shown = (settled: number) => shownTrackRecord(new Map([["Courier", { cameTrue: 7, settled }]]), "Courier");
+    expect([shown(9), shown(10)]).toEqual([null, { cameTrue: 7, settled: 10 }]);
+  });
+});
