@@ -1,8 +1,11 @@
-import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { type Language, languages } from "@football/domain/languages";
+import { fileURLToPath } from "node:url";
+import { languages } from "@football/domain/languages";
 import type { RumorStage } from "@football/domain/rumor-stages";
-import type { ArticleText, Category } from "@football/server/tagging/types";
+import type { Category, TaggingCatalog } from "@football/server/tagging/types";
+import { nameKey } from "@football/server/tagging/words";
+import { labelsFolder } from "../tagging/corpus";
+import { type ArticleRow, readArticles, readCatalog } from "../tagging/material";
 
 /** A move as labelled and as printed: catalogue ids, and a fee of 0 for a free move. */
 export interface PrintedMove {
@@ -13,9 +16,10 @@ export interface PrintedMove {
   fee: { amount: number; currency: string | null } | null;
 }
 
-export type Role = "player" | "from" | "to";
+export const roles = ["player", "from", "to"] as const;
+export type Role = (typeof roles)[number];
 
-export interface Label {
+interface Label {
   id: string;
   category: Category;
   move: PrintedMove | null;
@@ -23,28 +27,44 @@ export interface Label {
   names?: Partial<Record<Role, string>>;
 }
 
-export interface LabelledArticle extends Label, ArticleText {}
+export type LabelledArticle = ArticleRow & Label;
 
-interface ArticleRow {
-  id: string;
-  lang: Language;
-  title: string;
-  text: string;
+export interface Material {
+  catalog: TaggingCatalog;
+  articles: LabelledArticle[];
 }
 
-function readLines<Row>(file: string | URL): Row[] {
-  return readFileSync(file, "utf8")
-    .split("\n")
-    .flatMap((line) => (line.trim() ? (JSON.parse(line) as Row) : []));
-}
-
-/** Our labels hold no text, so they are joined with a folder of `<language>.jsonl` articles. */
-export function readLabelled(set: "working" | "held-out", folder: string): LabelledArticle[] {
-  const rows = languages.flatMap((language) => readLines<ArticleRow>(join(folder, `${language}.jsonl`)));
-  const articles = new Map(rows.map((row) => [row.id, row]));
-  return readLines<Label>(new URL(`../labels/moves-${set}.jsonl`, import.meta.url)).map((label) => {
-    const article = articles.get(label.id);
-    if (!article) throw new Error(`${folder} lacks the labelled article ${label.id}.`);
-    return { ...label, title: article.title, text: article.text, language: article.lang };
+/** Our labels hold no text, so they are joined with a folder that holds `articles/` and `labelled/`. */
+export function readMaterial(set: "working" | "held-out", folder: string): Material {
+  const rows = languages.flatMap((language) => readArticles(join(folder, `articles/${language}.jsonl`)));
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  const labels = readArticles<LabelledArticle>(fileURLToPath(new URL(`moves-${set}.jsonl`, labelsFolder)));
+  const articles = labels.map((label) => {
+    const row = byId.get(label.id);
+    if (!row) throw new Error(`${folder} lacks the labelled article ${label.id}.`);
+    return { ...row, ...label };
   });
+  return { catalog: readCatalog(join(folder, "labelled/catalog.json")), articles };
+}
+
+/** The same material with every labelled player and club in the catalogue, as in a covered league. */
+export function withFullCatalog({ catalog, articles }: Material): Material {
+  const added = { player: new Map<string, string>(), team: new Map<string, string>() };
+  const listed = articles.map((article) => {
+    const move = article.move && { ...article.move };
+    for (const role of roles) {
+      const name = article.names?.[role];
+      if (!move || !name || move[role]) continue;
+      const kind = role === "player" ? "player" : "team";
+      move[role] = `${kind}-${nameKey(name)}`;
+      added[kind].set(move[role], name);
+    }
+    return { ...article, move };
+  });
+  const teams = [...added.team].map(([id, name]) => ({ id, name, country: null, national: false }));
+  const players = [...added.player].map(([id, name]) => ({ id, name, teamId: null, nationality: null }));
+  return {
+    catalog: { teams: [...catalog.teams, ...teams], players: [...catalog.players, ...players] },
+    articles: listed,
+  };
 }

@@ -3,7 +3,8 @@ import type { Option } from "@football/server/rumors/reading/model";
 import { directionOptions, feeOptions, playerOptions, stageOptions } from "@football/server/rumors/reading/questions";
 import { type Party, tokenize } from "@football/server/rumors/reading/tokens";
 import type { Tags } from "@football/server/tagging/types";
-import type { LabelledArticle, Role } from "./labelled";
+import { textOf } from "../tagging/material";
+import { type LabelledArticle, type Role, roles } from "./labelled";
 
 /** One question about one article: every option's features, and which options are right. */
 export type Lesson = { features: string[]; right: boolean }[];
@@ -12,7 +13,7 @@ function lesson<Answer>(options: Option<Answer>[], isRight: (answer: Answer) => 
   return options.map(({ answer, features }) => ({ features, right: isRight(answer) }));
 }
 
-export function isLabelledAs(party: Pick<Party, "id" | "name">, role: Role, { move, names }: LabelledArticle): boolean {
+function isLabelledAs(party: Party, role: Role, { move, names }: LabelledArticle): boolean {
   const name = names?.[role];
   if (party.id && party.id === move?.[role]) return true;
   return name !== undefined && (isShortFor(party.name, name) || isShortFor(name, party.name));
@@ -20,10 +21,10 @@ export function isLabelledAs(party: Pick<Party, "id" | "name">, role: Role, { mo
 
 /** What one labelled article teaches. Each step learns from the right answers to the earlier ones. */
 export function lessonsOf(article: LabelledArticle, tags: Tags): Lesson[] {
-  const { move, language } = article;
+  const { move, lang: language } = article;
   if (article.category !== "transfer" && tags.category !== "transfer") return [];
-  const tokens = tokenize(article, tags);
-  const [player = null, from = null, to = null] = (["player", "from", "to"] as const).map(
+  const tokens = tokenize(textOf(article), tags);
+  const [player = null, from = null, to = null] = roles.map(
     (role) => tokens.find(({ party }) => party && isLabelledAs(party, role, article))?.party,
   );
   const scene = { tokens, language };

@@ -36,7 +36,7 @@ const currencies: [RegExp, Currency | null][] = [
 
 const SIGN = String.raw`r\$|us\$|u\$s|usd|[€£$]`;
 const GROUPED = String.raw`\d{1,3}(?:[., \u00a0\u202f]\d{3})+(?!\d)`;
-const DECIMAL = String.raw`\d{1,9}(?:(?:\.|, ?)\d{1,2}(?!\d))?`;
+const DECIMAL = String.raw`\d, \d(?!\d)|\d{1,9}(?:[.,]\d{1,2}(?!\d))?`;
 // "22+7 millones" is a fee and its add-ons; "entre 30 y 40 millones" starts at the first figure.
 const SECOND_FIGURE = String.raw`(?: ?\+ ?| (?:y|e|et|ou|and) )\d{1,3}(?= ?m)`;
 const UNIT = String.raw`mil mil[lh]\p{L}+|mil[lh]\p{L}+|bilh\p{L}+|billion|bn|kilos|mil|mi|me|m|k`;

@@ -33,7 +33,7 @@ function wordsIn(text: string): string[] {
 }
 
 function partySpans(article: ArticleText, tags: Tags): (Span & { field: ArticleField })[] {
-  const spans = [...tags.mentions, ...tags.otherNames.map((other) => ({ ...other, id: null }))]
+  const spans = [...tags.mentions, ...(tags.otherNames ?? []).map((other) => ({ ...other, id: null }))]
     .map((span) => ({ ...span, name: article[span.field].slice(span.start, span.end) }))
     // Full names first, so that a bare surname finds its bearer.
     .sort((one, other) => Number(!one.id) - Number(!other.id) || other.name.length - one.name.length);
