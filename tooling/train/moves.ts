@@ -5,6 +5,7 @@ import { type Case, casesOf, readCase } from "../moves/cases";
 import { fitWeights } from "../moves/fit";
 import { readMaterial, withFullCatalog } from "../moves/labelled";
 import { lessonsOf } from "../moves/lessons";
+import { patternCases } from "../moves/patterns";
 import { scoreMoves } from "../moves/score";
 import { saveWeights } from "../tagging/save-weights";
 
@@ -18,7 +19,7 @@ export function workingCases(folder: string): Case[] {
 }
 
 export function learn(cases: Case[]): Weights {
-  return fitWeights(cases.flatMap(({ article, tags }) => lessonsOf(article, tags)));
+  return fitWeights([...cases, ...patternCases()].flatMap(({ article, tags }) => lessonsOf(article, tags)));
 }
 
 /** All reports on one player share a fold, so that no saga is tested on what it taught. */

@@ -24,7 +24,7 @@ export function MoveStrip({ move }: { move: ArticleMove }): ReactNode {
       paddingVertical="$sm"
       paddingLeft={10}
       paddingRight="$sm"
-      borderRadius="$card"
+      borderRadius="$box"
       borderWidth={1}
       borderColor="$divider"
       backgroundColor="$background"

@@ -53,7 +53,7 @@ export function RumorCardSkeletons({ count }: { count: number }): ReactNode {
   return (
     <Column gap="$md">
       {Array.from({ length: count }, (_, index) => (
-        <Skeleton key={index} height={146} borderRadius="$card" />
+        <Skeleton key={index} height={146} borderRadius="$box" />
       ))}
     </Column>
   );

@@ -3,8 +3,10 @@ import { type RumorStage, rumorStages } from "@football/domain/rumor-stages";
 import { classOf, contextFeatures, isVerb, placeOf, type Scene, sidesOf, skeletonOf } from "./context";
 import type { Option } from "./model";
 import type { Party, Token } from "./tokens";
+import type { Cue } from "./wording/wording";
 
 const MAX_CANDIDATES = 8;
+const doneCues = new Set<Cue>(["signs", "joins", "sells", "announces", "official", "newcomer"]);
 
 function option<Answer>(answer: Answer, question: string, features: string[]): Option<Answer> {
   return { answer, features: [...new Set(features)].map((feature) => `${question}: ${feature}`) };
@@ -67,6 +69,37 @@ function pathsToPlayer(scene: Scene, index: number): string[] {
   });
 }
 
+/** The catalogue's club for the player is the seller, until the catalogue has caught up with a move. */
+function squadFeatures({ tokens, player }: Scene, club: Party): string[] {
+  if (!player?.teamId || !tokens.some(({ party }) => party?.id === player.teamId)) return [];
+  const relation = club.id === player.teamId ? "own club" : "not own club";
+  const done = tokens.some(({ cue, sentence }) => cue && doneCues.has(cue) && sentence < 2);
+  return [relation, `${relation}, ${done ? "done" : "open"}`];
+}
+
+/** The grammar that joins the two clubs, where one sentence names both. */
+function pairFeatures(scene: Scene, { from, to }: Direction): string[] {
+  const { tokens } = scene;
+  const sentence = tokens.find(
+    (one) => to && one.party === to && tokens.some((other) => from && other.party === from && other.sentence === one.sentence),
+  )?.sentence;
+  const shape = [`pair: ${Boolean(from)} ${Boolean(to)}`];
+  if (sentence === undefined) return shape;
+  const outline = tokens
+    .filter((token) => token.sentence === sentence)
+    .flatMap((token) => {
+      if (token.party === from) return "SELLER";
+      const kept = isVerb(token) || (token.party && (token.party === to || token.party === scene.player));
+      return kept ? classOf({ ...scene, to }, token) : [];
+    });
+  const runs = outline.flatMap((_, start) => [3, 4].map((length) => outline.slice(start, start + length)));
+  return [
+    ...shape,
+    `pair: ${outline.filter((part) => ["SELLER", "BUYER", "PLAYER"].includes(part)).slice(0, 3).join(" ")}`,
+    ...new Set(runs.filter((run) => run.includes("SELLER") && run.includes("BUYER")).map((run) => `pair: ${run.join(" ")}`)),
+  ];
+}
+
 export interface Direction {
   from: Party | null;
   to: Party | null;
@@ -77,7 +110,10 @@ export function directionOptions(scene: Scene): Option<Direction>[] {
   const candidates = partiesIn(scene.tokens, "team", "name")
     .filter((party) => party !== scene.player)
     .slice(0, MAX_CANDIDATES)
-    .map((party) => ({ party, features: partyFeatures(scene, party, (index) => pathsToPlayer(scene, index)) }));
+    .map((party) => ({
+      party,
+      features: [...partyFeatures(scene, party, (index) => pathsToPlayer(scene, index)), ...squadFeatures(scene, party)],
+    }));
   const nobody = { party: null, features: ["nobody", ...cuesIn(scene.tokens).map((cue) => `nobody ${cue}`)] };
   const optionsFor = (role: string): Option<Party | null>[] =>
     [nobody, ...candidates].map(({ party, features }) => option(party, role, features));
@@ -85,10 +121,10 @@ export function directionOptions(scene: Scene): Option<Direction>[] {
   return optionsFor("to").flatMap((to) =>
     sellers
       .filter((from) => from.answer === null || from.answer !== to.answer)
-      .map((from) => ({
-        answer: { from: from.answer, to: to.answer },
-        features: [...to.features, ...from.features],
-      })),
+      .map((from) => {
+        const answer = { from: from.answer, to: to.answer };
+        return { answer, features: [...to.features, ...from.features, ...pairFeatures(scene, answer)] };
+      }),
   );
 }
 

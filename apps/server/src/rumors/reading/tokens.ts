@@ -11,7 +11,9 @@ const MAX_FIELD_LENGTH = 600;
 
 /** Someone whom the article names, however often. `name` is a player or club not in the catalogue. */
 export interface Party extends Named {
-  kind: "team" | "player" | "coach" | "name";
+  kind: "team" | "nation" | "player" | "coach" | "name";
+  /** A listed player's club in the catalogue. */
+  teamId?: string | null;
 }
 
 export interface Token {
@@ -33,14 +35,17 @@ function wordsIn(text: string): string[] {
 }
 
 function partySpans(article: ArticleText, tags: Tags): (Span & { field: ArticleField })[] {
-  const spans = [...tags.mentions, ...(tags.otherNames ?? []).map((other) => ({ ...other, id: null }))]
+  const spans = [
+    ...tags.mentions.map((mention) => ({ ...mention, kind: mention.national ? ("nation" as const) : mention.kind })),
+    ...(tags.otherNames ?? []).map((other) => ({ ...other, id: null, teamId: null })),
+  ]
     .map((span) => ({ ...span, name: article[span.field].slice(span.start, span.end) }))
     // Full names first, so that a bare surname finds its bearer.
     .sort((one, other) => Number(!one.id) - Number(!other.id) || other.name.length - one.name.length);
   const parties: Party[] = [];
-  return spans.map(({ kind, id, name, field, start, end }) => {
+  return spans.map(({ kind, id, name, teamId, field, start, end }) => {
     let party = parties.find((known) => (id ? known.id === id : isShortFor(name, known.name)));
-    if (!party) parties.push((party = { kind, id, name }));
+    if (!party) parties.push((party = { kind, id, name, teamId }));
     return { party, field, start, end };
   });
 }
