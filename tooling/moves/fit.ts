@@ -34,8 +34,13 @@ export function fitWeights(lessons: Lesson[]): Map<string, number> {
   for (let round = 0; round < ROUNDS; round++) {
     const gradient = weights.map((weight) => -SHRINKAGE * weight);
     for (const options of numbered) {
-      const likelihoods = softmax(options.map(({ features }) => features.reduce((sum, at) => sum + weights[at]!, 0)));
-      const rightShare = options.reduce((sum, { right }, index) => sum + (right ? likelihoods[index]! : 0), 0);
+      const likelihoods = softmax(
+        options.map(({ features }) => features.reduce((sum, at) => sum + weights[at]!, 0)),
+      );
+      const rightShare = options.reduce(
+        (sum, { right }, index) => sum + (right ? likelihoods[index]! : 0),
+        0,
+      );
       options.forEach(({ features, right }, index) => {
         const likelihood = likelihoods[index]!;
         const error = (right ? likelihood / (rightShare || 1) : 0) - likelihood;

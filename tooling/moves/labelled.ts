@@ -36,9 +36,13 @@ export interface Material {
 
 /** Our labels hold no text, so they are joined with a folder that holds `articles/` and `labelled/`. */
 export function readMaterial(set: "working" | "held-out", folder: string): Material {
-  const rows = languages.flatMap((language) => readArticles(join(folder, `articles/${language}.jsonl`)));
+  const rows = languages.flatMap((language) =>
+    readArticles(join(folder, `articles/${language}.jsonl`)),
+  );
   const byId = new Map(rows.map((row) => [row.id, row]));
-  const labels = readArticles<LabelledArticle>(fileURLToPath(new URL(`moves-${set}.jsonl`, labelsFolder)));
+  const labels = readArticles<LabelledArticle>(
+    fileURLToPath(new URL(`moves-${set}.jsonl`, labelsFolder)),
+  );
   const articles = labels.map((label) => {
     const row = byId.get(label.id);
     if (!row) throw new Error(`${folder} lacks the labelled article ${label.id}.`);
@@ -62,7 +66,12 @@ export function withFullCatalog({ catalog, articles }: Material): Material {
     return { ...article, move };
   });
   const teams = [...added.team].map(([id, name]) => ({ id, name, country: null, national: false }));
-  const players = [...added.player].map(([id, name]) => ({ id, name, teamId: null, nationality: null }));
+  const players = [...added.player].map(([id, name]) => ({
+    id,
+    name,
+    teamId: null,
+    nationality: null,
+  }));
   return {
     catalog: { teams: [...catalog.teams, ...teams], players: [...catalog.players, ...players] },
     articles: listed,

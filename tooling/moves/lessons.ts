@@ -1,6 +1,11 @@
 import { isShortFor } from "@football/server/rumors/names";
 import type { Option } from "@football/server/rumors/reading/model";
-import { directionOptions, feeOptions, playerOptions, stageOptions } from "@football/server/rumors/reading/questions";
+import {
+  directionOptions,
+  feeOptions,
+  playerOptions,
+  stageOptions,
+} from "@football/server/rumors/reading/questions";
 import { type Party, tokenize } from "@football/server/rumors/reading/tokens";
 import type { Tags } from "@football/server/tagging/types";
 import { textOf } from "../tagging/material";
@@ -30,12 +35,18 @@ export function lessonsOf(article: LabelledArticle, tags: Tags): Lesson[] {
   const scene = { tokens, language };
   const lessons = [
     lesson(playerOptions(scene), (answer) => answer === player),
-    lesson(directionOptions({ ...scene, player }), (answer) => answer.from === from && answer.to === to),
+    lesson(
+      directionOptions({ ...scene, player }),
+      (answer) => answer.from === from && answer.to === to,
+    ),
   ];
   if (move) {
     lessons.push(
       lesson(stageOptions({ ...scene, player, to }), (answer) => answer === move.stage),
-      lesson(feeOptions({ ...scene, player }), (answer) => (answer === "free" ? 0 : answer?.amount) === move.fee?.amount),
+      lesson(
+        feeOptions({ ...scene, player }),
+        (answer) => (answer === "free" ? 0 : answer?.amount) === move.fee?.amount,
+      ),
     );
   }
   return lessons.filter((options) => options.length > 1 && options.some(({ right }) => right));

@@ -26,9 +26,15 @@ function caseOf(pattern: Pattern, sellerKnown: boolean): Case {
     const written = (pattern[field] ?? "").replace(/\{(fee|sum)\}/g, (slot) => sums[slot] ?? slot);
     for (const { 0: slot, 1: id = "", index: start } of written.matchAll(/\{(\w+)\}/g)) {
       const place = { field, start, end: start + slot.length };
-      const teamId = id === "player" && sellerKnown ? "from" : null;
+      const club = { teamId: id === "player" && sellerKnown ? "from" : null };
       if (id === "coach") tags.otherNames?.push({ kind: "coach", ...place });
-      else tags.mentions.push({ kind: people.has(id) ? "player" : "team", id, teamId, ...place });
+      else
+        tags.mentions.push({
+          kind: people.has(id) ? "player" : "team",
+          id,
+          ...club,
+          ...place,
+        });
     }
     return written;
   });
@@ -41,7 +47,17 @@ function caseOf(pattern: Pattern, sellerKnown: boolean): Case {
     stage: pattern.stage as RumorStage,
     fee: whole.includes("{fee}") ? fee : isFree ? { amount: 0, currency: null } : null,
   };
-  return { article: { id: title, lang: pattern.language as Language, title, text, category: "transfer", move }, tags };
+  return {
+    article: {
+      id: title,
+      lang: pattern.language as Language,
+      title,
+      text,
+      category: "transfer",
+      move,
+    },
+    tags,
+  };
 }
 
 /**
@@ -50,8 +66,7 @@ function caseOf(pattern: Pattern, sellerKnown: boolean): Case {
  * catalogue's word on the player's club.
  */
 export function patternCases(): Case[] {
-  return readTable<keyof Pattern>(new URL("moves-patterns.tsv", labelsFolder)).flatMap((pattern) => [
-    caseOf(pattern, true),
-    caseOf(pattern, false),
-  ]);
+  return readTable<keyof Pattern>(new URL("moves-patterns.tsv", labelsFolder)).flatMap(
+    (pattern) => [caseOf(pattern, true), caseOf(pattern, false)],
+  );
 }

@@ -23,7 +23,8 @@ function share(pairs: MovePair[], holds: (pair: MovePair) => boolean): number {
 
 function isReversed({ expected, printed }: MovePair): boolean {
   return Boolean(
-    (printed?.to && printed.to === expected?.from) || (printed?.from && printed.from === expected?.to),
+    (printed?.to && printed.to === expected?.from) ||
+    (printed?.from && printed.from === expected?.to),
   );
 }
 
@@ -33,7 +34,8 @@ export function scoreMoves(pairs: MovePair[]): Record<string, number> {
     const stated = pairs.filter(({ expected }) => expected?.[field]);
     const isRight = ({ expected, printed }: MovePair): boolean =>
       field === "fee"
-        ? expected?.fee?.amount === printed?.fee?.amount && expected?.fee?.currency === printed?.fee?.currency
+        ? expected?.fee?.amount === printed?.fee?.amount &&
+          expected?.fee?.currency === printed?.fee?.currency
         : expected?.[field] === printed?.[field];
     return [
       [field, share(stated, isRight)],

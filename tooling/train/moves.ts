@@ -19,7 +19,9 @@ export function workingCases(folder: string): Case[] {
 }
 
 export function learn(cases: Case[]): Weights {
-  return fitWeights([...cases, ...patternCases()].flatMap(({ article, tags }) => lessonsOf(article, tags)));
+  return fitWeights(
+    [...cases, ...patternCases()].flatMap(({ article, tags }) => lessonsOf(article, tags)),
+  );
 }
 
 /** All reports on one player share a fold, so that no saga is tested on what it taught. */

@@ -18,7 +18,8 @@ export type BoardPage = RouteOutput<"GET /rumors">;
 export function useRumorBoard(query: BoardQuery): UseInfiniteQueryResult<InfiniteData<BoardPage>> {
   return useInfiniteQuery({
     queryKey: ["GET /rumors", query],
-    queryFn: ({ pageParam, signal }) => call("GET /rumors", { query: { ...query, cursor: pageParam } }, signal),
+    queryFn: ({ pageParam, signal }) =>
+      call("GET /rumors", { query: { ...query, cursor: pageParam } }, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     staleTime: freshness.recent,
@@ -36,6 +37,8 @@ export function useTeamRumors(id: string): UseQueryResult<RouteOutput<"GET /team
   return useQuery(routeQuery("GET /teams/:id/rumors", { params: { id } }, freshness.recent));
 }
 
-export function usePlayerRumors(id: string): UseQueryResult<RouteOutput<"GET /players/:id/rumors">> {
+export function usePlayerRumors(
+  id: string,
+): UseQueryResult<RouteOutput<"GET /players/:id/rumors">> {
   return useQuery(routeQuery("GET /players/:id/rumors", { params: { id } }, freshness.recent));
 }

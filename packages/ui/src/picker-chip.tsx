@@ -29,7 +29,11 @@ export function PickerChip<Value extends string>(props: PickerChipProps<Value>):
 
   return (
     <>
-      <Pressable aria-label={`${label}: ${chosenLabel}`} aria-expanded={open} onPress={() => setOpen(true)}>
+      <Pressable
+        aria-label={`${label}: ${chosenLabel}`}
+        aria-expanded={open}
+        onPress={() => setOpen(true)}
+      >
         <Row
           minHeight={34}
           gap="$xs"

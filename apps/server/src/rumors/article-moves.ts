@@ -1,11 +1,13 @@
 import type { ArticleMove } from "@football/domain/api/rumors";
-import { catalogOf } from "../catalog/catalog";
+import { catalogOf } from "./catalog";
 import type { DataContext } from "../context";
 import { ledgerOf } from "./ledger";
 import { presentMove } from "./present";
 
 /** Looks up an article's move strip. It is good until "rumors" or "catalog" changes. */
-export async function articleMoves(context: DataContext): Promise<(articleId: string) => ArticleMove | null> {
+export async function articleMoves(
+  context: DataContext,
+): Promise<(articleId: string) => ArticleMove | null> {
   const [{ sagasByArticle }, catalog] = await Promise.all([ledgerOf(context), catalogOf(context)]);
   return (articleId) => {
     const saga = sagasByArticle.get(articleId);

@@ -12,8 +12,13 @@ export async function teamsAwaitingTransfers(context: DataContext): Promise<stri
   const { sagas } = await ledgerOf(context);
   const since = context.now() - STALE_AFTER;
   const teamIds = [...sagas.values()]
-    .filter(({ player, record, stage, lastReportedAt }) => player.id && !record && stage !== "denied" && lastReportedAt > since)
-    .sort((one, other) => nearness(other) - nearness(one) || other.lastReportedAt - one.lastReportedAt)
+    .filter(
+      ({ player, record, stage, lastReportedAt }) =>
+        player.id && !record && stage !== "denied" && lastReportedAt > since,
+    )
+    .sort(
+      (one, other) => nearness(other) - nearness(one) || other.lastReportedAt - one.lastReportedAt,
+    )
     .flatMap(({ from, to }) => to.id ?? from?.id ?? []);
   return [...new Set(teamIds)];
 }

@@ -1,6 +1,7 @@
 import type { ParsedInput } from "@football/domain/api";
 import type { RumorSort } from "@football/domain/rumor-stages";
-import type { Catalog } from "../catalog/catalog";
+import { addTo } from "../tagging/multimap";
+import type { Catalog } from "./catalog";
 import { feeValue } from "./fees";
 import { heatOf } from "./heat";
 import { presentRumor, sellerOf } from "./present";
@@ -49,11 +50,12 @@ function cardOf(catalog: Catalog, saga: Saga): Card {
 function order(cards: readonly Card[], sort: RumorSort): Ordering {
   const lead = leads[sort];
   const sorted = cards.toSorted(
-    (one, other) => lead(other) - lead(one) || other.heat - one.heat || (one.saga.id < other.saga.id ? -1 : 1),
+    (one, other) =>
+      lead(other) - lead(one) || other.heat - one.heat || (one.saga.id < other.saga.id ? -1 : 1),
   );
   const places = new Map<string, number[]>();
   sorted.forEach(({ keys }, position) => {
-    for (const key of keys) places.get(key)?.push(position) ?? places.set(key, [position]);
+    for (const key of keys) addTo(places, key, position);
   });
   return { cards: sorted, places };
 }
@@ -94,7 +96,9 @@ export class Board {
     const { cards, places } = (this.#orderings[sort] ??= order([...this.#cards.values()], sort));
     const isCurrent = ({ saga }: Card): boolean => now - saga.lastReportedAt <= RUMOR_WINDOW;
     if (keys.length === 0) return cards.filter(isCurrent);
-    const positions = Uint32Array.from(([] as number[]).concat(...keys.map((key) => places.get(key) ?? []))).sort();
+    const positions = Uint32Array.from(
+      ([] as number[]).concat(...keys.map((key) => places.get(key) ?? [])),
+    ).sort();
     const found: Card[] = [];
     for (const position of positions) {
       const card = cards[position];

@@ -1,6 +1,6 @@
 import type { Rumor } from "@football/domain/api/rumors";
 import { HOUR } from "@football/domain/time";
-import { catalogOf } from "../catalog/catalog";
+import { catalogOf } from "./catalog";
 import type { Context, Feature } from "../context";
 import { JsonText } from "../http/reply";
 import { Board } from "./board";
@@ -30,7 +30,9 @@ export function rumorsFeature(context: Context): Feature {
     routes({ route, cached }) {
       // Not cached by URL, which would keep a guest's follows on the server.
       route("GET /rumors", async ({ query }) => new JsonText((await board()).page(query, now())));
-      cached("GET /rumors/:id", { topics }, ({ params, query }) => readPage(params.id, query.language));
+      cached("GET /rumors/:id", { topics }, ({ params, query }) =>
+        readPage(params.id, query.language),
+      );
       cached("GET /teams/:id/rumors", { topics }, async ({ params: { id } }) => {
         const sagas = (await board()).involving("team", id, now());
         return {

@@ -19,6 +19,9 @@ const stageWeights: Record<RumorStage, number> = {
  */
 export function heatOf({ reports, stage, lastReportedAt }: Saga): number {
   const latest = new Map(reports.map(({ publisher, publishedAt }) => [publisher, publishedAt]));
-  const voices = [...latest.values()].reduce((sum, time) => sum + 2 ** ((time - lastReportedAt) / HALF_LIFE), 0);
+  const voices = [...latest.values()].reduce(
+    (sum, time) => sum + 2 ** ((time - lastReportedAt) / HALF_LIFE),
+    0,
+  );
   return Math.log2(voices * stageWeights[stage]) + lastReportedAt / HALF_LIFE;
 }

@@ -23,8 +23,12 @@ export async function loadLedger(db: Database, previous?: Ledger): Promise<Ledge
     return known?.revision !== revision;
   });
   await inBatches(revised, 200, async (batch) => {
-    const loaded = await loadSagas(db, batch.map(({ subject }) => subject));
-    for (const { subject, revision } of batch) subjects.set(subject, { revision, sagas: loaded.get(subject) ?? [] });
+    const loaded = await loadSagas(
+      db,
+      batch.map(({ subject }) => subject),
+    );
+    for (const { subject, revision } of batch)
+      subjects.set(subject, { revision, sagas: loaded.get(subject) ?? [] });
   });
   const pruned = await db.selectFrom("prunedTrackRecords").selectAll().execute();
 

@@ -1,7 +1,21 @@
 import { foldText } from "@football/domain/fold-text";
 import type { Named } from "./move";
 
-const clubForms = new Set(["ac", "afc", "as", "cd", "cf", "club", "de", "fc", "fk", "sc", "sk", "ud", "us"]);
+const clubForms = new Set([
+  "ac",
+  "afc",
+  "as",
+  "cd",
+  "cf",
+  "club",
+  "de",
+  "fc",
+  "fk",
+  "sc",
+  "sk",
+  "ud",
+  "us",
+]);
 
 export function nameWords(name: string): string[] {
   return foldText(name).match(/[\p{L}\p{N}]+/gu) ?? [];
@@ -25,7 +39,9 @@ export function clubKey({ id, name }: Named): string {
 
 /** By id where both have one: the provider's records give ids to clubs outside the catalogue. */
 export function isSameClub(one: Named, other: Named): boolean {
-  return one.id && other.id ? one.id === other.id : plainClubName(one.name) === plainClubName(other.name);
+  return one.id && other.id
+    ? one.id === other.id
+    : plainClubName(one.name) === plainClubName(other.name);
 }
 
 /**

@@ -1,18 +1,22 @@
 import type { ArticleMove, MoveParty, Rumor } from "@football/domain/api/rumors";
 import { isoTime } from "@football/domain/time";
-import type { Catalog } from "../catalog/catalog";
+import type { Catalog } from "./catalog";
 import type { Named, Report } from "./move";
 import { isSameClub } from "./names";
 import { isStale, type Saga } from "./saga";
 
 export function clubParty({ teams }: Catalog, { id, name }: Named): MoveParty {
   const team = id === null ? undefined : teams.get(id);
-  return team ? { id, name: team.name, imageUrl: team.badgeUrl } : { id: null, name, imageUrl: null };
+  return team
+    ? { id, name: team.name, imageUrl: team.badgeUrl }
+    : { id: null, name, imageUrl: null };
 }
 
 function playerParty({ players }: Catalog, { id, name }: Named): MoveParty {
   const player = id === null ? undefined : players.get(id);
-  return player ? { id, name: player.name, imageUrl: player.photoUrl } : { id: null, name, imageUrl: null };
+  return player
+    ? { id, name: player.name, imageUrl: player.photoUrl }
+    : { id: null, name, imageUrl: null };
 }
 
 /** Where no report names the seller, it is the player's club, as long as he has not moved yet. */
@@ -53,7 +57,11 @@ export function presentRumor(catalog: Catalog, saga: Saga, now: number): Rumor {
   };
 }
 
-export function presentMove(catalog: Catalog, saga: Saga, { stage, kind, fee }: Report): ArticleMove {
+export function presentMove(
+  catalog: Catalog,
+  saga: Saga,
+  { stage, kind, fee }: Report,
+): ArticleMove {
   const confirmed = saga.confirmed && stage === "official";
   return { rumorId: saga.id, ...partiesOf(catalog, saga), stage, kind, fee, confirmed };
 }

@@ -27,11 +27,18 @@ async function pruneSubjects(db: Database, subjects: string[], now: number): Pro
       )
       .execute();
   }
-  await withdrawMoves(db, old.flatMap(({ reports }) => reports.map(({ articleId }) => articleId)));
+  await withdrawMoves(
+    db,
+    old.flatMap(({ reports }) => reports.map(({ articleId }) => articleId)),
+  );
   await db
     .deleteFrom("rumorSubjects")
     .where("subject", "in", subjects)
-    .where("subject", "not in", db.selectFrom("rumorReports").select("subject").where("subject", "in", subjects))
+    .where(
+      "subject",
+      "not in",
+      db.selectFrom("rumorReports").select("subject").where("subject", "in", subjects),
+    )
     .execute();
 }
 
@@ -41,11 +48,16 @@ export async function pruneRumors(context: DataContext): Promise<void> {
   const now = context.now();
   const { subjects } = await ledgerOf(context);
   const due = [...subjects].flatMap(([subject, { sagas }]) =>
-    sagas.length === 0 || sagas.some(({ lastReportedAt }) => now - lastReportedAt > KEEP_RUMORS) ? subject : [],
+    sagas.length === 0 || sagas.some(({ lastReportedAt }) => now - lastReportedAt > KEEP_RUMORS)
+      ? subject
+      : [],
   );
   await inBatches(due, 200, async (batch) => {
     await db.transaction().execute((transaction) => pruneSubjects(transaction, batch, now));
     await changes.announce("rumors");
   });
-  await db.deleteFrom("transfers").where("date", "<", now - KEEP_TRANSFERS).execute();
+  await db
+    .deleteFrom("transfers")
+    .where("date", "<", now - KEEP_TRANSFERS)
+    .execute();
 }

@@ -7,12 +7,18 @@ import type { RumorTables } from "./tables";
 
 const BATCH_SIZE = 500;
 
-export type MoveEntry = Omit<RumorTables["rumorReports"], "subject" | "move"> & { move: Move | null };
+export type MoveEntry = Omit<RumorTables["rumorReports"], "subject" | "move"> & {
+  move: Move | null;
+};
 
 async function deleteReports(db: Database, articleIds: readonly string[]): Promise<string[]> {
   const subjects: string[] = [];
   await inBatches(articleIds, BATCH_SIZE, async (batch) => {
-    const rows = await db.deleteFrom("rumorReports").where("articleId", "in", batch).returning("subject").execute();
+    const rows = await db
+      .deleteFrom("rumorReports")
+      .where("articleId", "in", batch)
+      .returning("subject")
+      .execute();
     subjects.push(...rows.map(({ subject }) => subject));
   });
   return subjects;
@@ -40,8 +46,13 @@ export async function saveMoves(db: Database, entries: readonly MoveEntry[]): Pr
           }
         : [],
   );
-  const subjects = [...(await deleteReports(db, [...latest.keys()])), ...rows.map(({ subject }) => subject)];
-  await inBatches(rows, BATCH_SIZE, (batch) => db.insertInto("rumorReports").values(batch).execute());
+  const subjects = [
+    ...(await deleteReports(db, [...latest.keys()])),
+    ...rows.map(({ subject }) => subject),
+  ];
+  await inBatches(rows, BATCH_SIZE, (batch) =>
+    db.insertInto("rumorReports").values(batch).execute(),
+  );
   await reviseSubjects(db, subjects);
   return subjects.length > 0;
 }

@@ -1,7 +1,7 @@
 import type { RumorPage, RumorReport } from "@football/domain/api/rumors";
 import type { Language } from "@football/domain/languages";
 import { HOUR, isoTime } from "@football/domain/time";
-import { catalogOf } from "../catalog/catalog";
+import { catalogOf } from "./catalog";
 import type { DataContext } from "../context";
 import type { Database } from "../database/schema";
 import { notFound } from "../http/api-error";
@@ -27,15 +27,27 @@ function rivalsOf({ subjects }: Ledger, saga: Saga): Saga[] {
         other.firstReportedAt - saga.lastReportedAt <= RUMOR_WINDOW &&
         saga.firstReportedAt - other.lastReportedAt <= RUMOR_WINDOW,
     )
-    .sort((one, other) => Number(other.confirmed) - Number(one.confirmed) || heatOf(other) - heatOf(one));
+    .sort(
+      (one, other) =>
+        Number(other.confirmed) - Number(one.confirmed) || heatOf(other) - heatOf(one),
+    );
 }
 
-async function timelineOf(db: Database, saga: Saga, language: Language, trackRecords: TrackRecords): Promise<RumorReport[]> {
+async function timelineOf(
+  db: Database,
+  saga: Saga,
+  language: Language,
+  trackRecords: TrackRecords,
+): Promise<RumorReport[]> {
   const reports = saga.reports.slice(-MAX_REPORTS).reverse();
   const rows = await db
     .selectFrom("rumorReports")
     .select(["articleId", "sourceName", "language", "title", "url"])
-    .where("articleId", "in", reports.map(({ articleId }) => articleId))
+    .where(
+      "articleId",
+      "in",
+      reports.map(({ articleId }) => articleId),
+    )
     .execute();
   const articles = new Map(rows.map((row) => [row.articleId, row]));
   return reports.flatMap(({ articleId, publisher, publishedAt, stage, fee }) => {
@@ -52,13 +64,19 @@ async function timelineOf(db: Database, saga: Saga, language: Language, trackRec
   });
 }
 
-export function createRumorPages(context: DataContext): (id: string, language: Language) => Promise<RumorPage> {
+export function createRumorPages(
+  context: DataContext,
+): (id: string, language: Language) => Promise<RumorPage> {
   // Counting takes every rumor, and a rumor settles by the day, so one count serves many pages.
   let tally: { ledger: Ledger; hour: number; records: TrackRecords } | undefined;
   function trackRecordsAt(ledger: Ledger, now: number): TrackRecords {
     const hour = Math.floor(now / HOUR);
     if (tally?.ledger !== ledger || tally.hour !== hour) {
-      tally = { ledger, hour, records: tallyTrackRecords(ledger.sagas.values(), now, ledger.prunedTrackRecords) };
+      tally = {
+        ledger,
+        hour,
+        records: tallyTrackRecords(ledger.sagas.values(), now, ledger.prunedTrackRecords),
+      };
     }
     return tally.records;
   }
@@ -72,7 +90,10 @@ export function createRumorPages(context: DataContext): (id: string, language: L
     return {
       ...presentRumor(catalog, saga, now),
       reached: saga.reached,
-      transfer: record && { to: clubParty(catalog, record.to), date: isoTime(record.date).slice(0, 10) },
+      transfer: record && {
+        to: clubParty(catalog, record.to),
+        date: isoTime(record.date).slice(0, 10),
+      },
       reports: await timelineOf(context.db, saga, language, trackRecordsAt(ledger, now)),
       rivals: rivalsOf(ledger, saga).map((rival) => presentRumor(catalog, rival, now)),
     };

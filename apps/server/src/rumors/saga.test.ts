@@ -52,11 +52,17 @@ describe("a rumor's stage", () => {
   });
 
   it("starts afresh a week after a denial", () => {
-    expect(only([report("bid", 0), report("denied", 1), report("interest", 9)]).stage).toBe("interest");
+    expect(only([report("bid", 0), report("denied", 1), report("interest", 9)]).stage).toBe(
+      "interest",
+    );
   });
 
   it("stays done when two publishers report the signing and one denies it", () => {
-    const reports = [report("official", 0), report("official", 0, { publisher: "Diario" }), report("denied", 1)];
+    const reports = [
+      report("official", 0),
+      report("official", 0, { publisher: "Diario" }),
+      report("denied", 1),
+    ];
     expect(only(reports)).toMatchObject({ stage: "official", confirmed: false });
   });
 
@@ -69,8 +75,15 @@ describe("a rumor's stage", () => {
 
 describe("grouping", () => {
   it("keeps suitors and transfer windows apart", () => {
-    const sagas = sagasOf([report("bid", 0), report("talks", 1, { to: chelsea }), report("interest", 150)], []);
-    expect(sagas.map(({ to, stage }) => `${to.name} ${stage}`)).toEqual(["Arsenal bid", "Arsenal interest", "Chelsea talks"]);
+    const sagas = sagasOf(
+      [report("bid", 0), report("talks", 1, { to: chelsea }), report("interest", 150)],
+      [],
+    );
+    expect(sagas.map(({ to, stage }) => `${to.name} ${stage}`)).toEqual([
+      "Arsenal bid",
+      "Arsenal interest",
+      "Chelsea talks",
+    ]);
     expect(new Set(sagas.map(({ id }) => id)).size).toBe(3);
   });
 
@@ -81,8 +94,13 @@ describe("grouping", () => {
   it("joins names outside the catalogue, and tells namesakes apart", () => {
     const about = (name: string, club: string, day: number) =>
       report("talks", day, { player: { id: null, name }, to: { id: null, name: club } });
-    expect(only([about("Valadim", "Malmö FC", 0), about("Tiago Valadim", "Malmo", 1)]).player.name).toBe("Tiago Valadim");
-    const brothers = sagasOf([about("Tiago Valadim", "Malmo", 0), about("Rui Valadim", "Malmo", 1)], []);
+    expect(
+      only([about("Valadim", "Malmö FC", 0), about("Tiago Valadim", "Malmo", 1)]).player.name,
+    ).toBe("Tiago Valadim");
+    const brothers = sagasOf(
+      [about("Tiago Valadim", "Malmo", 0), about("Rui Valadim", "Malmo", 1)],
+      [],
+    );
     expect(new Set(brothers.map(({ id }) => id)).size).toBe(2);
   });
 
@@ -121,7 +139,11 @@ describe("track records", () => {
     Object.fromEntries(tallyTrackRecords(sagasOf(reports, records), START + day * DAY));
 
   it("credit those who told of a move before it was done, once each", () => {
-    const reports = [report("talks", 0), report("bid", 1), report("official", 2, { publisher: "Diario" })];
+    const reports = [
+      report("talks", 0),
+      report("bid", 1),
+      report("official", 2, { publisher: "Diario" }),
+    ];
     expect(tally(reports, [record(2)], 3)).toEqual({ Courier: { cameTrue: 1, settled: 1 } });
   });
 
@@ -133,11 +155,14 @@ describe("track records", () => {
 
   it("count a rumor that faded away as untrue", () => {
     expect(tally([report("interest", 0)], [], 60)).toEqual({});
-    expect(tally([report("interest", 0)], [], 90)).toEqual({ Courier: { cameTrue: 0, settled: 1 } });
+    expect(tally([report("interest", 0)], [], 90)).toEqual({
+      Courier: { cameTrue: 0, settled: 1 },
+    });
   });
 
   it("show from ten settled rumors", () => {
-    const shown = (settled: number) => shownTrackRecord(new Map([["Courier", { cameTrue: 7, settled }]]), "Courier");
+    const shown = (settled: number) =>
+      shownTrackRecord(new Map([["Courier", { cameTrue: 7, settled }]]), "Courier");
     expect([shown(9), shown(10)]).toEqual([null, { cameTrue: 7, settled: 10 }]);
   });
 });

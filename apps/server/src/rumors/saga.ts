@@ -50,7 +50,9 @@ function fullNames(reports: readonly Report[]): Map<string, string> {
   const names = [...new Set(reports.map(({ player }) => player.name))];
   const longest = names.filter(
     (name, index) =>
-      !names.some((other, at) => isShortFor(name, other) && (!isShortFor(other, name) || at < index)),
+      !names.some(
+        (other, at) => isShortFor(name, other) && (!isShortFor(other, name) || at < index),
+      ),
   );
   return new Map(
     names.map((name) => {
@@ -134,7 +136,10 @@ export function sagasOf(reports: readonly Report[], records: readonly TransferRe
   return [...byClub].flatMap(([club, clubReports]) => {
     const names = fullNames(clubReports);
     const nameOf = ({ player }: Report): string => names.get(player.name) ?? player.name;
-    const byPlayer = groupBy(clubReports, (report) => report.player.id ?? nameWords(nameOf(report)).join(" "));
+    const byPlayer = groupBy(
+      clubReports,
+      (report) => report.player.id ?? nameWords(nameOf(report)).join(" "),
+    );
     return [...byPlayer].flatMap(([fullName, playerReports], namesake) =>
       splitAtSilences(playerReports).map((run, index, runs) => {
         const [first] = run;

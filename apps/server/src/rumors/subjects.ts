@@ -19,13 +19,20 @@ export async function reviseSubjects(db: Database, subjects: readonly string[]):
 }
 
 /** Each subject's rumors, worked out from what is stored now. */
-export async function loadSagas(db: Database, subjects: readonly string[]): Promise<Map<string, Saga[]>> {
+export async function loadSagas(
+  db: Database,
+  subjects: readonly string[],
+): Promise<Map<string, Saga[]>> {
   const reportRows = await db
     .selectFrom("rumorReports")
     .select(["subject", "articleId", "move", "publisher", "publishedAt"])
     .where("subject", "in", subjects)
     .execute();
-  const transferRows = await db.selectFrom("transfers").selectAll().where("playerId", "in", subjects).execute();
+  const transferRows = await db
+    .selectFrom("transfers")
+    .selectAll()
+    .where("playerId", "in", subjects)
+    .execute();
   const reportsBySubject = groupBy(reportRows, ({ subject }) => subject);
   const transfersByPlayer = groupBy(transferRows, ({ playerId }) => playerId);
 
@@ -39,14 +46,12 @@ export async function loadSagas(db: Database, subjects: readonly string[]): Prom
           publishedAt,
         }),
       );
-      const records = (transfersByPlayer.get(subject) ?? []).map(
-        (row): TransferRecord => ({
-          date: row.date,
-          from: row.fromName === null ? null : { id: row.fromTeamId, name: row.fromName },
-          to: { id: row.toTeamId, name: row.toName },
-          kind: row.kind,
-        }),
-      );
+      const records = (transfersByPlayer.get(subject) ?? []).map((row): TransferRecord => ({
+        date: row.date,
+        from: row.fromName === null ? null : { id: row.fromTeamId, name: row.fromName },
+        to: { id: row.toTeamId, name: row.toName },
+        kind: row.kind,
+      }));
       return [subject, sagasOf(reports, records)];
     }),
   );

@@ -18,7 +18,11 @@ function outcomeOf(saga: Saga, now: number): boolean | null {
 }
 
 /** Adds the settled rumors to the earlier counts, once for each publisher that backed them. */
-export function tallyTrackRecords(sagas: Iterable<Saga>, now: number, earlier?: TrackRecords): TrackRecords {
+export function tallyTrackRecords(
+  sagas: Iterable<Saga>,
+  now: number,
+  earlier?: TrackRecords,
+): TrackRecords {
   const records = new Map(earlier);
   for (const saga of sagas) {
     const happened = outcomeOf(saga, now);

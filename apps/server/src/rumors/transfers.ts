@@ -4,10 +4,17 @@ import type { Database } from "../database/schema";
 import type { TransferReport } from "../provider/reports";
 import { reviseSubjects } from "./subjects";
 
-const kinds: Partial<Record<TransferReport["kind"], MoveKind>> = { transfer: "permanent", loan: "loan", free: "free" };
+const kinds: Partial<Record<TransferReport["kind"], MoveKind>> = {
+  transfer: "permanent",
+  loan: "loan",
+  free: "free",
+};
 
 /** Keeps the provider's records. Returns whether the caller must announce "rumors" after its commit. */
-export async function storeTransfers(db: Database, reports: readonly TransferReport[]): Promise<boolean> {
+export async function storeTransfers(
+  db: Database,
+  reports: readonly TransferReport[],
+): Promise<boolean> {
   const rows = reports.flatMap(({ playerId, date, kind, from, to }) =>
     // The end of a loan decides nothing about where a player goes next.
     to.name === null || kind === "loan_return" || (to.id !== null && to.id === from.id)
@@ -34,9 +41,16 @@ export async function storeTransfers(db: Database, reports: readonly TransferRep
     const rumored = await db
       .selectFrom("rumorSubjects")
       .select("subject")
-      .where("subject", "in", added.map(({ playerId }) => playerId))
+      .where(
+        "subject",
+        "in",
+        added.map(({ playerId }) => playerId),
+      )
       .execute();
-    await reviseSubjects(db, rumored.map(({ subject }) => subject));
+    await reviseSubjects(
+      db,
+      rumored.map(({ subject }) => subject),
+    );
     changed ||= rumored.length > 0;
   });
   return changed;

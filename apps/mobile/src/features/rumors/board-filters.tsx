@@ -1,5 +1,10 @@
 import { supportedCompetitions } from "@football/domain/competitions";
-import { type RumorSort, rumorSorts, type RumorStage, rumorStages } from "@football/domain/rumor-stages";
+import {
+  type RumorSort,
+  rumorSorts,
+  type RumorStage,
+  rumorStages,
+} from "@football/domain/rumor-stages";
 import { PickerChip } from "@football/ui/picker-chip";
 import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column, Row } from "@football/ui/stack";
@@ -34,7 +39,10 @@ export function BoardFilters({ filters, onChange }: BoardFiltersProps): ReactNod
     .filter(({ id }) => !withoutTransfers.has(id))
     .map(({ id, type }) => ({
       value: id,
-      label: type === "league" ? `${names.competition(id)} · ${names.competitionCountry(id)}` : names.competition(id),
+      label:
+        type === "league"
+          ? `${names.competition(id)} · ${names.competitionCountry(id)}`
+          : names.competition(id),
     }));
   return (
     <Column gap="$xs" paddingBottom="$xs">

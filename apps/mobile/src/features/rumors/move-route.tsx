@@ -11,7 +11,15 @@ interface MoveRouteProps {
   compact?: boolean;
 }
 
-function Club({ club, compact, buyer }: { club: MoveParty; compact?: boolean; buyer?: boolean }): ReactNode {
+function Club({
+  club,
+  compact,
+  buyer,
+}: {
+  club: MoveParty;
+  compact?: boolean;
+  buyer?: boolean;
+}): ReactNode {
   return (
     <Row gap={compact ? "$xs" : "$sm"} flexShrink={1} minWidth={0}>
       <TeamBadge name={club.name} imageUrl={club.imageUrl} size={compact ? 18 : 26} />

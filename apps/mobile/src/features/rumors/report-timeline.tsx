@@ -76,7 +76,12 @@ export function ReportTimeline({ reports }: { reports: RumorReport[] }): ReactNo
         <ReportRow key={report.articleId} report={report} last={index === shown.length - 1} />
       ))}
       {shown.length < reports.length && (
-        <Button variant="secondary" label={t("page.earlier")} marginTop="$md" onPress={() => setExpanded(true)} />
+        <Button
+          variant="secondary"
+          label={t("page.earlier")}
+          marginTop="$md"
+          onPress={() => setExpanded(true)}
+        />
       )}
     </Column>
   );

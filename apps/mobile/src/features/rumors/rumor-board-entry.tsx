@@ -15,7 +15,14 @@ export function RumorBoardEntry(): ReactNode {
   const hottest = useRumorBoard({ sort: "hottest" }).data?.pages[0]?.items ?? [];
   const players = [...new Set(hottest.map(({ player }) => player.name))].slice(0, 3).join(", ");
   return (
-    <PressableCard navy flexDirection="row" alignItems="center" gap="$md" padding="$md" onPress={() => router.push("/rumors")}>
+    <PressableCard
+      navy
+      flexDirection="row"
+      alignItems="center"
+      gap="$md"
+      padding="$md"
+      onPress={() => router.push("/rumors")}
+    >
       <Column padding={10} borderRadius="$tile" backgroundColor="$navyDeep">
         <Icon icon={ArrowLeftRight} size={22} color="onNavy" />
       </Column>

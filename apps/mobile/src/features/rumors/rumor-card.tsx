@@ -18,7 +18,10 @@ export function RumorCard({ rumor }: { rumor: Rumor }): ReactNode {
   const words = useMoveWords();
   const { player } = rumor;
   const terms = joinFacts(words.kind(rumor.kind), words.fees(rumor.fees));
-  const coverage = joinFacts(t("publishers", { count: rumor.sourceCount }), format.timeAgo(rumor.updatedAt));
+  const coverage = joinFacts(
+    t("publishers", { count: rumor.sourceCount }),
+    format.timeAgo(rumor.updatedAt),
+  );
   return (
     <PressableCard
       testID={`rumor-card-${rumor.id}`}

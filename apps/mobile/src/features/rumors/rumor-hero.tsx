@@ -14,13 +14,28 @@ import { playerTarget } from "../follows/use-follows";
 import { joinFacts, useMoveWords } from "./use-move-words";
 
 /** Only those in the catalogue have a screen to open. */
-function PartyLink({ kind, id, ...frame }: Omit<StackProps, "id"> & { kind: "team" | "player"; id: string | null }): ReactNode {
-  return id === null ? <Column {...frame} /> : <Pressable {...frame} onPress={() => router.push(`/${kind}/${id}`)} />;
+function PartyLink({
+  kind,
+  id,
+  ...frame
+}: Omit<StackProps, "id"> & { kind: "team" | "player"; id: string | null }): ReactNode {
+  return id === null ? (
+    <Column {...frame} />
+  ) : (
+    <Pressable {...frame} onPress={() => router.push(`/${kind}/${id}`)} />
+  );
 }
 
 function Club({ club, caption }: { club: MoveParty; caption: string }): ReactNode {
   return (
-    <PartyLink kind="team" id={club.id} flex={1} alignItems="center" justifyContent="flex-start" gap="$sm">
+    <PartyLink
+      kind="team"
+      id={club.id}
+      flex={1}
+      alignItems="center"
+      justifyContent="flex-start"
+      gap="$sm"
+    >
       <TeamBadge name={club.name} imageUrl={club.imageUrl} size={52} />
       <Column>
         <Text variant="caption" color="$onNavyMuted" centered>
@@ -55,7 +70,14 @@ export function RumorHero({ rumor }: { rumor: Rumor }): ReactNode {
           ) : null}
         </Column>
       </PartyLink>
-      <Row alignItems="flex-start" gap="$xs" paddingVertical="$md" paddingHorizontal="$sm" borderRadius="$tile" backgroundColor="$navyDeep">
+      <Row
+        alignItems="flex-start"
+        gap="$xs"
+        paddingVertical="$md"
+        paddingHorizontal="$sm"
+        borderRadius="$tile"
+        backgroundColor="$navyDeep"
+      >
         {from && (
           <>
             <Club club={from} caption={t("page.from")} />
@@ -67,7 +89,10 @@ export function RumorHero({ rumor }: { rumor: Rumor }): ReactNode {
         <Club club={to} caption={t("page.to")} />
       </Row>
       {player.id !== null && (
-        <FollowButton onNavy target={playerTarget({ id: player.id, name: player.name, photoUrl: player.imageUrl })} />
+        <FollowButton
+          onNavy
+          target={playerTarget({ id: player.id, name: player.name, photoUrl: player.imageUrl })}
+        />
       )}
     </Card>
   );

@@ -24,7 +24,9 @@ export function RumorList({ query, empty }: { query: BoardQuery; empty: ReactEle
           // A new filter starts from the top.
           key={JSON.stringify(query)}
           // A rumor can move down a page between two requests.
-          data={[...new Map(pages.flatMap(({ items }) => items.map((item) => [item.id, item]))).values()]}
+          data={[
+            ...new Map(pages.flatMap(({ items }) => items.map((item) => [item.id, item]))).values(),
+          ]}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <RumorCard rumor={item} />}
           ItemSeparatorComponent={Gap}

@@ -16,7 +16,15 @@ const FIRST_SHOWN = 4;
 /** What the rows tell apart, since the screen around them already says the rest. */
 type View = "suitors" | "ins" | "outs";
 
-function RumorRow({ rumor, view, divided }: { rumor: Rumor; view: View; divided: boolean }): ReactNode {
+function RumorRow({
+  rumor,
+  view,
+  divided,
+}: {
+  rumor: Rumor;
+  view: View;
+  divided: boolean;
+}): ReactNode {
   const { t } = useTranslation("rumors");
   const words = useMoveWords();
   const { player, from, to } = rumor;
@@ -67,7 +75,11 @@ export function RumorRows({ rumors, view }: { rumors: Rumor[]; view: View }): Re
         <RumorRow key={rumor.id} rumor={rumor} view={view} divided={index > 0} />
       ))}
       {shown.length < rumors.length && (
-        <Button variant="ghost" label={t("showAll", { total: rumors.length })} onPress={() => setExpanded(true)} />
+        <Button
+          variant="ghost"
+          label={t("showAll", { total: rumors.length })}
+          onPress={() => setExpanded(true)}
+        />
       )}
     </Card>
   );

@@ -53,7 +53,11 @@ export function RumorScreen(): ReactNode {
   const { t } = useTranslation("rumors");
   const query = useRumor(id, useLanguage());
   return (
-    <Screen title={t("page.title")} back={useBack()} action={query.data && <ShareButton rumor={query.data} />}>
+    <Screen
+      title={t("page.title")}
+      back={useBack()}
+      action={query.data && <ShareButton rumor={query.data} />}
+    >
       <QueryView query={query} skeleton={<RumorSkeleton />}>
         {(rumor) => (
           <ScrollBody>

@@ -33,7 +33,12 @@ function Steps({ rumor }: { rumor: RumorPage }): ReactNode {
             gap="$xs"
           >
             <Row alignSelf="stretch">
-              <Column flex={1} height={3} opacity={index > 0 ? 1 : 0} backgroundColor={passed ? fill : "$track"} />
+              <Column
+                flex={1}
+                height={3}
+                opacity={index > 0 ? 1 : 0}
+                backgroundColor={passed ? fill : "$track"}
+              />
               <Column
                 width={DISC_SIZE}
                 height={DISC_SIZE}
@@ -42,7 +47,11 @@ function Steps({ rumor }: { rumor: RumorPage }): ReactNode {
                 borderRadius="$round"
                 backgroundColor={passed ? fill : "$track"}
               >
-                <Icon icon={statusLooks[stage].icon} size={17} color={passed ? "background" : "muted"} />
+                <Icon
+                  icon={statusLooks[stage].icon}
+                  size={17}
+                  color={passed ? "background" : "muted"}
+                />
               </Column>
               <Column
                 flex={1}
@@ -51,7 +60,12 @@ function Steps({ rumor }: { rumor: RumorPage }): ReactNode {
                 backgroundColor={index < reached ? fill : "$track"}
               />
             </Row>
-            <Text variant="micro" weight={index === reached ? "semibold" : "regular"} muted={!passed} centered>
+            <Text
+              variant="micro"
+              weight={index === reached ? "semibold" : "regular"}
+              muted={!passed}
+              centered
+            >
               {label}
             </Text>
           </Column>
@@ -76,7 +90,12 @@ export function StageTracker({ rumor }: { rumor: RumorPage }): ReactNode {
   return (
     <Column gap="$md" paddingTop="$sm">
       <Steps rumor={rumor} />
-      <Notice icon={icon} tone={status === "confirmed" ? "success" : tone} title={t(`status.${status}`)} message={meaning} />
+      <Notice
+        icon={icon}
+        tone={status === "confirmed" ? "success" : tone}
+        title={t(`status.${status}`)}
+        message={meaning}
+      />
     </Column>
   );
 }

@@ -1,7 +1,8 @@
 import type { Rumor } from "@football/domain/api/rumors";
 import type { RumorStage } from "@football/domain/rumor-stages";
 
-export type Standing = Pick<Rumor, "stage" | "confirmed"> & Partial<Pick<Rumor, "closed" | "stale">>;
+export type Standing = Pick<Rumor, "stage" | "confirmed"> &
+  Partial<Pick<Rumor, "closed" | "stale">>;
 export type Status = RumorStage | "confirmed" | "closed" | "stale";
 
 /** The one word for where a move stands. */

@@ -20,7 +20,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn("title", "text", required)
     .addColumn("url", "text", required)
     .execute();
-  await db.schema.createIndex("rumorReportsBySubject").on("rumorReports").column("subject").execute();
+  await db.schema
+    .createIndex("rumorReportsBySubject")
+    .on("rumorReports")
+    .column("subject")
+    .execute();
 
   await db.schema
     .createTable("transfers")

@@ -29,15 +29,33 @@ it.each<[Language, string, ...string[]]>([
 });
 
 it("finds only finite sums, each within the text", () => {
-  const piece = fc.constantFrom("€", "R$", "9", "000", ",", ".", " ", "m", "mil", "milhões", "dos", "+", "euros");
+  const piece = fc.constantFrom(
+    "€",
+    "R$",
+    "9",
+    "000",
+    ",",
+    ".",
+    " ",
+    "m",
+    "mil",
+    "milhões",
+    "dos",
+    "+",
+    "euros",
+  );
   fc.assert(
-    fc.property(fc.array(piece, { maxLength: 30 }), fc.constantFrom(...languages), (pieces, language) => {
-      const text = pieces.join("");
-      for (const { fee, start, end } of findAmounts(text, language)) {
-        expect(Number.isFinite(fee.amount) && fee.amount >= 0).toBe(true);
-        expect(start < end && end <= text.length).toBe(true);
-      }
-    }),
+    fc.property(
+      fc.array(piece, { maxLength: 30 }),
+      fc.constantFrom(...languages),
+      (pieces, language) => {
+        const text = pieces.join("");
+        for (const { fee, start, end } of findAmounts(text, language)) {
+          expect(Number.isFinite(fee.amount) && fee.amount >= 0).toBe(true);
+          expect(start < end && end <= text.length).toBe(true);
+        }
+      },
+    ),
     { seed: 6, numRuns: 300 },
   );
 });

@@ -5,7 +5,12 @@ import { portuguese } from "./wording/portuguese";
 import { spanish } from "./wording/spanish";
 import type { Cue, Wording } from "./wording/wording";
 
-export const wordings: Record<Language, Wording> = { en: english, es: spanish, pt: portuguese, fr: french };
+export const wordings: Record<Language, Wording> = {
+  en: english,
+  es: spanish,
+  pt: portuguese,
+  fr: french,
+};
 
 /** A phrase of `length` words, starting at the word numbered `at`. */
 export interface CueMatch {
@@ -16,7 +21,10 @@ export interface CueMatch {
 
 function compile({ cues }: Wording): [Cue, RegExp][] {
   return Object.entries(cues).flatMap(([cue, patterns]) =>
-    patterns.map(({ source }): [Cue, RegExp] => [cue as Cue, new RegExp(`(?<![^ ])(?:${source})(?![^ ])`, "g")]),
+    patterns.map(({ source }): [Cue, RegExp] => [
+      cue as Cue,
+      new RegExp(`(?<![^ ])(?:${source})(?![^ ])`, "g"),
+    ]),
   );
 }
 

@@ -19,15 +19,23 @@ export function softmax(scores: readonly number[]): number[] {
 }
 
 /** A log-linear model: each option is as likely as the sum of its features' weights makes it. */
-export function weigh<Answer>(options: readonly Option<Answer>[], weights: Weights): Belief<Answer>[] {
+export function weigh<Answer>(
+  options: readonly Option<Answer>[],
+  weights: Weights,
+): Belief<Answer>[] {
   const probabilities = softmax(
-    options.map(({ features }) => features.reduce((sum, name) => sum + (weights.get(name) ?? 0), 0)),
+    options.map(({ features }) =>
+      features.reduce((sum, name) => sum + (weights.get(name) ?? 0), 0),
+    ),
   );
   return options.map(({ answer }, index) => ({ answer, probability: probabilities[index] ?? 0 }));
 }
 
 /** The likeliest answer other than null, if it is likely enough. Equal answers add up. */
-export function likeliest<Answer>(beliefs: readonly Belief<Answer | null>[], floor: number): Answer | null {
+export function likeliest<Answer>(
+  beliefs: readonly Belief<Answer | null>[],
+  floor: number,
+): Answer | null {
   const totals = new Map<Answer, number>();
   for (const { answer, probability } of beliefs) {
     if (answer !== null) totals.set(answer, (totals.get(answer) ?? 0) + probability);

@@ -1,6 +1,14 @@
 import type { Fee } from "@football/domain/api/rumors";
 import { type RumorStage, rumorStages } from "@football/domain/rumor-stages";
-import { classOf, contextFeatures, isVerb, placeOf, type Scene, sidesOf, skeletonOf } from "./context";
+import {
+  classOf,
+  contextFeatures,
+  isVerb,
+  placeOf,
+  type Scene,
+  sidesOf,
+  skeletonOf,
+} from "./context";
 import type { Option } from "./model";
 import type { Party, Token } from "./tokens";
 import type { Cue } from "./wording/wording";
@@ -36,7 +44,9 @@ function partyFeatures(scene: Scene, party: Party, relate: (index: number) => st
     ...places.flatMap(({ token, index }) => [
       `in ${placeOf(token)}`,
       `${kind} in ${placeOf(token)}`,
-      ...(token.sentence > 1 ? contextFeatures(scene, index).slice(0, 7) : contextFeatures(scene, index)),
+      ...(token.sentence > 1
+        ? contextFeatures(scene, index).slice(0, 7)
+        : contextFeatures(scene, index)),
       ...relate(index),
     ]),
   ];
@@ -48,8 +58,18 @@ export function playerOptions(scene: Scene): Option<Party | null>[] {
   const candidates = partiesIn(tokens, "player", "name").slice(0, MAX_CANDIDATES);
   const listed = Math.min(partiesIn(tokens, "player").length, 4);
   return [
-    option(null, "no player", ["always", `among ${listed}`, ...cuesIn(tokens.filter(({ sentence }) => sentence === 0))]),
-    ...candidates.map((party) => option(party, "player", partyFeatures(scene, party, () => []))),
+    option(null, "no player", [
+      "always",
+      `among ${listed}`,
+      ...cuesIn(tokens.filter(({ sentence }) => sentence === 0)),
+    ]),
+    ...candidates.map((party) =>
+      option(
+        party,
+        "player",
+        partyFeatures(scene, party, () => []),
+      ),
+    ),
   ];
 }
 
@@ -81,7 +101,10 @@ function squadFeatures({ tokens, player }: Scene, club: Party): string[] {
 function pairFeatures(scene: Scene, { from, to }: Direction): string[] {
   const { tokens } = scene;
   const sentence = tokens.find(
-    (one) => to && one.party === to && tokens.some((other) => from && other.party === from && other.sentence === one.sentence),
+    (one) =>
+      to &&
+      one.party === to &&
+      tokens.some((other) => from && other.party === from && other.sentence === one.sentence),
   )?.sentence;
   const shape = [`pair: ${Boolean(from)} ${Boolean(to)}`];
   if (sentence === undefined) return shape;
@@ -89,14 +112,24 @@ function pairFeatures(scene: Scene, { from, to }: Direction): string[] {
     .filter((token) => token.sentence === sentence)
     .flatMap((token) => {
       if (token.party === from) return "SELLER";
-      const kept = isVerb(token) || (token.party && (token.party === to || token.party === scene.player));
+      const kept =
+        isVerb(token) || (token.party && (token.party === to || token.party === scene.player));
       return kept ? classOf({ ...scene, to }, token) : [];
     });
-  const runs = outline.flatMap((_, start) => [3, 4].map((length) => outline.slice(start, start + length)));
+  const runs = outline.flatMap((_, start) =>
+    [3, 4].map((length) => outline.slice(start, start + length)),
+  );
   return [
     ...shape,
-    `pair: ${outline.filter((part) => ["SELLER", "BUYER", "PLAYER"].includes(part)).slice(0, 3).join(" ")}`,
-    ...new Set(runs.filter((run) => run.includes("SELLER") && run.includes("BUYER")).map((run) => `pair: ${run.join(" ")}`)),
+    `pair: ${outline
+      .filter((part) => ["SELLER", "BUYER", "PLAYER"].includes(part))
+      .slice(0, 3)
+      .join(" ")}`,
+    ...new Set(
+      runs
+        .filter((run) => run.includes("SELLER") && run.includes("BUYER"))
+        .map((run) => `pair: ${run.join(" ")}`),
+    ),
   ];
 }
 
@@ -112,9 +145,15 @@ export function directionOptions(scene: Scene): Option<Direction>[] {
     .slice(0, MAX_CANDIDATES)
     .map((party) => ({
       party,
-      features: [...partyFeatures(scene, party, (index) => pathsToPlayer(scene, index)), ...squadFeatures(scene, party)],
+      features: [
+        ...partyFeatures(scene, party, (index) => pathsToPlayer(scene, index)),
+        ...squadFeatures(scene, party),
+      ],
     }));
-  const nobody = { party: null, features: ["nobody", ...cuesIn(scene.tokens).map((cue) => `nobody ${cue}`)] };
+  const nobody = {
+    party: null,
+    features: ["nobody", ...cuesIn(scene.tokens).map((cue) => `nobody ${cue}`)],
+  };
   const optionsFor = (role: string): Option<Party | null>[] =>
     [nobody, ...candidates].map(({ party, features }) => option(party, role, features));
   const sellers = optionsFor("from");
@@ -123,7 +162,10 @@ export function directionOptions(scene: Scene): Option<Direction>[] {
       .filter((from) => from.answer === null || from.answer !== to.answer)
       .map((from) => {
         const answer = { from: from.answer, to: to.answer };
-        return { answer, features: [...to.features, ...from.features, ...pairFeatures(scene, answer)] };
+        return {
+          answer,
+          features: [...to.features, ...from.features, ...pairFeatures(scene, answer)],
+        };
       }),
   );
 }
@@ -132,7 +174,8 @@ function stageFeatures(scene: Scene): string[] {
   const { tokens, language } = scene;
   const title = tokens.filter(({ sentence }) => sentence === 0);
   const features = tokens.flatMap((token, index) => {
-    if (!token.cue) return token.sentence < 2 && /^\p{L}{3}/u.test(token.word) ? [`word ${token.word}`] : [];
+    if (!token.cue)
+      return token.sentence < 2 && /^\p{L}{3}/u.test(token.word) ? [`word ${token.word}`] : [];
     const { before, after } = sidesOf(scene, index);
     const near = before.slice(0, 3).map(({ cue }) => cue);
     const mood = near.includes("not") ? "not " : near.includes("maybe") ? "maybe " : "";
@@ -178,7 +221,9 @@ export function feeOptions(scene: Scene): Option<Fee | "free" | null>[] {
         `in ${placeOf(token)}`,
         `number ${order}`,
         ...contextFeatures(scene, index),
-        ...scene.tokens.slice(Math.max(0, index - 4), index + 4).flatMap(({ cue }) => (cue ? `near ${cue}` : [])),
+        ...scene.tokens
+          .slice(Math.max(0, index - 4), index + 4)
+          .flatMap(({ cue }) => (cue ? `near ${cue}` : [])),
       ]),
     ),
   ];

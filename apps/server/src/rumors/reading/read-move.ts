@@ -5,7 +5,13 @@ import type { Move, Named } from "../move";
 import type { Scene } from "./context";
 import { likeliest, weigh, type Weights } from "./model";
 import learnedWeights from "./moves.weights.json" with { type: "json" };
-import { type Direction, directionOptions, feeOptions, playerOptions, stageOptions } from "./questions";
+import {
+  type Direction,
+  directionOptions,
+  feeOptions,
+  playerOptions,
+  stageOptions,
+} from "./questions";
 import { type Party, tokenize } from "./tokens";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
@@ -22,7 +28,10 @@ function readDirection(scene: Scene, weights: Weights): Direction {
       beliefs.map(({ answer, probability }) => ({ answer: answer[role], probability })),
       floors.club,
     );
-    const risk = beliefs.reduce((sum, { answer, probability }) => sum + (answer[opposite] === club ? probability : 0), 0);
+    const risk = beliefs.reduce(
+      (sum, { answer, probability }) => sum + (answer[opposite] === club ? probability : 0),
+      0,
+    );
     return risk <= MAX_REVERSAL_RISK ? club : null;
   };
   return { from: likeliestAs("from", "to"), to: likeliestAs("to", "from") };
@@ -45,7 +54,8 @@ function readKind({ tokens }: Scene, fee: Fee | "free" | null): MoveKind | null 
   return fee && "permanent";
 }
 
-const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|prêt(é|e\b)|en prêt|^prêt$/;
+const loanStem =
+  /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|prêt(é|e\b)|en prêt|^prêt$/;
 
 function named(party: Party | null): Named | null {
   return party && { id: party.id, name: party.name };

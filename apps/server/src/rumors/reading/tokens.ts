@@ -1,5 +1,5 @@
 import type { Fee } from "@football/domain/api/rumors";
-import type { ArticleField, ArticleText, Tags } from "../../tagging/types";
+import type { ArticleField, ArticleText, Mention, Tags } from "../../tagging/types";
 import type { Named } from "../move";
 import { isShortFor } from "../names";
 import { findAmounts } from "./amounts";
@@ -28,7 +28,8 @@ export interface Token {
 
 type Span = Pick<Token, "party" | "fee"> & { start: number; end: number };
 
-const wordPattern = /'[st](?!\p{L})|(?:[cdjlmns]|qu)'|[\p{L}\d]+(?:-[\p{L}\d]+)*|[,:;|()?!.…]|(?<= )[-–](?= )/gu;
+const wordPattern =
+  /'[st](?!\p{L})|(?:[cdjlmns]|qu)'|[\p{L}\d]+(?:-[\p{L}\d]+)*|[,:;|()?!.…]|(?<= )[-–](?= )/gu;
 
 function wordsIn(text: string): string[] {
   return text.toLowerCase().replaceAll("’", "'").match(wordPattern) ?? [];
@@ -36,12 +37,17 @@ function wordsIn(text: string): string[] {
 
 function partySpans(article: ArticleText, tags: Tags): (Span & { field: ArticleField })[] {
   const spans = [
-    ...tags.mentions.map((mention) => ({ ...mention, kind: mention.national ? ("nation" as const) : mention.kind })),
+    ...tags.mentions.map((mention: Mention & { national?: boolean; teamId?: string | null }) => ({
+      ...mention,
+      kind: mention.national ? ("nation" as const) : mention.kind,
+    })),
     ...(tags.otherNames ?? []).map((other) => ({ ...other, id: null, teamId: null })),
   ]
     .map((span) => ({ ...span, name: article[span.field].slice(span.start, span.end) }))
     // Full names first, so that a bare surname finds its bearer.
-    .sort((one, other) => Number(!one.id) - Number(!other.id) || other.name.length - one.name.length);
+    .sort(
+      (one, other) => Number(!one.id) - Number(!other.id) || other.name.length - one.name.length,
+    );
   const parties: Party[] = [];
   return spans.map(({ kind, id, name, teamId, field, start, end }) => {
     let party = parties.find((known) => (id ? known.id === id : isShortFor(name, known.name)));
@@ -57,7 +63,8 @@ function tokensOfField(text: string, spans: Span[], firstSentence: number): Toke
   const addWordsUpTo = (end: number): void => {
     for (const word of wordsIn(text.slice(position, end))) {
       tokens.push({ word, sentence });
-      if (firstSentence > 0 && /[?!.…]/.test(word) && tokens.at(-2)?.sentence === sentence) sentence++;
+      if (firstSentence > 0 && /[?!.…]/.test(word) && tokens.at(-2)?.sentence === sentence)
+        sentence++;
     }
   };
   for (const { start, end, party, fee } of spans.sort((one, other) => one.start - other.start)) {
@@ -76,7 +83,10 @@ export function tokenize(article: ArticleText, tags: Tags): Token[] {
   const parties = partySpans(article, tags);
   return (["title", "text"] as const).flatMap((field, firstSentence) => {
     const text = article[field].slice(0, MAX_FIELD_LENGTH);
-    const spans = [...findAmounts(text, language), ...parties.filter((span) => span.field === field)];
+    const spans = [
+      ...findAmounts(text, language),
+      ...parties.filter((span) => span.field === field),
+    ];
     const tokens = tokensOfField(text, spans, firstSentence).filter(
       ({ word }) => !wordings[language].articles.includes(word),
     );
@@ -86,7 +96,12 @@ export function tokenize(article: ArticleText, tags: Tags): Token[] {
       const word = words.slice(at, at + length).join(" ");
       const sentence = phrase[0]?.sentence ?? firstSentence;
       // A phrase may reach over a name or a sum, as in "ends <player> pursuit".
-      tokens.splice(at, length, { word, sentence, cue }, ...phrase.filter(({ party, fee }) => party ?? fee));
+      tokens.splice(
+        at,
+        length,
+        { word, sentence, cue },
+        ...phrase.filter(({ party, fee }) => party ?? fee),
+      );
     }
     return tokens;
   });
