@@ -25,6 +25,7 @@ import { ArticleSubjects } from "./article-subjects";
 import { LanguageTag } from "./byline";
 import { FeedSkeleton } from "./feed-skeleton";
 import { Headline } from "./headline";
+import { keepPunctuationAttached } from "./typography";
 
 function ShareButton({ article }: { article: Article }): ReactNode {
   const { t } = useTranslation("feed");
@@ -75,7 +76,7 @@ function ArticleBody({ article }: { article: ArticlePage }): ReactNode {
       />
       <Column gap="$sm">
         <Text role="heading" aria-level={2} variant="heading" fontSize={22} lineHeight={29}>
-          {article.title}
+          {keepPunctuationAttached(article.title)}
         </Text>
         <Row gap="$sm" flexWrap="wrap">
           <LanguageTag article={article} />
@@ -89,7 +90,7 @@ function ArticleBody({ article }: { article: ArticlePage }): ReactNode {
       </Column>
       {article.summary !== "" && (
         <Text fontSize={16} lineHeight={26}>
-          {article.summary}
+          {keepPunctuationAttached(article.summary)}
         </Text>
       )}
       <Button

@@ -5,6 +5,7 @@ import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { ArticleImage } from "./article-image";
 import { Byline } from "./byline";
+import { keepPunctuationAttached } from "./typography";
 import { useReading } from "./use-reading";
 
 interface HeadlineProps {
@@ -38,7 +39,7 @@ export function Headline({ article, kicker, brief, divided, continued }: Headlin
       <Row gap="$md" alignItems="flex-start">
         <Column flex={1} gap={brief ? "$xxs" : 5}>
           <Text variant={brief ? "small" : "label"} weight="semibold" muted={read}>
-            {article.title}
+            {keepPunctuationAttached(article.title)}
           </Text>
           <Byline article={article} read={read} />
         </Column>

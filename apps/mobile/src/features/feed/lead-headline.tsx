@@ -7,6 +7,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { ArticleImage } from "./article-image";
 import { Byline } from "./byline";
+import { keepPunctuationAttached } from "./typography";
 import { useReading } from "./use-reading";
 
 const FADE_HEIGHT = 72;
@@ -50,7 +51,7 @@ export function LeadHeadline({
           lineHeight={25}
           color={read ? "$onNavyMuted" : "$onNavy"}
         >
-          {article.title}
+          {keepPunctuationAttached(article.title)}
         </Text>
         <Byline article={article} read={read} onNavy />
       </Column>
