@@ -1,8 +1,12 @@
 import { isoTime } from "@football/domain/time";
 import type { DataContext } from "../context";
 import { OperatorError } from "../operator-error";
+import { withdrawMoves } from "../rumors/reports";
+import { createTagger } from "../tagging/tagger";
 import { findArticle, reviseArticles } from "./articles";
 import { articleUrl } from "./feeds/links";
+import { loadTaggingCatalog, textOf } from "./ingest/reader";
+import { reportMoves } from "./ingest/store";
 import type { ArticleRow, SourceRow } from "./tables";
 
 function describeHealth({ failures, error, readAt, itemCount, nextPollAt }: SourceRow): string {
@@ -47,7 +51,7 @@ export async function hideArticle(context: DataContext, idOrUrl: string): Promis
       .set({ hiddenIn: revision, revision })
       .where("id", "=", id)
       .execute();
-    return { rumorsChanged: false };
+    return { rumorsChanged: await withdrawMoves(trx, [id]) };
   });
   return `Hidden: ${title}`;
 }
@@ -55,13 +59,14 @@ export async function hideArticle(context: DataContext, idOrUrl: string): Promis
 export async function unhideArticle(context: DataContext, idOrUrl: string): Promise<string> {
   const article = await requireArticle(context, idOrUrl);
   if (article.hiddenIn === null) return `Not hidden: ${article.title}`;
+  const tags = createTagger(await loadTaggingCatalog(context.db)).tag(textOf(article));
   await reviseArticles(context, async (trx, revision) => {
     await trx
       .updateTable("articles")
       .set({ hiddenIn: null, shownIn: revision, revision })
       .where("id", "=", article.id)
       .execute();
-    return { rumorsChanged: false };
+    return { rumorsChanged: await reportMoves(trx, [{ draft: article, tags }]) };
   });
   return `Shown again: ${article.title}`;
 }

@@ -2,6 +2,8 @@ import type { DataContext } from "../context";
 import { notFound } from "../http/api-error";
 import { JsonText } from "../http/reply";
 import type { Router } from "../http/router";
+import { articleMoves } from "../rumors/article-moves";
+import { catalogOf } from "../rumors/catalog";
 import { findArticle } from "./articles";
 import type { ArticleIndex } from "./ranking/article-index";
 import type { PageRequest } from "./ranking/feed-page";
@@ -16,13 +18,8 @@ export function addNewsRoutes(router: Router, context: DataContext): void {
     updateArticleIndex(context, previous),
   );
   const edition = changes.derive(topics, async () => {
-    const teamRows = await db.selectFrom("teams").selectAll().execute();
-    const teams = new Map(
-      teamRows.map((team) => [team.id, { ...team, national: team.national === 1 }]),
-    );
-    const playerRows = await db.selectFrom("players").selectAll().execute();
-    const players = new Map(playerRows.map((player) => [player.id, player]));
-    const moveOf = (): null => null;
+    const { teams, players } = await catalogOf(context);
+    const moveOf = await articleMoves(context);
     return createEdition({ index: await articleIndex(), teams, players, moveOf }, now);
   });
   const page = async (request: PageRequest): Promise<JsonText> =>

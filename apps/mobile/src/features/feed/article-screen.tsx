@@ -20,6 +20,7 @@ import { useLanguage } from "../../i18n/use-locale";
 import { useBack } from "../../navigation/use-back";
 import { useAppDispatch } from "../../store/hooks";
 import { articleRead } from "../../store/read-articles";
+import { MoveStrip } from "../rumors/move-strip";
 import { ArticleImage } from "./article-image";
 import { ArticleSubjects } from "./article-subjects";
 import { LanguageTag } from "./byline";
@@ -100,6 +101,7 @@ function ArticleBody({ article }: { article: ArticlePage }): ReactNode {
         marginVertical="$xs"
         onPress={readAtSource}
       />
+      {article.move && <MoveStrip move={article.move} />}
       <ArticleSubjects article={article} />
       <Coverage article={article} />
     </ScrollBody>

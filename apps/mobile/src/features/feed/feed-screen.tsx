@@ -16,6 +16,7 @@ import { Platform } from "react-native";
 import { QueryView } from "../../components/query-view";
 import { useLanguage } from "../../i18n/use-locale";
 import { useFollowedIds } from "../follows/use-follows";
+import { RumorBoardEntry } from "../rumors/rumor-board-entry";
 import { FeedSkeleton } from "./feed-skeleton";
 import { openSearch, PickTeams } from "./pick-teams";
 import { StoryList } from "./story-list";
@@ -76,9 +77,10 @@ export function FeedScreen(): ReactNode {
       <IconButton icon={Search} label={t("search")} onPress={openSearch} />
     </Row>
   );
+  const opener = chip === "transfers" ? <RumorBoardEntry /> : invites && <PickTeams />;
   const header = (
-    <Column paddingHorizontal="$lg" paddingTop="$xs" paddingBottom={invites ? "$md" : 0}>
-      {invites && <PickTeams />}
+    <Column paddingHorizontal="$lg" paddingTop="$xs" paddingBottom={opener ? "$md" : 0}>
+      {opener}
     </Column>
   );
 

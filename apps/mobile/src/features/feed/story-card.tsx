@@ -1,6 +1,7 @@
 import { Card } from "@football/ui/card";
 import { Column } from "@football/ui/stack";
 import { memo, type ReactNode } from "react";
+import { MoveStrip } from "../rumors/move-strip";
 import { Headline } from "./headline";
 import { LeadHeadline } from "./lead-headline";
 import { Reason } from "./reason";
@@ -39,6 +40,11 @@ export const StoryCard = memo(function StoryCard({
       )}
       {hasFooter && (
         <Column paddingHorizontal="$md" paddingTop={lead ? "$xs" : 0} paddingBottom="$xs">
+          {move && (
+            <Column paddingTop="$sm" paddingBottom={tags.length > 0 ? 0 : "$sm"}>
+              <MoveStrip move={move} />
+            </Column>
+          )}
           {tags.length > 0 && <TagRow tags={tags} />}
         </Column>
       )}

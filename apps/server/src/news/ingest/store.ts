@@ -1,9 +1,13 @@
 import { sql } from "kysely";
 import type { DataContext } from "../../context";
+import type { Database } from "../../database/schema";
+import { readMove } from "../../rumors/reading/read-move";
+import { saveMoves } from "../../rumors/reports";
+import type { Tags } from "../../tagging/types";
 import { reviseArticles } from "../articles";
 import type { ArticleRow } from "../tables";
 import { type Draft, editable } from "./drafts";
-import { type Reading } from "./reader";
+import { type Reading, textOf } from "./reader";
 
 export interface FinishedArticle extends Reading {
   draft: Draft;
@@ -41,6 +45,21 @@ function toRow(
   };
 }
 
+/** Records what each article says about a transfer, or that it says nothing any more. */
+export function reportMoves(
+  trx: Database,
+  articles: { draft: Draft; tags: Tags }[],
+): Promise<boolean> {
+  return saveMoves(
+    trx,
+    articles.map(({ draft, tags }) => ({
+      ...draft,
+      articleId: draft.id,
+      move: readMove(textOf(draft), tags),
+    })),
+  );
+}
+
 /** Writes new and changed articles with their rumor reports. A hidden one stays hidden. */
 export async function storeArticles(
   context: DataContext,
@@ -48,7 +67,7 @@ export async function storeArticles(
 ): Promise<void> {
   if (articles.length === 0) return;
   await reviseArticles(context, async (trx, revision) => {
-    await trx
+    const stored = await trx
       .insertInto("articles")
       .values(articles.map((article) => toRow(article, revision)))
       .onConflict((conflict) =>
@@ -65,6 +84,8 @@ export async function storeArticles(
       )
       .returning(["id", "hiddenIn"])
       .execute();
-    return { rumorsChanged: false };
+    const shown = new Set(stored.filter(({ hiddenIn }) => hiddenIn === null).map(({ id }) => id));
+    const reporting = articles.filter(({ draft }) => shown.has(draft.id));
+    return { rumorsChanged: await reportMoves(trx, reporting) };
   });
 }

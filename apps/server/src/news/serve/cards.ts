@@ -1,14 +1,14 @@
-import type { TeamSummary } from "@football/domain/api/catalog";
 import type { Article, PlayerTag } from "@football/domain/api/news";
 import type { ArticleMove } from "@football/domain/api/rumors";
 import { isoTime } from "@football/domain/time";
+import type { Tables } from "../../database/schema";
 import type { ArticleIndex } from "../ranking/article-index";
 import type { IndexedArticle } from "./indexed-articles";
 
 /** Everything that a card is drawn from. */
 export interface CardSources {
   index: ArticleIndex<IndexedArticle>;
-  teams: ReadonlyMap<string, TeamSummary>;
+  teams: ReadonlyMap<string, Tables["teams"]>;
   players: ReadonlyMap<string, PlayerTag>;
   moveOf: (articleId: string) => ArticleMove | null;
 }
@@ -35,7 +35,7 @@ export function toCard(article: IndexedArticle, trendScore: number, sources: Car
       name,
       shortName,
       badgeUrl,
-      national,
+      national: national === 1,
     })),
     players: players.map(({ id, name, photoUrl }) => ({ id, name, photoUrl })),
     storyId,
