@@ -3,7 +3,7 @@ import { type Candidate, candidatesFor } from "./candidates";
 import { featuresOf } from "./features";
 import type { Fixture, History } from "./history";
 import { activations, type Network, probability } from "./network";
-import weights from "./starters.weights.json";
+import weights from "./starters.weights.json" with { type: "json" };
 
 /** Each was trained without one fold of the teams. The server averages them all. */
 export const trainedNetworks: Network[] = weights;
