@@ -37,6 +37,7 @@ export async function previousSheet(
   return sheet && isComplete(sheet) ? sheet : null;
 }
 
+/** By id, for those of the players who are in the catalogue. */
 export type Photos = ReadonlyMap<string | null, string | null>;
 
 export async function readPhotos(db: Database, playerIds: (string | null)[]): Promise<Photos> {

@@ -34,6 +34,7 @@ function serve(players: Participant[], { figures, previous, photos }: TeamFacts)
       number: player.number ?? report?.number ?? null,
       position: player.position,
       photoUrl: photos.get(player.id) ?? report?.photoUrl ?? null,
+      hasPage: photos.has(player.id),
       slot: player.slot,
       captain: report?.captain ?? false,
       isNew: player.started && previous !== null && !findPlayer(previous.starters, player),

@@ -24,6 +24,8 @@ const namedPlayerSchema = playerRefSchema.extend({
   number: z.int().nullable(),
   position: positionSchema.nullable(),
   photoUrl: z.string().nullable(),
+  /** Is in the catalogue, and so has a page and can be followed. */
+  hasPage: z.boolean(),
   slot: slotSchema.nullable(),
 });
 export type NamedPlayer = z.infer<typeof namedPlayerSchema>;

@@ -1,0 +1,117 @@
+import { Row, type StackProps } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Ball, Boot, Cards, markColors, Star, SwapArrow } from "./glyphs";
+import type { ShownPlayer } from "./sides";
+import { useRatingText } from "./use-player-words";
+
+const MARK_SIZE = 15;
+const GOOD_RATING = 7;
+const POOR_RATING = 6;
+
+interface MarkProps extends StackProps {
+  text?: string | number;
+  ink?: string;
+  fill?: string;
+}
+
+/** A small pill with a glyph, a few characters or both. */
+export function Mark({ text, ink, fill, children, ...frame }: MarkProps): ReactNode {
+  return (
+    <Row
+      height={MARK_SIZE}
+      minWidth={MARK_SIZE}
+      justifyContent="center"
+      paddingHorizontal={String(text ?? "").length > 1 ? 3 : 1}
+      borderRadius="$round"
+      boxShadow="0 1px 2px rgba(0,0,0,0.35)"
+      style={{ backgroundColor: fill ?? markColors.background }}
+      {...frame}
+    >
+      {children}
+      {text !== undefined && (
+        <Text
+          weight="bold"
+          fontSize={9.5}
+          lineHeight={12}
+          allowFontScaling={false}
+          paddingHorizontal={1}
+          style={{ color: ink ?? markColors.color }}
+        >
+          {text}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+function ratingColours(rating: number): { fill: string; ink: string } {
+  if (rating >= GOOD_RATING) return { fill: markColors.successFill, ink: markColors.success };
+  if (rating >= POOR_RATING) return { fill: markColors.warningFill, ink: markColors.warning };
+  return { fill: markColors.dangerFill, ink: markColors.danger };
+}
+
+const blue = { fill: markColors.action, ink: markColors.onAction };
+
+export function RatingMark({ rating, best }: { rating: number; best?: boolean }): ReactNode {
+  const text = useRatingText()(rating);
+  return (
+    <Mark text={text} {...(best ? blue : ratingColours(Number(rating.toFixed(1))))}>
+      {best && <Star />}
+    </Mark>
+  );
+}
+
+export function NewMark(): ReactNode {
+  return <Mark text="+" {...blue} />;
+}
+
+export function DoubtMark(): ReactNode {
+  return <Mark text="?" fill={markColors.yellowCard} />;
+}
+
+export function CaptainMark(): ReactNode {
+  const { t } = useTranslation("lineups");
+  return <Mark text={t("captainLetter")} fill={markColors.color} ink={markColors.background} />;
+}
+
+export function SwapMark(props: { direction: "on" | "off"; minute: number }): ReactNode {
+  return (
+    <Mark text={`${props.minute}'`} paddingHorizontal={2}>
+      <SwapArrow direction={props.direction} />
+    </Mark>
+  );
+}
+
+export function CardMark({ player }: { player: ShownPlayer }): ReactNode {
+  const { yellowCards = 0, redCard = false } = player;
+  if (yellowCards === 0 && !redCard) return null;
+  return <Cards yellow={redCard ? yellowCards > 1 : true} red={redCard} />;
+}
+
+/** Assists, own goals and goals, each with its count from two. */
+export function ScoringMarks(
+  counts: Pick<ShownPlayer, "goals" | "ownGoals" | "assists">,
+): ReactNode {
+  const marks = [
+    { key: "assists", glyph: <Boot /> },
+    { key: "ownGoals", glyph: <Ball ownGoal /> },
+    { key: "goals", glyph: <Ball /> },
+  ] as const;
+  return marks.map(({ key, glyph }) => {
+    const count = counts[key] ?? 0;
+    return count === 0 ? null : (
+      <Mark key={key} text={count > 1 ? count : undefined}>
+        {glyph}
+      </Mark>
+    );
+  });
+}
+
+/** The most telling of a player's rating, his doubt and his being new to the XI. */
+export function StandingMark({ player }: { player: ShownPlayer }): ReactNode {
+  if (player.rating != null) return <RatingMark rating={player.rating} best={player.bestPlayer} />;
+  if (player.doubtful) return <DoubtMark />;
+  return player.isNew ? <NewMark /> : null;
+}

@@ -1,0 +1,72 @@
+import { Pressable } from "@football/ui/pressable";
+import { Column, Row } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import { useColors } from "@football/ui/theme-provider";
+import type { ReactNode } from "react";
+import { useNames } from "../../i18n/use-names";
+import { CaptainMark, CardMark, ScoringMarks, StandingMark } from "./marks";
+import { PlayerDisc } from "./player-disc";
+import { keyOf, type OpenPlayer, shirtOf, type ShownPlayer, type Side } from "./sides";
+import { usePlayerWords } from "./use-player-words";
+
+interface PlayerListProps {
+  label: string;
+  players: ShownPlayer[];
+  side: Side;
+  /** Two to a line, for those of whom there is little to say. */
+  compact?: boolean;
+  onOpen: OpenPlayer;
+}
+
+export function PlayerList({ label, players, side, compact, onOpen }: PlayerListProps): ReactNode {
+  const words = usePlayerWords();
+  const names = useNames();
+  const { divider } = useColors();
+  return (
+    <Row role="list" aria-label={label} flexWrap="wrap" alignItems="stretch">
+      {players.map((player) => {
+        const { goals, ownGoals, assists, position } = player;
+        const movements = words.movements(player);
+        const captions = movements.length > 0 || !position ? movements : [names.position(position)];
+        return (
+          <Column key={keyOf(player)} role="listitem" width={compact ? "50%" : "100%"}>
+            <Pressable
+              aria-label={words.spoken(player)}
+              flexGrow={1}
+              flexDirection="row"
+              alignItems="center"
+              gap={compact ? "$sm" : 10}
+              paddingLeft="$md"
+              paddingRight={compact ? "$xs" : "$md"}
+              paddingVertical="$sm"
+              onPress={() => onOpen(player, side)}
+            >
+              <PlayerDisc
+                player={player}
+                shirt={shirtOf(player, side)}
+                size={compact ? 30 : 36}
+                edge={divider}
+              />
+              <Column flex={1}>
+                <Text variant={compact ? "caption" : "label"} weight="semibold">
+                  {player.name}
+                </Text>
+                {captions.map((caption) => (
+                  <Text key={caption} variant={compact ? "micro" : "caption"} muted>
+                    {caption}
+                  </Text>
+                ))}
+              </Column>
+              <Row gap="$xs">
+                {player.captain && <CaptainMark />}
+                <ScoringMarks goals={goals} ownGoals={ownGoals} assists={assists} />
+                <CardMark player={player} />
+                <StandingMark player={player} />
+              </Row>
+            </Pressable>
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}

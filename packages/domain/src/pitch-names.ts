@@ -1,0 +1,43 @@
+const PARTICLE = /^(d[aeiou]s?|del|della|l[aeo]|van|von|der|den|te[rn]|el|al|ben|mac|st\.?)$/i;
+const SUFFIX = /^(j[uú]nior|jr\.?|filho|neto)$/i;
+const LARGEST_SIZE = 12;
+const SMALLEST_SIZE = 9;
+
+/** "F. de Jong" gives "de Jong", and "Vinícius Júnior" stays whole. */
+export function surname(name: string): string {
+  const words = name.trim().split(/\s+/);
+  let start = words.length - 1;
+  if (start > 0 && SUFFIX.test(words[start]!) && !words[start - 1]!.endsWith(".")) start--;
+  while (start > 1 && PARTICLE.test(words[start - 1]!)) start--;
+  return words.slice(start).join(" ");
+}
+
+/** The surname, or the whole name where a team-mate shares it. */
+export function shortName(name: string, teamMates: readonly { name: string }[]): string {
+  const short = surname(name);
+  const shared = teamMates.some((other) => other.name !== name && surname(other.name) === short);
+  return shared ? name : short;
+}
+
+/** Roughly how many ems Montserrat SemiBold needs. Text cannot be measured before it is drawn. */
+function ems(text: string): number {
+  return Array.from(text).reduce((sum, letter) => {
+    if (/[mwMW]/.test(letter)) return sum + 1.05;
+    if (/[iíìïıjlłI.' ]/.test(letter)) return sum + 0.3;
+    if (/[frt-]/.test(letter)) return sum + 0.42;
+    return sum + (letter === letter.toLowerCase() ? 0.65 : 0.76);
+  }, 0);
+}
+
+/** A name on one line or two, at the largest size that fits the width. It may still be too long. */
+export function fitName(name: string, width: number): { lines: string[]; fontSize: number } {
+  const usual = width < 100 ? LARGEST_SIZE - 1 : LARGEST_SIZE;
+  const sizeOf = (lines: string[]): number =>
+    Math.min(usual, Math.floor((2 * width) / Math.max(...lines.map(ems))) / 2);
+  const splits = [...name.matchAll(/[ -]/g)].map(({ index }) => [
+    name.slice(0, index + 1).trim(),
+    name.slice(index + 1),
+  ]);
+  const lines = splits.reduce((best, next) => (sizeOf(next) > sizeOf(best) ? next : best), [name]);
+  return { lines, fontSize: Math.max(SMALLEST_SIZE, sizeOf(lines)) };
+}
