@@ -28,13 +28,24 @@ void i18n.use(initReactI18next).init({
 const dateLocales = new Map<string, DateLocale>();
 let wanted: Locale | undefined;
 
+/** Spanish, Portuguese and French have a plural form for round millions. Ours is the usual plural. */
+function withMillions(entries: unknown): unknown {
+  if (typeof entries !== "object" || entries === null || Array.isArray(entries)) return entries;
+  return Object.fromEntries(
+    Object.entries(entries).flatMap(([key, value]) => [
+      [key.replace(/_other$/, "_many"), value],
+      [key, withMillions(value)],
+    ]),
+  );
+}
+
 export async function switchLocale(locale: Locale): Promise<void> {
   wanted = locale;
   const pack = await loadPack(languageOf(locale));
   for (const [name, { texts, dates }] of Object.entries(pack)) {
     dateLocales.set(name, dates);
     for (const [namespace, entries] of Object.entries(texts)) {
-      i18n.addResourceBundle(name, namespace, entries);
+      i18n.addResourceBundle(name, namespace, withMillions(entries));
     }
   }
   // A slow download must not overrule a later choice.

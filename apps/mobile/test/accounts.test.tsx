@@ -1,0 +1,109 @@
+import { ApiError } from "@football/client/api-error";
+import type { Follow } from "@football/domain/api/follows";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { makeRedirectUri } from "expo-auth-session";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { readToken } from "../src/device/token";
+import { redirectSystemPath } from "../src/features/accounts/incoming-link";
+import type { Followed } from "../src/store/follows";
+import type { ApiTable } from "./support/fake-api";
+import { followedTeam } from "./support/follows";
+import { renderApp, testProfile } from "./support/render-app";
+
+const arsenal = followedTeam("42", "Arsenal");
+const porto = followedTeam("212", "Porto");
+
+function account(...follows: Followed[]): ApiTable {
+  const list = { items: follows as Follow[] };
+  return {
+    "POST /auth/verify": { sessionToken: "fresh-token", profile: testProfile, newAccount: false },
+    "POST /auth/sign-out": { ok: true },
+    "GET /account": testProfile,
+    "POST /follows/merge": list,
+    "GET /follows": list,
+  };
+}
+
+function refuse(status: number) {
+  return (): never => {
+    throw new ApiError("refused", "No", status);
+  };
+}
+
+async function everythingStored() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+test("a link signs in only after a press, merges follows and keeps the token in the keychain", async () => {
+  const path = redirectSystemPath({
+    path: `${makeRedirectUri({ path: "sign-in" })}?token=abc&utm=mail`,
+  });
+  expect(path).toBe("/sign-in?token=abc");
+  const { requests } = await renderApp(path, { api: account(arsenal, porto), follows: [arsenal] });
+  const sent = (route: string) => requests.filter((request) => request.route === route);
+  const confirm = await screen.findByText("Sign in here");
+  expect(sent("POST /auth/verify")).toEqual([]);
+
+  fireEvent.press(confirm);
+
+  expect(await screen.findByText("Porto")).toBeOnTheScreen();
+  expect(sent("POST /follows/merge")).toMatchObject([
+    {
+      authorization: "Bearer fresh-token",
+      body: { follows: [{ targetType: "team", targetId: "42" }] },
+    },
+  ]);
+  expect(await readToken()).toBe("fresh-token");
+  expect(await everythingStored()).not.toContain("fresh-token");
+});
+
+test("a refused token returns to the prompt and keeps the follows", async () => {
+  const api = { "GET /account": refuse(401), "GET /follows": refuse(401) };
+  await renderApp("/profile", { api, follows: [arsenal], signedIn: true });
+
+  expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+  expect(screen.getByText("Arsenal")).toBeOnTheScreen();
+  expect(await readToken()).toBeNull();
+});
+
+test("an unfollow during an outage survives a restart and is sent by itself", async () => {
+  const failing = {
+    ...account(arsenal, porto),
+    "DELETE /follows/:targetType/:targetId": refuse(503),
+  };
+  await renderApp("/profile", { api: failing, signedIn: true });
+  fireEvent.press(await screen.findByRole("button", { name: "Unfollow Porto" }));
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.queryByText("Porto")).toBeNull();
+  screen.unmount();
+
+  const api: ApiTable = {
+    ...account(arsenal),
+    "DELETE /follows/:targetType/:targetId": { ok: true },
+  };
+  const { requests } = await renderApp("/profile", { api, restart: true });
+
+  await waitFor(() =>
+    expect(requests.filter(({ route }) => route.includes("/follows"))).toMatchObject([
+      { route: "DELETE /follows/:targetType/:targetId", params: { targetId: "212" } },
+      { route: "GET /follows" },
+    ]),
+  );
+});
+
+test("signing out revokes the token and leaves nothing of the account on the device", async () => {
+  const { requests } = await renderApp("/profile", { api: account(porto), signedIn: true });
+  await screen.findByText("Porto");
+
+  fireEvent.press(screen.getByText("Sign out"));
+  await screen.findByRole("button", { name: "Sign in" });
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(requests).toContainEqual(
+    expect.objectContaining({ route: "POST /auth/sign-out", authorization: "Bearer test-token" }),
+  );
+  expect(await readToken()).toBeNull();
+  expect(await everythingStored()).not.toMatch(
+    new RegExp(`Porto|${testProfile.email}|${testProfile.id}`),
+  );
+});

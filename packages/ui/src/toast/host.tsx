@@ -1,0 +1,1 @@
+export { addToast as showToast, ToastStack as ToastHost } from "./stack";
