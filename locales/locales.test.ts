@@ -101,8 +101,10 @@ it("uses every key", () => {
     .map((pattern) => new RegExp(`^${pattern}$`));
 
   const unused = [...english.keys()].filter((key) => {
-    const full = key.replace(PLURAL, "").replace(/\.\d+$/, "");
-    return [full, full.replace(/^\w+:/, "")].every(
+    const full = key.replace(PLURAL, "");
+    const short = full.replace(/^\w+:/, "");
+    // A list of wordings is used by its own key.
+    return [full, short, short.replace(/\.\d+$/, "")].every(
       (name) => !written.has(name) && !built.some((pattern) => pattern.test(name)),
     );
   });

@@ -6,6 +6,11 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/{src,test}/**/*.test.{ts,tsx}"],
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/setup.js"],
+  // As Metro does. In the compiled copy, Babel cannot find the gestures' worklets.
+  moduleNameMapper: {
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   transform: {
     "\\.mjs$": ["babel-jest", { caller: { name: "metro", bundler: "jest", platform } }],
   },

@@ -1,8 +1,9 @@
+// First, since it replaces expo-linking for the imports after it.
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { ApiError } from "@football/client/api-error";
 import type { Follow } from "@football/domain/api/follows";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { makeRedirectUri } from "expo-auth-session";
-import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { readToken } from "../src/device/token";
 import { redirectSystemPath } from "../src/features/accounts/incoming-link";
 import type { Followed } from "../src/store/follows";

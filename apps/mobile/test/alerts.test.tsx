@@ -1,9 +1,8 @@
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import type { Alert } from "@football/domain/api/alerts";
 import type { Prediction } from "@football/domain/api/predictions";
-import * as Linking from "expo-linking";
 import * as Notifications from "expo-notifications";
-import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
-import { AppState, Platform } from "react-native";
+import { AppState, Linking, Platform } from "react-native";
 import { scheduleReminders } from "../src/device/notifications";
 import { ALERT_POLL_INTERVAL } from "../src/features/alerts/local-gateway";
 import { MatchBell } from "../src/features/alerts/match-bell";
