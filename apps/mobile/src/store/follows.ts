@@ -66,8 +66,8 @@ export const followsSlice = createSlice({
       state.needsMerge = false;
     },
     accountFollowsLoaded(state, { payload }: PayloadAction<Follow[]>) {
-      // The list is already out of date. It is asked for again once the changes are sent.
-      if (state.unsent.length > 0) return;
+      // With unsent changes the list is already out of date, and is asked for again after them.
+      if (state.accountId === null || state.unsent.length > 0) return;
       state.items = payload.map(({ targetType, targetId, name, imageUrl, national }) => {
         const known = state.items.find((item) => sameTarget(item, { targetType, targetId }));
         if (name === null && known) return known;

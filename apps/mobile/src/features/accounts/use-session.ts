@@ -82,5 +82,6 @@ export function useProfileSync(): void {
     },
     enabled: useSignedIn(),
     staleTime: freshness.calm,
+    meta: { stored: false },
   });
 }

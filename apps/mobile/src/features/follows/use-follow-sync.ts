@@ -14,6 +14,7 @@ export function useFollowSync(): void {
     queryFn: ({ signal }) => syncFollows(store, signal),
     enabled: userId !== undefined,
     staleTime: 0,
+    meta: { stored: false },
     refetchInterval: freshness.calm,
   });
 
