@@ -4,15 +4,18 @@ import { readNameUsage, type NameCounts } from "@football/server/tagging/linker/
 import { playerCandidates } from "@football/server/tagging/linker/player-evidence";
 import type { Reading } from "@football/server/tagging/linker/reading";
 import { teamCandidates } from "@football/server/tagging/linker/team-evidence";
-import { createReader, type Learned } from "@football/server/tagging/tagger";
-import { topicFeatures } from "@football/server/tagging/topic";
+import { createReader, type ClassifierName, type Learned } from "@football/server/tagging/tagger";
+import { LOOSE_PAIR, NAME_PREFIX, topicFeatures } from "@football/server/tagging/topic";
 import type { TaggingCatalog } from "@football/server/tagging/types";
 import { fitLogistic, type Example, type Fitting } from "./fit-logistic";
 import { abbreviated, textOf, type ArticleRow } from "./material";
+import { priors } from "./priors";
 
-const linkFitting: Fitting = { leastUses: 2, penaltyOf: () => 1 };
-// Single words are many and rare, so they are trusted less than the summary signs.
-const topicFitting: Fitting = { leastUses: 3, penaltyOf: (name) => (name.startsWith("#") ? 1 : 3) };
+const linkFitting: Fitting = { leastUses: 3, penaltyOf: () => 2 };
+const topicFitting: Fitting = {
+  leastUses: 3,
+  penaltyOf: (name) => (name.includes(LOOSE_PAIR) ? 8 : 2),
+};
 
 function teamExamples(reading: Reading, { teams = [] }: ArticleRow): Example[] {
   return [...teamCandidates(reading).values()].flatMap(({ team, features }) =>
@@ -44,7 +47,7 @@ export function fitClassifiers(
 
   const team = fitLogistic(
     linked.flatMap((row) => teamExamples(read(textOf(row)), row)),
-    linkFitting,
+    { ...linkFitting, priors: priors.team },
   );
   const teamModel = createModel(team);
   const player = fitLogistic(
@@ -55,7 +58,7 @@ export function fitClassifiers(
         features.includes("whole before:initial"),
       ),
     ]),
-    linkFitting,
+    { ...linkFitting, priors: priors.player },
   );
 
   const models = { team: teamModel, player: createModel(player) };
@@ -63,20 +66,26 @@ export function fitClassifiers(
     const reading = read(textOf(row));
     return { row, features: topicFeatures(reading, link(reading, models)) };
   });
-  const fitTopic = (labelOf: (row: ArticleRow) => boolean | undefined): Weights =>
+  const fitTopic = (
+    name: ClassifierName,
+    labelOf: (row: ArticleRow) => boolean | undefined,
+  ): Weights =>
     fitLogistic(
       topics.flatMap(({ row, features }) => {
         const positive = labelOf(row);
-        return positive === undefined ? [] : { features, positive };
+        const usable = features.filter(
+          (each) => name !== "transfer" || !each.startsWith(NAME_PREFIX),
+        );
+        return positive === undefined ? [] : { features: usable, positive };
       }),
-      topicFitting,
+      { ...topicFitting, priors: priors[name] },
     );
   return {
     team,
     player,
-    football: fitTopic(({ football }) => football),
-    women: fitTopic(({ football, women }) => (football ? women : undefined)),
-    transfer: fitTopic(({ football, category }) =>
+    football: fitTopic("football", ({ football }) => football),
+    women: fitTopic("women", ({ football, women }) => (football ? women : undefined)),
+    transfer: fitTopic("transfer", ({ football, category }) =>
       football === false || !category ? undefined : category === "transfer",
     ),
   };

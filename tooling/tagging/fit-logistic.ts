@@ -7,7 +7,9 @@ export interface Example {
 }
 
 export interface Fitting {
-  /** How hard a feature's weight is pulled towards zero. */
+  /** What we believe before any example. Other weights start from zero. */
+  priors?: Weights;
+  /** How hard a feature's weight is pulled towards its prior. */
   penaltyOf: (feature: string) => number;
   /** Rarer features are left out. */
   leastUses: number;
@@ -23,13 +25,11 @@ export function fitLogistic(examples: readonly Example[], fitting: Fitting): Wei
   for (const { features } of examples) {
     for (const feature of features) uses.set(feature, (uses.get(feature) ?? 0) + 1);
   }
-  const names = [
-    BIAS,
-    ...[...uses]
-      .filter(([, count]) => count >= fitting.leastUses)
-      .map(([name]) => name)
-      .sort(),
-  ];
+  const priorOf = new Map(Object.entries(fitting.priors ?? {}));
+  const frequent = [...uses]
+    .filter(([, count]) => count >= fitting.leastUses)
+    .map(([name]) => name);
+  const names = [...new Set([BIAS, ...[...priorOf.keys(), ...frequent].sort()])];
   const indexOf = new Map(names.map((name, index) => [name, index]));
   const rows = examples.map(({ features, positive, weight = 1 }) => ({
     columns: Int32Array.from([0, ...features.flatMap((feature) => indexOf.get(feature) ?? [])]),
@@ -39,11 +39,12 @@ export function fitLogistic(examples: readonly Example[], fitting: Fitting): Wei
   const penalties = Float64Array.from(names, (name) =>
     name === BIAS ? 0 : fitting.penaltyOf(name),
   );
-  const weights = new Float64Array(names.length);
+  const priors = Float64Array.from(names, (name) => priorOf.get(name) ?? 0);
+  const weights = priors.slice();
   const squares = new Float64Array(names.length).fill(1);
 
   for (let step = 0; step < STEPS; step++) {
-    const slopes = weights.map((weight, column) => weight * penalties[column]!);
+    const slopes = weights.map((weight, column) => (weight - priors[column]!) * penalties[column]!);
     for (const { columns, target, weight } of rows) {
       let score = 0;
       for (const column of columns) score += weights[column]!;

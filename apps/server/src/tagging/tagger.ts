@@ -4,8 +4,8 @@ import { readNameUsage, type NameCounts, type NameUsage } from "./linker/name-us
 import { indexPlayers } from "./linker/player-names";
 import { read, type Reading } from "./linker/reading";
 import { indexTeams } from "./linker/team-names";
-import classifierWeights from "./classifiers.weights.json";
-import nameCounts from "./names.weights.json";
+import classifierWeights from "./classifiers.weights.json" with { type: "json" };
+import nameCounts from "./names.weights.json" with { type: "json" };
 import { summarise } from "./summary";
 import { topicFeatures } from "./topic";
 import type { ArticleText, Mention, OtherName, Tagger, TaggingCatalog } from "./types";

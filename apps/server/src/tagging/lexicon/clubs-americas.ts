@@ -14,7 +14,7 @@ export const americanClubs: ClubTables = {
 2 | Cruzeiro, Cruzeiro MG | Raposa, cruzeirense(s), Cabuloso
 2 | Grêmio, Grêmio RS | Tricolor Gaúcho, gremista(s), Imortal, Tricolor?
 2 | Internacional, Inter de Porto Alegre, Internacional de Porto Alegre, Inter? | Colorado
-2 | Athletico Paranaense, Atlético Paranaense, Athletico-PR, Atlético-PR, Athletico | Furacão
+2 | Athletico Paranaense, Atlético Paranaense, Athletico-PR, Paranaense@es, Atlético-PR, Athletico | Furacão
 2 | Bahia | Tricolor de Aço, Esquadrão, Tricolor?
 2 | RB Bragantino, Red Bull Bragantino, Bragantino | Massa Bruta
 2 | Fortaleza, Fortaleza EC | Leão do Pici, Laion
@@ -53,6 +53,7 @@ export const americanClubs: ClubTables = {
 2 | Newell's Old Boys, Newell's | Lepra
 3 | Aldosivi |
 3 | Argentinos Juniors, Argentinos JRS, Argentinos? | Bicho?
+3 | Arsenal de Sarandí, Arsenal? |
 3 | Atlético Tucumán | Decano?
 3 | Banfield | Taladro
 3 | Barracas Central, Barracas |
@@ -79,7 +80,7 @@ export const americanClubs: ClubTables = {
 3 | Defensor Sporting |
 3 | Racing Montevideo, Racing CM |`,
   Paraguay: `
-3 | Cerro Porteño, Cerro? |
+3 | Cerro Porteño, Cerro |
 3 | Olimpia |
 3 | Libertad, Libertad Asunción, Libertad Ascunción |
 3 | Club Guaraní, Guaraní? |

@@ -5,14 +5,14 @@ export const iberianClubs: ClubTables = {
 1 | Real Madrid, Real, Madrid?, R. Madrid | merengue(s), madridista(s), Los Blancos, Casa Blanca, Maison Blanche, club blanco, conjunto blanco, equipo blanco, blancos?, Madrilènes?
 1 | Barcelona, FC Barcelona, Barça, Barcelone, FC Barcelone, FCB? | culé(s), culer(s), blaugrana(s), azulgrana(s), barcelonista(s), Catalans?, catalães?
 1 | Atlético Madrid, Atlético de Madrid, Atl. Madrid, At. Madrid, Atleti, Atlético | colchonero(s), rojiblanco(s)?, Matelassiers
-2 | Athletic Club, Athletic Bilbao, Athletic de Bilbao, Ath. Bilbao, Athletic, Bilbao? | leones?, rojiblanco(s)?
+2 | Athletic Club, Athletic Bilbao, Athletic de Bilbao, Ath. Bilbao, Athletic, Bilbao | leones?, rojiblanco(s)?
 2 | Real Sociedad, la Real@es | txuri urdin, donostiarra(s)?, realista(s)?
 2 | Real Betis, Betis, Betis Séville, Bétis de Sevilha | bético(s), verdiblanco(s)
 2 | Sevilla, Sevilla FC, Séville, FC Séville, Sevilha | sevillista(s), nervionense(s)
 2 | Valencia, Valencia CF, Valence, FC Valence | valencianista(s), conjunto che, club che
 2 | Villarreal, Villareal | Submarino Amarillo, Submarino Amarelo, Yellow Submarine, Sous-marin jaune, groguet(s)
 2 | Celta Vigo, Celta de Vigo, Celta | celtista(s), celeste(s)?
-2 | Espanyol, Espanyol Barcelone, Espanyol de Barcelona, RCD Espanyol | perico(s), blanquiazul(es)?
+2 | Espanyol, Espanyol Barcelone, Espanyol de Barcelona, RCD Espanyol, Espanhol? | perico(s), blanquiazul(es)?
 2 | Deportivo Alavés, Alavés | babazorro(s)
 2 | Deportivo La Coruña, Deportivo de La Coruña, Deportivo A Coruña, Deportivo da Corunha, Deportivo La Corogne, La Corogne, Dépor, Deportivo | deportivista(s)
 2 | Elche | franjiverde(s)
@@ -35,7 +35,7 @@ export const iberianClubs: ClubTables = {
 3 | Leganés | pepinero(s)
 3 | Real Valladolid, Valladolid | Pucela
 3 | Real Zaragoza, Zaragoza, Saragosse, Saragoça |
-3 | Sporting Gijón, Sporting de Gijón, Sporting? | sportinguista(s)@es
+3 | Sporting Gijón, Sporting de Gijón, Sporting@es | sportinguista(s)@es
 3 | Tenerife |
 3 | Gimnàstic Tarragona, Nàstic |`,
   Portugal: `
@@ -49,7 +49,7 @@ export const iberianClubs: ClubTables = {
 2 | AVS, AVS Futebol, AVS SAD, AFS, Aves SAD | avense(s)
 2 | Casa Pia | gansos, casapiano(s)
 2 | Estoril Praia, Estoril | canarinhos, estorilista(s)
-2 | Estrela da Amadora, Estrela Amadora, E. Amadora, Estrela | tricolores?, amadorense(s)
+2 | Estrela da Amadora, Estrela Amadora, E. Amadora, Est. Amadora, Estrela | tricolores?, amadorense(s)
 2 | Famalicão | famalicense(s)
 2 | Gil Vicente | gilista(s), galos?
 2 | Moreirense | cónegos

@@ -2,7 +2,7 @@ import type { ClubTables } from "./notation";
 
 export const westernEuropeanClubs: ClubTables = {
   France: `
-1 | Paris Saint-Germain, PSG, Paris SG, Paris St-Germain, Paris? | Parisiens, parisienses?, club de la capitale@fr, Rouge et Bleu
+1 | Paris Saint-Germain, PSG, Paris SG, Paris Saint, Paris St-Germain, Paris? | Parisiens, parisienses?, club de la capitale@fr, Rouge et Bleu
 1 | Olympique de Marseille, Marseille, Olympique Marseille, OM, Marsella, Marselha, Olympique de Marsella, Olympique de Marselha | Phocéens, club phocéen, Olympiens, Marseillais?
 1 | Olympique Lyonnais, Lyon, OL, Olympique de Lyon, Olympique Lyon | Gones, Lyonnais?, club rhodanien
 2 | Monaco, AS Monaco, ASM | Monégasques, club de la Principauté, monegascos
@@ -123,7 +123,7 @@ export const westernEuropeanClubs: ClubTables = {
 3 | Heerenveen |
 3 | Heracles, Heracles Almelo |
 3 | NAC Breda, NAC |
-3 | NEC Nijmegen, NEC, Nimègue |
+3 | NEC Nijmegen, NEC, Nimègue, Nimega |
 3 | PEC Zwolle, Zwolle |
 3 | Sparta Rotterdam, Sparta de Roterdão |
 3 | Telstar |

@@ -113,7 +113,9 @@ export const widerEuropeanClubs: ClubTables = {
 3 | Lech Poznań |
 3 | Jagiellonia |`,
   Azerbaijan: `3 | Qarabağ, Karabakh |`,
-  Bulgaria: `3 | Ludogorets, Ludogorets Razgrad |`,
+  Bulgaria: `
+3 | Ludogorets, Ludogorets Razgrad |
+3 | Levski Sofia, Levski |`,
   Cyprus: `3 | Pafos, Paphos |`,
   Hungary: `3 | Ferencváros, Ferencvarosi TC |`,
   Israel: `3 | Maccabi Tel Aviv, Maccabi Telavive |`,

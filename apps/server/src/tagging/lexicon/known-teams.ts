@@ -1,4 +1,4 @@
-import type { Language } from "@football/domain/languages";
+import { languageOf, type Language, type Locale } from "@football/domain/languages";
 import { addTo } from "../multimap";
 import type { CatalogTeam } from "../types";
 import { keysOf, nameKey, wordSet } from "../words";
@@ -24,46 +24,47 @@ export interface KnownTeam {
 }
 
 const NATION_RANK = 2;
-const pressLocales = ["en", "es", "pt", "pt-PT", "fr"];
+const pressLocales: Locale[] = ["en", "es", "pt", "pt-PT", "fr"];
 
 /** Every country's names in the four languages, by the key of its English one. */
-function translatedCountries(): Map<string, string[]> {
-  const namers = pressLocales.map(
-    (locale) => new Intl.DisplayNames(locale, { type: "region", fallback: "none" }),
-  );
+function translatedCountries(): Map<string, Alias[]> {
+  const namers = pressLocales.map((locale) => ({
+    // "Argentine" is a country in French and an adjective in English.
+    language: locale === "en" ? undefined : languageOf(locale),
+    names: new Intl.DisplayNames(locale, { type: "region", fallback: "none" }),
+  }));
   const letters = "ABCDEFGHIJKLMNOPQRSTUVWXYZ".split("");
-  const countries = new Map<string, string[]>();
+  const countries = new Map<string, Alias[]>();
   for (const code of letters.flatMap((first) => letters.map((second) => first + second))) {
-    const english = namers[0]?.of(code);
-    if (english)
-      countries.set(
-        nameKey(english),
-        namers.flatMap((namer) => namer.of(code) ?? []),
-      );
+    const aliases = namers.flatMap(({ language, names }): Alias[] => {
+      const text = names.of(code);
+      return text ? [{ text, kind: "name", doubtful: false, language }] : [];
+    });
+    if (aliases[0]) countries.set(nameKey(aliases[0].text), aliases);
   }
   return countries;
 }
 
+function nationOf(aliases: Alias[], adjectives: string[] = []): KnownTeam {
+  const name = aliases[0]?.text ?? "";
+  return { name, country: nameKey(name), national: true, rank: NATION_RANK, aliases, adjectives };
+}
+
 function readNations(): KnownTeam[] {
   const unlisted = translatedCountries();
-  const nation = (names: string[], listed: Alias[], adjectives: string[]): KnownTeam => ({
-    name: names[0] ?? "",
-    country: nameKey(names[0] ?? ""),
-    national: true,
-    rank: NATION_RANK,
-    aliases: [...aliasesOf([...new Set(names)].join(), "name"), ...listed],
-    adjectives,
-  });
-  const listed = rowsOf(nationTable).map(([name = "", spellings, nicknames, adjectives = ""]) => {
-    const aliases = [...aliasesOf(spellings, "name"), ...aliasesOf(nicknames, "nickname")];
-    const translations = [name, ...aliases.map(({ text }) => text)].flatMap((spelling) => {
-      const names = unlisted.get(nameKey(spelling)) ?? [];
-      unlisted.delete(nameKey(spelling));
-      return names;
+  const listed = rowsOf(nationTable).map(([name, spellings, nicknames, adjectives = ""]) => {
+    const names = aliasesOf(`${name}, ${spellings}`, "name");
+    const translations = names.flatMap(({ text }) => {
+      const aliases = unlisted.get(nameKey(text)) ?? [];
+      unlisted.delete(nameKey(text));
+      return aliases;
     });
-    return nation([name, ...translations], aliases, keysOf(adjectives));
+    return nationOf(
+      [...names, ...translations, ...aliasesOf(nicknames, "nickname")],
+      keysOf(adjectives),
+    );
   });
-  return [...listed, ...[...unlisted.values()].map((names) => nation(names, [], []))];
+  return [...listed, ...[...unlisted.values()].map((aliases) => nationOf(aliases))];
 }
 
 const nations = readNations();

@@ -12,6 +12,8 @@ export interface Link extends Range {
   kind: "team" | "player" | "coach" | "name";
   id: string | null;
   probability: number;
+  /** The club itself, or the player's. */
+  club?: Team | undefined;
 }
 
 export interface LinkModels {
@@ -24,7 +26,15 @@ const LIKELY = 0.5;
 export function linkTeams(reading: Reading, model: Model): (Link & { team: Team })[] {
   return [...teamCandidates(reading)]
     .map(([{ from, to }, { team, features }]) => {
-      return { kind: "team" as const, id: team.id, from, to, probability: model(features), team };
+      return {
+        kind: "team" as const,
+        id: team.id,
+        from,
+        to,
+        club: team.national ? undefined : team,
+        probability: model(features),
+        team,
+      };
     })
     .filter(({ probability }) => probability >= LIKELY);
 }
@@ -51,7 +61,14 @@ export function link(reading: Reading, models: LinkModels): Link[] {
   const teams = linkTeams(reading, models.team);
   const players = [...playerCandidates(reading, new Set(teams.map(({ team }) => team))).values()]
     .map(({ player, from, to, features }): Link => {
-      return { kind: "player", id: player.id, from, to, probability: models.player(features) };
+      return {
+        kind: "player",
+        id: player.id,
+        from,
+        to,
+        club: player.team,
+        probability: models.player(features),
+      };
     })
     .filter(({ probability }) => probability >= LIKELY);
   const coaches = reading.spans
@@ -70,7 +87,8 @@ export function link(reading: Reading, models: LinkModels): Link[] {
     links.push(candidate);
   }
   for (const range of unknownNames(reading, claimed)) {
-    const coach = length(range) === 1 && nonPlayerSurnames.has(reading.words[range.from]?.key);
+    const coach =
+      length(range) === 1 && nonPlayerSurnames.has(reading.words[range.from]?.key ?? "");
     links.push({ ...range, kind: coach ? "coach" : "name", id: null, probability: 0 });
   }
   return links.sort((one, other) => one.from - other.from);

@@ -1,7 +1,14 @@
 import { speaks } from "../lexicon/known-teams";
 import { present, steps, type Features } from "../linear-model";
-import type { Player, PlayerName } from "./player-names";
-import { besideOf, cuesAround, looksLikeName, neighbourOf, type Reading } from "./reading";
+import { particles, type Player, type PlayerName } from "./player-names";
+import {
+  besideOf,
+  cuesAround,
+  looksLikeName,
+  namesVenue,
+  neighbourOf,
+  type Reading,
+} from "./reading";
 import { nonPlayerSurnames, type Range, type Span } from "./spans";
 import type { Team } from "./team-names";
 
@@ -18,7 +25,7 @@ interface Fit extends PlayerName, Range {
   after: Agreement;
 }
 
-/** Spellings one slip apart, or a pet form: "Lomitadze" and "Lominadze", "Nico" and "Nicolás". */
+/** Spellings a slip apart, or a word cut short: "Lomitadze" and "Lominadze", "Nico" and "Nicolás". */
 function resembles(one: string, other: string): boolean {
   const shorter = Math.min(one.length, other.length);
   let head = 0;
@@ -26,7 +33,7 @@ function resembles(one: string, other: string): boolean {
   let tail = 0;
   while (head + tail < shorter && one.at(-1 - tail) === other.at(-1 - tail)) tail++;
   const longer = Math.max(one.length, other.length);
-  return (head >= 3 && head >= shorter - 1) || (shorter >= 4 && head + tail >= longer - longer / 4);
+  return (head >= 3 && head === shorter) || (shorter >= 4 && head + tail >= longer * 0.75);
 }
 
 function agreementOf(
@@ -41,15 +48,22 @@ function agreementOf(
   if (others.includes(word.key)) return "same";
   if (others.some((key) => resembles(key, word.key))) return "alike";
   const neighbour = reading.spanAt[index];
-  const isName = looksLikeName(reading, index) && !neighbour?.teams.length;
+  const [first, last] = index < span.from ? [word.key, span.key] : [span.key, word.key];
+  const isKnownPair = reading.usage.person(first, last).count > 0;
+  const isName = isKnownPair || (looksLikeName(reading, index) && !neighbour?.teams.length);
   const [given = ""] = player.keys;
   const abbreviated = word.key.length === 1 || (given.length === 1 && isName);
   if (index < span.from && abbreviated && given[0] === word.key[0]) return "initial";
   const later = reading.words[Math.max(span.from, index)];
   const touches = index === span.to || index === span.from - 1;
   // "Neymar-Mbappé" and "Brighton's Baleba" are two names.
-  const separate = later?.gap !== "space" && !!neighbour;
-  return isName && touches && !separate ? "differs" : "none";
+  const separate = later?.gap !== "space" && (!!neighbour || later?.gap === "apostrophe");
+  const bridged =
+    index === span.from - 2 &&
+    particles.has(reading.words[index + 1]?.key ?? "") &&
+    reading.usage.asGiven(word.key) > 2 &&
+    !neighbour?.nonPlayer;
+  return isName && (touches || bridged) && !separate ? "differs" : "none";
 }
 
 function fitOf(reading: Reading, span: Span, name: PlayerName): Fit {
@@ -154,6 +168,7 @@ function partialNameSigns(fit: Fit, span: Span, reading: Reading, setting: Setti
   const { player } = fit;
   const commonWord = usage.isCommonWord(span.key, language);
   const owners = setting.owners.get(span.key);
+  const strangers = usage.asSurname(span.key) + usage.asGiven(span.key) - player.use.count;
   return [
     ...present({
       commonWord,
@@ -161,25 +176,27 @@ function partialNameSigns(fit: Fit, span: Span, reading: Reading, setting: Setti
       anothersName: owners && !owners.includes(player),
       nonPlayerSurname: nonPlayerSurnames.has(span.key),
       alsoTeam: span.teams.length > 0,
-      severalWords: span.to > span.from + 1,
+      cutOff: span.to === words.length && words[span.from]?.field === "text",
       short: span.key.length <= 4,
       long: span.key.length >= 7,
-      hasClub: !!player.team,
+      unmistakable: span.players.length === 1 && !commonWord && strangers <= 1,
       homePress: speaks(player.team?.country ?? player.country, language),
       leagueNamed: [...setting.teams].some(({ country }) => country === player.team?.country),
-      noTeams: setting.teams.size === 0,
+      famousClub: player.team?.rank === 1,
     }),
     ...steps("bearers", span.players.length, [1, 3, 10]),
     ...steps("fame", player.use.count, [0, 4, 15]),
     ...steps("share", shareOf(fit, span, reading), [0.15, 0.4, 0.65]),
-    ...steps(
-      "strangers",
-      usage.asSurname(span.key) + usage.asGiven(span.key) - player.use.count,
-      [1, 8],
-    ),
-    ...steps("clubRank", player.team?.rank ?? 5, [1, 2]),
+    ...steps("strangers", strangers, [1, 8]),
     `${language}<${besideOf(reading, span, -1)}`,
   ];
+}
+
+/** A whole name, part of one that clashes with its neighbour, a repeat in short, or a bare part. */
+function sortOf(fit: Fit, { namedInFull }: Support): "whole" | "clash" | "repeat" | "part" {
+  if (isWhole(fit)) return "whole";
+  if (clashes(fit)) return "clash";
+  return namedInFull ? "repeat" : "part";
 }
 
 /** For each span, the player whom it most likely means if it means one, with the evidence. */
@@ -201,19 +218,19 @@ export function playerCandidates(
       .sort((one, other) => other.standing - one.standing);
     if (!best) continue;
     const { fit, support, standing } = best;
-    const whole = isWhole(fit);
-    const sort = whole ? "whole" : "part";
+    const sort = sortOf(fit, support);
+    const signs = [
+      fit.form,
+      ...present({ ...support, nonPlayer: span.nonPlayer, severalWords: span.to > span.from + 1 }),
+      ...steps("lead", standing - (second?.standing ?? -Infinity), [0.3, 1.5, 4]),
+      ...(sort === "part" ? [] : [`before:${fit.before}`, `after:${fit.after}`]),
+    ];
     const features = [
       sort,
-      `${sort} ${fit.form}`,
-      ...[
-        `before:${fit.before}`,
-        `after:${fit.after}`,
-        ...present({ ...support, nonPlayer: span.nonPlayer }),
-        ...steps("lead", standing - (second?.standing ?? -Infinity), [0.3, 1.5, 4]),
-        ...cuesAround(reading, fit, 2),
-      ].map((sign) => `${sort} ${sign}`),
-      ...(whole ? [] : partialNameSigns(fit, span, reading, setting)),
+      ...signs.map((sign) => `${sort} ${sign}`),
+      ...cuesAround(reading, fit, 2).filter((cue) => /:(staff|role|women)$/.test(cue)),
+      ...present({ venue: namesVenue(reading, fit) }),
+      ...(sort === "part" || sort === "clash" ? partialNameSigns(fit, span, reading, setting) : []),
     ];
     candidates.set(span, { player: fit.player, from: fit.from, to: fit.to, features });
   }

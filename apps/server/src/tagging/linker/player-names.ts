@@ -24,7 +24,7 @@ export interface PlayerName {
 }
 
 export const particles = wordSet(
-  "de da do dos das del della di du van von der den ter ten la le el al ben mac",
+  "de da do dos das del della di du van von der den ter ten la le el al ben mac saint san",
 );
 const suffixes = wordSet("jr junior filho neto");
 const SHORTEST_NAME = 3;
@@ -39,7 +39,11 @@ for (const [name = "", nicknames] of rowsOf(playerNicknames)) {
 
 /** "M. Neuer" with the legal name "Manuel Peter Neuer" is "Manuel Neuer". */
 function usualKeys(name: string, legalKeys: string[]): string[] {
-  const keys = keysOf(name);
+  // "N'Golo" is one word.
+  const keys = name
+    .split(/[\s.-]+/)
+    .map(nameKey)
+    .filter(Boolean);
   if (!/^\p{L}\./u.test(name)) return keys;
   const [initial = "", ...surname] = keys;
   const given = legalKeys.find((key) => key.startsWith(initial) && !surname.includes(key));

@@ -2,7 +2,7 @@ import type { Language } from "@football/domain/languages";
 import { cuesOf, type Cue } from "../lexicon/cues";
 import type { Features } from "../linear-model";
 import type { ArticleText } from "../types";
-import { continuesName, wordsOf, type Word } from "../words";
+import { continuesName, wordSet, wordsOf, type Word } from "../words";
 import type { NameUsage } from "./name-usage";
 import { particles } from "./player-names";
 import { findSpans, type Names, type Range, type Span } from "./spans";
@@ -10,6 +10,7 @@ import { findSpans, type Names, type Range, type Span } from "./spans";
 /** An article taken apart, before any name is decided. */
 export interface Reading {
   language: Language;
+  title: string;
   /** The title's words, then the text's. */
   words: Word[];
   cues: Cue[][];
@@ -31,7 +32,15 @@ export function read(article: ArticleText, names: Names, usage: NameUsage): Read
   const spans = findSpans(words, names, language);
   const spanAt = Array.from<Span | undefined>({ length: words.length });
   for (const span of spans) spanAt.fill(span, span.from, span.to);
-  return { language, words, cues: cuesOf(words), spans, spanAt, usage };
+  return {
+    language,
+    title: title.slice(0, LONGEST_FIELD),
+    words,
+    cues: cuesOf(words, language),
+    spans,
+    spanAt,
+    usage,
+  };
 }
 
 /** Capitalised, and not merely an ordinary word that opens a sentence or stands in a headline. */
@@ -75,4 +84,14 @@ export function besideOf({ words, spanAt }: Reading, range: Range, side: -1 | 1)
   if (spanAt[index]?.teams.length) return `${mark}TEAM`;
   if (/^\d/.test(word.key)) return `${mark}NUMBER`;
   return mark || word.key;
+}
+
+const venueWords = wordSet(
+  "estadio stade stadium arena academia aeroporto aeropuerto cidade ciudad ville trofeo trofeu trophee premio",
+);
+
+/** "Estádio José Gomes", "cidade do Porto". */
+export function namesVenue({ words }: Reading, { from }: Range): boolean {
+  const before = words[from - (particles.has(words[from - 1]?.key ?? "") ? 2 : 1)];
+  return venueWords.has(before?.key ?? "") && words[from]?.gap === "space";
 }

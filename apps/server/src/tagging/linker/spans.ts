@@ -27,8 +27,12 @@ export interface Names {
 const LONGEST_NAME = 6;
 const lookalikeKeys = new Set(itemsOf(lookalikes).map(nameKey));
 const nonPlayerKeys = new Set(itemsOf(nonPlayers).map(nameKey));
-export const nonPlayerSurnames = new Set(itemsOf(nonPlayers).map((name) => keysOf(name).at(-1)));
-const selectionWords = wordSet("selecao seleccion selection equipe equipa combinado escrete");
+const surnamesOf = (name: string): string[] => [
+  keysOf(name).slice(1).join(""),
+  ...keysOf(name).slice(-1),
+];
+export const nonPlayerSurnames = new Set(itemsOf(nonPlayers).flatMap(surnamesOf));
+const selectionWords = wordSet("selecao seleccion selection combinado escrete");
 
 /** "Sporting-Braga" is a fixture, though "Sporting Braga" is one club. */
 function isFixture(words: readonly Word[], teams: TeamNames): boolean {
@@ -60,7 +64,7 @@ function spanOf(
           (name.hyphenated || !isFixture(words.slice(from, to), names.teams)),
       );
     const players =
-      words[from]?.capital && (word.capital || word.gap !== "space")
+      words[from]?.capital && (word.capital || word.gap !== "space" || /^\d/.test(word.key))
         ? names.players.get(key)
         : undefined;
     const nonPlayer = capital && nonPlayerKeys.has(key);

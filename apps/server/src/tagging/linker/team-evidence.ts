@@ -1,7 +1,7 @@
 import { clubAffixes, speaks } from "../lexicon/known-teams";
 import { present, steps, type Features } from "../linear-model";
 import { wordSet } from "../words";
-import { besideOf, cuesAround, looksLikeName, neighbourOf, type Reading } from "./reading";
+import { besideOf, cuesAround, looksLikeName, namesVenue, type Reading } from "./reading";
 import type { Span } from "./spans";
 import type { Team, TeamName } from "./team-names";
 
@@ -17,10 +17,11 @@ interface Setting {
   /** The clubs, past or present, of the players it names. */
   playersClubs: Set<string>;
   nationCount: number;
+  /** Whether the article as a whole is about nations or about clubs. */
+  nationalCues: Features;
   topics: Features;
 }
 
-const venueWords = wordSet("estadio stade stadium arena aeroporto aeropuerto cidade ciudad ville");
 const sideWords = wordSet(
   "b ii c u sub women ladies femenino femeni feminino feminin feminines juvenil academy youth espoirs under",
 );
@@ -45,34 +46,50 @@ function settingOf({ spans, cues, words, usage }: Reading): Setting {
     plainlyNamed,
     playersClubs,
     nationCount: [...plainlyNamed.keys()].filter(({ national }) => national).length,
+    nationalCues: present({
+      "nation noClubs": [...plainlyNamed.keys()].every(({ national }) => national),
+      "nation tournament": cues.some((each) => each.includes("nationalSide")),
+    }),
     topics: [...new Set(titleCues.flat())].map((cue) => `title:${cue}`),
   };
 }
 
+/** Whether a neighbouring word makes the span part of a longer name: "Nuno Santos", "Milan Baroš". */
+function isInsideName(reading: Reading, span: Span): boolean {
+  const { words, spanAt, usage } = reading;
+  return ([-1, 1] as const).some((side) => {
+    const index = side < 0 ? span.from - 1 : span.to;
+    const word = words[index];
+    if (!word?.capital || words[Math.max(span.from, index)]?.gap !== "space") return false;
+    const person = side < 0 ? usage.person(word.key, span.key) : usage.person(span.key, word.key);
+    const isClubWord = !!spanAt[index]?.teams.length || clubAffixes.has(word.key);
+    return !isClubWord && (person.count > 0 || looksLikeName(reading, index));
+  });
+}
+
 /** Signs that the words are part of something else: a person, a ground, a youth side. */
 function surroundings(reading: Reading, span: Span): Features {
-  const { words, cues, spanAt, usage, language } = reading;
-  const isStranger = (index: number | undefined): index is number =>
-    index !== undefined &&
-    looksLikeName(reading, index) &&
-    !spanAt[index]?.teams.length &&
-    !clubAffixes.has(words[index]?.key ?? "");
-  const before = neighbourOf(reading, span, -1);
-  const after = neighbourOf(reading, span, 1);
-  const adjoins = before === span.from - 1 && words[span.from]?.gap === "space";
+  const { words, cues, spans, usage, language } = reading;
   const [previous, next] = [besideOf(reading, span, -1), besideOf(reading, span, 1)];
   const nearby = cues.slice(Math.max(0, span.from - 4), span.to + 2).flat();
+  const oneWord = span.to === span.from + 1;
+  const commonWord = oneWord && usage.isCommonWord(span.key, language);
+  const insideName = isInsideName(reading, span);
+  const personal = oneWord && (span.players.length > 0 || usage.asSurname(span.key) > 2);
   return present({
-    afterName: adjoins && isStranger(before),
-    afterGivenName: adjoins && usage.asGiven(words[span.from - 1]?.key ?? "") > 2,
-    beforeName: isStranger(after) && words[after]?.gap === "space",
+    insideName,
+    insidePerson: insideName && personal,
+    personElsewhere:
+      personal &&
+      spans.some(
+        (other) => other !== span && other.key === span.key && isInsideName(reading, other),
+      ),
     affix: clubAffixes.has(previous) || clubAffixes.has(next),
-    venue: words
-      .slice(Math.max(0, span.from - 3), span.from)
-      .some(({ key }) => venueWords.has(key)),
+    venue: namesVenue(reading, span),
     otherSide: sideWords.has(next),
     youthNearby: nearby.includes("youth"),
-    commonWord: span.to === span.from + 1 && usage.isCommonWord(span.key, language),
+    commonWord,
+    commonOpening: commonWord && words[span.from]?.gap === "stop" && !next.endsWith("TEAM"),
     besideTeam: previous.endsWith("TEAM") || next.endsWith("TEAM"),
     besideNumber: previous.endsWith("NUMBER") || next.endsWith("NUMBER"),
   });
@@ -107,8 +124,8 @@ function supportOf(name: TeamName, span: Span, reading: Reading, setting: Settin
 const supportValues: Record<string, number> = {
   namedElsewhere: 6,
   playerNamed: 2,
-  compatriotNamed: 2,
-  homePress: 1.5,
+  compatriotNamed: 2.5,
+  homePress: 2.2,
 };
 
 function standingOf({ team, doubtful, form }: TeamName, support: Features): number {
@@ -129,7 +146,9 @@ export function teamCandidates(reading: Reading): Map<Span, TeamCandidate> {
     if (!best) continue;
     const { team, form, doubtful } = best.name;
     const kind = team.national ? "nation" : "club";
-    const sort = `${kind} ${form}${doubtful ? "?" : ""}`;
+    const sort = doubtful
+      ? `doubtful ${form}`
+      : `${kind} ${team.rank > 3 && form === "name" ? "unlisted" : form}`;
     const features = [
       sort,
       `alias:${reading.language} ${span.key}`,
@@ -140,9 +159,9 @@ export function teamCandidates(reading: Reading): Map<Span, TeamCandidate> {
       ...(form === "nickname" ? [] : wording(reading, span, kind)),
       ...setting.topics.map((topic) => `${kind} ${topic}`),
       ...(team.national
-        ? steps("nations", setting.nationCount, [1, 2])
+        ? [...steps("nations", setting.nationCount, [1, 2]), ...setting.nationalCues]
         : [
-            ...steps("rank", team.rank, [1, 2, 3]),
+            ...steps("rank", team.rank, [1, 2]),
             ...present({
               hasSquad: team.hasSquad,
               severalWords: span.to > span.from + 1,

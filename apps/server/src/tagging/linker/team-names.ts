@@ -56,7 +56,11 @@ export function indexTeams(catalog: TaggingCatalog): TeamNames {
   const squads = new Set(catalog.players.map(({ teamId }) => teamId));
 
   function addName(key: string, name: TeamName): void {
-    const taken = names.byKey.get(key)?.some(({ team }) => team === name.team);
+    const taken = names.byKey
+      .get(key)
+      ?.some(
+        ({ team, language }) => team === name.team && (!language || language === name.language),
+      );
     if (!taken) addTo(names.byKey, key, name);
   }
 
@@ -85,7 +89,9 @@ export function indexTeams(catalog: TaggingCatalog): TeamNames {
   // Where two catalogue teams fit one entry, the one with players is the senior side.
   const unclaimed = new Set(knownTeams);
   const squadsFirst = catalog.teams.toSorted(
-    (one, other) => Number(squads.has(other.id)) - Number(squads.has(one.id)),
+    (one, other) =>
+      Number(squads.has(other.id)) - Number(squads.has(one.id)) ||
+      other.name.length - one.name.length,
   );
   for (const listed of squadsFirst) {
     const known = knownTeamFor(listed);

@@ -1,0 +1,98 @@
+import type { CueWords } from "./notation";
+
+/** Words for play on the pitch, for who is playing, and for other sports. */
+export const sportCues = {
+  role: {
+    en: "striker* forward winger* midfielder* defender* goalkeeper* keeper captain skipper star back playmaker youngster teenager attacker talent starlet player players",
+    es: "delanter* extremo centrocampista mediocentro mediocampista defensa central lateral portero guardameta arquero capitan jugador* futbolista* canterano ariete joya promesa perla",
+    pt: "avancado* extremo medio defesa central lateral guarda_redes redes atacante* meia volante zagueiro* goleiro* centroavante capitao jogador* futebolista* craque joia",
+    fr: "attaquant* ailier* milieu defenseur* lateral gardien* buteur* capitaine joueur* footballeur* pepite crack espoir",
+  },
+  match: {
+    all: "final finale semifinal* elimin* debut* vs v x",
+    en: "win wins won beat beats defeat* draw victory loss lose highlights ratings against face faces host hosts meet meeting semi quarter friendly opener lead",
+    es: "gana* vence* vencio derrota* empat* victoria golea* contra ante frente partido* amistoso* jornada triunfo enfrenta* duelo once resumen alineacion* estreno",
+    pt: "ganha* vence* derrota* empat* vitoria golea* contra frente diante jogo* partida amistoso* jornada rodada triunfo enfrenta* defronta* duelo escalac* onze* resumo estrei* estreou oitavas quartas",
+    fr: "match matchs matches victoire defaite bat battu* nul contre face_a amical amicaux compo* affront* journee s_impose",
+  },
+  goal: {
+    en: "goal goals scorer* scores scored penalt*",
+    es: "gol goles golazo penalt*",
+    pt: "gol gols golo golos golaco marca marcou bisa* penalt*",
+    fr: "but buts penalt*",
+  },
+  training: {
+    en: "training train trains",
+    es: "entrenamiento* entrena entreno sesion pretemporada convocatoria",
+    pt: "treino* treina treinou treinar convocados convocatoria",
+    fr: "entrainement* stage reprise",
+  },
+  injury: {
+    en: "injur* surgery suspen*",
+    es: "lesion* quirofano operado baja sancion*",
+    pt: "lesao lesoes lesion* cirurgia operado desfalc* castigo suspen*",
+    fr: "bless* forfait suspen*",
+  },
+  speech: {
+    en: "says said insists admits interview explains reveals",
+    es: "dice habla entrevista asegura explica* presentacion",
+    pt: "diz fala falou afirma elogia* explica* entrevista comenta* analis* revela",
+    fr: "confie explique raconte estime evoque reagit entretien interview premiers_mots exprime tacle",
+  },
+  history: {
+    en: "ago anniversary recalls retire*",
+    es: "aniversario recuerda cumplen asi_fue retira*",
+    pt: "recorda relembr* lembra antigo carreira",
+    fr: "souvenir* ancien retraite carriere",
+  },
+  nationalSide: {
+    all: "euro mundial",
+    en: "squad international internationals national_team caps world_cup nations qualif* champion champions",
+    es: "seleccion* eurocopa convoca* naciones eliminatoria* campeon* copa_del",
+    pt: "selecao selecoes selecionad* copa convoca* nacoes eliminatoria* campea* internacional_pelo internacional_pela internacional_por",
+    fr: "selection* equipe_de coupe_du nations qualif* eliminatoire* can",
+  },
+  youth: {
+    all: "u_15 u_16 u_17 u_18 u_19 u_20 u_21 u_23 sub youth",
+    en: "academy under_17 under_18 under_19 under_20 under_21 under_23",
+    es: "juvenil* filial cadete* castilla atletic",
+    pt: "juniores juvenis iniciados copinha revelacao equipa_b",
+    fr: "espoirs gambardella reserve",
+  },
+  women: {
+    all: "women womens wsl nwsl uwcl wafcon",
+    en: "woman lionesses ladies female girls she",
+    es: "femenin* femeni femenil jugadora* portera capitana entrenadora seleccionadora liga_f mujeres la_centrocampista la_futbolista la_internacional chicas",
+    pt: "feminin* jogadora* goleira zagueira treinadora selecionadora liga_bpi navegadoras brabas palestrinas sereias mulheres leoas encarnadas a_avancada a_futebolista a_internacional a_media convocadas",
+    fr: "feminin* dames joueuse* footballeuse* bleues lyonnaises parisiennes fenottes attaquante* gardienne defenseure defenseuse* laterale arkema la_milieu",
+  },
+  womansName: {
+    all: `aitana alessia alexandra alexia amandine ana andreia aurelie batlle beatriz beth bonmati
+      camille carolina caroline cata catarina chloe claudia daniela diani elisa ella ellie emma
+      eugenie gabby gabriela guijarro hannah hegerberg ines irene jenni jessica joana julie katoto
+      keira kerolin kika laia lauren leah lucia lucy mapi mariana marta martina matilde megan
+      olivia ona pajor paralluelo patri paula pauline putellas salma sara sarah sofia tatiana vicky
+      wendie wiegman`,
+  },
+  football: {
+    all: `football futbol futebol foot soccer fifa uefa premier_league laliga la_liga ligue_1 ligue_2
+      l_1 l_2 serie_a bundesliga champions_league des_champions brasileirao libertadores i_liga
+      ii_liga liga_europa conference efl fa_cup mls var cbf fff lfp rfef`,
+  },
+  otherSport: {
+    all: `rugby cricket tennis tenis tenista* wimbledon roland atp wta us_open golf pga ryder nba nfl
+      nhl mlb mvp all_star basket* basquet* eurobasket euroliga euroleague euroligue hockey futsal
+      volley* volei* f_1 gp grand_prix motogp nascar ferrari mclaren ufc mma judo surf ski olympic*
+      olimpi* padel marat* baseball`,
+    en: "wicket* innings bowler batter odi ashes t_20 formula cycling boxing boxer heavyweight snooker darts racecourse jockey horse athletics swim* netball softball quarterback hull_kr warrington six_nations",
+    es: "baloncesto acb endesa palau balonmano asobal futbol_sala formula piloto* ciclis* boxeo atletismo natacion alero pivot vi_naciones",
+    pt: "andebol handebol hoquei formula piloto* rali ciclis* pelotao boxe atletismo natacao canoagem triatlo de_praia poste",
+    fr: "top_14 pro_d xv federale asvel jeep_elite handball formule pilote* rallye cycli* peloton tour_de boxe athletisme natation biathlon jo voile escalade patinage pivot pilier talonneur demi_de troisieme_ligne",
+  },
+  otherAthlete: {
+    all: `alaphilippe alcaraz antonelli baskonia celtics djokovic doncic federer froome fury hamilton
+      joventut knicks lakers lebron leclerc littler mcgregor mcilroy nadal norris piastri pinot
+      pogacar quartararo raducanu sabalenka scheffler sinner swiatek unicaja usyk verstappen vettel
+      vingegaard warriors wembanyama`,
+  },
+} satisfies Record<string, CueWords>;
