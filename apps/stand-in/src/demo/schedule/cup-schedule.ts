@@ -1,0 +1,110 @@
+import { DAY, HOUR } from "../../time";
+import type { Club } from "../clubs/club";
+import type { Genesis } from "../dice";
+import { cyclic, found, range, sortedBy } from "../lookup";
+import { playOut, winnerOf } from "../play/outcome";
+import { type Calendar, FIRST_CYCLE_STEP, OPENING_STEP } from "./calendar";
+import {
+  CHAMPIONS_LEAGUE,
+  type Cup,
+  EUROPA_LEAGUE,
+  groupPairings,
+  STEPS_PER_CUP_SEASON,
+  SUPER_CUP,
+  YOUTH_LEAGUE,
+} from "./cups";
+import { type Fixture, fixtureId, type Pairing } from "./fixture";
+import type { LeagueSchedule } from "./league-schedule";
+import { rankClubs } from "./tables";
+
+const STEPS_PER_ROUND = 3;
+const MOST_TIES_IN_A_ROUND = 20;
+const ENOUGH_REST = 2 * DAY;
+
+const KNOCKOUT_ROUNDS: Record<number, string> = {
+  16: "Round of 16",
+  8: "Quarter-finals",
+  4: "Semi-finals",
+  2: "Final",
+};
+
+type Tie = Pairing & Pick<Fixture, "round" | "group" | "drawnAt">;
+
+export class CupSchedule {
+  constructor(
+    private readonly genesis: Genesis,
+    private readonly calendar: Calendar,
+    private readonly leagues: LeagueSchedule,
+  ) {}
+
+  fixtures(cup: Cup, edition: number): Fixture[] {
+    const fixtures = range(cup.rounds).flatMap((round) => {
+      const ties = cup.groups.flatMap((group) =>
+        groupPairings(group, round, edition).map((pairing) => ({
+          ...pairing,
+          round: `${cup.stage} - ${round + 1}`,
+          group: group.name,
+        })),
+      );
+      return this.place(ties, { cup, edition, round });
+    });
+
+    let survivors = this.qualifiers(cup, edition, fixtures);
+    for (let round = cup.rounds; survivors.length > 1; round += 1) {
+      const seeds = survivors;
+      const ties = range(seeds.length / 2).map((index) => ({
+        home: cyclic(seeds, index),
+        away: cyclic(seeds, -1 - index),
+        round: found(KNOCKOUT_ROUNDS[seeds.length]),
+        drawnAt: Math.max(...fixtures.map(({ kickoff }) => kickoff)) + 3 * HOUR,
+      }));
+      const placed = this.place(ties, { cup, edition, round });
+      fixtures.push(...placed);
+      survivors = placed.map((fixture) => this.winner(fixture));
+    }
+    return fixtures;
+  }
+
+  private winner(fixture: Fixture): Club {
+    return fixture[winnerOf(playOut(this.genesis, fixture))];
+  }
+
+  /** Best first: all group winners, then all runners-up. */
+  private qualifiers(cup: Cup, edition: number, groupStage: Fixture[]): Club[] {
+    if (cup === SUPER_CUP) {
+      return [CHAMPIONS_LEAGUE, EUROPA_LEAGUE].map((feeder) =>
+        this.winner(found(this.fixtures(feeder, edition - 1).at(-1))),
+      );
+    }
+    const places = cup.groups.flatMap(({ clubs, qualifiers }) =>
+      rankClubs(this.genesis, clubs, groupStage)
+        .slice(0, qualifiers)
+        .map(({ team }, rank) => ({ team, rank })),
+    );
+    return sortedBy(places, ({ rank }) => rank).map(({ team }) => team);
+  }
+
+  private place(ties: Tie[], when: { cup: Cup; edition: number; round: number }): Fixture[] {
+    const { cup, edition, round } = when;
+    const week = cup.firstStep + round * STEPS_PER_ROUND;
+    const step = edition * STEPS_PER_CUP_SEASON + week;
+    const vacated =
+      cup === YOUTH_LEAGUE && step === OPENING_STEP ? this.leagues.vacatedSlots() : [];
+    const days =
+      step < FIRST_CYCLE_STEP
+        ? [3, 4].map((day) => this.calendar.saturday(edition, week) + day * DAY)
+        : range(4).map((day) => this.calendar.cycleStart(step) + day * DAY);
+    const times = days.flatMap((day) => cup.hours.map((hour) => day + hour * HOUR));
+
+    return ties.map((tie, index) => {
+      const id = fixtureId(cup.competition, edition, round * MOST_TIES_IN_A_ROUND + index);
+      const busy =
+        step < FIRST_CYCLE_STEP ? [] : this.leagues.kickoffsNear(step, [tie.home, tie.away]);
+      const rest = (time: number): number =>
+        Math.min(ENOUGH_REST, ...busy.map((kickoff) => Math.abs(kickoff - time)));
+      const choices = this.genesis.dice("cup kickoff", id).shuffled(times);
+      const kickoff = vacated[index] ?? found(sortedBy(choices, rest).at(-1));
+      return { id, competition: cup.competition, edition, kickoff, ...tie };
+    });
+  }
+}
