@@ -8,5 +8,5 @@ export async function deleteAccount({ db, changes }: DataContext, userId: string
     await transaction.deleteFrom("signIns").where("email", "=", email).execute();
     await transaction.deleteFrom("users").where("id", "=", userId).execute();
   });
-  await changes.announce("sessions", "leaderboard", "picks");
+  await changes.announce("sessions", "leaderboard");
 }

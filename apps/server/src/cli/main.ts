@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { addNewsCommands } from "../news/commands";
 import { OperatorError } from "../operator-error";
 import { readSettings } from "../settings";
 import { serve } from "./serve";
@@ -11,6 +12,8 @@ program
   .command("serve", { isDefault: true })
   .description("serve the API and the web app; without PROVIDER_KEY, on demo data")
   .action(() => serve(readSettings(process.env)));
+
+addNewsCommands(program);
 
 try {
   await program.parseAsync();

@@ -27,7 +27,7 @@ export function createApp(context: Context, features: Feature[], options: AppOpt
     findSession: createSessionFinder(context),
     // Stored addresses stay the same, so the demo's pictures survive a change of port or host.
     finishJson: (json) =>
-      demoAssets ? json.replaceAll(demoAssets.origin, context.publicUrl) : json,
+      demoAssets ? json.toString().replaceAll(demoAssets.origin, context.publicUrl) : json,
   });
   for (const feature of features) feature.routes?.(router);
 

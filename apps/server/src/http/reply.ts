@@ -4,9 +4,11 @@ import { gzipSync } from "node:zlib";
 
 const SMALLEST_COMPRESSED_BYTES = 1024;
 
+export type Json = string | Buffer<ArrayBuffer>;
+
 /** A handler's result that is JSON already, for routes that join pieces serialised beforehand. */
 export class JsonText {
-  constructor(readonly text: string) {}
+  constructor(readonly text: Json) {}
 }
 
 /** `no-cache` still lets a client keep the reply, and ask with its ETag whether it changed. */
@@ -19,8 +21,8 @@ export class Reply {
   readonly #policy: CachePolicy;
   #gzipped: Buffer<ArrayBuffer> | undefined;
 
-  constructor(json: string, policy: CachePolicy) {
-    this.bytes = Buffer.from(json);
+  constructor(json: Json, policy: CachePolicy) {
+    this.bytes = typeof json === "string" ? Buffer.from(json) : json;
     this.#etag = `W/"${hash("sha1", this.bytes, "base64url")}"`;
     this.#policy = policy;
   }

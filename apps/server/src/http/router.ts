@@ -12,7 +12,7 @@ import type { DataContext } from "../context";
 import { ApiError } from "./api-error";
 import { createClientGate } from "./clients";
 import { type Exchange, readInput } from "./read-input";
-import { type CachePolicy, JsonText, Reply } from "./reply";
+import { type CachePolicy, type Json, JsonText, Reply } from "./reply";
 import { type CacheRule, createReplyCache } from "./reply-cache";
 
 export type App = Hono<{ Bindings: HttpBindings }>;
@@ -53,7 +53,7 @@ export interface Router {
 interface RouterOptions {
   findSession: (token: string) => Promise<Session | undefined>;
   /** Applied to the JSON of every reply. */
-  finishJson: (json: string) => string;
+  finishJson: (json: Json) => Json;
 }
 
 export function createRouter(app: App, context: DataContext, options: RouterOptions): Router {
