@@ -34,6 +34,7 @@ export function useSearch(q: string): UseQueryResult<RouteOutput<"GET /search">>
   return useQuery({
     ...routeQuery("GET /search", { query: { q } }, freshness.calm),
     enabled: q.trim() !== "",
+    meta: { stored: false },
     placeholderData: keepPreviousData,
   });
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../navigation/not-found-screen";
+export { CompetitionsScreen as default } from "../../features/competitions/competitions-screen";

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../navigation/not-found-screen";
+export { MatchesScreen as default } from "../../features/matches/matches-screen";

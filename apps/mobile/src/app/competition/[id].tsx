@@ -1,0 +1,1 @@
+export { CompetitionScreen as default } from "../../features/competitions/competition-screen";

@@ -1,0 +1,44 @@
+import { supportedCompetitions } from "@football/domain/competitions";
+import { Card } from "@football/ui/card";
+import { ListRow } from "@football/ui/list-row";
+import { Screen, ScrollBody } from "@football/ui/screen";
+import { SectionTitle } from "@football/ui/section-title";
+import { Fragment, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useNames } from "../../i18n/use-names";
+import { SearchButton } from "../search/search-button";
+import { CompetitionBadge } from "./competition-badge";
+import { openCompetition } from "./open-competition";
+
+const types = ["league", "cup"] as const;
+
+/** The list is fixed, so it shows at once and offline. Only the badges come from the server. */
+export function CompetitionsScreen(): ReactNode {
+  const { t } = useTranslation(["competitions", "common"]);
+  const names = useNames();
+  return (
+    <Screen title={t("common:tabs.competitions")} action={<SearchButton />}>
+      <ScrollBody>
+        {types.map((type) => (
+          <Fragment key={type}>
+            <SectionTitle title={t(`type.${type}`)} />
+            <Card flush>
+              {supportedCompetitions
+                .filter((competition) => competition.type === type)
+                .map(({ id }, index) => (
+                  <ListRow
+                    key={id}
+                    title={names.competition(id)}
+                    subtitle={names.competitionCountry(id)}
+                    leading={<CompetitionBadge id={id} size={34} />}
+                    divided={index > 0}
+                    onPress={() => openCompetition(id)}
+                  />
+                ))}
+            </Card>
+          </Fragment>
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import type { TeamSummary } from "@football/domain/api/catalog";
+import type { MatchDetail, MatchEvent } from "@football/domain/api/matches";
+import { writeMinute } from "@football/domain/match-clock";
+import { TeamBadge } from "@football/ui/avatar";
+import { Badge } from "@football/ui/badge";
+import { Icon } from "@football/ui/icon";
+import { Pressable } from "@football/ui/pressable";
+import { Column, Row } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import Volleyball from "lucide-react-native/icons/volleyball";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "../../i18n/use-format";
+import { useNames } from "../../i18n/use-names";
+import { useMatchWords } from "../matches/use-match-words";
+import { openTeam } from "../teams/open-team";
+import { isGoal } from "./goals";
+
+function Team({ team, name }: { team: TeamSummary; name: string }): ReactNode {
+  return (
+    <Pressable flex={1} alignItems="center" gap="$sm" onPress={() => openTeam(team.id)}>
+      <TeamBadge name={name} imageUrl={team.badgeUrl} size={56} />
+      <Text variant="label" color="$onNavy" centered maxWidth="100%">
+        {name}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** One line for each scorer, with all of his minutes. */
+function Scorers({ goals, align }: { goals: MatchEvent[]; align: "left" | "right" }): ReactNode {
+  const { t } = useTranslation("matches");
+  const marks = { own_goal: t("goalMark.own"), penalty_goal: t("goalMark.penalty") };
+  const lines = new Map<string, { name: string; minutes: string[] }>();
+  for (const goal of goals) {
+    const scorer = goal.playerId ?? goal.playerName ?? goal.id;
+    const line = lines.get(scorer) ?? { name: goal.playerName ?? "", minutes: [] };
+    const mark =
+      goal.type === "own_goal" || goal.type === "penalty_goal" ? `\u00a0(${marks[goal.type]})` : "";
+    line.minutes.push(writeMinute(goal) + mark);
+    lines.set(scorer, line);
+  }
+  return (
+    <Column flex={1}>
+      {[...lines].map(([scorer, { name, minutes }]) => (
+        <Text key={scorer} variant="caption" color="$onNavyMuted" textAlign={align}>
+          {`${name} ${minutes.join(", ")}`.trim()}
+        </Text>
+      ))}
+    </Column>
+  );
+}
+
+export function MatchHeader({ match }: { match: MatchDetail }): ReactNode {
+  const { t } = useTranslation("matches");
+  const format = useFormat();
+  const names = useNames();
+  const { home, away, score, shortStatus, status, tone } = useMatchWords(match);
+  const goals = match.events.filter(isGoal);
+  const timed = match.status === "scheduled" && match.detail !== "time_to_be_confirmed";
+  const dated = match.status === "finished" || (match.status === "scheduled" && !timed);
+  const setting = [names.round(match.round), dated && format.day(match.kickoff), match.venue];
+
+  return (
+    <Column
+      testID="match-header"
+      gap="$md"
+      paddingHorizontal="$md"
+      paddingBottom="$lg"
+      backgroundColor="$navy"
+    >
+      <Text variant="caption" color="$onNavyMuted" centered>
+        {setting.filter(Boolean).join(" · ")}
+      </Text>
+      <Row alignItems="flex-start" gap="$xs">
+        <Team team={match.homeTeam} name={home} />
+        <Column aria-live="polite" alignItems="center" gap="$xs" maxWidth="42%">
+          <Text variant="hero" fontSize={score ? 38 : 28} lineHeight={50} color="$onNavy" tabular>
+            {score ?? (timed ? shortStatus : "–")}
+          </Text>
+          <Badge
+            label={timed ? format.day(match.kickoff) : status}
+            tone={tone === "neutral" ? "onNavy" : tone}
+            maxWidth="100%"
+          />
+          {match.shootOut && (
+            <Text variant="caption" color="$onNavy" centered>
+              {t("shootOutScore", match.shootOut)}
+            </Text>
+          )}
+        </Column>
+        <Team team={match.awayTeam} name={away} />
+      </Row>
+      {goals.length > 0 && (
+        <Row alignItems="flex-start" gap="$md">
+          <Scorers
+            goals={goals.filter(({ teamId }) => teamId === match.homeTeamId)}
+            align="right"
+          />
+          <Column paddingTop="$xxs">
+            <Icon icon={Volleyball} size={13} color="onNavyMuted" />
+          </Column>
+          <Scorers goals={goals.filter(({ teamId }) => teamId === match.awayTeamId)} align="left" />
+        </Row>
+      )}
+    </Column>
+  );
+}

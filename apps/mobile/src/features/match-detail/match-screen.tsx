@@ -1,0 +1,79 @@
+import { useMatch } from "@football/client/matches";
+import type { MatchDetail } from "@football/domain/api/matches";
+import { Screen } from "@football/ui/screen";
+import { SegmentedTabs } from "@football/ui/segmented-tabs";
+import { Column } from "@football/ui/stack";
+import { router, useIsFocused, useLocalSearchParams } from "expo-router";
+import { type ComponentType, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { QueryView } from "../../components/query-view";
+import { useLocale } from "../../i18n/use-locale";
+import { useNames } from "../../i18n/use-names";
+import { useBack } from "../../navigation/use-back";
+import { MatchBell } from "../alerts/match-bell";
+import { LineupsTab } from "../lineups/lineups-tab";
+import { CommentaryTab } from "./commentary-tab";
+import { FactsTab } from "./facts-tab";
+import { MatchHeader } from "./match-header";
+import { StatsTab } from "./stats-tab";
+
+const tabs = ["commentary", "lineups", "stats", "facts"] as const;
+type Tab = (typeof tabs)[number];
+
+const tabBodies: Record<Tab, ComponentType<{ match: MatchDetail }>> = {
+  commentary: CommentaryTab,
+  lineups: LineupsTab,
+  stats: StatsTab,
+  facts: FactsTab,
+};
+
+function likeliestTab(match: MatchDetail): Tab {
+  if (match.playSeen) return "commentary";
+  return match.lineupsOut ? "lineups" : "facts";
+}
+
+function MatchPage({ match, askedTab }: { match: MatchDetail; askedTab?: string }): ReactNode {
+  const { t } = useTranslation("matches");
+  // Chosen once, so that kickoff does not change the tab under the reader.
+  const [firstTab] = useState(() => likeliestTab(match));
+  const tab = tabs.find((each) => each === askedTab) ?? firstTab;
+  const Body = tabBodies[tab];
+  return (
+    <ScrollView stickyHeaderIndices={[1]} tabIndex={0}>
+      <MatchHeader match={match} />
+      <Column padding="$sm" backgroundColor="$background">
+        <SegmentedTabs
+          label={t("tabs.label")}
+          options={tabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={(chosen) => router.setParams({ tab: chosen })}
+        />
+      </Column>
+      <Column gap="$md" paddingHorizontal="$lg" paddingTop="$sm" paddingBottom="$xl">
+        <Body match={match} />
+      </Column>
+    </ScrollView>
+  );
+}
+
+export function MatchScreen(): ReactNode {
+  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const { t } = useTranslation("matches");
+  const names = useNames();
+  const query = useMatch(id, useLocale(), useIsFocused());
+  const { data: match } = query;
+  const toCome = match && match.status !== "finished" && match.status !== "cancelled";
+  return (
+    <Screen
+      navy
+      title={match ? names.competition(match.competitionId) : t("match")}
+      back={useBack()}
+      action={toCome && <MatchBell match={match} />}
+    >
+      <QueryView query={query}>
+        {(data) => <MatchPage key={id} match={data} askedTab={tab} />}
+      </QueryView>
+    </Screen>
+  );
+}

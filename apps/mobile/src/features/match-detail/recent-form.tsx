@@ -1,0 +1,69 @@
+import type { TeamSummary } from "@football/domain/api/catalog";
+import type { Match } from "@football/domain/api/matches";
+import { resultFor, type TeamResult } from "@football/domain/match-result";
+import { TeamBadge } from "@football/ui/avatar";
+import { Badge } from "@football/ui/badge";
+import { Pressable } from "@football/ui/pressable";
+import { Column, Row } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import type { Tone } from "@football/ui/theme";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useNames } from "../../i18n/use-names";
+import { openMatch } from "../matches/open-match";
+import { useMatchWords } from "../matches/use-match-words";
+
+const FORM_LENGTH = 5;
+const tones: Record<TeamResult, Tone> = { win: "success", draw: "neutral", loss: "danger" };
+
+function Result({ teamId, match }: { teamId: string; match: Match }): ReactNode {
+  const { t } = useTranslation("matches");
+  const { spoken } = useMatchWords(match);
+  const result = resultFor(teamId, match);
+  const opponent = teamId === match.homeTeamId ? match.awayTeam : match.homeTeam;
+  return (
+    <Pressable
+      aria-label={`${t(`result.${result}`)}: ${spoken}`}
+      width={`${100 / FORM_LENGTH}%`}
+      alignItems="center"
+      gap="$xs"
+      onPress={() => openMatch(match.id)}
+    >
+      <TeamBadge name={opponent.name} imageUrl={opponent.badgeUrl} size={26} />
+      <Text variant="caption" tabular>{`${match.homeScore}–${match.awayScore}`}</Text>
+      <Badge
+        label={t(`resultLetter.${result}`)}
+        tone={tones[result]}
+        minWidth={30}
+        justifyContent="center"
+      />
+    </Pressable>
+  );
+}
+
+/** A team's last results, the newest at the left, each under the opponent's badge. */
+export function RecentForm({ team, matches }: { team: TeamSummary; matches: Match[] }): ReactNode {
+  const { t } = useTranslation("matches");
+  const name = useNames().team(team);
+  return (
+    <Column gap="$md">
+      <Row gap="$sm">
+        <TeamBadge name={name} imageUrl={team.badgeUrl} size={22} />
+        <Text variant="label" flex={1}>
+          {name}
+        </Text>
+      </Row>
+      {matches.length === 0 ? (
+        <Text variant="small" muted>
+          {t("facts.noForm")}
+        </Text>
+      ) : (
+        <Row>
+          {matches.map((match) => (
+            <Result key={match.id} teamId={team.id} match={match} />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}

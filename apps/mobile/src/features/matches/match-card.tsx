@@ -1,0 +1,60 @@
+import type { Match } from "@football/domain/api/matches";
+import { TeamBadge } from "@football/ui/avatar";
+import { Badge } from "@football/ui/badge";
+import { PressableCard } from "@football/ui/card";
+import { Column, Row } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import { memo, type ReactNode } from "react";
+import { useFormat } from "../../i18n/use-format";
+import { useNames } from "../../i18n/use-names";
+import { MatchMarks } from "./match-marks";
+import { openMatch } from "./open-match";
+import { useMatchWords } from "./use-match-words";
+
+function Team({ name, badgeUrl }: { name: string; badgeUrl: string | null }): ReactNode {
+  return (
+    <Column flex={1} alignItems="center" gap="$xs">
+      <TeamBadge name={name} imageUrl={badgeUrl} size={40} />
+      <Text variant="small" weight="semibold" color="$onNavy" centered maxWidth="100%">
+        {name}
+      </Text>
+    </Column>
+  );
+}
+
+/** A match that matters to the user, on navy. */
+export const MatchCard = memo(function MatchCard({ match }: { match: Match }): ReactNode {
+  const names = useNames();
+  const format = useFormat();
+  const { home, away, score, shortStatus, status, tone, spoken } = useMatchWords(match);
+  const scheduled = match.status === "scheduled";
+  return (
+    <PressableCard
+      navy
+      testID={`match-card-${match.id}`}
+      aria-label={spoken}
+      gap="$sm"
+      padding="$md"
+      onPress={() => openMatch(match.id)}
+    >
+      <Row gap="$sm">
+        <Text variant="caption" color="$onNavyMuted" flex={1}>
+          {names.competition(match.competitionId)}
+        </Text>
+        <Badge
+          label={scheduled ? format.day(match.kickoff) : status}
+          tone={tone === "neutral" ? "onNavy" : tone}
+          maxWidth="60%"
+        />
+      </Row>
+      <Row alignItems="flex-start" gap="$xs">
+        <Team name={home} badgeUrl={match.homeTeam.badgeUrl} />
+        <Text variant={score ? "hero" : "heading"} lineHeight={40} color="$onNavy" tabular>
+          {score ?? (scheduled ? shortStatus : "–")}
+        </Text>
+        <Team name={away} badgeUrl={match.awayTeam.badgeUrl} />
+      </Row>
+      <MatchMarks match={match} onNavy />
+    </PressableCard>
+  );
+});

@@ -1,0 +1,92 @@
+import { Icon } from "@football/ui/icon";
+import { Pressable } from "@football/ui/pressable";
+import { Column } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import { space } from "@football/ui/theme";
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useNames } from "../../i18n/use-names";
+import { CompetitionBadge } from "../competitions/competition-badge";
+import { openCompetition } from "../competitions/open-competition";
+import { MatchCard } from "./match-card";
+import type { MatchDayItem } from "./match-day";
+import { MatchRow } from "./match-row";
+
+// A heading and its rows are separate list items that together look like one card.
+const cardPiece = { backgroundColor: "$card", borderColor: "$divider", borderWidth: 1 } as const;
+
+function CompetitionHeading({ id }: { id: string }): ReactNode {
+  const names = useNames();
+  return (
+    <Pressable
+      {...cardPiece}
+      flexDirection="row"
+      alignItems="center"
+      gap="$sm"
+      marginTop="$md"
+      paddingHorizontal="$md"
+      paddingVertical="$xs"
+      borderTopLeftRadius="$tile"
+      borderTopRightRadius="$tile"
+      backgroundColor="$track"
+      onPress={() => openCompetition(id)}
+    >
+      <CompetitionBadge id={id} size={22} />
+      <Text variant="small" weight="semibold" flex={1}>
+        {names.competition(id)}
+        <Text variant="caption" muted>{`  ${names.competitionCountry(id)}`}</Text>
+      </Text>
+      <Icon icon={ChevronRight} size={16} color="muted" />
+    </Pressable>
+  );
+}
+
+function renderItem({ item }: ListRenderItemInfo<MatchDayItem>): ReactElement {
+  if (item.kind === "heading") return <CompetitionHeading id={item.competitionId} />;
+  if (item.kind === "pinned") {
+    return (
+      <Column paddingTop="$md">
+        <MatchCard match={item.match} />
+      </Column>
+    );
+  }
+  const radius = item.last ? "$tile" : 0;
+  return (
+    <Column
+      {...cardPiece}
+      borderTopWidth={0}
+      borderBottomLeftRadius={radius}
+      borderBottomRightRadius={radius}
+    >
+      <MatchRow match={item.match} />
+    </Column>
+  );
+}
+
+interface MatchDayListProps {
+  items: MatchDayItem[];
+  empty: ReactElement;
+  refetch: () => Promise<unknown>;
+}
+
+export function MatchDayList({ items, empty, refetch }: MatchDayListProps): ReactNode {
+  const [refreshing, setRefreshing] = useState(false);
+  function refresh(): void {
+    setRefreshing(true);
+    void refetch().finally(() => setRefreshing(false));
+  }
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      ListEmptyComponent={empty}
+      refreshing={refreshing}
+      onRefresh={refresh}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import type { Match } from "@football/domain/api/matches";
+import { isInPlay } from "@football/domain/match-polling";
+import { type Side, winnerOf } from "@football/domain/match-result";
+import { TeamBadge } from "@football/ui/avatar";
+import { Badge } from "@football/ui/badge";
+import { Pressable } from "@football/ui/pressable";
+import { Column, Row } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import { memo, type ReactNode } from "react";
+import { useFormat } from "../../i18n/use-format";
+import { MatchMarks } from "./match-marks";
+import { openMatch } from "./open-match";
+import { useMatchWords } from "./use-match-words";
+
+function TeamLine({ match, side, name }: { match: Match; side: Side; name: string }): ReactNode {
+  const winner = winnerOf(match);
+  const beaten = winner !== undefined && winner !== side;
+  return (
+    <Row gap="$sm">
+      <TeamBadge name={name} imageUrl={match[`${side}Team`].badgeUrl} size={22} />
+      <Text flex={1} weight={winner === side ? "semibold" : "regular"} muted={beaten}>
+        {name}
+      </Text>
+      {match.shootOut && (
+        <Text variant="caption" muted tabular>
+          ({match.shootOut[side]})
+        </Text>
+      )}
+      <Text
+        variant="title"
+        tabular
+        color={isInPlay(match) ? "$live" : beaten ? "$muted" : "$color"}
+      >
+        {match[`${side}Score`]}
+      </Text>
+    </Row>
+  );
+}
+
+interface MatchRowProps {
+  match: Match;
+  /** For lists that span several days. */
+  dated?: boolean;
+  divided?: boolean;
+}
+
+// A poll keeps the objects of unchanged matches, so a goal redraws one row.
+export const MatchRow = memo(function MatchRow({
+  match,
+  dated,
+  divided,
+}: MatchRowProps): ReactNode {
+  const format = useFormat();
+  const { home, away, shortStatus, tone, spoken } = useMatchWords(match);
+  return (
+    <Pressable
+      testID={`match-row-${match.id}`}
+      aria-label={spoken}
+      flexDirection="row"
+      alignItems="center"
+      gap="$sm"
+      paddingVertical={10}
+      paddingLeft="$xs"
+      paddingRight="$md"
+      borderTopWidth={divided ? 1 : 0}
+      borderColor="$divider"
+      onPress={() => openMatch(match.id)}
+    >
+      <Column width={62} alignItems="center" gap="$xxs">
+        {dated && !isInPlay(match) && (
+          <Text variant="micro" muted centered>
+            {format.shortDate(match.kickoff)}
+          </Text>
+        )}
+        {tone === "neutral" ? (
+          <Text
+            variant="small"
+            weight="semibold"
+            tabular
+            centered
+            muted={match.status === "finished"}
+          >
+            {shortStatus}
+          </Text>
+        ) : (
+          <Badge label={shortStatus} tone={tone} paddingHorizontal={5} />
+        )}
+      </Column>
+      <Column flex={1} gap="$xs">
+        <TeamLine match={match} side="home" name={home} />
+        <TeamLine match={match} side="away" name={away} />
+        <MatchMarks match={match} />
+      </Column>
+    </Pressable>
+  );
+});

@@ -1,0 +1,79 @@
+import { useMatches } from "@football/client/matches";
+import { useServerNow } from "@football/client/server-clock";
+import { isoTime, MINUTE } from "@football/domain/time";
+import { Screen } from "@football/ui/screen";
+import { SegmentedTabs } from "@football/ui/segmented-tabs";
+import { Column } from "@football/ui/stack";
+import { addDays } from "date-fns/addDays";
+import { startOfDay } from "date-fns/startOfDay";
+import { router, useIsFocused } from "expo-router";
+import CalendarOff from "lucide-react-native/icons/calendar-off";
+import Star from "lucide-react-native/icons/star";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { QueryView } from "../../components/query-view";
+import { useFollowedIds } from "../follows/use-follows";
+import { SearchButton } from "../search/search-button";
+import { DateStrip } from "./date-strip";
+import { arrangeMatchDay } from "./match-day";
+import { MatchDayList } from "./match-day-list";
+import { NoMatchData } from "./no-match-data";
+
+type Scope = "all" | "mine";
+const scopes: Scope[] = ["all", "mine"];
+
+function EmptyDay({ scope, followsTeams }: { scope: Scope; followsTeams: boolean }): ReactNode {
+  const { t } = useTranslation("matches");
+  if (scope === "mine" && !followsTeams) {
+    const action = { label: t("noTeams.action"), onPress: () => router.push("/search") };
+    return (
+      <NoMatchData
+        icon={Star}
+        title={t("noTeams.title")}
+        hint={t("noTeams.hint")}
+        action={action}
+      />
+    );
+  }
+  return (
+    <NoMatchData icon={CalendarOff} title={t(`emptyDay.${scope}`)} hint={t("emptyDay.hint")} />
+  );
+}
+
+export function MatchesScreen(): ReactNode {
+  const { t } = useTranslation(["matches", "common"]);
+  const [offset, setOffset] = useState(0);
+  const [scope, setScope] = useState<Scope>("all");
+  const teamIds = useFollowedIds("team");
+  // The device's calendar day, which a clock change makes 23 or 25 hours long.
+  const today = startOfDay(useServerNow(MINUTE)).getTime();
+  const range = {
+    from: isoTime(addDays(today, offset).getTime()),
+    to: isoTime(addDays(today, offset + 1).getTime()),
+    includeLive: offset === 0,
+  };
+  const matches = useMatches(range, useIsFocused());
+
+  return (
+    <Screen title={t("common:tabs.matches")} action={<SearchButton />}>
+      <DateStrip today={today} offset={offset} onChange={setOffset} />
+      <Column paddingHorizontal="$lg" paddingTop="$sm" paddingBottom="$xxs">
+        <SegmentedTabs
+          label={t("scope.label")}
+          options={scopes.map((value) => ({ value, label: t(`scope.${value}`) }))}
+          value={scope}
+          onChange={setScope}
+        />
+      </Column>
+      <QueryView key={`${offset} ${scope}`} query={matches}>
+        {({ items }) => (
+          <MatchDayList
+            items={arrangeMatchDay(items, teamIds, scope === "mine")}
+            empty={<EmptyDay scope={scope} followsTeams={teamIds.length > 0} />}
+            refetch={matches.refetch}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

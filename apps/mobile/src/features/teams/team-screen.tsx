@@ -1,0 +1,57 @@
+import { useTeam } from "@football/client/catalog";
+import type { RouteOutput } from "@football/domain/api";
+import { TeamBadge } from "@football/ui/avatar";
+import { Screen, ScrollBody } from "@football/ui/screen";
+import { SegmentedTabs } from "@football/ui/segmented-tabs";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { QueryView } from "../../components/query-view";
+import { useNames } from "../../i18n/use-names";
+import { useBack } from "../../navigation/use-back";
+import { RelatedNews } from "../feed/related-news";
+import { teamTarget } from "../follows/use-follows";
+import { TeamTransfers } from "../rumors/team-transfers";
+import { Squad } from "./squad";
+import { SubjectCard } from "./subject-card";
+import { TeamOverview } from "./team-overview";
+
+const tabs = ["overview", "news", "squad", "transfers"] as const;
+
+function TeamPage({ team }: { team: RouteOutput<"GET /teams/:id"> }): ReactNode {
+  const { t } = useTranslation("teams");
+  const names = useNames();
+  const [tab, setTab] = useState<(typeof tabs)[number]>("overview");
+  const name = names.team(team);
+  const shownTabs = tabs.filter((each) => each !== "transfers" || !team.national);
+  return (
+    <ScrollBody>
+      <SubjectCard
+        picture={<TeamBadge name={name} imageUrl={team.badgeUrl} size={64} />}
+        name={name}
+        details={[team.national ? t("nationalTeam") : team.country && names.country(team.country)]}
+        target={teamTarget(team)}
+      />
+      <SegmentedTabs
+        label={t("tabs.label")}
+        options={shownTabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === "overview" && <TeamOverview team={team} />}
+      {tab === "news" && <RelatedNews subject="team" id={team.id} />}
+      {tab === "squad" && <Squad squad={team.squad} />}
+      {tab === "transfers" && <TeamTransfers teamId={team.id} />}
+    </ScrollBody>
+  );
+}
+
+export function TeamScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t } = useTranslation("teams");
+  return (
+    <Screen title={t("team")} back={useBack()}>
+      <QueryView query={useTeam(id)}>{(team) => <TeamPage team={team} />}</QueryView>
+    </Screen>
+  );
+}
