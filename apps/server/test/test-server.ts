@@ -7,6 +7,7 @@ import { findOrCreateUser, updateProfile } from "../src/accounts/users";
 import type { Engine } from "../src/database/schema";
 import { createLog } from "../src/log";
 import type { Mail } from "../src/mailer";
+import { makeEverythingDue } from "../src/provider/schedule";
 import { startServer } from "../src/server";
 import { type Environment, readSettings } from "../src/settings";
 import { createCaller } from "./api-caller";
@@ -86,6 +87,16 @@ export async function createTestServer(options: TestServerOptions = {}) {
   const siblings: (typeof running)[] = [];
   let userCount = 0;
 
+  /** Runs the named jobs, or all of them, once each and in order. */
+  async function runDueJobs(...names: string[]) {
+    const unknown = names.find((name) => !jobs.some((job) => job.name === name));
+    if (unknown) throw new Error(`No job is named ${unknown}.`);
+    for (const job of jobs) {
+      if (names.length === 0 || names.includes(job.name))
+        await job.run(new AbortController().signal);
+    }
+  }
+
   return {
     clock,
     standIn,
@@ -105,14 +116,12 @@ export async function createTestServer(options: TestServerOptions = {}) {
     /** Calls the API as a guest. */
     call: createCaller(() => running.url),
 
-    /** Runs the named jobs, or all of them, once each and in order. */
+    runDueJobs,
+
+    /** The same, with the provider asked for everything, so that no clock has to be moved. */
     async runJobs(...names: string[]) {
-      const unknown = names.find((name) => !jobs.some((job) => job.name === name));
-      if (unknown) throw new Error(`No job is named ${unknown}.`);
-      for (const job of jobs) {
-        if (names.length === 0 || names.includes(job.name))
-          await job.run(new AbortController().signal);
-      }
+      await makeEverythingDue(running.context.db);
+      await runDueJobs(...names);
     },
 
     /** An account with a session, made without the mail. Its `call` sends the token. */

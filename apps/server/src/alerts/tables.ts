@@ -1,1 +1,25 @@
-export interface AlertTables {}
+import type { Alert } from "@football/domain/api/alerts";
+import type { Language } from "@football/domain/languages";
+
+export type RaisedAlert = Omit<Alert, "matchId" | "homeTeam" | "awayTeam" | "detectedAt">;
+
+export interface AlertTables {
+  alerts: RaisedAlert & {
+    /** Rises by one in the order of commits, so a reader that holds one misses nothing after it. */
+    cursor: number;
+    matchId: string;
+    detectedAt: number;
+  };
+  devices: {
+    deviceId: string;
+    userId: string | null;
+    pushToken: string;
+    language: Language;
+    goal: number;
+    redCard: number;
+    kickoff: number;
+    fullTime: number;
+    lineups: number;
+    updatedAt: number;
+  };
+}

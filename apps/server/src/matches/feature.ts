@@ -1,5 +1,38 @@
+import { supportedId } from "../catalog/seasons";
+import { readTeamSummaries } from "../catalog/teams";
 import type { Context, Feature } from "../context";
+import { notFound } from "../http/api-error";
+import { createMatchDetailReader } from "./match-detail";
+import { matchesBetween, resultsOf, seasonMatches, teamCalendar, upcomingOf } from "./queries";
+import { loadFirst, serveMatches } from "./served";
 
-export function matchesFeature(_context: Context): Feature {
-  return {};
+const TEAM_LIST_LENGTH = 5;
+
+const lists = { topics: ["matches", "catalog", "forecasts"] } as const;
+const details = { topics: [...lists.topics, "lineups"] } as const;
+
+export function matchesFeature(context: Context): Feature {
+  const { db, now } = context;
+  const readMatchDetail = createMatchDetailReader(context);
+  return {
+    routes(router) {
+      router.cached("GET /matches", lists, async ({ query }) => ({
+        items: await serveMatches(db, await matchesBetween(db, query)),
+      }));
+      router.cached("GET /matches/:id", details, ({ params, query }) =>
+        readMatchDetail(params.id, query.language),
+      );
+      router.cached("GET /competitions/:id/matches", lists, async ({ params }) => ({
+        items: await serveMatches(db, await seasonMatches(db, supportedId(params.id))),
+      }));
+      router.cached("GET /teams/:id/matches", lists, async ({ params }) => {
+        if ((await readTeamSummaries(db, [params.id])).size === 0) throw notFound("team");
+        const calendar = await teamCalendar(db, params.id);
+        return {
+          upcoming: await loadFirst(db, TEAM_LIST_LENGTH, upcomingOf(calendar, now())),
+          results: await loadFirst(db, TEAM_LIST_LENGTH, resultsOf(calendar)),
+        };
+      });
+    },
+  };
 }

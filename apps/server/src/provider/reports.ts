@@ -4,10 +4,13 @@ import type { Position } from "@football/domain/api/catalog";
 import type { AbsenceReason, Figures } from "@football/domain/api/lineups";
 import type { MatchStat, MatchStatus, Score, StatusDetail } from "@football/domain/api/matches";
 
-export interface SeasonReport {
+export interface Season {
   competitionId: string;
   /** The starting year. */
   season: string;
+}
+
+export interface SeasonReport extends Season {
   badgeUrl: string | null;
 }
 

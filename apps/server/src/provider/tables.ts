@@ -1,1 +1,4 @@
-export interface ProviderTables {}
+export interface ProviderTables {
+  /** When to ask the provider again about a subject, such as one team's squad. */
+  refreshes: { kind: string; subject: string; dueAt: number };
+}

@@ -48,7 +48,7 @@ export const alertRoutes = {
     access: "optional",
     params: z.object({ deviceId: idSchema }),
     body: z.object({
-      pushToken: z.string().max(500),
+      pushToken: z.string().regex(/^[ -~]{0,500}$/, "must be up to 500 plain characters"),
       language: languageSchema,
       prefs: notificationPrefsSchema,
     }),

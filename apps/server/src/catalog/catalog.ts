@@ -1,0 +1,35 @@
+import { setImmediate } from "node:timers/promises";
+import type { Team } from "@football/domain/api/catalog";
+import type { DataContext } from "../context";
+import { byKey } from "../database/rows";
+import type { Database } from "../database/schema";
+import type { CatalogTables } from "./tables";
+import { readTeams } from "./teams";
+
+const PLAYERS_PER_PAGE = 1000;
+
+export interface Catalog {
+  teams: Map<string, Team>;
+  players: Map<string, CatalogTables["players"]>;
+}
+
+async function loadCatalog(db: Database): Promise<Catalog> {
+  const catalog: Catalog = { teams: byKey(await readTeams(db), "id"), players: new Map() };
+  const page = db.selectFrom("players").selectAll().orderBy("id").limit(PLAYERS_PER_PAGE);
+  let players = await page.execute();
+  for (let last = players.at(-1); last; last = players.at(-1)) {
+    for (const player of players) catalog.players.set(player.id, player);
+    await setImmediate();
+    players = await page.where("id", ">", last.id).execute();
+  }
+  return catalog;
+}
+
+const catalogs = new WeakMap<DataContext["changes"], () => Promise<Catalog>>();
+
+/** Every team and player, held once in each process. It is the same object until they change. */
+export function catalogOf({ db, changes }: DataContext): Promise<Catalog> {
+  const current = catalogs.get(changes) ?? changes.derive(["catalog"], () => loadCatalog(db));
+  catalogs.set(changes, current);
+  return current();
+}

@@ -1,0 +1,78 @@
+import { setTimeout } from "node:timers/promises";
+import { SECOND } from "@football/domain/time";
+import type { Response } from "undici";
+import type { Context } from "../context";
+import type { Pace } from "./pace";
+import { openEnvelope, type Page, ProviderError } from "./wire/envelope";
+
+const TIMEOUT = 15 * SECOND;
+/** The largest real reply, twenty matches with all details, is about 3 MB. */
+const MAX_REPLY_BYTES = 16 * 1024 * 1024;
+
+export type Get = (path: string, signal: AbortSignal) => Promise<Page>;
+
+function numberIn(response: Response, header: string): number | null {
+  const value = response.headers.get(header) ?? "";
+  return /^\d+$/.test(value) ? Number(value) : null;
+}
+
+async function readJson(response: Response): Promise<unknown> {
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
+    size += chunk.length;
+    if (size > MAX_REPLY_BYTES) throw new Error("the reply is too large");
+    chunks.push(chunk);
+  }
+  return JSON.parse(new TextDecoder().decode(Buffer.concat(chunks)));
+}
+
+/**
+ * Requests leave in the order they were asked for, spaced to the minute's limit. Each job has at
+ * most one waiting, so a live poll never queues behind a backfill.
+ */
+export function connect({ settings, fetch }: Pick<Context, "settings" | "fetch">, pace: Pace): Get {
+  let nextSlot = 0;
+
+  async function waitForSlot(signal: AbortSignal): Promise<void> {
+    const wait = Math.max(0, nextSlot - performance.now());
+    nextSlot = performance.now() + wait + pace.spacing;
+    if (wait >= 1) await setTimeout(wait, undefined, { signal });
+  }
+
+  async function download(path: string, signal: AbortSignal): Promise<unknown> {
+    const response = await fetch(settings.provider.url + path, {
+      headers: { "x-apisports-key": settings.provider.key },
+      // A redirect would carry the key to another host.
+      redirect: "error",
+      signal,
+    });
+    pace.learn({
+      dayRemaining: numberIn(response, "x-ratelimit-requests-remaining"),
+      minuteLimit: numberIn(response, "x-ratelimit-limit"),
+    });
+    if (response.status === 200) return readJson(response);
+    await response.body?.cancel();
+    throw new Error(`status ${response.status}`);
+  }
+
+  return async (path, signal) => {
+    signal.throwIfAborted();
+    await waitForSlot(signal);
+    // `AbortSignal.any` would keep every request reachable from the job's long-lived signal.
+    const request = new AbortController();
+    const abort = (): void => request.abort();
+    const timer = globalThis.setTimeout(abort, TIMEOUT);
+    signal.addEventListener("abort", abort);
+    try {
+      return openEnvelope(await download(path, request.signal));
+    } catch (cause) {
+      signal.throwIfAborted();
+      if (cause instanceof ProviderError) throw cause;
+      throw new ProviderError("outage", `The provider did not answer ${path}`, { cause });
+    } finally {
+      clearTimeout(timer);
+      signal.removeEventListener("abort", abort);
+    }
+  };
+}

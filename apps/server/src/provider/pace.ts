@@ -1,0 +1,71 @@
+import { DAY, MINUTE, SECOND } from "@football/domain/time";
+
+// Live scores take one request a tick and may spend this share of what is left of the day's quota.
+// Details and lists share the rest, at about this many requests a tick.
+const LIVE_SHARE = 0.6;
+const OTHER_REQUESTS_PER_TICK = 1.5;
+/** Backfill stops when what is left would not pay for a request this often until the reset. */
+const RESERVED_INTERVAL = 20 * SECOND;
+const MINIMUM_RESERVE = 100;
+const TICKS_WHILE_SPENT = 12;
+/** The minute's limit is also applied per second, and bursts can get a key blocked. */
+const SHARE_OF_MINUTE_LIMIT = 0.8;
+
+export interface Quota {
+  dayRemaining: number | null;
+  minuteLimit: number | null;
+}
+
+/** Spreads what is left of the quota until it resets, at midnight UTC. */
+export class Pace {
+  readonly #pollInterval: number;
+  readonly #now: () => number;
+  #day: { remaining: number; endsAt: number } | undefined;
+  #minuteLimit = Infinity;
+
+  constructor(pollInterval: number, now: () => number) {
+    this.#pollInterval = pollInterval;
+    this.#now = now;
+  }
+
+  /** A reply may lack either figure, which keeps the last one. */
+  learn({ dayRemaining, minuteLimit }: Quota): void {
+    if (minuteLimit) this.#minuteLimit = minuteLimit;
+    if (dayRemaining === null) return;
+    this.#day = { remaining: dayRemaining, endsAt: this.#now() + this.#untilReset };
+  }
+
+  /** The pause between polls of the live scores. */
+  get liveInterval(): number {
+    return this.#stretched(1 / LIVE_SHARE);
+  }
+
+  /** The unit in which every other refresh period is counted. */
+  get tick(): number {
+    return this.#stretched(OTHER_REQUESTS_PER_TICK / (1 - LIVE_SHARE));
+  }
+
+  get allowsBackfill(): boolean {
+    return this.#remaining > MINIMUM_RESERVE + this.#untilReset / RESERVED_INTERVAL;
+  }
+
+  /** The least time between two requests. */
+  get spacing(): number {
+    return MINUTE / (this.#minuteLimit * SHARE_OF_MINUTE_LIMIT);
+  }
+
+  get #untilReset(): number {
+    return DAY - (this.#now() % DAY);
+  }
+
+  get #remaining(): number {
+    return this.#day && this.#now() < this.#day.endsAt ? this.#day.remaining : Infinity;
+  }
+
+  #stretched(cost: number): number {
+    // A refusal costs nothing, and the plan may be raised before midnight.
+    if (this.#remaining === 0) return this.#pollInterval * TICKS_WHILE_SPENT;
+    const affordable = (this.#untilReset * cost) / this.#remaining;
+    return Math.round(Math.max(this.#pollInterval, Math.min(affordable, this.#untilReset)));
+  }
+}

@@ -1,0 +1,37 @@
+import type { Context } from "../../context";
+import { connect } from "../connection";
+import { Pace } from "../pace";
+import { Provider } from "../provider";
+import type { MatchReport } from "../reports";
+import { createMatchWriter, type WriteMatches } from "./match-writer";
+
+const LONGEST_BACKOFF = 8;
+
+/** What the polling jobs share. What must survive a restart is in the database. */
+export interface Polling {
+  context: Context;
+  pace: Pace;
+  provider: (signal: AbortSignal) => Provider;
+  writeMatches: WriteMatches;
+  /** The matches in the latest live reply; none if that poll failed. */
+  inPlay: Map<string, MatchReport>;
+  /** How many requests in a row have failed. */
+  failures: { live: number; details: number; fixtures: number };
+}
+
+export function startPolling(context: Context): Polling {
+  const pace = new Pace(context.settings.provider.pollInterval, context.now);
+  const get = connect(context, pace);
+  return {
+    context,
+    pace,
+    provider: (signal) => new Provider(get, context.log, signal),
+    writeMatches: createMatchWriter(context),
+    inPlay: new Map(),
+    failures: { live: 0, details: 0, fixtures: 0 },
+  };
+}
+
+export function backedOff(interval: number, failures: number): number {
+  return interval * Math.min(2 ** Math.max(0, failures - 1), LONGEST_BACKOFF);
+}

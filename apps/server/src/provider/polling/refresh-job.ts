@@ -1,0 +1,113 @@
+import { setImmediate } from "node:timers/promises";
+import { MINUTE, SECOND } from "@football/domain/time";
+import type { Topic } from "../../database/changes";
+import type { Job } from "../../jobs/job";
+import { recordImportProgress } from "../health";
+import { dueSubjects, postpone } from "../schedule";
+import { ProviderError } from "../wire/envelope";
+import { backedOff, type Polling } from "./polling";
+import { listRefreshes, type Refresh } from "./refreshes";
+
+/** A longer run gives way, so that the next can start again from what matters most. */
+const LONGEST_RUN = MINUTE;
+/** Each announcement empties caches and restarts derived work, so they are gathered. */
+const CHECKPOINT_INTERVAL = 2 * SECOND;
+const OUTAGES_BEFORE_STOPPING = 3;
+const TICKS_BEFORE_RETRY = { outage: 6, request: 120 };
+
+/** One pass over everything that is due. */
+class RefreshRun {
+  /** How many requests in a row have met an outage. */
+  outages = 0;
+  isCutShort = false;
+  #isComplete = true;
+  #checkpointAt = performance.now();
+  #done: string[] = [];
+  #changed: Topic[] = [];
+  readonly #deadline = performance.now() + LONGEST_RUN;
+
+  constructor(private readonly polling: Polling) {}
+
+  async run(refreshes: Refresh[]): Promise<void> {
+    for (const [index, refresh] of refreshes.entries()) {
+      const due = await this.#dueFor(refresh);
+      const progress = (done: number): number =>
+        this.#isComplete ? (index + done / due.length) / refreshes.length : 0;
+      let done = 0;
+      while (done < due.length && this.#mayAsk(refresh)) {
+        const [first = "", ...rest] = due.slice(done, done + (refresh.perRequest ?? 1));
+        await this.#ask(refresh, [first, ...rest]);
+        done += 1 + rest.length;
+        if (performance.now() - this.#checkpointAt > CHECKPOINT_INTERVAL) {
+          await this.#checkpoint(refresh, progress(done));
+        }
+      }
+      if (done > 0) await this.#checkpoint(refresh, progress(done));
+      if (done < due.length) this.#isComplete = false;
+    }
+    const { db } = this.polling.context;
+    const hasSeasons = await db.selectFrom("seasons").select("season").executeTakeFirst();
+    if (this.#isComplete && hasSeasons) await recordImportProgress(db, 1);
+  }
+
+  async #dueFor({ kind, subjects }: Refresh): Promise<string[]> {
+    const { db, now } = this.polling.context;
+    await setImmediate();
+    return dueSubjects(db, kind, await subjects(), now());
+  }
+
+  #mayAsk({ isBackfill }: Refresh): boolean {
+    const { pace, failures } = this.polling;
+    this.isCutShort ||= performance.now() > this.#deadline;
+    if (this.isCutShort || failures.live > 0) return false;
+    return this.outages < OUTAGES_BEFORE_STOPPING && (!isBackfill || pace.allowsBackfill);
+  }
+
+  async #ask(refresh: Refresh, subjects: [string, ...string[]]): Promise<void> {
+    const { context, pace, failures } = this.polling;
+    const isSchedule = refresh.kind === "seasons" || refresh.kind === "fixtures";
+    try {
+      this.#changed.push(...((await refresh.run(subjects)) ?? []));
+      this.#done.push(...subjects);
+      this.outages = 0;
+      if (isSchedule) failures.fixtures = 0;
+    } catch (err) {
+      if (!(err instanceof ProviderError)) {
+        await context.changes.announce(...this.#changed);
+        throw err;
+      }
+      context.log.warn({ err, kind: refresh.kind, subjects }, "a refresh failed");
+      if (isSchedule) failures.fixtures += 1;
+      if (err.kind === "outage") {
+        this.outages += 1;
+        this.#isComplete = false;
+      }
+      // A request that keeps failing must not stand in the way of the others.
+      const retryAt = context.now() + TICKS_BEFORE_RETRY[err.kind] * pace.tick;
+      await postpone(context.db, refresh.kind, subjects, retryAt);
+    }
+  }
+
+  async #checkpoint({ kind, period }: Refresh, progress: number): Promise<void> {
+    const { db, now, changes } = this.polling.context;
+    await changes.announce(...this.#changed.splice(0));
+    await postpone(db, kind, this.#done.splice(0), now() + period);
+    await recordImportProgress(db, progress);
+    this.#checkpointAt = performance.now();
+  }
+}
+
+export function refreshJob(polling: Polling): Job {
+  let latest: RefreshRun | undefined;
+  return {
+    name: "provider-refresh",
+    get interval() {
+      return latest?.isCutShort ? 0 : backedOff(2 * polling.pace.tick, latest?.outages ?? 0);
+    },
+    async run(signal) {
+      if (polling.failures.live > 0) return;
+      latest = new RefreshRun(polling);
+      await latest.run(listRefreshes(polling, signal));
+    },
+  };
+}

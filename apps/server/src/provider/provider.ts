@@ -1,0 +1,140 @@
+import { setImmediate } from "node:timers/promises";
+import { supportedCompetitions } from "@football/domain/competitions";
+import { z } from "zod";
+import type { Log } from "../log";
+import type { Get } from "./connection";
+import type {
+  AbsenceReport,
+  MatchReport,
+  PlayerProfileReport,
+  Season,
+  SeasonReport,
+  SquadMemberReport,
+  StandingReport,
+  TeamProfileReport,
+  TransferReport,
+} from "./reports";
+import { wireAbsence } from "./wire/absences";
+import {
+  wirePlayerProfile,
+  wireSeason,
+  wireSquad,
+  wireStandings,
+  wireTeamProfile,
+} from "./wire/catalog";
+import { ProviderError } from "./wire/envelope";
+import { wireMatch } from "./wire/match";
+import { wireTransfers } from "./wire/transfers";
+
+export const MAX_IDS_PER_REQUEST = 20;
+const MAX_PAGES = 10;
+const LONGEST_PARSE_WITHOUT_PAUSE = 5;
+
+const competitionIds = new Set<string>(supportedCompetitions.map(({ id }) => id));
+
+function isSupported({ competitionId }: { competitionId: string }): boolean {
+  return competitionIds.has(competitionId);
+}
+
+function inSeason({ competitionId, season }: Season): string {
+  return `league=${competitionId}&season=${season}`;
+}
+
+/** API-Football v3, for the supported competitions. Every method may throw a `ProviderError`. */
+export class Provider {
+  constructor(
+    private readonly get: Get,
+    private readonly log: Pick<Log, "warn">,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  async seasons(): Promise<SeasonReport[]> {
+    return (await this.read("/leagues?current=true", wireSeason)).flat().filter(isSupported);
+  }
+
+  /** With events, but no other details. */
+  async liveMatches(): Promise<MatchReport[]> {
+    try {
+      return await this.matches(`/fixtures?live=${[...competitionIds].join("-")}`);
+    } catch (error) {
+      // The reference does not say how many leagues the list may name.
+      if (!(error instanceof ProviderError) || error.kind !== "request") throw error;
+      return this.matches("/fixtures?live=all");
+    }
+  }
+
+  matchDetails(matchIds: string[]): Promise<MatchReport[]> {
+    return this.matches(`/fixtures?ids=${matchIds.join("-")}`);
+  }
+
+  seasonMatches(season: Season): Promise<MatchReport[]> {
+    return this.matches(`/fixtures?${inSeason(season)}`);
+  }
+
+  meetings(teamIds: string[]): Promise<MatchReport[]> {
+    return this.matches(`/fixtures/headtohead?h2h=${teamIds.join("-")}&last=20`);
+  }
+
+  async standings(season: Season): Promise<StandingReport[]> {
+    return (await this.read(`/standings?${inSeason(season)}`, wireStandings)).flat();
+  }
+
+  teams(season: Season): Promise<TeamProfileReport[]> {
+    return this.read(`/teams?${inSeason(season)}`, wireTeamProfile);
+  }
+
+  async squad(teamId: string): Promise<SquadMemberReport[]> {
+    return (await this.read(`/players/squads?team=${teamId}`, wireSquad)).flat();
+  }
+
+  async playerProfiles(teamId: string, season: string): Promise<PlayerProfileReport[]> {
+    const profiles: PlayerProfileReport[] = [];
+    for (let page = 1, lastPage = 1; page <= lastPage; page++) {
+      const path = `/players?team=${teamId}&season=${season}&page=${page}`;
+      const { items, pageCount } = await this.get(path, this.signal);
+      profiles.push(...(await this.parse(path, items, wirePlayerProfile)));
+      lastPage = Math.min(pageCount, MAX_PAGES);
+    }
+    return profiles;
+  }
+
+  absences(matchIds: string[]): Promise<AbsenceReport[]> {
+    return this.read(`/injuries?ids=${matchIds.join("-")}`, wireAbsence);
+  }
+
+  /** The whole career of everyone who has ever joined or left the team. */
+  async transfers(teamId: string): Promise<TransferReport[]> {
+    return (await this.read(`/transfers?team=${teamId}`, wireTransfers)).flat();
+  }
+
+  private async matches(path: string): Promise<MatchReport[]> {
+    return (await this.read(path, wireMatch)).filter(isSupported);
+  }
+
+  private async read<Report>(path: string, schema: z.ZodType<Report>): Promise<Report[]> {
+    return this.parse(path, (await this.get(path, this.signal)).items, schema);
+  }
+
+  private async parse<Report>(
+    path: string,
+    items: unknown[],
+    schema: z.ZodType<Report>,
+  ): Promise<Report[]> {
+    const reports: Report[] = [];
+    const problems: string[] = [];
+    let pausedAt = performance.now();
+    for (const [index, item] of items.entries()) {
+      const parsed = schema.safeParse(item);
+      if (parsed.success) reports.push(parsed.data);
+      else if (problems.length < 5)
+        problems.push(`item ${index}: ${z.prettifyError(parsed.error)}`);
+      if (performance.now() - pausedAt > LONGEST_PARSE_WITHOUT_PAUSE) {
+        await setImmediate();
+        pausedAt = performance.now();
+      }
+    }
+    const skipped = items.length - reports.length;
+    if (skipped > 0) this.log.warn({ path, skipped, problems }, "skipped unreadable provider data");
+    return reports;
+  }
+}
