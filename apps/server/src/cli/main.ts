@@ -1,8 +1,10 @@
 import { Command } from "commander";
 import { addNewsCommands } from "../news/commands";
 import { OperatorError } from "../operator-error";
+import { startServer } from "../server";
 import { readSettings } from "../settings";
 import { serve } from "./serve";
+import { startDemoServer } from "./stand-in-server";
 
 const program = new Command("football-news-scores").description(
   "Football news, live scores and a prediction game. Settings come from environment variables.",
@@ -11,7 +13,10 @@ const program = new Command("football-news-scores").description(
 program
   .command("serve", { isDefault: true })
   .description("serve the API and the web app; without PROVIDER_KEY, on demo data")
-  .action(() => serve(readSettings(process.env)));
+  .action(() => {
+    const settings = readSettings(process.env);
+    return serve(settings, settings.mode === "demo" ? startDemoServer : startServer);
+  });
 
 addNewsCommands(program);
 
