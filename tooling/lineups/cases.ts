@@ -10,6 +10,9 @@ import {
 } from "@football/server/lineups/model/history";
 import { z } from "zod";
 
+/** A file holds one competition. */
+const LEAGUE = "league";
+
 const positions: Partial<Record<string, Position>> = {
   GK: "goalkeeper",
   DEF: "defender",
@@ -64,7 +67,7 @@ function fixtureOf({ date, home, availability }: Row): Fixture {
   return {
     // Rows carry only the day, and most matches are played in the afternoon.
     kickoff: date + 15 * HOUR,
-    competitionId: "league",
+    competitionId: LEAGUE,
     home,
     availability: availability
       ? {
@@ -95,6 +98,7 @@ function pastMatchOf(row: Row, fixture: Fixture): PastMatch {
   }
   return {
     ...fixture,
+    competitionId: LEAGUE,
     goalsFor: row.goalsFor ?? 0,
     goalsAgainst: row.goalsAgainst ?? 0,
     appearances,

@@ -1,5 +1,18 @@
 import type { Context, Feature } from "../context";
+import { readLastLineup } from "./last-lineup";
+import { createTeamNews } from "./team-news";
 
-export function lineupsFeature(_context: Context): Feature {
-  return {};
+// Live scores change neither reply, so neither waits on the much busier "matches" topic.
+const rule = { topics: ["lineups", "results", "catalog"] } as const;
+
+export function lineupsFeature(context: Context): Feature {
+  const readTeamNews = createTeamNews(context);
+  return {
+    routes({ cached }) {
+      cached("GET /matches/:id/team-news", rule, ({ params }) => readTeamNews(params.id));
+      cached("GET /teams/:id/last-lineup", rule, async ({ params }) => ({
+        last: await readLastLineup(context.db, params.id),
+      }));
+    },
+  };
 }

@@ -1,21 +1,8 @@
-import type { SelectQueryBuilder } from "kysely";
-import type { Database, Tables } from "../database/schema";
+import type { Database } from "../database/schema";
+import { resultsOf, teamCalendar } from "../matches/queries";
 import type { LineupReport } from "../provider/reports";
 import { isComplete } from "./sheet";
 import { parseSheet } from "./store";
-
-/** A team's matches that kick off before an instant, the latest first. */
-export function matchesBefore(
-  db: Database,
-  teamId: string,
-  instant: number,
-): SelectQueryBuilder<Tables, "matches", object> {
-  return db
-    .selectFrom("matches")
-    .where((eb) => eb.or([eb("homeTeamId", "=", teamId), eb("awayTeamId", "=", teamId)]))
-    .where("kickoff", "<", instant)
-    .orderBy("kickoff", "desc");
-}
 
 /** The team's sheet in its last result before an instant, if all of it is known. */
 export async function previousSheet(
@@ -23,14 +10,12 @@ export async function previousSheet(
   teamId: string,
   instant: number,
 ): Promise<LineupReport | null> {
-  const lastResult = matchesBefore(db, teamId, instant)
-    .where("status", "=", "finished")
-    .select("id")
-    .limit(1);
+  const [lastResult] = resultsOf(await teamCalendar(db, teamId), instant);
+  if (!lastResult) return null;
   const row = await db
     .selectFrom("lineups")
     .select("sheet")
-    .where("matchId", "=", lastResult)
+    .where("matchId", "=", lastResult.id)
     .where("teamId", "=", teamId)
     .executeTakeFirst();
   const sheet = row && parseSheet(row.sheet);

@@ -1,7 +1,7 @@
 import { DAY } from "@football/domain/time";
 import type { Fixture, History } from "./history";
 
-const SEASON_BREAK = 65 * DAY;
+export const SEASON_BREAK = 65 * DAY;
 const USUAL_YELLOW_LIMIT = 5;
 const yellowLimits: Partial<Record<string, number>> = { "71": 3, "203": 4, "235": 4 };
 

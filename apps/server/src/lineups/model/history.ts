@@ -22,13 +22,14 @@ export interface Availability {
 
 export interface Fixture {
   kickoff: number;
-  /** A ban holds only in the competition where it was earned. */
-  competitionId: string;
+  /** A ban holds only in its own competition. Null where an earlier match may serve it. */
+  competitionId: string | null;
   home: boolean;
   availability: Availability | null;
 }
 
 export interface PastMatch extends Fixture {
+  competitionId: string;
   goalsFor: number;
   goalsAgainst: number;
   /** By player id. Some sources leave out the unused substitutes. */
