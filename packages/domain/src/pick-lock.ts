@@ -1,4 +1,8 @@
 import type { MatchStatus, StatusDetail } from "./api/matches";
+import { DAY } from "./time";
+
+/** How far back the list of a user's recent picks reaches, by kickoff. */
+export const RECENT_PICKS_PERIOD = 14 * DAY;
 
 export interface LockFacts {
   status: MatchStatus;

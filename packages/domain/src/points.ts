@@ -1,4 +1,4 @@
-import type { Score } from "./api/matches";
+import type { Match, Score } from "./api/matches";
 
 export const tiers = ["exact", "difference", "outcome", "miss"] as const;
 export type Tier = (typeof tiers)[number];
@@ -26,4 +26,13 @@ export function isSameScore(one: Score, other: Score): boolean {
 
 export function scoreOfPick(pick: { homeGoals: number; awayGoals: number }): Score {
   return { home: pick.homeGoals, away: pick.awayGoals };
+}
+
+/** The score that a pick is held against so far. Goals in extra time do not move it. */
+export function countingScore(match: Match): Score | null {
+  const { status, detail, regularScore, homeScore, awayScore } = match;
+  if (status !== "live" && status !== "halftime" && status !== "finished") return null;
+  if (status === "finished" || detail === "extra_time" || detail === "shoot_out")
+    return regularScore;
+  return homeScore === null || awayScore === null ? null : { home: homeScore, away: awayScore };
 }

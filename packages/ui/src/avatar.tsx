@@ -9,7 +9,7 @@ interface AvatarProps {
   size?: number;
 }
 
-function initials(name: string): string {
+export function initials(name: string): string {
   const letters = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}']*/gu) ?? [];
   const [first = "", ...others] = letters.map((word) => Array.from(word)[0]);
   return (first + (others.at(-1) ?? "")).toUpperCase();

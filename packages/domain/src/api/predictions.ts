@@ -64,6 +64,16 @@ export const memberPickSchema = z.object({
 });
 export type MemberPick = z.infer<typeof memberPickSchema>;
 
+const roundSchema = z.object({
+  competitionId: idSchema,
+  /** Null when the competition has no matches. */
+  round: z.string().nullable(),
+  previous: z.string().nullable(),
+  following: z.string().nullable(),
+  items: z.array(matchSchema),
+});
+export type Round = z.infer<typeof roundSchema>;
+
 export const predictionRoutes = {
   "GET /predictions": {
     summary: "The user's picks for `matchIds`, or else for every match from two weeks ago onwards",
@@ -100,6 +110,19 @@ export const predictionRoutes = {
     access: "user",
     params: matchParams,
     response: listOf(memberPickSchema),
+  },
+  "GET /game/round": {
+    summary:
+      "A round to pick; by default the current one, of the first competition that plays soon",
+    access: "public",
+    query: z.object({ competitionId: idSchema.optional(), round: z.string().max(200).optional() }),
+    response: roundSchema,
+  },
+  "GET /game/team-matches": {
+    summary: "The matches of these teams, from yesterday to two weeks ahead",
+    access: "public",
+    query: z.object({ teams: idListSchema }),
+    response: listOf(matchSchema),
   },
   "GET /game/history": {
     summary: "The user's picks with their matches: `pending` soonest first, `settled` newest first",

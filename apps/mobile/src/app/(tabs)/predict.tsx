@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../navigation/not-found-screen";
+export { PredictScreen as default } from "../../features/predictions/predict-screen";

@@ -1,0 +1,1 @@
+export { LeaguesScreen as default } from "../features/leagues/leagues-screen";

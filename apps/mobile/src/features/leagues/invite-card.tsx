@@ -1,0 +1,44 @@
+import type { League } from "@football/domain/api/leagues";
+import { formatInviteCode } from "@football/domain/league-rules";
+import { Button } from "@football/ui/button";
+import { Card } from "@football/ui/card";
+import { Column, Row } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import { showToast } from "@football/ui/toast";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { shareLink } from "../../device/links";
+import { useLeagueLine } from "./league-words";
+
+export function InviteCard({ league }: { league: League }): ReactNode {
+  const { t } = useTranslation("leagues");
+  const leagueLine = useLeagueLine();
+  const code = formatInviteCode(league.code);
+
+  function invite(): void {
+    shareLink(t("invite.message", { name: league.name, code }), league.inviteUrl).then(
+      (outcome) => outcome === "copied" && showToast(t("invite.copied")),
+      () => showToast(t("invite.failed"), { tone: "warning", detail: league.inviteUrl }),
+    );
+  }
+
+  return (
+    <Card navy gap="$md">
+      <Text variant="label" color="$onNavy">
+        {leagueLine(league)}
+      </Text>
+      <Row gap="$sm" flexWrap="wrap" justifyContent="space-between">
+        <Column>
+          <Text variant="caption" color="$onNavyMuted">
+            {t("inviteCode")}
+          </Text>
+          <Text testID="league-code" variant="heading" color="$onNavy" userSelect="text">
+            {code}
+          </Text>
+        </Column>
+        <Button label={t("invite.action")} variant="onNavy" icon={UserPlus} onPress={invite} />
+      </Row>
+    </Card>
+  );
+}

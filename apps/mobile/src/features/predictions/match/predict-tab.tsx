@@ -1,0 +1,49 @@
+import { usePicks } from "@football/client/predictions";
+import { useServerNow } from "@football/client/server-clock";
+import type { MatchDetail } from "@football/domain/api/matches";
+import type { Prediction } from "@football/domain/api/predictions";
+import { Skeleton } from "@football/ui/skeleton";
+import { Column } from "@football/ui/stack";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { QueryView } from "../../../components/query-view";
+import { useSignedIn } from "../../accounts/use-profile";
+import { LineupsNotice } from "../../lineups/lineups-notice";
+import { windowOf } from "../match-window";
+import { CrowdCard, FriendsCard } from "./crowd-cards";
+import { PickCard } from "./pick-card";
+import { Receipt } from "./receipt";
+
+interface PickViewProps {
+  match: MatchDetail;
+  saved: Prediction | undefined;
+}
+
+function PickView({ match, saved }: PickViewProps): ReactNode {
+  const window = windowOf(match, useServerNow(), saved !== undefined);
+  return (
+    <Column gap="$md">
+      <PickCard match={match} saved={saved} window={window} />
+      {window === "open" && (
+        <LineupsNotice match={match} onPress={() => router.setParams({ tab: "lineups" })} />
+      )}
+      {saved && window !== "open" && <Receipt match={match} pick={saved} />}
+      {match.playSeen && <FriendsCard match={match} />}
+      {match.playSeen && <CrowdCard match={match} />}
+    </Column>
+  );
+}
+
+/** The Predict tab of a match. A guest can set a score, which waits for them to sign in. */
+export function PredictTab({ match }: { match: MatchDetail }): ReactNode {
+  const signedIn = useSignedIn();
+  const picks = usePicks([match], signedIn);
+  if (!signedIn) return <PickView match={match} saved={undefined} />;
+  return (
+    <QueryView query={picks} skeleton={<Skeleton height={280} borderRadius="$box" />}>
+      {(items) => (
+        <PickView match={match} saved={items.find(({ matchId }) => matchId === match.id)} />
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,112 @@
+import type { Match, Probabilities, Score } from "@football/domain/api/matches";
+import type { Prediction } from "@football/domain/api/predictions";
+import { TeamBadge } from "@football/ui/avatar";
+import { Card } from "@football/ui/card";
+import { Icon } from "@football/ui/icon";
+import { Pressable } from "@football/ui/pressable";
+import { Column, Row } from "@football/ui/stack";
+import { Text } from "@football/ui/text";
+import { router } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "../../../i18n/use-format";
+import { useNames } from "../../../i18n/use-names";
+import { GoalStepper } from "../goal-stepper";
+import { MatchMoment } from "../match-summary";
+import { predictPath } from "../match-window";
+import { ScoreChip } from "../score-chip";
+import { scoreText } from "../score-text";
+import { usePickDraft } from "../use-pick-draft";
+
+const CLEAR_FAVOURITE = 0.6;
+
+/** A usual score for each outcome, so that most matches take one tap. */
+function quickScores(chances: Probabilities | null): Score[] {
+  const conceded = (chance = 0): number => (chance > CLEAR_FAVOURITE ? 0 : 1);
+  return [
+    { home: 2, away: conceded(chances?.home) },
+    { home: 1, away: 1 },
+    { home: conceded(chances?.away), away: 2 },
+  ];
+}
+
+function SaveState({ saved, unsaved }: { saved: boolean; unsaved: boolean }): ReactNode {
+  const { t } = useTranslation("predictions");
+  const isSaved = saved && !unsaved;
+  const waiting = unsaved ? t("state.unsaved") : t("state.toPick");
+  const waitingColor = unsaved ? "$link" : "$warning";
+  return (
+    <Row gap="$xxs">
+      {isSaved && <Icon icon={Check} size={13} color="success" />}
+      <Text
+        variant="caption"
+        weight="semibold"
+        flexShrink={1}
+        color={isSaved ? "$success" : waitingColor}
+      >
+        {isSaved ? t("state.saved") : waiting}
+      </Text>
+    </Row>
+  );
+}
+
+/** A match that is open for picks. It keeps no state, because its list reuses it for other matches. */
+export function RoundCard({
+  match,
+  saved,
+}: {
+  match: Match;
+  saved: Prediction | undefined;
+}): ReactNode {
+  const { t } = useTranslation("predictions");
+  const format = useFormat();
+  const names = useNames();
+  const { shown, unsaved, change } = usePickDraft(match.id, saved, true);
+  const sides = [
+    { team: match.homeTeam, goals: "homeGoals", chance: match.probabilities?.home },
+    { team: match.awayTeam, goals: "awayGoals", chance: match.probabilities?.away },
+  ] as const;
+  const openMatch = (): void => router.push(predictPath(match.id));
+  return (
+    <Card
+      role="group"
+      aria-label={`${names.team(match.homeTeam)} – ${names.team(match.awayTeam)}`}
+      padding="$sm"
+      paddingLeft="$md"
+      borderColor={unsaved ? "$action" : "$divider"}
+    >
+      <Row gap="$xs" paddingRight="$xs">
+        <Column flex={1}>
+          <MatchMoment match={match} />
+          <SaveState saved={saved !== undefined} unsaved={unsaved} />
+        </Column>
+        {quickScores(match.probabilities).map((score) => (
+          <ScoreChip key={scoreText(score)} score={score} current={shown} onPick={change} />
+        ))}
+      </Row>
+      {sides.map(({ team, goals, chance }) => (
+        <Row key={goals}>
+          <Pressable flex={1} flexDirection="row" alignItems="center" gap="$sm" onPress={openMatch}>
+            <TeamBadge name={names.team(team)} imageUrl={team.badgeUrl} size={28} />
+            <Column flex={1}>
+              <Text variant="label" numberOfLines={1}>
+                {names.shortTeam(team)}
+              </Text>
+              {chance !== undefined && (
+                <Text variant="micro" muted numberOfLines={1}>
+                  {t("round.chance", { percent: format.percent(chance) })}
+                </Text>
+              )}
+            </Column>
+          </Pressable>
+          <GoalStepper
+            team={names.team(team)}
+            goals={shown?.[goals]}
+            onChange={(value) => change({ [goals]: value })}
+          />
+        </Row>
+      ))}
+    </Card>
+  );
+}
