@@ -3,6 +3,7 @@ import { addNewsCommands } from "../news/commands";
 import { OperatorError } from "../operator-error";
 import { startServer } from "../server";
 import { readSettings } from "../settings";
+import { addReplayCommand } from "./replay";
 import { serve } from "./serve";
 import { startDemoServer } from "./stand-in-server";
 
@@ -18,6 +19,7 @@ program
     return serve(settings, settings.mode === "demo" ? startDemoServer : startServer);
   });
 
+addReplayCommand(program);
 addNewsCommands(program);
 
 try {
