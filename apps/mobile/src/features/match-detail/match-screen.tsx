@@ -13,12 +13,13 @@ import { useNames } from "../../i18n/use-names";
 import { useBack } from "../../navigation/use-back";
 import { MatchBell } from "../alerts/match-bell";
 import { LineupsTab } from "../lineups/lineups-tab";
+import { PredictTab } from "../predictions/match/predict-tab";
 import { CommentaryTab } from "./commentary-tab";
 import { FactsTab } from "./facts-tab";
 import { MatchHeader } from "./match-header";
 import { StatsTab } from "./stats-tab";
 
-const tabs = ["commentary", "lineups", "stats", "facts"] as const;
+const tabs = ["commentary", "lineups", "stats", "facts", "predict"] as const;
 type Tab = (typeof tabs)[number];
 
 const tabBodies: Record<Tab, ComponentType<{ match: MatchDetail }>> = {
@@ -26,6 +27,7 @@ const tabBodies: Record<Tab, ComponentType<{ match: MatchDetail }>> = {
   lineups: LineupsTab,
   stats: StatsTab,
   facts: FactsTab,
+  predict: PredictTab,
 };
 
 function likeliestTab(match: MatchDetail): Tab {

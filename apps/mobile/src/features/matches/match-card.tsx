@@ -7,6 +7,7 @@ import { Text } from "@football/ui/text";
 import { memo, type ReactNode } from "react";
 import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
+import { usePickMark } from "../predictions/use-pick-mark";
 import { MatchMarks } from "./match-marks";
 import { openMatch } from "./open-match";
 import { useMatchWords } from "./use-match-words";
@@ -27,12 +28,13 @@ export const MatchCard = memo(function MatchCard({ match }: { match: Match }): R
   const names = useNames();
   const format = useFormat();
   const { home, away, score, shortStatus, status, tone, spoken } = useMatchWords(match);
+  const pick = usePickMark(match);
   const scheduled = match.status === "scheduled";
   return (
     <PressableCard
       navy
       testID={`match-card-${match.id}`}
-      aria-label={spoken}
+      aria-label={pick ? `${spoken}. ${pick.label}` : spoken}
       gap="$sm"
       padding="$md"
       onPress={() => openMatch(match.id)}
@@ -54,7 +56,7 @@ export const MatchCard = memo(function MatchCard({ match }: { match: Match }): R
         </Text>
         <Team name={away} badgeUrl={match.awayTeam.badgeUrl} />
       </Row>
-      <MatchMarks match={match} onNavy />
+      <MatchMarks match={match} pick={pick} onNavy />
     </PressableCard>
   );
 });

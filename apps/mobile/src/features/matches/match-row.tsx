@@ -8,6 +8,7 @@ import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { memo, type ReactNode } from "react";
 import { useFormat } from "../../i18n/use-format";
+import { usePickMark } from "../predictions/use-pick-mark";
 import { MatchMarks } from "./match-marks";
 import { openMatch } from "./open-match";
 import { useMatchWords } from "./use-match-words";
@@ -52,10 +53,11 @@ export const MatchRow = memo(function MatchRow({
 }: MatchRowProps): ReactNode {
   const format = useFormat();
   const { home, away, shortStatus, tone, spoken } = useMatchWords(match);
+  const pick = usePickMark(match);
   return (
     <Pressable
       testID={`match-row-${match.id}`}
-      aria-label={spoken}
+      aria-label={pick ? `${spoken}. ${pick.label}` : spoken}
       flexDirection="row"
       alignItems="center"
       gap="$sm"
@@ -89,7 +91,7 @@ export const MatchRow = memo(function MatchRow({
       <Column flex={1} gap="$xs">
         <TeamLine match={match} side="home" name={home} />
         <TeamLine match={match} side="away" name={away} />
-        <MatchMarks match={match} />
+        <MatchMarks match={match} pick={pick} />
       </Column>
     </Pressable>
   );

@@ -1,33 +1,32 @@
 import type { Match } from "@football/domain/api/matches";
+import { isInPlay } from "@football/domain/match-polling";
 import { TeamBadge } from "@football/ui/avatar";
 import { Pressable } from "@football/ui/pressable";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
+import { useMatchWords } from "../matches/use-match-words";
 import { predictPath } from "./match-window";
 
 /** When the match is, or how far along. */
 export function MatchMoment({ match }: { match: Match }): ReactNode {
-  const { t } = useTranslation("predictions");
   const format = useFormat();
-  const { status, detail, minute, kickoff } = match;
-  const inPlay = status === "live" || status === "halftime";
-  let text = format.dayAndTime(kickoff);
-  if (detail === "time_to_be_confirmed") text = format.day(kickoff);
-  if (status === "finished") text = `${format.day(kickoff)} · ${t("moment.finished")}`;
-  else if (status !== "scheduled") text = t(`moment.${status}`);
-  if (status === "live" && minute !== null) text += ` · ${minute}′`;
+  const { status } = useMatchWords(match);
+  const inPlay = isInPlay(match);
+  const hasDate = match.status === "scheduled" || match.status === "finished";
+  const isFirm = match.status === "scheduled" && match.detail === null;
+  const withDay = hasDate ? `${format.day(match.kickoff)} · ${status}` : status;
   return (
     <Text
       variant="caption"
       weight={inPlay ? "semibold" : "regular"}
       color={inPlay ? "$live" : "$muted"}
     >
-      {text}
+      {isFirm ? format.dayAndTime(match.kickoff) : withDay}
     </Text>
   );
 }

@@ -5,7 +5,8 @@ import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useProfile } from "../accounts/use-profile";
-import { PointsBadge, standingOf } from "./points-badge";
+import { standingOf } from "./pick-standing";
+import { PointsBadge } from "./points-badge";
 import { pickText } from "./score-text";
 
 interface MemberPicksProps {

@@ -11,6 +11,7 @@ import { useSignedIn } from "../../accounts/use-profile";
 import { LineupsNotice } from "../../lineups/lineups-notice";
 import { windowOf } from "../match-window";
 import { CrowdCard, FriendsCard } from "./crowd-cards";
+import { ForecastCard } from "./forecast-card";
 import { PickCard } from "./pick-card";
 import { Receipt } from "./receipt";
 
@@ -27,6 +28,7 @@ function PickView({ match, saved }: PickViewProps): ReactNode {
       {window === "open" && (
         <LineupsNotice match={match} onPress={() => router.setParams({ tab: "lineups" })} />
       )}
+      {window === "open" && <ForecastCard match={match} saved={saved} />}
       {saved && window !== "open" && <Receipt match={match} pick={saved} />}
       {match.playSeen && <FriendsCard match={match} />}
       {match.playSeen && <CrowdCard match={match} />}

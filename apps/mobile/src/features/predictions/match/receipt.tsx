@@ -10,7 +10,7 @@ import History from "lucide-react-native/icons/rotate-ccw";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/use-format";
-import { type PickStanding, standingOf, toneOf } from "../points-badge";
+import { type PickStanding, standingOf, toneOf } from "../pick-standing";
 import { pickText, scoreText } from "../score-text";
 import { ShareButton } from "../share/share-button";
 

@@ -1,0 +1,136 @@
+import { MAX_LEAGUES_PER_USER } from "@football/domain/league-rules";
+import { HOUR, MINUTE } from "@football/domain/time";
+import { expect, test } from "vitest";
+import { pick } from "../../test/game-world";
+import { describeOnEachDatabase, startTestServer } from "../../test/harness";
+import type { TestServer } from "../../test/test-server";
+
+async function foundLeague(server: TestServer) {
+  const ana = await server.signIn({ displayName: "Ana" });
+  const ben = await server.signIn({ displayName: "Ben" });
+  const cleo = await server.signIn({ displayName: "Cleo" });
+  const league = await ana.call("POST /leagues", { body: { name: "  The   Office " } });
+  for (const fan of [cleo, ben]) {
+    server.clock.advance(1);
+    await fan.call("POST /leagues/join", { body: { code: league.code.toLowerCase() } });
+  }
+  return { ana, ben, cleo, league, params: { id: league.id } };
+}
+
+describeOnEachDatabase("private leagues", (start) => {
+  test("show only one's own pick until play is seen, and then everyone's", async () => {
+    const server = await start();
+    const match = server.standIn.match({ kickoff: server.clock.now() + HOUR });
+    await server.runJobs();
+    const { ana, ben, params } = await foundLeague(server);
+    const stranger = await server.signIn();
+    await pick(ana, match.id, "2-1");
+    await pick(ben, match.id, "0-3");
+    await pick(stranger, match.id, "1-1");
+    const ofMatch = { params: { matchId: String(match.id) } };
+    const seenByAna = async () => ({
+      league: (await ana.call("GET /leagues/:id/picks", { params })).items[0]?.picks.map(
+        (one) => one.displayName,
+      ),
+      friends: (await ana.call("GET /predictions/:matchId/friends", ofMatch)).items.map(
+        (one) => one.displayName,
+      ),
+      crowd: (await server.call("GET /predictions/:matchId/crowd", ofMatch)).total,
+    });
+
+    server.clock.advance(HOUR - MINUTE);
+    expect(await seenByAna()).toEqual({ league: ["Ana"], friends: [], crowd: 0 });
+    // The kickoff time alone shows nothing, since the match may yet be postponed.
+    server.clock.advance(2 * MINUTE);
+    expect(await seenByAna()).toEqual({ league: ["Ana"], friends: [], crowd: 0 });
+    match.kickOff();
+    await server.runJobs();
+    expect(await seenByAna()).toEqual({ league: ["Ana", "Ben"], friends: ["Ben"], crowd: 3 });
+
+    match.finish({ home: 0, away: 1 });
+    await server.runJobs();
+    expect((await ana.call("GET /leagues/:id/table", { params, query: {} })).items).toMatchObject([
+      { displayName: "Ben", rank: 1, points: 2 },
+      { displayName: "Ana", rank: 2, points: 0 },
+      { displayName: "Cleo", rank: null },
+    ]);
+    expect((await ben.call("GET /leagues")).items).toMatchObject([
+      { name: "The Office", memberCount: 3, me: { rank: 1 } },
+    ]);
+  });
+
+  test("pass to the longest-standing member, and end with the last", async () => {
+    const server = await start();
+    const { ana, ben, cleo, params } = await foundLeague(server);
+
+    await ana.call("DELETE /account");
+    expect(await ben.call("GET /leagues/:id", { params })).toMatchObject({
+      ownerId: cleo.id,
+      memberCount: 2,
+    });
+    await cleo.call("DELETE /leagues/:id/members/:userId", {
+      params: { ...params, userId: cleo.id },
+    });
+    expect(await ben.call("GET /leagues/:id", { params })).toMatchObject({ ownerId: ben.id });
+    await ben.call("DELETE /account");
+    expect(await server.db.selectFrom("leagues").selectAll().execute()).toEqual([]);
+  });
+});
+
+test("a league is closed to outsiders, and only its owner manages it", async () => {
+  const server = await startTestServer();
+  const { ana, ben, params } = await foundLeague(server);
+  const stranger = await server.signIn();
+  const removeAna = { params: { ...params, userId: ana.id } };
+
+  const byStranger = await Promise.allSettled([
+    stranger.call("GET /leagues/:id", { params }),
+    stranger.call("GET /leagues/:id/table", { params, query: {} }),
+    stranger.call("GET /leagues/:id/picks", { params }),
+    stranger.call("POST /leagues/:id/code", { params }),
+    stranger.call("DELETE /leagues/:id/members/:userId", removeAna),
+  ]);
+  const byMember = await Promise.allSettled([
+    ben.call("POST /leagues/:id/code", { params }),
+    ben.call("DELETE /leagues/:id/members/:userId", removeAna),
+  ]);
+
+  for (const outcome of byStranger) expect(outcome).toMatchObject({ reason: { status: 404 } });
+  for (const outcome of byMember) expect(outcome).toMatchObject({ reason: { status: 403 } });
+  expect(
+    JSON.stringify(await ben.call("GET /leagues/:id/table", { params, query: {} })),
+  ).not.toContain("@");
+});
+
+test("renewing the code, or removing a member, ends the old invite", async () => {
+  const server = await startTestServer();
+  const { ana, ben, league, params } = await foundLeague(server);
+  const join = (code: string) => ben.call("POST /leagues/join", { body: { code } });
+
+  const renewed = await ana.call("POST /leagues/:id/code", { params });
+  await expect(join(league.code)).rejects.toMatchObject({ code: "unknown_invite" });
+  expect(await join(renewed.inviteUrl)).toMatchObject({ memberCount: 3 });
+
+  await ana.call("DELETE /leagues/:id/members/:userId", { params: { ...params, userId: ben.id } });
+  await expect(join(renewed.code)).rejects.toMatchObject({ code: "unknown_invite" });
+  await expect(ben.call("GET /leagues/:id", { params })).rejects.toMatchObject({ status: 404 });
+  const { code } = await ana.call("GET /leagues/:id", { params });
+  expect(await ben.call("GET /invites/:code", { params: { code } })).toEqual({
+    name: "The Office",
+    competitionId: null,
+    memberCount: 2,
+    joinedLeagueId: null,
+  });
+});
+
+test("a league past the user's limit is refused whole", async () => {
+  const server = await startTestServer();
+  const fan = await server.signIn();
+  const create = () => fan.call("POST /leagues", { body: { name: "Another" } });
+  await Promise.all(Array.from({ length: MAX_LEAGUES_PER_USER }, create));
+
+  await expect(create()).rejects.toMatchObject({ status: 409, code: "too_many_leagues" });
+  expect(await server.db.selectFrom("leagues").select("id").execute()).toHaveLength(
+    MAX_LEAGUES_PER_USER,
+  );
+});
