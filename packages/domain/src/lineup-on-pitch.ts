@@ -20,7 +20,8 @@ export function playersOnPitch({ starters, subs }: Lineup): LineupPlayer[] {
       holder = unplaced.splice(next, 1)[0]!;
     }
   });
-  return [...placed, ...unplaced].filter(
+  // One who came on for nobody we know is left out, since he would make a twelfth man.
+  return placed.filter(
     ({ offMinute, sentOffMinute }) => offMinute === null && sentOffMinute === null,
   );
 }

@@ -1,10 +1,13 @@
 import { foldText } from "@football/domain/fold-text";
 import { isSamePerson, type Person } from "../matches/events/people";
 
-/** "Mikey Moore" and "M. Moore" both give "m moore". */
-function initialAndSurname(name: string): string {
-  const words = foldText(name).match(/[\p{L}\p{N}]+/gu) ?? [];
-  return words.length > 1 ? `${words[0]![0]} ${words.at(-1)}` : words.join("");
+const wordsOf = (name: string): string[] => foldText(name).match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/** "M. Moore" is like "Mikey Moore", and "Blesa Alex" like "Alex Blesa". */
+function areAlike(a: string[], b: string[]): boolean {
+  if (a.length < 2 || b.length < 2) return false;
+  const abbreviated = a[0]!.startsWith(b[0]!) || b[0]!.startsWith(a[0]!);
+  return (abbreviated && a.at(-1) === b.at(-1)) || a.toReversed().join() === b.join();
 }
 
 /**
@@ -17,7 +20,7 @@ export function findPlayer<Player extends Person>(
 ): Player | undefined {
   const same = players.filter((player) => isSamePerson(player, wanted));
   if (same.length > 0 || wanted.name === null) return same.length === 1 ? same[0] : undefined;
-  const short = initialAndSurname(wanted.name);
-  const alike = players.filter(({ name }) => name !== null && initialAndSurname(name) === short);
+  const words = wordsOf(wanted.name);
+  const alike = players.filter(({ name }) => name !== null && areAlike(wordsOf(name), words));
   return alike.length === 1 ? alike[0] : undefined;
 }

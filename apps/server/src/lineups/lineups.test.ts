@@ -3,17 +3,18 @@ import { playersOnPitch } from "@football/domain/lineup-on-pitch";
 import { DAY, MINUTE } from "@football/domain/time";
 import { describe, expect, it } from "vitest";
 import { describeOnEachDatabase, startTestServer } from "../../test/harness";
+import { detailOf, importAll, listenForAlerts, poll as pollMatches } from "../../test/match-day";
 import type { TestServer } from "../../test/test-server";
 
 function stage(server: TestServer, kickoffIn = 30 * MINUTE) {
   const home = server.standIn.team({ name: "Arsenal", colors: ["ef0107", "ffffff"] });
   const away = server.standIn.team({ name: "Chelsea" });
   const match = server.standIn.match({ home, away, kickoff: server.clock.now() + kickoffIn });
-  const params = { id: String(match.id) };
+  let imported = false;
   async function poll() {
-    server.clock.advance(2 * MINUTE);
-    await server.runJobs();
-    return server.call("GET /matches/:id", { params, query: {} });
+    await (imported ? pollMatches(server) : importAll(server));
+    imported = true;
+    return detailOf(server, match);
   }
   return { home, away, match, poll };
 }
@@ -31,7 +32,7 @@ describeOnEachDatabase("announced lineups", (start) => {
       .announceLineups()
       .finish();
     expect((await poll()).lineups).toEqual([]);
-    const { cursor } = await server.call("GET /alerts", { query: {} });
+    const newAlerts = await listenForAlerts(server);
 
     match.announceLineup("away");
     expect(await poll()).toMatchObject({
@@ -52,8 +53,7 @@ describeOnEachDatabase("announced lineups", (start) => {
     expect(wearing(lineups[0], 2)).toMatchObject({ slot: { row: 2, column: 1 }, minutes: null });
 
     await poll();
-    const alerts = await server.call("GET /alerts", { query: { after: cursor } });
-    expect(alerts.items.map(({ type }) => type)).toEqual(["lineups"]);
+    expect((await newAlerts()).map(({ type }) => type)).toEqual(["lineups"]);
   });
 });
 

@@ -124,10 +124,14 @@ function apply(team: Participant[], event: EventReport): void {
   if (event.kind === "red") sendOff(player, event);
 }
 
+/** A change at half-time is reported at 46 minutes, with 45 played. */
+const playedBefore = (minute: number | null): number | null =>
+  minute === HALF + 1 ? HALF : minute;
+
 function minutesOf({ state, marks }: Participant, elapsed: number): number | null {
   if (state === "bench") return null;
-  const end = Math.min(elapsed, marks.offMinute ?? marks.sentOffMinute ?? elapsed);
-  return Math.max(1, end - (marks.onMinute ?? 0));
+  const end = Math.min(elapsed, playedBefore(marks.offMinute) ?? marks.sentOffMinute ?? elapsed);
+  return Math.max(1, end - (playedBefore(marks.onMinute) ?? 0));
 }
 
 /** Starters, then substitutes, after the events so far. Events come in time order. */

@@ -1,6 +1,7 @@
-import { DAY, HOUR, MINUTE } from "@football/domain/time";
+import { DAY, HOUR } from "@football/domain/time";
 import { describe, expect, it } from "vitest";
 import { describeOnEachDatabase, startTestServer } from "../../test/harness";
+import { importAll, poll } from "../../test/match-day";
 import type { TestServer } from "../../test/test-server";
 
 /** The home team has named the same eleven on the last four weekends; the visitors are new. */
@@ -15,9 +16,10 @@ function stage(server: TestServer) {
       .finish(),
   );
   const match = standIn.match({ home, kickoff: clock.now() + HOUR });
+  let imported = false;
   async function news(id = match.id) {
-    clock.advance(2 * MINUTE);
-    await server.runJobs();
+    await (imported ? poll(server) : importAll(server));
+    imported = true;
     return server.call("GET /matches/:id/team-news", { params: { id: String(id) } });
   }
   return { home, rival, last: past[0]!, match, news };
@@ -115,7 +117,7 @@ describe("a probable XI", () => {
       .announceLineup("home", { formation: null })
       .finish();
     const params = { id: String(standIn.match({ home }).id) };
-    await server.runJobs();
+    await importAll(server);
     const { probable } = await server.call("GET /matches/:id/team-news", { params });
     expect(probable).toMatchObject([{ formation: null, layout: "list" }]);
     expect(probable[0]?.starters.filter(({ slot }) => slot === null)).toHaveLength(11);

@@ -5,12 +5,12 @@ import { Sheet } from "@football/ui/sheet";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { useColors } from "@football/ui/theme-provider";
-import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../i18n/use-names";
 import { FollowButton } from "../follows/follow-button";
 import { playerTarget } from "../follows/use-follows";
+import { openPlayer } from "../teams/open-team";
 import { PlayerDisc } from "./player-disc";
 import { keyOf, type OpenPlayer, shirtOf, type ShownPlayer, type Side } from "./sides";
 import { usePlayerWords, useRatingText } from "./use-player-words";
@@ -122,7 +122,7 @@ function PlayerSheet(props: { player: ShownPlayer; side: Side; onClose: () => vo
               label={t("sheet.page")}
               onPress={() => {
                 onClose();
-                router.push(`/player/${playerId}`);
+                openPlayer(playerId);
               }}
             />
           </Column>
