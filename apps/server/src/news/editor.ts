@@ -59,7 +59,7 @@ export async function hideArticle(context: DataContext, idOrUrl: string): Promis
 export async function unhideArticle(context: DataContext, idOrUrl: string): Promise<string> {
   const article = await requireArticle(context, idOrUrl);
   if (article.hiddenIn === null) return `Not hidden: ${article.title}`;
-  const tags = createTagger(await loadTaggingCatalog(context.db)).tag(textOf(article));
+  const tags = createTagger(await loadTaggingCatalog(context)).tag(textOf(article));
   await reviseArticles(context, async (trx, revision) => {
     await trx
       .updateTable("articles")

@@ -1,9 +1,9 @@
+import { catalogOf } from "../catalog/catalog";
 import type { DataContext } from "../context";
 import { notFound } from "../http/api-error";
 import { JsonText } from "../http/reply";
 import type { Router } from "../http/router";
 import { articleMoves } from "../rumors/article-moves";
-import { catalogOf } from "../rumors/catalog";
 import { findArticle } from "./articles";
 import type { ArticleIndex } from "./ranking/article-index";
 import type { PageRequest } from "./ranking/feed-page";

@@ -3,12 +3,12 @@ import { Avatar, TeamBadge } from "@football/ui/avatar";
 import { Card } from "@football/ui/card";
 import { ListRow } from "@football/ui/list-row";
 import { SectionTitle } from "@football/ui/section-title";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../i18n/use-names";
 import { FollowButton } from "../follows/follow-button";
 import { playerTarget, teamTarget } from "../follows/use-follows";
+import { openPlayer, openTeam } from "../teams/open-team";
 
 /** The teams and players that an article is tagged with, each to open or follow. */
 export function ArticleSubjects({ article }: { article: Article }): ReactNode {
@@ -21,17 +21,17 @@ export function ArticleSubjects({ article }: { article: Article }): ReactNode {
       <SectionTitle title={t("article.subjects")} />
       <Card flush>
         {targets.map((target, index) => {
-          const path = `/${target.targetType}/${target.targetId}`;
+          const open = target.targetType === "team" ? openTeam : openPlayer;
           const Picture = target.targetType === "team" ? TeamBadge : Avatar;
           const name = names.team(target);
           return (
             <ListRow
-              key={path}
+              key={target.targetType + target.targetId}
               title={name}
               leading={<Picture name={name} imageUrl={target.imageUrl} size={32} />}
               action={<FollowButton compact target={target} />}
               divided={index > 0}
-              onPress={() => router.push(path)}
+              onPress={() => open(target.targetId)}
             />
           );
         })}

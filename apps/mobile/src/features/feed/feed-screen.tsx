@@ -8,7 +8,6 @@ import { Column, Row } from "@football/ui/stack";
 import { showToast } from "@football/ui/toast";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
-import Search from "lucide-react-native/icons/search";
 import Star from "lucide-react-native/icons/star";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,6 +16,7 @@ import { QueryView } from "../../components/query-view";
 import { useLanguage } from "../../i18n/use-locale";
 import { useFollowedIds } from "../follows/use-follows";
 import { RumorBoardEntry } from "../rumors/rumor-board-entry";
+import { SearchButton } from "../search/search-button";
 import { FeedSkeleton } from "./feed-skeleton";
 import { openSearch, PickTeams } from "./pick-teams";
 import { StoryList } from "./story-list";
@@ -74,7 +74,7 @@ export function FeedScreen(): ReactNode {
           onPress={() => void refresh()}
         />
       )}
-      <IconButton icon={Search} label={t("search")} onPress={openSearch} />
+      <SearchButton />
     </Row>
   );
   const opener = chip === "transfers" ? <RumorBoardEntry /> : invites && <PickTeams />;

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
-import type { Context } from "../../context";
-import type { Database } from "../../database/schema";
+import { catalogOf } from "../../catalog/catalog";
+import type { Context, DataContext } from "../../context";
 import { createTagger } from "../../tagging/tagger";
 import { createTaggingStep } from "../../tagging/tagging-step";
 import type { ArticleText, TaggingCatalog, Tags } from "../../tagging/types";
@@ -27,24 +27,30 @@ export function textOf({ title, lead, language }: Draft): ArticleText {
   return { title, text: lead, language };
 }
 
-export async function loadTaggingCatalog(db: Database): Promise<TaggingCatalog> {
-  const teams = await db
-    .selectFrom("teams")
-    .select(["id", "name", "country", "national"])
-    .orderBy("id")
-    .execute();
-  const players = await db
-    .selectFrom("players")
-    .select(["id", "name", "fullName", "teamId", "nationality"])
-    .orderBy("id")
-    .execute();
-  return { teams: teams.map((team) => ({ ...team, national: team.national === 1 })), players };
+/** Only what tagging reads, so that a new photo or shirt number changes nothing. */
+export async function loadTaggingCatalog(context: DataContext): Promise<TaggingCatalog> {
+  const { teams, players } = await catalogOf(context);
+  return {
+    teams: [...teams.values()].map(({ id, name, country, national }) => ({
+      id,
+      name,
+      country,
+      national,
+    })),
+    players: [...players.values()].map(({ id, name, fullName, teamId, nationality }) => ({
+      id,
+      name,
+      fullName,
+      teamId,
+      nationality,
+    })),
+  };
 }
 
 /** Gives `previous` back when no name has changed since. */
 export async function loadReader(context: Context, previous?: Reader): Promise<Reader> {
-  const { db, settings, fetch, log } = context;
-  const catalog = await loadTaggingCatalog(db);
+  const { settings, fetch, log } = context;
+  const catalog = await loadTaggingCatalog(context);
   const catalogDigest = digest(catalog);
   if (catalogDigest === previous?.catalogDigest) return previous;
 

@@ -1,15 +1,13 @@
-import type { Article, PlayerTag } from "@football/domain/api/news";
+import type { Article } from "@football/domain/api/news";
 import type { ArticleMove } from "@football/domain/api/rumors";
 import { isoTime } from "@football/domain/time";
-import type { Tables } from "../../database/schema";
+import type { Catalog } from "../../catalog/catalog";
 import type { ArticleIndex } from "../ranking/article-index";
 import type { IndexedArticle } from "./indexed-articles";
 
 /** Everything that a card is drawn from. */
-export interface CardSources {
+export interface CardSources extends Catalog {
   index: ArticleIndex<IndexedArticle>;
-  teams: ReadonlyMap<string, Tables["teams"]>;
-  players: ReadonlyMap<string, PlayerTag>;
   moveOf: (articleId: string) => ArticleMove | null;
 }
 
@@ -35,7 +33,7 @@ export function toCard(article: IndexedArticle, trendScore: number, sources: Car
       name,
       shortName,
       badgeUrl,
-      national: national === 1,
+      national,
     })),
     players: players.map(({ id, name, photoUrl }) => ({ id, name, photoUrl })),
     storyId,
