@@ -1,5 +1,6 @@
 import type { Alert } from "@football/domain/api/alerts";
 import type { Prediction } from "@football/domain/api/predictions";
+import { writeMinute } from "@football/domain/match-clock";
 import type { DeviceNotification } from "../../device/notification";
 import { i18n } from "../../i18n/i18n";
 import { createNames } from "../../i18n/names";
@@ -13,11 +14,6 @@ const symbols: Record<Alert["type"], string> = {
   lineups: "📋",
 };
 
-function clock({ minute, addedMinute }: Alert): string {
-  if (minute === null) return "";
-  return addedMinute ? ` (${minute}+${addedMinute}')` : ` (${minute}')`;
-}
-
 /** An alert in the language on screen, with the user's pick for the match if there is one. */
 export function describeAlert(alert: Alert, pick?: Prediction): DeviceNotification {
   const t = i18n.getFixedT(null, "alerts");
@@ -26,7 +22,8 @@ export function describeAlert(alert: Alert, pick?: Prediction): DeviceNotificati
 
   const beforePlay = type === "lineups" || type === "kickoff";
   const middle = beforePlay ? "–" : `${homeScore}–${awayScore}`;
-  const minute = type === "goal" || type === "red_card" ? clock(alert) : "";
+  const timed = (type === "goal" || type === "red_card") && alert.minute !== null;
+  const minute = timed ? ` (${writeMinute(alert)})` : "";
   const title = `${symbols[type]} ${names.team(homeTeam)} ${middle} ${names.team(awayTeam)}${minute}`;
 
   const team = [homeTeam, awayTeam].find(({ id }) => id === teamId);

@@ -13,9 +13,9 @@ const WHEN_WAITING = 5 * SECOND;
 export function useConnectionWatcher(): void {
   const queryClient = useQueryClient();
   const online = useOnline();
-  const { data: importProgress } = useQuery({
+  const { data: providerTrouble } = useQuery({
     ...healthQuery,
-    select: ({ provider }) => provider.importProgress,
+    select: ({ provider }) => (provider.available ? provider.importProgress : "unavailable"),
     refetchInterval: ({ state: { data } }) =>
       online && data?.provider.available && data.provider.importProgress === null
         ? WHEN_WELL
@@ -40,9 +40,9 @@ export function useConnectionWatcher(): void {
     };
   }, [queryClient]);
 
-  // Screens fill as the first import goes on.
+  // Screens fill as the first import goes on, and catch up when the provider is back.
   useEffect(() => {
-    if (typeof importProgress !== "number") return undefined;
+    if (providerTrouble === null || providerTrouble === undefined) return undefined;
     return () => void queryClient.invalidateQueries({}, { cancelRefetch: false });
-  }, [importProgress, queryClient]);
+  }, [providerTrouble, queryClient]);
 }

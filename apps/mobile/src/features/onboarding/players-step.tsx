@@ -9,8 +9,8 @@ import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
 import { playerTarget, useFollows } from "../follows/use-follows";
-import { FollowGrid } from "./follow-grid";
-import { SearchField } from "./search-field";
+import { FollowGrid } from "../follows/follow-grid";
+import { SearchField } from "../follows/search-field";
 import { StepHeading } from "./step-heading";
 
 // Fans mostly follow those who score.

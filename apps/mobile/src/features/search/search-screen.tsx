@@ -15,7 +15,7 @@ import { useNames } from "../../i18n/use-names";
 import { useBack } from "../../navigation/use-back";
 import { FollowButton } from "../follows/follow-button";
 import { playerTarget, teamTarget } from "../follows/use-follows";
-import { SearchField } from "../onboarding/search-field";
+import { SearchField } from "../follows/search-field";
 import { openPlayer, openTeam } from "../teams/open-team";
 
 function Results({ found: { teams, players } }: { found: RouteOutput<"GET /search"> }): ReactNode {

@@ -10,7 +10,7 @@ import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { useNames } from "../../i18n/use-names";
 import type { Followed } from "../../store/follows";
-import { useFollowToggle } from "../follows/use-follows";
+import { useFollowToggle } from "./use-follows";
 
 export interface Candidate {
   target: Followed;
