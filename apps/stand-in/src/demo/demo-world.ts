@@ -23,7 +23,7 @@ import { detailsAt } from "./play/match-details";
 import { stateAt } from "./play/match-state";
 import { playOut } from "./play/outcome";
 import { competitionOfFixture, editionOfFixture, type Fixture } from "./schedule/fixture";
-import { tablePlans } from "./schedule/schedule";
+import { mayEnter, tablePlans } from "./schedule/schedule";
 import { rankClubs } from "./schedule/tables";
 import type { Universe } from "./universe";
 
@@ -56,19 +56,22 @@ export class DemoWorld implements World {
     }));
   }
 
-  matches({ league, season, team, live }: FixtureScope): Match[] {
+  matches({ league, season, team, opponent, live }: FixtureScope): Match[] {
     const { schedule } = this.universe;
     const now = this.now();
     const first = team === undefined ? FIRST_LISTED_EDITION : FIRST_REMEMBERED_EDITION;
+    const clubs = [team, opponent].filter((id) => id !== undefined).map((id) => CLUBS.get(id));
     const fixtures = live
       ? schedule.between(now - 3 * HOUR, now + 1)
-      : COMPETITIONS.filter(({ id }) => id === (league ?? id)).flatMap((competition) =>
-          this.editions(competition, first, season).flatMap((edition) =>
-            schedule.fixtures(competition, edition),
-          ),
-        );
+      : COMPETITIONS.filter(({ id }) => id === (league ?? id))
+          .filter((competition) => clubs.every((club) => club && mayEnter(competition, club)))
+          .flatMap((competition) =>
+            this.editions(competition, first, season).flatMap((edition) =>
+              schedule.fixtures(competition, edition),
+            ),
+          );
     return fixtures
-      .filter(({ home, away }) => team === undefined || home.id === team || away.id === team)
+      .filter(({ home, away }) => clubs.every((club) => club === home || club === away))
       .filter((fixture) => this.isDrawn(fixture))
       .map((fixture) => this.matchOf(fixture));
   }

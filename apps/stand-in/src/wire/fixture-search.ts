@@ -5,17 +5,18 @@ import { isFinished, isInPlay } from "./statuses";
 
 const statusOf = ({ fixture }: WireFixture): string => fixture.status.short;
 
-const involves = ({ teams }: WireFixture, team: number | undefined): boolean =>
+const involves = ({ teams }: WireFixture, team: number): boolean =>
   teams.home.id === team || teams.away.id === team;
 
 export function fixturesIn(data: ProviderData, scope: FixtureScope): WireFixture[] {
-  const { league, season, team, from = -Infinity, until = Infinity, live } = scope;
+  const { league, season, team, opponent, from = -Infinity, until = Infinity, live } = scope;
   return data.fixtures(scope).filter((match) => {
     const kickoff = match.fixture.timestamp * 1000;
     return (
       (league === undefined || match.league.id === league) &&
       (season === undefined || match.league.season === season) &&
       (team === undefined || involves(match, team)) &&
+      (opponent === undefined || involves(match, opponent)) &&
       (!live || isInPlay(statusOf(match))) &&
       kickoff >= from &&
       kickoff < until
@@ -71,9 +72,5 @@ export function searchFixtures(data: ProviderData, query: Query): WireFixture[] 
 
 export function searchHeadToHead(data: ProviderData, query: Query): WireFixture[] {
   const [team, opponent] = idList(query, "h2h");
-  const matches = fixturesIn(data, { ...scopeOf(query), team });
-  return narrow(
-    matches.filter((match) => involves(match, opponent)),
-    query,
-  );
+  return narrow(fixturesIn(data, { ...scopeOf(query), team, opponent }), query);
 }

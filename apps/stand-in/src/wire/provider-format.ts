@@ -127,6 +127,7 @@ export interface FixtureScope {
   league?: number;
   season?: number;
   team?: number;
+  opponent?: number;
   /** Kickoffs from this time, in epoch milliseconds. */
   from?: number;
   /** Kickoffs before this time. */

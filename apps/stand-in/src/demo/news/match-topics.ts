@@ -10,7 +10,7 @@ import type { Facts, MatchKind, Topic } from "./topic";
 
 const LATE_MINUTE = 84;
 const SCENES: Partial<Record<MatchKind, Scene>> = {
-  lineups: "tactics",
+  lineups: "player",
   brace: "shirt",
   praise: "player",
   inquest: "tactics",

@@ -11,8 +11,8 @@ export const NAME_PARTS: NameParts[] = [
     countries: "England, Scotland, Wales, Rep. Of Ireland",
     first: `Alfie Archie Ben Callum Charlie Connor Dan Elliot Ethan Finley George Harvey Isaac Jamie
       Joe Josh Kieran Lewis Liam Marcus Mason Nathan Ollie Owen Reece Rory Sam Theo Toby Tyler`,
-    stems: `Alder Amber Bram Brack Cald Carn Cran Dray Dun Elling Farn Fen Gars Had Hather Hol Kel
-      Kings Lang Lin Mel Nether Oak Pem Rad Raven Sel Stan Thorn Wen Whit Win Yar`,
+    stems: `Alder Amber Bram Brack Cald Carn Cran Dray Dun Elling Farn Fen Garn Had Hather Hazel Kel
+      Kings Ludden Lin Mel Nether Oak Pem Rad Raven Sel Stour Thorn Wen Whin Wither Yar`,
     endings: `bourne brook bury combe cote croft dale den field gate ham holme hurst low mere more
       ridge shaw stead stow thorpe wick worth`,
   },
@@ -22,9 +22,9 @@ export const NAME_PARTS: NameParts[] = [
     first: `Adrián Agustín Álvaro Andrés Bruno Camilo Dani Diego Emilio Esteban Fabián Felipe Gonzalo
       Héctor Hugo Ignacio Iván Javi Joaquín Julián Lucas Manu Marcos Martín Mateo Nico Pablo Raúl
       Rodrigo Rubén Santi Sergio Tomás Víctor`,
-    stems: `Alcor Almend Arand Arrib Barcen Bermej Brez Cabrej Cald Cañam Carrasc Cebr Cerec Corval
-      Encin Escal Espin Fresn Galv Grajal Hinoj Jaram Lagun Ledesm Madroñ Manzan Membr Mirav Nogal
-      Olmed Orteg Pedr Peral Quint Rebol Retam Robl Salc Sarm Segur Tejad Torralb Urb Vald Zarz`,
+    stems: `Alcor Almend Arand Arrib Barcen Bermej Brez Cabrej Canch Cañam Carrasc Cebr Cerec Corval
+      Encin Escal Espart Fresn Galv Grajal Hinoj Jar Lagun Ledesm Madroñ Manzan Membr Mirav Nogal
+      Olmed Orteg Piorn Peral Quej Rebol Retam Robl Sabin Sarm Segur Tejad Torralb Tomill Vereg Zarz`,
     endings: "ado ales ano ares eda ejo era eros illa illo osa uela ino ón iza edo anda ueva",
   },
   {
@@ -32,17 +32,17 @@ export const NAME_PARTS: NameParts[] = [
     first: `Afonso André Bernardo Caio Danilo Davi Diogo Duarte Eduardo Fábio Filipe Gabriel Gonçalo
       Gustavo Henrique Igor João Leandro Luan Matheus Murilo Nuno Otávio Rafael Renan Ricardo Tiago
       Vasco Vítor`,
-    stems: `Abrant Alvar Amoreir Arrud Azinh Barroc Brand Cabr Camp Carvalh Cerej Cord Estrel Faj
-      Figueir Font Freix Gouv Junq Lour Macied Marmel Mour Nog Oliv Penh Pinh Queir Ribeir Salg
-      Seix Sobr Tavar Teix Vasc`,
-    endings: "al ais ado edo eiro eira elas elo inho osa ões ela ota anha ães ares",
+    stems: `Abrunh Alfarr Amial Arrud Azinh Barroc Brej Cabeç Canel Cardal Cerej Codess Espinh Estev
+      Faj Fontel Freix Giest Lagar Lamar Macied Marmel Medronh Moit Penh Ramalh Sabug Seix Sout Taip
+      Toj Valad Varz Vinh Zimbr`,
+    endings: "al ais ado edo eiro eira elas elo inho osa oso ela ota ares eda ido",
   },
   {
     countries: "France",
     first: `Adrien Alexis Amine Antoine Bastien Clément Corentin Enzo Étienne Florian Hugo Ibrahim
       Ilyes Jules Kévin Léo Loïc Malik Mathis Maxence Moussa Nolan Quentin Rayan Rémi Théo Yanis`,
-    stems: `Aubr Bazil Beauch Bouss Brég Chab Chauv Cord Delv Dorv Duch Ferr Font Gaud Gir Jouv Lach
-      Lavr Marc Montr Nog Pell Perr Quér Roch Sauv Tess Vaud Vern Vill`,
+    stems: `Aubr Bazil Beauch Bouss Brég Chabr Chauv Corb Delv Dorv Duch Fevr Font Gaud Gerv Jouv
+      Lach Lavr Malr Montr Nog Pell Pluv Quér Rouv Sauv Tourn Vaud Vern Viss`,
     endings: "ac ain al and ard aud eau elin enay erie et ier ignon illon ot oux",
   },
   {
@@ -50,8 +50,8 @@ export const NAME_PARTS: NameParts[] = [
     first: `Alessio Andrea Cristian Daniele Davide Edoardo Elia Emanuele Enrico Fabio Federico Filippo
       Giacomo Giulio Lorenzo Luca Marco Matteo Mattia Michele Nicolò Pietro Riccardo Samuele Simone
       Stefano Tommaso`,
-    stems: `Alban Bald Bertol Borgh Brun Camp Cant Castagn Cerv Corb Dalm Fabr Falc Fontan Gall Ghil
-      Lanz Malv Marz Mont Orl Pagl Pedr Rav Ross Salv Scarp Tosc Vent Zamb`,
+    stems: `Alban Bard Bertaz Borgh Brusc Camp Cant Castr Cerv Corb Dalm Fasc Fald Fontan Garb Ghil
+      Lanz Malv Marz Morb Orn Pagl Pedr Rav Rond Salv Scarp Tosc Vent Zand`,
     endings: "acci agli aldi ardi aro asso ati elli eri esi etti ini olo oni otti ucci",
   },
   {
@@ -67,8 +67,8 @@ export const NAME_PARTS: NameParts[] = [
     countries: "Netherlands, Belgium",
     first: `Arne Bas Bram Daan Dries Floris Gijs Jasper Jelle Jens Joris Koen Lars Lowie Luuk Maarten
       Mats Milan Niels Pim Ruben Sem Senne Stijn Teun Thijs Wout`,
-    stems: `Akker Berken Boven Dijk Duin Eiken Elzen Groene Haver Heide Hooge Kool Linde Molen Nieuw
-      Noord Ooster Over Riet Rozen Steen Veen Water Wester Wilgen Zand Zuider`,
+    stems: `Akker Berken Boven Dijk Duin Eiken Elzen Groene Haver Heide Hooge Kool Linde Molen Mast
+      Noord Olm Over Riet Rozen Steen Veen Water Weide Wilgen Zand Zuider`,
     endings: "beek boom broek burg daal donk gaard hoek horst hout hoven huis kamp laar man veld",
   },
   {

@@ -114,7 +114,10 @@ export function tellMatch(universe: Universe, fixture: Fixture): MatchStory {
       ...times("dismissal", Number(dice.chance(0.06)), 0.35),
       ...times("disallowedGoal", Number(dice.chance(0.12)), 0.05),
       ...times("missedPenalty", Number(dice.chance(0.03)), 0.1),
-      ...times("substitution", dice.integer(3, 5), 0.58),
+      // Changes are made in three stoppages, the first two of which may bring on a pair.
+      ...times("substitution", 3, 0.6).flatMap((change, index) =>
+        index < 2 && dice.chance(0.6) ? [change, change] : [change],
+      ),
     ];
   });
   plan.push(...outcome.goals.map((goal): Planned => ({ kind: "goal", ...goal })));

@@ -6,7 +6,14 @@ import type { Genesis } from "../dice";
 import { found, memoize, range } from "../lookup";
 import { Calendar } from "./calendar";
 import { CupSchedule } from "./cup-schedule";
-import { type Cup, CUPS, STEPS_PER_CUP_SEASON } from "./cups";
+import {
+  CHAMPIONS_LEAGUE,
+  type Cup,
+  CUPS,
+  EUROPA_LEAGUE,
+  STEPS_PER_CUP_SEASON,
+  SUPER_CUP,
+} from "./cups";
 import type { Fixture } from "./fixture";
 import { LeagueSchedule } from "./league-schedule";
 
@@ -44,6 +51,16 @@ export function tablePlans(competition: Competition): TablePlan[] {
     clubs,
     describe: (rank) => (rank <= qualifiers ? `Promotion - ${competition.name} (Play Offs)` : null),
   }));
+}
+
+export function mayEnter(competition: Competition, club: Club): boolean {
+  const formats =
+    competition === SUPER_CUP.competition
+      ? [CHAMPIONS_LEAGUE, EUROPA_LEAGUE]
+      : [formatOf(competition)];
+  return formats
+    .flatMap((format) => tablePlans(format.competition))
+    .some(({ clubs }) => clubs.includes(club));
 }
 
 /** Every competition's fixtures, season by season, worked out when first asked for. */
