@@ -26,3 +26,15 @@ export async function listenForAlerts(server: TestServer) {
     return page.items;
   };
 }
+
+/** Makes the provider give these items to every request whose path and query start with `path`. */
+export function answer(server: TestServer, path: string, items: unknown[]) {
+  server.standIn.fail(() => Response.json({ errors: [], response: items }), { path });
+}
+
+/** The items that the provider would give for a request now. */
+export async function askProvider({ standIn }: TestServer, path: string) {
+  const headers = { "x-apisports-key": standIn.providerKey };
+  const reply = await fetch(standIn.providerUrl + path, { headers });
+  return ((await reply.json()) as { response: object[] }).response;
+}

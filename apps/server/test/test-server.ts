@@ -116,6 +116,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     /** Calls the API as a guest. */
     call: createCaller(() => running.url),
 
+    createJobs: () => running.createJobs(),
     runDueJobs,
 
     /** The same, with the provider asked for everything, so that no clock has to be moved. */

@@ -61,33 +61,15 @@ async function storeProfiles(db: Database, profiles: TeamProfileReport[]): Promi
   return rows.length > 0;
 }
 
-async function teamsWithMatches(
+async function replaceEntrants(
   db: Database,
-  { competitionId, season }: Season,
-): Promise<string[]> {
-  const matches = await db
-    .selectFrom("matches")
-    .select(["homeTeamId", "awayTeamId"])
-    .where("competitionId", "=", competitionId)
-    .where("season", "=", season)
-    .execute();
-  return matches.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]);
-}
-
-/** The matches decide who takes part only as a last resort: play-offs bring in other divisions. */
-export async function storeEntrants(
-  db: Database,
-  season: Season,
-  profiles: TeamProfileReport[],
+  competitionId: string,
+  teamIds: string[],
 ): Promise<boolean> {
-  const { competitionId } = season;
-  const profilesChanged = await storeProfiles(db, profiles);
-  const entrants = new Set(
-    profiles.length > 0 ? profiles.map(({ id }) => id) : await teamsWithMatches(db, season),
-  );
+  const entrants = new Set(teamIds);
   const stored = await readEntrantIds(db, competitionId);
   const same = stored.length === entrants.size && stored.every((teamId) => entrants.has(teamId));
-  if (same || entrants.size === 0) return profilesChanged;
+  if (same || entrants.size === 0) return false;
 
   await db.deleteFrom("entrants").where("competitionId", "=", competitionId).execute();
   await db
@@ -95,4 +77,30 @@ export async function storeEntrants(
     .values([...entrants].map((teamId) => ({ competitionId, teamId })))
     .execute();
   return true;
+}
+
+export async function storeEntrants(
+  db: Database,
+  competitionId: string,
+  profiles: TeamProfileReport[],
+): Promise<boolean> {
+  const profilesChanged = await storeProfiles(db, profiles);
+  const teamIds = profiles.map(({ id }) => id);
+  return (await replaceEntrants(db, competitionId, teamIds)) || profilesChanged;
+}
+
+/** The matches decide who takes part only as a last resort: play-offs bring in other divisions. */
+export async function inferEntrants(
+  db: Database,
+  { competitionId, season }: Season,
+): Promise<boolean> {
+  if ((await readEntrantIds(db, competitionId)).length > 0) return false;
+  const matches = await db
+    .selectFrom("matches")
+    .select(["homeTeamId", "awayTeamId"])
+    .where("competitionId", "=", competitionId)
+    .where("season", "=", season)
+    .execute();
+  const teamIds = matches.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]);
+  return replaceEntrants(db, competitionId, teamIds);
 }

@@ -23,7 +23,7 @@ import {
   wireTeamProfile,
 } from "./wire/catalog";
 import { ProviderError } from "./wire/envelope";
-import { wireMatch } from "./wire/match";
+import { wireLeagueOfMatch, wireMatch } from "./wire/match";
 import { wireTransfers } from "./wire/transfers";
 
 export const MAX_IDS_PER_REQUEST = 20;
@@ -34,6 +34,12 @@ const competitionIds = new Set<string>(supportedCompetitions.map(({ id }) => id)
 
 function isSupported({ competitionId }: { competitionId: string }): boolean {
   return competitionIds.has(competitionId);
+}
+
+/** A day's list has over a thousand matches that are not worth reading. */
+function isWanted(match: unknown): boolean {
+  const league = wireLeagueOfMatch.safeParse(match);
+  return !league.success || competitionIds.has(league.data);
 }
 
 function inSeason({ competitionId, season }: Season): string {
@@ -65,6 +71,11 @@ export class Provider {
 
   matchDetails(matchIds: string[]): Promise<MatchReport[]> {
     return this.matches(`/fixtures?ids=${matchIds.join("-")}`);
+  }
+
+  /** `day` is a UTC date, as in "2026-03-14". */
+  matchesOn(day: string): Promise<MatchReport[]> {
+    return this.matches(`/fixtures?date=${day}`);
   }
 
   seasonMatches(season: Season): Promise<MatchReport[]> {
@@ -108,7 +119,8 @@ export class Provider {
   }
 
   private async matches(path: string): Promise<MatchReport[]> {
-    return (await this.read(path, wireMatch)).filter(isSupported);
+    const { items } = await this.get(path, this.signal);
+    return this.parse(path, items.filter(isWanted), wireMatch);
   }
 
   private async read<Report>(path: string, schema: z.ZodType<Report>): Promise<Report[]> {

@@ -36,10 +36,10 @@ export function liveScoresJob(polling: Polling): Job {
     await polling.writeMatches(reports, { askedAt, isList: false });
 
     // Once an outage is over, the other jobs' failures during it say nothing.
-    if (failures.live > 0) Object.assign(failures, { live: 0, details: 0, fixtures: 0 });
+    if (failures.live > 0) Object.assign(failures, { live: 0, details: 0, lists: 0 });
     const isShort = pace.liveInterval > settings.provider.pollInterval;
     saving = isShort && reports.length === 0 && !(await isKickoffNear(polling));
-    const restWorks = failures.details < 2 && failures.fixtures < 3;
+    const restWorks = failures.details < 2 && failures.lists < 3;
     await recordFreshness(db, {
       updatedAt: now(),
       trustedUntil: restWorks ? now() + interval() + GRACE : null,

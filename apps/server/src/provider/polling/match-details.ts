@@ -3,7 +3,7 @@ import { inBatches } from "../../database/batches";
 import type { Job } from "../../jobs/job";
 import { inPlayStatuses, isInPlay } from "../../matches/match-state";
 import type { MatchRow } from "../../matches/tables";
-import { MAX_IDS_PER_REQUEST } from "../provider";
+import { MAX_IDS_PER_REQUEST, type Provider } from "../provider";
 import type { MatchReport } from "../reports";
 import { ProviderError } from "../wire/envelope";
 import { backedOff, type Polling } from "./polling";
@@ -59,12 +59,12 @@ function withLiveScore(report: MatchReport, live: MatchReport | undefined): Matc
 
 export async function fetchDetails(
   polling: Polling,
+  provider: Provider,
   matchIds: string[],
-  signal: AbortSignal,
 ): Promise<void> {
   const { db, now } = polling.context;
   const askedAt = now();
-  const reports = await polling.provider(signal).matchDetails(matchIds);
+  const reports = await provider.matchDetails(matchIds);
   await polling.writeMatches(
     reports.map((report) => withLiveScore(report, polling.inPlay.get(report.id))),
     { askedAt, isList: false },
@@ -87,7 +87,7 @@ export function matchDetailsJob(polling: Polling): Job {
     async run(signal) {
       try {
         await inBatches(await dueMatchIds(polling), MAX_IDS_PER_REQUEST, (matchIds) =>
-          fetchDetails(polling, matchIds, signal),
+          fetchDetails(polling, polling.provider(signal), matchIds),
         );
         failures.details = 0;
       } catch (err) {

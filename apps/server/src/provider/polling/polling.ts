@@ -16,7 +16,7 @@ export interface Polling {
   /** The matches in the latest live reply; none if that poll failed. */
   inPlay: Map<string, MatchReport>;
   /** How many requests in a row have failed. */
-  failures: { live: number; details: number; fixtures: number };
+  failures: { live: number; details: number; lists: number };
 }
 
 export function startPolling(context: Context): Polling {
@@ -28,7 +28,7 @@ export function startPolling(context: Context): Polling {
     provider: (signal) => new Provider(get, context.log, signal),
     writeMatches: createMatchWriter(context),
     inPlay: new Map(),
-    failures: { live: 0, details: 0, fixtures: 0 },
+    failures: { live: 0, details: 0, lists: 0 },
   };
 }
 

@@ -3,15 +3,36 @@ import { MINUTE, SECOND } from "@football/domain/time";
 import type { Topic } from "../../database/changes";
 import type { Job } from "../../jobs/job";
 import { recordImportProgress } from "../health";
+import type { Provider } from "../provider";
 import { dueSubjects, postpone } from "../schedule";
 import { ProviderError } from "../wire/envelope";
+import * as catalog from "./catalog-refreshes";
+import * as matches from "./match-refreshes";
 import { backedOff, type Polling } from "./polling";
-import { listRefreshes, type Refresh } from "./refreshes";
+import type { Refresh, Subjects } from "./refresh";
+
+/** Everything but live scores and the watched matches, in the order that a fan would miss it. */
+const refreshes = [
+  catalog.seasons,
+  catalog.teams,
+  matches.today,
+  catalog.standings,
+  matches.fixtures,
+  matches.nearDetails,
+  catalog.squads,
+  matches.absences,
+  catalog.awaitedTransfers,
+  matches.earlierResults,
+  catalog.profiles,
+  matches.pastDetails,
+  matches.meetings,
+  catalog.transfers,
+];
 
 /** A longer run gives way, so that the next can start again from what matters most. */
 const LONGEST_RUN = MINUTE;
 /** Each announcement empties caches and restarts derived work, so they are gathered. */
-const CHECKPOINT_INTERVAL = 2 * SECOND;
+const CHECKPOINT_INTERVAL = 10 * SECOND;
 const OUTAGES_BEFORE_STOPPING = 3;
 const TICKS_BEFORE_RETRY = { outage: 6, request: 120 };
 
@@ -28,8 +49,9 @@ class RefreshRun {
 
   constructor(private readonly polling: Polling) {}
 
-  async run(refreshes: Refresh[]): Promise<void> {
-    for (const [index, refresh] of refreshes.entries()) {
+  async run(provider: Provider): Promise<void> {
+    for (const [index, describe] of refreshes.entries()) {
+      const refresh = describe(this.polling, provider);
       const due = await this.#dueFor(refresh);
       const progress = (done: number): number =>
         this.#isComplete ? (index + done / due.length) / refreshes.length : 0;
@@ -56,28 +78,30 @@ class RefreshRun {
     return dueSubjects(db, kind, await subjects(), now());
   }
 
-  #mayAsk({ isBackfill }: Refresh): boolean {
+  #mayAsk({ priority }: Refresh): boolean {
     const { pace, failures } = this.polling;
     this.isCutShort ||= performance.now() > this.#deadline;
     if (this.isCutShort || failures.live > 0) return false;
-    return this.outages < OUTAGES_BEFORE_STOPPING && (!isBackfill || pace.allowsBackfill);
+    return (
+      this.outages < OUTAGES_BEFORE_STOPPING && (priority !== "backfill" || pace.allowsBackfill)
+    );
   }
 
-  async #ask(refresh: Refresh, subjects: [string, ...string[]]): Promise<void> {
+  async #ask(refresh: Refresh, subjects: Subjects): Promise<void> {
     const { context, pace, failures } = this.polling;
-    const isSchedule = refresh.kind === "seasons" || refresh.kind === "fixtures";
+    const isEssential = refresh.priority === "essential";
     try {
       this.#changed.push(...((await refresh.run(subjects)) ?? []));
       this.#done.push(...subjects);
       this.outages = 0;
-      if (isSchedule) failures.fixtures = 0;
+      if (isEssential) failures.lists = 0;
     } catch (err) {
       if (!(err instanceof ProviderError)) {
         await context.changes.announce(...this.#changed);
         throw err;
       }
       context.log.warn({ err, kind: refresh.kind, subjects }, "a refresh failed");
-      if (isSchedule) failures.fixtures += 1;
+      if (isEssential) failures.lists += 1;
       if (err.kind === "outage") {
         this.outages += 1;
         this.#isComplete = false;
@@ -107,7 +131,7 @@ export function refreshJob(polling: Polling): Job {
     async run(signal) {
       if (polling.failures.live > 0) return;
       latest = new RefreshRun(polling);
-      await latest.run(listRefreshes(polling, signal));
+      await latest.run(polling.provider(signal));
     },
   };
 }

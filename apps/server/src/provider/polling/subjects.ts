@@ -7,6 +7,7 @@ import { groupBy } from "../../database/rows";
 import { inPlayStatuses } from "../../matches/match-state";
 import type { MatchRow } from "../../matches/tables";
 import type { Season } from "../reports";
+import { seasonSubject } from "../schedule";
 import { WATCHED_FOR } from "./match-details";
 
 /** The forecast learns from these. */
@@ -14,8 +15,16 @@ const EARLIER_SEASONS = 2;
 /** Reaches across the summer break, for the lineups that a probable XI is drawn from. */
 const RECENT_PAST = 150 * DAY;
 
+export async function currentSeasons({ db }: DataContext): Promise<string[]> {
+  return (await readSeasons(db)).map(seasonSubject);
+}
+
+/** Only of competitions that have teams this season. */
 export async function earlierSeasons({ db }: DataContext): Promise<Season[]> {
-  const current = await readSeasons(db);
+  const entered = await db.selectFrom("entrants").select("competitionId").distinct().execute();
+  const current = (await readSeasons(db)).filter((season) =>
+    entered.some(({ competitionId }) => competitionId === season.competitionId),
+  );
   return Array.from({ length: EARLIER_SEASONS }, (_, index) =>
     current.map(({ competitionId, season }) => ({
       competitionId,

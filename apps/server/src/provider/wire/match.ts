@@ -88,3 +88,7 @@ export const wireMatch = fixture.transform((wire): MatchReport => {
     details: readDetails(wire, [teams.home.id, teams.away.id]),
   };
 });
+
+export const wireLeagueOfMatch = z
+  .object({ league: z.object({ id }) })
+  .transform(({ league }) => league.id);

@@ -1,0 +1,120 @@
+import { DAY, HOUR } from "@football/domain/time";
+import { hasStandings, storeSeasons } from "../../catalog/seasons";
+import { storeStandings } from "../../catalog/standings";
+import { storePlayerProfiles, storeSquad } from "../../catalog/store-players";
+import { addUnknownTeams, storeEntrants } from "../../catalog/store-teams";
+import { teamsAwaitingTransfers } from "../../rumors/awaited-transfers";
+import { storeTransfers } from "../../rumors/transfers";
+import type { Provider } from "../provider";
+import { seasonIn } from "../schedule";
+import { ProviderError } from "../wire/envelope";
+import type { Polling } from "./polling";
+import { type Refresh, store } from "./refresh";
+import { currentSeasons, currentTeams } from "./subjects";
+
+const TRANSFERS_KEPT_FOR = 400 * DAY;
+const MAX_AWAITED_TEAMS = 40;
+
+export function seasons({ context: { db }, pace }: Polling, provider: Provider): Refresh {
+  return {
+    kind: "seasons",
+    period: 720 * pace.tick,
+    priority: "essential",
+    subjects: async () => ["current"],
+    async run() {
+      const reports = await provider.seasons();
+      if (reports.length === 0) throw new ProviderError("outage", "No season is current.");
+      return store(db, "catalog", (trx) => storeSeasons(trx, reports));
+    },
+  };
+}
+
+export function teams({ context, pace }: Polling, provider: Provider): Refresh {
+  return {
+    kind: "teams",
+    period: 720 * pace.tick,
+    priority: "normal",
+    subjects: () => currentSeasons(context),
+    async run([subject]) {
+      const season = seasonIn(subject);
+      const reports = await provider.teams(season);
+      return store(context.db, "catalog", (trx) =>
+        storeEntrants(trx, season.competitionId, reports),
+      );
+    },
+  };
+}
+
+export function standings({ context, pace }: Polling, provider: Provider): Refresh {
+  const { db } = context;
+  return {
+    kind: "standings",
+    period: 120 * pace.tick,
+    priority: "normal",
+    subjects: async () =>
+      (await currentSeasons(context)).filter((each) => hasStandings(seasonIn(each).competitionId)),
+    async run([subject]) {
+      const season = seasonIn(subject);
+      const rows = await provider.standings(season);
+      const named = rows.map(({ team }) => ({ ...team, competitionId: season.competitionId }));
+      return [
+        ...(await store(db, "catalog", (trx) => addUnknownTeams(trx, named))),
+        ...(await store(db, "standings", (trx) => storeStandings(trx, season, rows))),
+      ];
+    },
+  };
+}
+
+export function squads({ context }: Polling, provider: Provider): Refresh {
+  return {
+    kind: "squads",
+    period: 2 * DAY,
+    priority: "backfill",
+    subjects: async () => [...(await currentTeams(context)).keys()],
+    async run([teamId]) {
+      const squad = await provider.squad(teamId);
+      return store(context.db, "catalog", (trx) => storeSquad(trx, teamId, squad, context.now()));
+    },
+  };
+}
+
+/** Full names and nationalities, which squads lack. */
+export function profiles({ context }: Polling, provider: Provider): Refresh {
+  return {
+    kind: "profiles",
+    period: 7 * DAY,
+    priority: "backfill",
+    subjects: async () =>
+      [...(await currentTeams(context))].map(([teamId, { season }]) => `${teamId}/${season}`),
+    async run([subject]) {
+      const [teamId = "", season = ""] = subject.split("/");
+      const reports = await provider.playerProfiles(teamId, season);
+      return store(context.db, "catalog", (trx) => storePlayerProfiles(trx, reports));
+    },
+  };
+}
+
+export function transfers({ context }: Polling, provider: Provider): Refresh {
+  return {
+    kind: "transfers",
+    period: 7 * DAY,
+    priority: "backfill",
+    subjects: async () => [...(await currentTeams(context)).keys()],
+    async run([teamId]) {
+      const since = context.now() - TRANSFERS_KEPT_FOR;
+      const recent = (await provider.transfers(teamId)).filter(({ date }) => date > since);
+      return store(context.db, "rumors", (trx) => storeTransfers(trx, recent));
+    },
+  };
+}
+
+/** Clubs with an open rumor are asked more often, so a done deal is confirmed the same day. */
+export function awaitedTransfers(polling: Polling, provider: Provider): Refresh {
+  return {
+    ...transfers(polling, provider),
+    kind: "awaited-transfers",
+    period: Math.min(720 * polling.pace.tick, 6 * HOUR),
+    subjects: async () =>
+      (await teamsAwaitingTransfers(polling.context)).slice(0, MAX_AWAITED_TEAMS),
+  };
+}
