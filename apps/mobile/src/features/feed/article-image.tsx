@@ -1,11 +1,10 @@
 import type { Article } from "@football/domain/api/news";
 import { TeamBadge } from "@football/ui/avatar";
 import { Icon } from "@football/ui/icon";
+import { RemoteImage } from "@football/ui/remote-image";
 import { Row, type StackProps } from "@football/ui/stack";
-import { Image } from "expo-image";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
 
 interface ArticleImageProps extends Omit<StackProps, "children"> {
   article: Article;
@@ -28,15 +27,7 @@ export function ArticleImage({ article, large = false, ...frame }: ArticleImageP
       {...frame}
     >
       {pictured ? (
-        <Image
-          source={imageUrl}
-          recyclingKey={imageUrl}
-          accessibilityLabel=""
-          priority={large ? "high" : "normal"}
-          contentFit="cover"
-          style={StyleSheet.absoluteFill}
-          onError={() => setFailedUrl(imageUrl)}
-        />
+        <RemoteImage url={imageUrl} fit="cover" onError={() => setFailedUrl(imageUrl)} />
       ) : badges.length > 0 ? (
         badges.map(({ id, name, badgeUrl }) => (
           <TeamBadge key={id} name={name} imageUrl={badgeUrl} size={large ? 72 : 42} />

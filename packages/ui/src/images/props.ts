@@ -1,0 +1,5 @@
+export interface RemoteImageProps {
+  url: string;
+  fit: "cover" | "contain";
+  onError: () => void;
+}

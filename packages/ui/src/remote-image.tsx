@@ -1,0 +1,2 @@
+/** A decorative picture that fills its parent. */
+export { RemoteImage } from "./images/image";
