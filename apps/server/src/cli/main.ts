@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { addDatabaseCommands } from "../database/commands";
 import { addNewsCommands } from "../news/commands";
 import { OperatorError } from "../operator-error";
 import { startServer } from "../server";
@@ -21,6 +22,7 @@ program
 
 addReplayCommand(program);
 addNewsCommands(program);
+addDatabaseCommands(program);
 
 try {
   await program.parseAsync();
