@@ -14,6 +14,7 @@ import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
 import { useBack } from "../../navigation/use-back";
 import { FollowButton } from "../follows/follow-button";
+import { TeamsByCompetition } from "../follows/teams-by-competition";
 import { playerTarget, teamTarget } from "../follows/use-follows";
 import { SearchField } from "../follows/search-field";
 import { openPlayer, openTeam } from "../teams/open-team";
@@ -78,7 +79,7 @@ export function SearchScreen(): ReactNode {
       <Column paddingHorizontal="$lg" paddingBottom="$sm">
         <SearchField label={t("search.label")} value={text} onChange={setText} />
       </Column>
-      {text.trim() ? <Found text={text.trim()} /> : null}
+      {text.trim() ? <Found text={text.trim()} /> : <TeamsByCompetition />}
     </Screen>
   );
 }
