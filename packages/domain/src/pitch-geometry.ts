@@ -21,7 +21,7 @@ export interface HalfPitch {
 export const MARKS_HEIGHT = 9;
 export const NAME_HEIGHT = 28;
 
-const TOUCHLINE_GAP = 3;
+const TOUCHLINE_GAP = 4;
 const END_GAP = 8;
 const ROW_GAP = 2;
 const CELL_GAP = 2;

@@ -10,8 +10,9 @@ export type DrawnKit = Record<keyof Kit, DrawnShirt>;
 const WHITE = "#ffffff";
 const BLACK = "#000000";
 const SPARE_OUTFIELD = [WHITE, "#1b2431", "#d6282f"];
-const SPARE_GOALKEEPER = ["#f5c400", "#d65fd0", "#35c8e0", "#1b2431", "#f76b15"];
+const SPARE_GOALKEEPER = ["#f5c400", "#35c8e0", "#9b2fb5", "#1b2431", "#ff9ec4", "#ffffff"];
 const READABLE_CONTRAST = 4.5;
+const MID_TONE_CONTRAST = 3.2;
 /** Below this distance two shirts read as one at a glance. Black to white is about 765. */
 export const DISTINCT_DISTANCE = 170;
 
@@ -41,10 +42,19 @@ export function colourDistance(a: string, b: string): number {
   );
 }
 
+/** White digits are the more legible on a mid tone, so it is shaded until they pass. */
+function shadedForWhite(colour: string): string {
+  const ratio = contrast(WHITE, colour);
+  if (ratio < MID_TONE_CONTRAST || ratio >= READABLE_CONTRAST) return colour;
+  const darker = channels(colour).map((channel) => Math.floor(channel * 0.96));
+  return shadedForWhite(`#${darker.map((c) => c.toString(16).padStart(2, "0")).join("")}`);
+}
+
 function dress(reported: Shirt | null | undefined, spares: string[], worn: string[]): DrawnShirt {
   const standsOut = (colour: string): boolean =>
     worn.every((other) => colourDistance(colour, other) >= DISTINCT_DISTANCE);
-  const own = reported && standsOut(reported.colour) ? reported : undefined;
+  const shaded = reported && { ...reported, colour: shadedForWhite(reported.colour) };
+  const own = shaded && standsOut(shaded.colour) ? shaded : undefined;
   const colour = own?.colour ?? spares.find(standsOut) ?? spares[0]!;
   const numberColour = [own?.numberColour ?? WHITE, WHITE].find(
     (choice) => contrast(choice, colour) >= READABLE_CONTRAST,
@@ -60,7 +70,7 @@ export function distinctKits(home?: Kit, away?: Kit): { home: DrawnKit; away: Dr
   const awayShirt = dress(away?.outfield, SPARE_OUTFIELD, [homeShirt.colour]);
   const outfield = [homeShirt.colour, awayShirt.colour];
   const homeKeeper = dress(home?.goalkeeper, SPARE_GOALKEEPER, outfield);
-  const awayKeeper = dress(away?.goalkeeper, SPARE_GOALKEEPER, outfield);
+  const awayKeeper = dress(away?.goalkeeper, SPARE_GOALKEEPER, [...outfield, homeKeeper.colour]);
   return {
     home: { outfield: homeShirt, goalkeeper: homeKeeper },
     away: { outfield: awayShirt, goalkeeper: awayKeeper },

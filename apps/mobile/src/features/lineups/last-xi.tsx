@@ -1,51 +1,10 @@
 import { useLastLineup } from "@football/client/lineups";
 import type { TeamSummary } from "@football/domain/api/catalog";
-import type { LastLineup } from "@football/domain/api/lineups";
-import { distinctKits } from "@football/domain/shirt-colours";
-import { Button } from "@football/ui/button";
-import { SectionTitle } from "@football/ui/section-title";
-import { Column } from "@football/ui/stack";
-import { Text } from "@football/ui/text";
-import { router } from "expo-router";
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { useFormat } from "../../i18n/use-format";
-import { useNames } from "../../i18n/use-names";
-import { Elevens } from "./elevens";
-import { usePlayerSheet } from "./player-sheet";
-import type { Side } from "./sides";
-import { usePrefersList } from "./use-prefers-list";
-
-function LastEleven({ team, last }: { team: TeamSummary; last: LastLineup }): ReactNode {
-  const { t } = useTranslation("lineups");
-  const { lineup } = last;
-  const opponent = useNames().team(last.opponent);
-  const day = useFormat().day(last.kickoff);
-  const kit = distinctKits(lineup.kit).home;
-  const sides: Side[] = [{ team, end: "bottom", kit, lineup, eleven: lineup }];
-  const { open, sheet } = usePlayerSheet(sides);
-  return (
-    <Column gap="$md">
-      <Column>
-        <SectionTitle title={t("last.title")} />
-        <Text variant="caption" muted>
-          {t("last.against", { opponent, day })}
-        </Text>
-      </Column>
-      <Elevens sides={sides} asList={usePrefersList()} onOpen={open} />
-      <Button
-        variant="outline"
-        role="link"
-        label={t("last.open")}
-        onPress={() => router.push(`/match/${lineup.matchId}?tab=lineups`)}
-      />
-      {sheet}
-    </Column>
-  );
-}
+import { type ReactNode, Suspense } from "react";
+import { LastEleven } from "./load";
 
 /** A titled section of the Team screen, left out until the team has a lineup to show. */
 export function LastXi({ team }: { team: TeamSummary }): ReactNode {
   const last = useLastLineup(team.id).data?.last;
-  return last ? <LastEleven team={team} last={last} /> : null;
+  return <Suspense>{last && <LastEleven team={team} last={last} />}</Suspense>;
 }

@@ -14,10 +14,17 @@ interface MarkProps extends StackProps {
   text?: string | number;
   ink?: string;
   fill?: string;
+  outlined?: boolean;
+}
+
+interface PlayerMarkProps {
+  player: ShownPlayer;
+  /** Drops ornaments, where two marks share a narrow place. */
+  tight?: boolean;
 }
 
 /** A small pill with a glyph, a few characters or both. */
-export function Mark({ text, ink, fill, children, ...frame }: MarkProps): ReactNode {
+export function Mark({ text, ink, fill, outlined, children, ...frame }: MarkProps): ReactNode {
   return (
     <Row
       height={MARK_SIZE}
@@ -25,7 +32,7 @@ export function Mark({ text, ink, fill, children, ...frame }: MarkProps): ReactN
       justifyContent="center"
       paddingHorizontal={String(text ?? "").length > 1 ? 3 : 1}
       borderRadius="$round"
-      boxShadow="0 1px 2px rgba(0,0,0,0.35)"
+      boxShadow={outlined ? `0 0 0 1px ${markColors.background}` : "0 1px 2px rgba(0,0,0,0.35)"}
       style={{ backgroundColor: fill ?? markColors.background }}
       {...frame}
     >
@@ -54,11 +61,12 @@ function ratingColours(rating: number): { fill: string; ink: string } {
 
 const blue = { fill: markColors.action, ink: markColors.onAction };
 
-export function RatingMark({ rating, best }: { rating: number; best?: boolean }): ReactNode {
+function RatingMark(props: { rating: number; best?: boolean; tight?: boolean }): ReactNode {
+  const { rating, best, tight } = props;
   const text = useRatingText()(rating);
   return (
     <Mark text={text} {...(best ? blue : ratingColours(Number(rating.toFixed(1))))}>
-      {best && <Star />}
+      {best && !tight && <Star />}
     </Mark>
   );
 }
@@ -73,18 +81,23 @@ export function DoubtMark(): ReactNode {
 
 export function CaptainMark(): ReactNode {
   const { t } = useTranslation("lineups");
-  return <Mark text={t("captainLetter")} fill={markColors.color} ink={markColors.background} />;
+  return (
+    <Mark outlined text={t("captainLetter")} fill={markColors.color} ink={markColors.background} />
+  );
 }
 
-export function SwapMark(props: { direction: "on" | "off"; minute: number }): ReactNode {
+/** When he left the pitch, or else when he came on. */
+export function SwapMark({ player, tight }: PlayerMarkProps): ReactNode {
+  const minute = player.offMinute ?? player.onMinute;
+  if (minute == null) return null;
   return (
-    <Mark text={`${props.minute}'`} paddingHorizontal={2}>
-      <SwapArrow direction={props.direction} />
+    <Mark text={tight ? minute : `${minute}'`} paddingHorizontal={2}>
+      <SwapArrow direction={player.offMinute == null ? "on" : "off"} />
     </Mark>
   );
 }
 
-export function CardMark({ player }: { player: ShownPlayer }): ReactNode {
+export function CardMark({ player }: PlayerMarkProps): ReactNode {
   const { yellowCards = 0, redCard = false } = player;
   if (yellowCards === 0 && !redCard) return null;
   return <Cards yellow={redCard ? yellowCards > 1 : true} red={redCard} />;
@@ -110,8 +123,9 @@ export function ScoringMarks(
 }
 
 /** The most telling of a player's rating, his doubt and his being new to the XI. */
-export function StandingMark({ player }: { player: ShownPlayer }): ReactNode {
-  if (player.rating != null) return <RatingMark rating={player.rating} best={player.bestPlayer} />;
+export function StandingMark({ player, tight }: PlayerMarkProps): ReactNode {
+  if (player.rating != null)
+    return <RatingMark rating={player.rating} best={player.bestPlayer} tight={tight} />;
   if (player.doubtful) return <DoubtMark />;
   return player.isNew ? <NewMark /> : null;
 }

@@ -21,7 +21,7 @@ function useExpectation({ status, detail, kickoff }: Match): string {
   const expected = Date.parse(kickoff) - USUAL_NOTICE;
   if (status === "postponed" || detail === "time_to_be_confirmed") return t("waiting.undated");
   if (now >= expected) return t("waiting.due");
-  return t("waiting.expected", { day: format.day(expected), time: format.time(expected) });
+  return t("waiting.expected", { time: format.time(expected) });
 }
 
 /** Says what is still missing, and when to expect it. Alone on the page it is an empty state. */

@@ -12,7 +12,8 @@ import type { ShownPlayer } from "./sides";
 import { usePlayerWords } from "./use-player-words";
 
 /** How far marks may stand out from each side of the disc. */
-const MARKS_REACH = 15;
+const MARKS_REACH = 16;
+const ROOM_FOR_TWO_MARKS = 66;
 
 interface PitchPlayerProps {
   player: ShownPlayer;
@@ -29,8 +30,9 @@ export function PitchPlayer(props: PitchPlayerProps): ReactNode {
   const words = usePlayerWords();
   const { lines, fontSize } = fitName(props.name, cell.width);
   const width = Math.min(cell.width, disc + 2 * MARKS_REACH);
+  const tight = width < ROOM_FOR_TWO_MARKS;
   const side = Math.max(0, (width - disc) / 2 - 9);
-  const middle = MARKS_HEIGHT + disc / 2 - 9;
+  const middle = MARKS_HEIGHT + disc / 2 - 10;
   return (
     <Column role="listitem" position="absolute" left={cell.x} top={cell.y}>
       <Pressable
@@ -46,24 +48,24 @@ export function PitchPlayer(props: PitchPlayerProps): ReactNode {
         <Column width={width} paddingTop={MARKS_HEIGHT} paddingBottom={3} alignItems="center">
           <PlayerDisc player={player} shirt={shirt} size={disc} edge={markColors.onNavy} />
           <Row position="absolute" top={0} left={0}>
-            {offMinute != null && <SwapMark direction="off" minute={offMinute} />}
-            {offMinute == null && onMinute != null && <SwapMark direction="on" minute={onMinute} />}
+            <SwapMark player={player} tight={tight} />
           </Row>
           <Row
             position="absolute"
             top={player.rating == null ? 4 : 0}
             right={player.rating == null ? side + 3 : 0}
           >
-            <StandingMark player={player} />
+            <StandingMark player={player} tight={tight && (offMinute ?? onMinute) != null} />
           </Row>
           <Row position="absolute" top={middle} left={side}>
             <CardMark player={player} />
           </Row>
           <Row position="absolute" top={middle} right={side}>
             {player.captain && <CaptainMark />}
+            <ScoringMarks assists={assists} />
           </Row>
           <Row position="absolute" bottom={1} right={Math.max(0, side - 2)}>
-            <ScoringMarks goals={goals} ownGoals={ownGoals} assists={assists} />
+            <ScoringMarks goals={goals} ownGoals={ownGoals} />
           </Row>
         </Column>
         {lines.map((line) => (

@@ -62,11 +62,12 @@ export function PlayerDisc({ player, shirt, size, edge }: PlayerDiscProps): Reac
       )}
       {pictured && number !== null && (
         <Mark
+          outlined
           text={number}
           fill={shirt.colour}
           ink={shirt.numberColour}
           position="absolute"
-          left={-7}
+          left={-6}
           bottom={-3}
           paddingHorizontal={1}
         />

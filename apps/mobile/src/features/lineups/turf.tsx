@@ -3,27 +3,26 @@ import { useColors } from "@football/ui/theme-provider";
 import type { ReactNode } from "react";
 import Svg, { G, Path, Rect } from "react-native-svg";
 
-const BORDER = 7;
 const STRIPES = 8;
-const CORNER = 9;
+const CORNER = 14;
 
-/** The lines of the top half. Boxes keep a real pitch's proportions to its width. */
+/** The lines of the top half, whose edges are the touchlines. Boxes keep their real proportions. */
 function markings({ width, height }: HalfPitch): string {
-  const [left, right, middle] = [BORDER, width - BORDER, width / 2];
-  const metre = Math.min(right - left, height) / 68;
+  const middle = width / 2;
+  const metre = Math.min(width, height) / 68;
   const box = (across: number, deep: number): string =>
-    `M${middle - (across * metre) / 2} ${BORDER}v${deep * metre}h${across * metre}v${-deep * metre}`;
+    `M${middle - (across * metre) / 2} 0v${deep * metre}h${across * metre}V0`;
   const radius = 9.15 * metre;
   const arc = (halfChord: number, y: number, sweep: number): string =>
     `M${middle - halfChord} ${y}a${radius} ${radius} 0 0 ${sweep} ${2 * halfChord} 0`;
   return [
-    `M${left} ${height}V${BORDER}H${right}V${height}Z`,
+    `M0 ${height}H${width}`,
     box(40.3, 16.5),
     box(18.3, 5.5),
-    arc(7.3 * metre, BORDER + 16.5 * metre, 0),
+    arc(7.3 * metre, 16.5 * metre, 0),
     arc(radius, height, 1),
-    `M${left + CORNER} ${BORDER}a${CORNER} ${CORNER} 0 0 1 ${-CORNER} ${CORNER}`,
-    `M${right - CORNER} ${BORDER}a${CORNER} ${CORNER} 0 0 0 ${CORNER} ${CORNER}`,
+    `M${CORNER} 0A${CORNER} ${CORNER} 0 0 1 0 ${CORNER}`,
+    `M${width - CORNER} 0A${CORNER} ${CORNER} 0 0 0 ${width} ${CORNER}`,
   ].join("");
 }
 
@@ -57,9 +56,9 @@ export function Turf({ half, end, board }: TurfProps): ReactNode {
           d={markings(half)}
           fill="none"
           stroke={colors.pitchLine}
-          strokeOpacity={0.7}
-          strokeWidth={1.5}
-          strokeDasharray={board ? "5 5" : undefined}
+          strokeOpacity={0.6}
+          strokeWidth={2}
+          strokeDasharray={board ? "6 6" : undefined}
         />
       </G>
     </Svg>

@@ -1,0 +1,4 @@
+export { LastEleven, MatchLineups } from "./parts";
+
+/** A phone has the whole app already. */
+export function preload(): void {}

@@ -1,0 +1,2 @@
+export { LastEleven } from "./last-eleven";
+export { MatchLineups } from "./match-lineups";
