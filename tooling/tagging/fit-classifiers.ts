@@ -1,6 +1,6 @@
 import { createModel, type Model, type Weights } from "@football/server/tagging/linear-model";
 import { link, linkTeams } from "@football/server/tagging/linker/link";
-import { readNameUsage, type NameCounts } from "@football/server/tagging/linker/name-usage";
+import type { NameUsage } from "@football/server/tagging/linker/name-usage";
 import { playerCandidates } from "@football/server/tagging/linker/player-evidence";
 import type { Reading } from "@football/server/tagging/linker/reading";
 import { teamCandidates } from "@football/server/tagging/linker/team-evidence";
@@ -38,9 +38,8 @@ function playerExamples(
 export function fitClassifiers(
   rows: readonly ArticleRow[],
   catalog: TaggingCatalog,
-  names: NameCounts,
+  usage: NameUsage,
 ): Learned["classifiers"] {
-  const usage = readNameUsage(names);
   const read = createReader(catalog, usage);
   const readAbbreviated = createReader(abbreviated(catalog, false), usage);
   const linked = rows.filter(({ teams, football, women }) => teams && football && !women);

@@ -2,6 +2,8 @@ import { BIAS, sigmoid, type Features, type Weights } from "@football/server/tag
 
 export interface Example {
   features: Features;
+  /** The size of each feature, where it is not simply present. */
+  values?: number[];
   positive: boolean;
   weight?: number;
 }
@@ -13,6 +15,7 @@ export interface Fitting {
   penaltyOf: (feature: string) => number;
   /** Rarer features are left out. */
   leastUses: number;
+  steps?: number;
 }
 
 const STEPS = 250;
@@ -31,11 +34,15 @@ export function fitLogistic(examples: readonly Example[], fitting: Fitting): Wei
     .map(([name]) => name);
   const names = [...new Set([BIAS, ...[...priorOf.keys(), ...frequent].sort()])];
   const indexOf = new Map(names.map((name, index) => [name, index]));
-  const rows = examples.map(({ features, positive, weight = 1 }) => ({
-    columns: Int32Array.from([0, ...features.flatMap((feature) => indexOf.get(feature) ?? [])]),
-    target: Number(positive),
-    weight,
-  }));
+  const rows = examples.map(({ features, values, positive, weight = 1 }) => {
+    const kept = [...features.keys()].filter((index) => indexOf.has(features[index]!));
+    return {
+      columns: Int32Array.from([0, ...kept.map((index) => indexOf.get(features[index]!)!)]),
+      sizes: Float64Array.from([1, ...kept.map((index) => values?.[index] ?? 1)]),
+      target: Number(positive),
+      weight,
+    };
+  });
   const penalties = Float64Array.from(names, (name) =>
     name === BIAS ? 0 : fitting.penaltyOf(name),
   );
@@ -43,13 +50,13 @@ export function fitLogistic(examples: readonly Example[], fitting: Fitting): Wei
   const weights = priors.slice();
   const squares = new Float64Array(names.length).fill(1);
 
-  for (let step = 0; step < STEPS; step++) {
+  for (let step = 0; step < (fitting.steps ?? STEPS); step++) {
     const slopes = weights.map((weight, column) => (weight - priors[column]!) * penalties[column]!);
-    for (const { columns, target, weight } of rows) {
+    for (const { columns, sizes, target, weight } of rows) {
       let score = 0;
-      for (const column of columns) score += weights[column]!;
+      for (let at = 0; at < columns.length; at++) score += weights[columns[at]!]! * sizes[at]!;
       const error = weight * (sigmoid(score) - target);
-      for (const column of columns) slopes[column]! += error;
+      for (let at = 0; at < columns.length; at++) slopes[columns[at]!]! += error * sizes[at]!;
     }
     slopes.forEach((slope, column) => {
       squares[column]! += slope * slope;

@@ -1,11 +1,13 @@
+import { readNameUsage } from "@football/server/tagging/linker/name-usage";
 import { createTagger } from "@football/server/tagging/tagger";
 import { Command } from "commander";
-import { readCorpus, type Corpus } from "../tagging/corpus";
+import { labelsFolder, readCorpus, type Corpus } from "../tagging/corpus";
 import { countNames } from "../tagging/count-names";
 import { fitClassifiers } from "../tagging/fit-classifiers";
 import { textOf, type ArticleRow } from "../tagging/material";
-import { labelsOf, scoreTags, type Outcome } from "../tagging/scores";
 import { saveWeights } from "../tagging/save-weights";
+import { labelsOf, scoreTags, type Outcome } from "../tagging/scores";
+import { fitLikeness, readStories, storyArticles } from "../tagging/stories";
 
 const FOLDS = 5;
 
@@ -15,13 +17,13 @@ function isLabelled({ category, football }: ArticleRow): boolean {
 
 /** Tags each labelled article with classifiers that did not see it: the figures to tune on. */
 export function crossValidate({ catalog, training }: Corpus): Outcome[] {
-  const names = countNames(training.map(textOf));
+  const usage = readNameUsage(countNames(training.map(textOf)));
   const rows = training.filter(isLabelled);
   return Array.from({ length: FOLDS }).flatMap((_, fold) => {
     const seen = rows.filter((_, index) => index % FOLDS !== fold);
     const tagger = createTagger(catalog, {
-      names,
-      classifiers: fitClassifiers(seen, catalog, names),
+      usage,
+      classifiers: fitClassifiers(seen, catalog, usage),
     });
     return rows
       .filter((_, index) => index % FOLDS === fold)
@@ -29,20 +31,28 @@ export function crossValidate({ catalog, training }: Corpus): Outcome[] {
   });
 }
 
-export async function run(args: string[]): Promise<void> {
-  const command = new Command("npm run train -- tagging")
-    .argument("<folder>", "holds articles/ and labelled/")
-    .option("--cross-validate", "print the measures and write nothing")
-    .parse(args, { from: "user" });
-  const corpus = readCorpus(command.processedArgs[0]);
-  if (command.opts().crossValidate) {
-    console.log(JSON.stringify(scoreTags(crossValidate(corpus)), null, 2));
-    return;
-  }
-  const names = countNames(corpus.training.map(textOf));
+function train({ catalog, training }: Corpus): void {
+  const names = countNames(training.map(textOf));
+  const usage = readNameUsage(names);
+  const classifiers = fitClassifiers(training.filter(isLabelled), catalog, usage);
   saveWeights("tagging/names", names);
-  saveWeights(
-    "tagging/classifiers",
-    fitClassifiers(corpus.training.filter(isLabelled), corpus.catalog, names),
-  );
+  saveWeights("tagging/classifiers", classifiers);
+
+  const stories = readStories(new URL("stories-train.tsv", labelsFolder));
+  const rows = training.filter(({ id }) => stories.has(id));
+  const articles = storyArticles(rows, createTagger(catalog, { usage, classifiers }));
+  saveWeights("stories/likeness", fitLikeness(articles, stories));
+}
+
+export async function run(args: string[]): Promise<void> {
+  await new Command("npm run train -- tagging")
+    .description("Retrains the tagger and the story index")
+    .argument("<folder>", "holds articles/ and labelled/")
+    .option("--cross-validate", "print the tagger's measures and write nothing")
+    .action((folder: string, options: { crossValidate?: boolean }) => {
+      const corpus = readCorpus(folder);
+      if (options.crossValidate) console.log(JSON.stringify(scoreTags(crossValidate(corpus))));
+      else train(corpus);
+    })
+    .parseAsync(args, { from: "user" });
 }

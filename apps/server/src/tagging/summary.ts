@@ -1,4 +1,5 @@
-import { nameKey } from "./words";
+import type { ArticleText } from "./types";
+import { keysOf, nameKey, wordsOf } from "./words";
 
 const LONGEST_SUMMARY = 360;
 /** A cut sentence with fewer words than this says nothing. */
@@ -59,4 +60,14 @@ export function summarise(title: string, text: string): string {
   if (first.length > LONGEST_SUMMARY) return closeFragment(first.slice(0, LONGEST_SUMMARY));
   const both = second === undefined ? first : `${first} ${second}`;
   return both.length <= LONGEST_SUMMARY ? both : first;
+}
+
+/** A model's summary cut to two sentences, or nothing if it brings in a name or figure of its own. */
+export function faithfulSummary(summary: string, { title, text }: ArticleText): string | undefined {
+  const source = new Set(keysOf(`${title} ${text}`));
+  const kept = summarise(title, summary);
+  const invents = wordsOf(kept).some(
+    ({ key, capital, gap }) => !source.has(key) && ((capital && gap !== "stop") || /^\d/.test(key)),
+  );
+  return invents || !kept || /https?:|www\./i.test(kept) ? undefined : kept;
 }

@@ -1,11 +1,12 @@
 import { createModel, type Model, type Weights } from "./linear-model";
 import { link, type Link } from "./linker/link";
-import { readNameUsage, type NameCounts, type NameUsage } from "./linker/name-usage";
+import { committedUsage, type NameUsage } from "./linker/name-usage";
 import { indexPlayers } from "./linker/player-names";
 import { read, type Reading } from "./linker/reading";
+import type { Range } from "./linker/spans";
 import { indexTeams } from "./linker/team-names";
 import classifierWeights from "./classifiers.weights.json" with { type: "json" };
-import nameCounts from "./names.weights.json" with { type: "json" };
+
 import { summarise } from "./summary";
 import { topicFeatures } from "./topic";
 import type { ArticleText, Mention, OtherName, Tagger, TaggingCatalog } from "./types";
@@ -14,11 +15,11 @@ export type ClassifierName = "team" | "player" | "football" | "women" | "transfe
 
 /** Everything that training produces. */
 export interface Learned {
-  names: NameCounts;
+  usage: NameUsage;
   classifiers: Record<ClassifierName, Weights>;
 }
 
-const committed: Learned = { names: nameCounts, classifiers: classifierWeights };
+const committed: Learned = { usage: committedUsage, classifiers: classifierWeights };
 
 export function createReader(
   catalog: TaggingCatalog,
@@ -29,18 +30,21 @@ export function createReader(
   return (article) => read(article, names, usage);
 }
 
-function placeOf({ words }: Reading, { from, to }: Link): Pick<Mention, "field" | "start" | "end"> {
+export function placeOf(
+  { words }: Reading,
+  { from, to }: Range,
+): Pick<Mention, "field" | "start" | "end"> {
   const { field = "title", start = 0 } = words[from] ?? {};
   return { field, start, end: words[to - 1]?.end ?? start };
 }
 
-function idsOf(mentions: readonly Mention[], kind: Mention["kind"]): string[] {
+export function idsOf(mentions: readonly Mention[], kind: Mention["kind"]): string[] {
   return [...new Set(mentions.filter((mention) => mention.kind === kind).map(({ id }) => id))];
 }
 
 /** The embedded AI step. Build a new one when the catalogue changes. */
 export function createTagger(catalog: TaggingCatalog, learned = committed): Tagger {
-  const readArticle = createReader(catalog, readNameUsage(learned.names));
+  const readArticle = createReader(catalog, learned.usage);
   const model = (name: ClassifierName): Model => createModel(learned.classifiers[name]);
   const linkModels = { team: model("team"), player: model("player") };
   const [isFootball, isWomen, isTransfer] = [model("football"), model("women"), model("transfer")];
@@ -53,15 +57,20 @@ export function createTagger(catalog: TaggingCatalog, learned = committed): Tagg
       const football = isFootball(topic) >= 0.5;
       const women = football && isWomen(topic) >= 0.5;
 
-      const mentions: Mention[] = [];
-      const otherNames: OtherName[] = [];
-      for (const each of football ? links : []) {
-        const { kind, id } = each;
-        const place = placeOf(reading, each);
-        if (id !== null && !women)
-          mentions.push({ kind: kind === "team" ? kind : "player", id, ...place });
-        else otherNames.push({ kind: kind === "player" ? "name" : kind, ...place });
-      }
+      const isTag = (each: Link): each is Link & Pick<Mention, "kind" | "id"> =>
+        each.id !== null && !women;
+      const named = football ? links : [];
+      const mentions = named.filter(isTag).map((each): Mention => {
+        const { kind, id, club } = each;
+        const detail = kind === "team" ? { national: !club } : { teamId: club?.id ?? null };
+        return { kind, id, ...placeOf(reading, each), ...detail };
+      });
+      const otherNames = named
+        .filter((each) => !isTag(each))
+        .map((each): OtherName => ({
+          kind: each.kind === "player" ? "name" : each.kind,
+          ...placeOf(reading, each),
+        }));
       return {
         teamIds: idsOf(mentions, "team"),
         playerIds: idsOf(mentions, "player"),

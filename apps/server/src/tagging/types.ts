@@ -40,10 +40,14 @@ export interface Mention {
   field: ArticleField;
   start: number;
   end: number;
+  /** For a team. */
+  national?: boolean;
+  /** For a player, his club in the catalogue. */
+  teamId?: string | null;
 }
 
 /** A name that gives no tag: a team outside the catalogue, a coach or official, or anyone else. */
-export interface OtherName extends Omit<Mention, "kind" | "id"> {
+export interface OtherName extends Pick<Mention, "field" | "start" | "end"> {
   kind: "team" | "coach" | "name";
 }
 

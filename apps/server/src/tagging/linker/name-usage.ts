@@ -1,5 +1,6 @@
 import { languages, type Language } from "@football/domain/languages";
 import { addTo } from "../multimap";
+import committedCounts from "../names.weights.json" with { type: "json" };
 import { wordSet } from "../words";
 
 /** What training counted in unlabelled articles. */
@@ -59,3 +60,5 @@ export function readNameUsage(counts: NameCounts): NameUsage {
     asSurname: (key) => surnameCounts.get(key) ?? 0,
   };
 }
+
+export const committedUsage = readNameUsage(committedCounts);

@@ -1,0 +1,99 @@
+import { DAY } from "@football/domain/time";
+import { byChannel, channels, type Channel, type Profile } from "./profile";
+import { Story } from "./story";
+
+/** An article joins no story whose articles are all further off than this. */
+export const STORY_WINDOW = 2 * DAY;
+
+// As if this many other stories had been seen, so that a new shelf does not find every term common.
+const ASSUMED_STORIES = 100;
+// One story in this many is as rare as a term gets.
+const RAREST = 300;
+// A term in more stories than this finds none of them, and walking its list would cost the most.
+const MOST_HOLDERS = 300;
+const CANDIDATES = 8;
+const pull: Record<Channel, number> = {
+  team: 3,
+  player: 3,
+  name: 2,
+  word: 0.7,
+  phrase: 0.5,
+  cue: 0,
+};
+
+export function distanceTo(story: Story, { article }: Profile): number {
+  let distance = Infinity;
+  for (const member of story.members) {
+    distance = Math.min(distance, Math.abs(member.article.publishedAt - article.publishedAt));
+  }
+  return distance;
+}
+
+/** The recent stories, findable by their terms. */
+export class StoryShelf {
+  private readonly stories = new Map<string, Story>();
+  private readonly entries = new Map<string, { profile: Profile; story: Story }>();
+  private readonly holders = byChannel(() => new Map<string, Set<Story>>());
+
+  /** Files the article under this story, and under no other. */
+  put(profile: Profile, storyId: string): void {
+    this.remove(profile.article.id);
+    const story = this.stories.get(storyId) ?? new Story(storyId);
+    this.stories.set(storyId, story);
+    this.entries.set(profile.article.id, { profile, story });
+    story.add(profile, (channel, term) => {
+      const holders = this.holders[channel];
+      holders.set(term, (holders.get(term) ?? new Set<Story>()).add(story));
+    });
+  }
+
+  remove(articleId: string): void {
+    const entry = this.entries.get(articleId);
+    if (!entry) return;
+    const { profile, story } = entry;
+    this.entries.delete(articleId);
+    story.remove(profile, (channel, term) => {
+      const holders = this.holders[channel].get(term);
+      holders?.delete(story);
+      if (holders?.size === 0) this.holders[channel].delete(term);
+    });
+    if (story.members.size === 0) this.stories.delete(story.id);
+  }
+
+  removeBefore(time: number): void {
+    for (const [id, { profile }] of this.entries)
+      if (profile.article.publishedAt < time) this.remove(id);
+  }
+
+  /**
+   * How telling a term is, from 0 to 1. It counts stories and not articles, so that a name stays
+   * telling however much is written on its one story.
+   */
+  readonly rarity = (channel: Channel, term: string): number => {
+    const others = Math.max(0, (this.holders[channel].get(term)?.size ?? 0) - 1);
+    const share = others / (this.stories.size + ASSUMED_STORIES);
+    return Math.log(share + 1 / RAREST) / Math.log(1 / RAREST);
+  };
+
+  /** The few stories of these days that share the most with the article. */
+  candidatesFor(profile: Profile): Story[] {
+    const overlaps = new Map<Story, number>();
+    for (const channel of channels) {
+      for (const [term, prominence] of profile.terms[channel]) {
+        const holders = this.holders[channel].get(term);
+        if (!holders || holders.size > MOST_HOLDERS || pull[channel] === 0) continue;
+        const weight = pull[channel] * prominence * this.rarity(channel, term) ** 2;
+        for (const story of holders) {
+          const share = (story.terms[channel].get(term) ?? 0) / story.members.size;
+          overlaps.set(story, (overlaps.get(story) ?? 0) + weight * Math.sqrt(share));
+        }
+      }
+    }
+    const candidates: Story[] = [];
+    for (const [story] of [...overlaps].sort(([, one], [, other]) => other - one)) {
+      if (distanceTo(story, profile) <= STORY_WINDOW && candidates.push(story) === CANDIDATES)
+        break;
+    }
+    return candidates;
+  }
+}

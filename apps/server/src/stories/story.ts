@@ -1,0 +1,33 @@
+import { byChannel, channels, type Channel, type Profile, type Terms } from "./profile";
+
+/** The articles on one story, and the sum of their terms. */
+export class Story {
+  readonly members = new Set<Profile>();
+  readonly terms = byChannel((): Terms => new Map());
+
+  constructor(readonly id: string) {}
+
+  /** Tells `onTerm` of each term that the story did not have. */
+  add(profile: Profile, onTerm: (channel: Channel, term: string) => void): void {
+    this.members.add(profile);
+    for (const channel of channels) {
+      for (const [term, prominence] of profile.terms[channel]) {
+        const sum = this.terms[channel].get(term) ?? 0;
+        this.terms[channel].set(term, sum + prominence);
+        if (sum === 0) onTerm(channel, term);
+      }
+    }
+  }
+
+  /** Tells `onTerm` of each term that the story no longer has. */
+  remove(profile: Profile, onTerm: (channel: Channel, term: string) => void): void {
+    this.members.delete(profile);
+    for (const channel of channels) {
+      for (const [term, prominence] of profile.terms[channel]) {
+        const sum = (this.terms[channel].get(term) ?? 0) - prominence;
+        if (sum > 0) this.terms[channel].set(term, sum);
+        else if (this.terms[channel].delete(term)) onTerm(channel, term);
+      }
+    }
+  }
+}
