@@ -65,7 +65,8 @@ export interface People {
 
 /** Invents everyone at once, since no two of them may share a name. */
 export function inventPeople(genesis: Genesis): People {
-  const nextName = openNameRegister(genesis);
+  const nextPlayer = openNameRegister(genesis, "player");
+  const nextOfficial = openNameRegister(genesis, "official");
 
   function inventStaff(club: Club): Staff {
     const dice = genesis.dice("squad", club.id);
@@ -75,7 +76,7 @@ export function inventPeople(genesis: Genesis): People {
       const age = isProspect ? dice.between(17.2, 19) : dice.between(20, 27) + dice.between(0, 7);
       return {
         id: PLAYER_ID_BASE + club.id * 100 + index,
-        ...nextName(nationality),
+        ...nextPlayer(nationality),
         number,
         position: ROLES[role],
         role,
@@ -85,7 +86,7 @@ export function inventPeople(genesis: Genesis): People {
         firstClub: club,
       };
     });
-    return { coach: nextName(club.country), players };
+    return { coach: nextOfficial(club.country), players };
   }
 
   const clubs = [...CLUBS.values()];
@@ -94,7 +95,7 @@ export function inventPeople(genesis: Genesis): People {
     [...staff.values()].flatMap((entry) => entry.players).map((player) => [player.id, player]),
   );
   const refereesOf = memoize((country: string) =>
-    range(REFEREES_PER_COUNTRY).map(() => nextName(country).name),
+    range(REFEREES_PER_COUNTRY).map(() => nextOfficial(country).name),
   );
   // Drawn now, in a fixed order, so that the first request does not decide who gets which name.
   for (const { country } of clubs) refereesOf(country);

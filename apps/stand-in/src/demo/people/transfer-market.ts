@@ -81,7 +81,7 @@ export function openTransferMarket(genesis: Genesis, people: People): TransferMa
     const suitors = dice.shuffled(
       buyers.filter((buyer) => buyer !== seller && buyer.strength >= seller.strength - 4),
     );
-    let fee = Math.round((player.quality - 68) ** 1.35 * dice.between(1.1, 1.6));
+    let fee = Math.round((player.quality - 68) ** 1.25 * dice.between(1.1, 1.6));
     let at = genesis.createdAt + index * DAY - dice.between(1, 8) * HOUR;
     const steps = plot
       .filter((word) => word !== "record")

@@ -80,7 +80,7 @@ const wordings: Phrasebook["wordings"] = {
   },
   draw: {
     titles: `{surname} salva un punto para {the club} ante {the other}
-      {club} y {other} se reparten los puntos
+      {the club} y {the other} se reparten los puntos
       {the club} neutraliza {to other}: {score}
       Tablas entre {the club} y {the other} con gol de {surname}
       {the other} no cierra el partido y {the club} empata`,
@@ -91,7 +91,7 @@ const wordings: Phrasebook["wordings"] = {
   },
   goalless: {
     titles: `{the club} no pasa del empate sin goles ante {the other}
-      {club} y {other} se quedan a cero
+      {the club} y {the other} se quedan a cero
       {the other} resiste en casa {of club}`,
     leads: `{the club} y {the other} se anularon en un 0-0 {competition}.
       {player} tuvo la mejor ocasión {of club}, pero {the other} aguantó el empate sin goles.`,
