@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import type { Alert } from "@football/domain/api/alerts";
+import type { MatchDetail } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
 import * as Notifications from "expo-notifications";
 import { AppState, Linking, Platform } from "react-native";
@@ -89,9 +90,17 @@ test("the final whistle tells the user's pick and points", async () => {
     teamId: null,
     playerName: null,
   };
-  const pick = { homeGoals: 2, awayGoals: 1, points: 3, state: "scored" } as Prediction;
+  // The alert can arrive before the server has scored the pick.
+  const pick = {
+    matchId: "7",
+    homeGoals: 2,
+    awayGoals: 1,
+    points: null,
+    state: "locked",
+  } as Prediction;
+  const match = { status: "finished", regularScore: { home: 3, away: 2 } } as MatchDetail;
   await renderApp(null, {
-    api: { ...logOf(whistle), "GET /predictions/:matchId": pick },
+    api: { ...logOf(whistle), "GET /predictions": { items: [pick] }, "GET /matches/:id": match },
     follows,
     signedIn: true,
   });

@@ -38,7 +38,7 @@ test.each([
   ["pt-PT", "0 pontos, 1 ponto, 2 pontos, 1000000 pontos"],
 ] as const)("plurals in %s need no Intl.PluralRules", async (locale, expected) => {
   await switchLocale(locale);
-  expect([0, 1, 2, 1e6].map((count) => i18n.t("alerts:points", { count })).join(", ")).toBe(
+  expect([0, 1, 2, 1e6].map((count) => i18n.t("predictions:points", { count })).join(", ")).toBe(
     expected,
   );
 });

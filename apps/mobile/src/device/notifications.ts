@@ -45,7 +45,8 @@ export async function readPermission(askedBefore: boolean): Promise<Permission> 
 export async function requestPermission(): Promise<void> {
   // Android 13 shows no prompt until the app has a channel.
   await createChannel();
-  await Notifications.requestPermissionsAsync();
+  const { granted } = await Notifications.requestPermissionsAsync();
+  if (granted) await scheduleReminders(wanted);
 }
 
 function content({
@@ -83,10 +84,12 @@ async function replaceReminders(reminders: readonly Reminder[]): Promise<void> {
   }
 }
 
+let wanted: readonly Reminder[] = [];
 let scheduling = Promise.resolve();
 
 /** Replaces all reminders with the nearest of these. They fire while the app is closed. */
 export function scheduleReminders(reminders: readonly Reminder[]): Promise<void> {
+  wanted = reminders;
   // One after another, or two overlapping calls would leave both sets behind.
   scheduling = scheduling
     .then(() => replaceReminders(reminders))

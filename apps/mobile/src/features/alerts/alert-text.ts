@@ -1,5 +1,4 @@
 import type { Alert } from "@football/domain/api/alerts";
-import type { Prediction } from "@football/domain/api/predictions";
 import { writeMinute } from "@football/domain/match-clock";
 import type { DeviceNotification } from "../../device/notification";
 import { i18n } from "../../i18n/i18n";
@@ -14,8 +13,8 @@ const symbols: Record<Alert["type"], string> = {
   lineups: "📋",
 };
 
-/** An alert in the language on screen, with the user's pick for the match if there is one. */
-export function describeAlert(alert: Alert, pick?: Prediction): DeviceNotification {
+/** An alert in the language on screen, with a line on the user's pick if there is one. */
+export function describeAlert(alert: Alert, pickLine: string | null): DeviceNotification {
   const t = i18n.getFixedT(null, "alerts");
   const names = createNames(i18n.getFixedT(null, "names"));
   const { type, homeTeam, awayTeam, homeScore, awayScore, teamId, playerName, matchId } = alert;
@@ -29,11 +28,7 @@ export function describeAlert(alert: Alert, pick?: Prediction): DeviceNotificati
   const team = [homeTeam, awayTeam].find(({ id }) => id === teamId);
   const teamName = team && names.team(team);
   const who = playerName && teamName ? `${playerName} (${teamName})` : (playerName ?? teamName);
-  const parts = [t(`event.${type}`), who];
-  if (pick && pick.state !== "void") {
-    parts.push(t("yourPick", { score: `${pick.homeGoals}–${pick.awayGoals}` }));
-    if (pick.points !== null) parts.push(t("points", { count: pick.points }));
-  }
+  const parts = [t(`event.${type}`), who, pickLine];
 
   const path = `/match/${matchId}${type === "lineups" ? "?tab=lineups" : ""}`;
   return { title, body: parts.filter(Boolean).join(" · "), path };

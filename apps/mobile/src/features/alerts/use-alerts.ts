@@ -1,12 +1,14 @@
 import { useOnline } from "@football/client/connection";
-import { getRandomBytes } from "expo-crypto";
+import type { Alert } from "@football/domain/api/alerts";
 import { router } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { onNotificationOpened, systemName } from "../../device/notifications";
+import { getRandomBytes } from "../../device/random";
 import { useLanguage } from "../../i18n/use-locale";
 import { deviceIdChosen } from "../../store/alerts";
 import { useAppSelector } from "../../store/hooks";
 import { useAppData } from "../accounts/use-session";
+import { usePickLine } from "../predictions/use-pick-line";
 import { createLocalGateway } from "./local-gateway";
 import { raiseAlert } from "./raise-alert";
 
@@ -26,6 +28,12 @@ export function useAlerts(): void {
   const userId = useAppSelector((state) => state.session.profile?.id);
   const language = useLanguage();
   const online = useOnline();
+  const pickLine = usePickLine();
+
+  const receive = useEffectEvent(async (alert: Alert) => {
+    const aboutPick = alert.type === "lineups" || alert.type === "full_time";
+    await raiseAlert(app, alert, aboutPick ? await pickLine(alert.matchId) : null);
+  });
 
   useEffect(() => {
     if (!deviceId) app.store.dispatch(deviceIdChosen(newDeviceId()));
@@ -35,6 +43,6 @@ export function useAlerts(): void {
   }, [app, gateway, deviceId, language, online, userId]);
 
   useEffect(() => void gateway.setPrefs(prefs).catch(tryLater), [gateway, prefs]);
-  useEffect(() => gateway.onReceive((alert) => raiseAlert(app, alert)), [app, gateway]);
+  useEffect(() => gateway.onReceive((alert) => receive(alert)), [gateway]);
   useEffect(() => onNotificationOpened((path) => router.push(path)), []);
 }
