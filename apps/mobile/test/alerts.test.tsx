@@ -107,7 +107,7 @@ test("the final whistle tells the user's pick and points", async () => {
   await nextPoll();
 
   expect(raised().map(({ content }) => [content.title, content.body])).toEqual([
-    ["🏁 Arsenal 3–2 Chelsea", "Full time · Your prediction: 2–1 · 3 points"],
+    ["🏁 Arsenal 3–2 Chelsea", "Full time · Your pick 2–1 · 3 points"],
   ]);
 });
 

@@ -1,5 +1,5 @@
-import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
+import { RemoteImage } from "./remote-image";
 import { Column } from "./stack";
 import { Text } from "./text";
 
@@ -36,12 +36,9 @@ function Picture({
       backgroundColor={pictured && !round ? undefined : "$infoFill"}
     >
       {pictured ? (
-        <Image
-          source={imageUrl}
-          recyclingKey={imageUrl}
-          accessibilityLabel=""
-          contentFit={round ? "cover" : "contain"}
-          style={{ width: size, height: size }}
+        <RemoteImage
+          url={imageUrl}
+          fit={round ? "cover" : "contain"}
           onError={() => setFailedUrl(imageUrl)}
         />
       ) : (
