@@ -1,5 +1,6 @@
 // The only file that imports Reanimated and Gesture Handler, which the web build loads late.
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -24,14 +25,18 @@ interface SwipeableProps {
 }
 
 export function Swipeable({ behind, onSwipe, children }: SwipeableProps): ReactNode {
+  // A browser would end a mouse drag with a click on the row.
+  const [dragging, setDragging] = useState(false);
   return (
     <GestureHandlerRootView style={{}}>
       <ReanimatedSwipeable
         rightThreshold={80}
         renderRightActions={() => behind}
+        onSwipeableOpenStartDrag={() => setDragging(true)}
+        onSwipeableWillClose={() => setDragging(false)}
         onSwipeableOpen={onSwipe}
       >
-        {children}
+        <View style={{ pointerEvents: dragging ? "none" : "auto" }}>{children}</View>
       </ReanimatedSwipeable>
     </GestureHandlerRootView>
   );
