@@ -1,13 +1,15 @@
-import { DAY, HOUR, MINUTE } from "../../time";
+import { DAY, MINUTE } from "../../time";
 import { otherSide, type Side } from "../../world/model";
 import type { Scene } from "../art/pictures";
+import type { Dice } from "../dice";
 import { cyclic } from "../lookup";
 import { type Incident, isGoal, type MatchStory, tellMatch } from "../play/match-story";
 import { scoreAt, winnerOf } from "../play/outcome";
 import type { Fixture } from "../schedule/fixture";
 import type { Universe } from "../universe";
-import type { Facts, MatchKind, Topic } from "./topic";
+import type { MatchKind, Topic } from "./topic";
 
+const EARLY_MINUTE = 20;
 const LATE_MINUTE = 84;
 const SCENES: Partial<Record<MatchKind, Scene>> = {
   lineups: "player",
@@ -38,48 +40,71 @@ function angleOf({ outcome, incidents }: MatchStory): { kind: MatchKind; goal?: 
   return { kind: margin >= 3 ? "rout" : "win", goal };
 }
 
+interface Cue {
+  kind: MatchKind;
+  side: Side;
+  /** Real minutes since kickoff. */
+  moment: number;
+  reach: number;
+  goal?: Incident;
+}
+
+function cuesOf(fixture: Fixture, story: MatchStory, dice: Dice): Cue[] {
+  const favourite = fixture.home.strength >= fixture.away.strength ? "home" : "away";
+  const cues: Cue[] = [
+    { kind: "preview", side: "home", moment: -dice.between(2, 14) * 60, reach: 0.5 },
+    { kind: "lineups", side: favourite, moment: -55, reach: 0.15 },
+  ];
+  const opener = story.incidents.find(isGoal);
+  if (opener && opener.at < EARLY_MINUTE && opener.detail !== "Own Goal") {
+    cues.push({ kind: "opener", side: opener.side, moment: opener.at, reach: 0.5, goal: opener });
+  }
+
+  const { kind, goal } = angleOf(story);
+  if (story.outcome.shootOut || goal?.detail === "Own Goal") return cues;
+  const side = goal?.side ?? "home";
+  cues.push({ kind, side, moment: story.outcome.fullTimeAt, reach: 1, goal });
+  if (kind === "draw" || kind === "goalless") return cues;
+
+  const later = { side: favourite, moment: dice.between(3, 14) * 60, reach: 0.4 } as const;
+  cues.push(
+    side === favourite ? { kind: "praise", ...later, goal } : { kind: "inquest", ...later },
+  );
+  return cues;
+}
+
 function topicsOf(universe: Universe, fixture: Fixture): Topic[] {
   const { id, kickoff, home, away, competition } = fixture;
   const story = tellMatch(universe, fixture);
-  const dice = universe.genesis.dice("match topics", id);
-  const { kind, goal } = angleOf(story);
   const goals = Object.values(scoreAt(story.outcome, Infinity));
-  const fullTime = kickoff + story.outcome.fullTimeAt * MINUTE;
+  const cues = cuesOf(fixture, story, universe.genesis.dice("match topics", id));
 
-  const factsFor = (side: Side): Facts => ({
-    club: fixture[side],
-    other: fixture[otherSide(side)],
-    player: cyclic(story.sheets[side].starters, -1),
-    coach: universe.people.staffOf(fixture[side]).coach.lastname,
-    formation: story.sheets[side].formation,
-    competition: competition.id,
-    venue: home.venue,
-    score: `${Math.max(...goals)}-${Math.min(...goals)}`,
-    ...(goal?.side === side && { player: goal.player, minute: goal.minute ?? 90 }),
+  return cues.map(({ kind, side, moment, reach, goal }) => {
+    const club = fixture[side];
+    const { formation, starters } = story.sheets[side];
+    const player = goal?.player ?? cyclic(starters, -1);
+    const scene = SCENES[kind];
+    return {
+      key: `${id}${kind.toLowerCase()}`,
+      kind,
+      at: kickoff + moment * MINUTE,
+      reach,
+      facts: {
+        club,
+        other: fixture[otherSide(side)],
+        player,
+        coach: universe.people.staffOf(club).coach.lastname,
+        formation,
+        competition: competition.id,
+        venue: home.venue,
+        score: `${Math.max(...goals)}-${Math.min(...goals)}`,
+        minute: goal?.minute ?? undefined,
+      },
+      picture: scene
+        ? { scene, subject: player.id, club: club.id }
+        : { scene: "stadium", subject: away.id, club: home.id },
+    };
   });
-  const topic = (angle: MatchKind, side: Side, at: number, reach: number): Topic => {
-    const facts = factsFor(side);
-    const scene = SCENES[angle];
-    const picture = scene
-      ? { scene, subject: facts.player.id, club: facts.club.id }
-      : { scene: "stadium" as const, subject: away.id, club: home.id };
-    return { key: `${id}${angle.toLowerCase()}`, kind: angle, at, reach, facts, picture };
-  };
-
-  const topics = [
-    topic("preview", "home", kickoff - dice.between(2, 14) * HOUR, 0.5),
-    topic("lineups", home.strength >= away.strength ? "home" : "away", kickoff - 55 * MINUTE, 0.25),
-  ];
-  if (story.outcome.shootOut || goal?.detail === "Own Goal") return topics;
-  const side = goal?.side ?? "home";
-  topics.push(topic(kind, side, fullTime, 1));
-  if (kind === "draw" || kind === "goalless") return topics;
-  const morningAfter = fullTime + dice.between(1, 12) * HOUR;
-  const isUpset = fixture[side].strength < fixture[otherSide(side)].strength;
-  return [
-    ...topics,
-    topic(isUpset ? "inquest" : "praise", isUpset ? otherSide(side) : side, morningAfter, 0.4),
-  ];
 }
 
 /** What the press can say before and after the club matches that kick off on a day. */

@@ -76,7 +76,8 @@ export class Newsroom {
       return PUBLISHERS.filter((publisher) =>
         editors.chance(chanceOfCoverage(topic, publisher)),
       ).map((publisher) => {
-        const publishedAt = topic.at + editors.between(1, 25) * MINUTE;
+        const publishedAt =
+          topic.at + editors.between(1, topic.kind === "opener" ? 4 : 25) * MINUTE;
         return {
           id: `${Math.floor(publishedAt / DAY)}-${publisher.slug}-${topic.key}`,
           publisher,

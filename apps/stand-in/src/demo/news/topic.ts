@@ -7,6 +7,7 @@ import type { Stage } from "../people/transfer-market";
 export type MatchKind =
   | "preview"
   | "lineups"
+  | "opener"
   | "win"
   | "rout"
   | "lateWin"

@@ -6,7 +6,9 @@ import type { Fixture } from "../schedule/fixture";
 
 const BREAK = 15;
 const AVERAGE_GOALS = { home: 1.5, away: 1.15 };
-const STRENGTH_EFFECT = 0.03;
+const STRENGTH_EFFECT = 0.028;
+/** Goals come from a fixed number of chances, which keeps freak scores as rare as they really are. */
+const CHANCES = 7;
 
 /** The little that tables and lists need of a match. Moments are real minutes since its kickoff. */
 export interface Outcome {
@@ -59,10 +61,12 @@ export function playOut(genesis: Genesis, fixture: Fixture): Outcome {
   const outcome: Outcome = { halfTimeAt, restartAt, fullTimeAt, goals: [] };
 
   const goals = SIDES.flatMap((side) =>
-    range(dice.poisson(expectedGoals(fixture, side))).map(() => ({
-      side,
-      at: momentOf(outcome, dice.between(0.01, 1) ** 0.9),
-    })),
+    range(CHANCES)
+      .filter(() => dice.chance(expectedGoals(fixture, side) / CHANCES))
+      .map(() => ({
+        side,
+        at: momentOf(outcome, dice.between(0.01, 1) ** 0.9),
+      })),
   );
   if (fixture.sureGoalAt) {
     const at = (fixture.sureGoalAt - fixture.kickoff) / MINUTE;

@@ -18,6 +18,8 @@ import type { LeagueSchedule } from "./league-schedule";
 import { rankClubs } from "./tables";
 
 const STEPS_PER_ROUND = 3;
+/** Two cycles, so that most ties find a day on which both clubs are rested. */
+const DAYS_PER_ROUND = 8;
 const MOST_TIES_IN_A_ROUND = 20;
 const ENOUGH_REST = 2 * DAY;
 
@@ -93,7 +95,7 @@ export class CupSchedule {
     const days =
       step < FIRST_CYCLE_STEP
         ? [3, 4].map((day) => this.calendar.saturday(edition, week) + day * DAY)
-        : range(4).map((day) => this.calendar.cycleStart(step) + day * DAY);
+        : range(DAYS_PER_ROUND).map((day) => this.calendar.cycleStart(step) + day * DAY);
     const times = days.flatMap((day) => cup.hours.map((hour) => day + hour * HOUR));
 
     return ties.map((tie, index) => {

@@ -49,9 +49,9 @@ export class LeagueSchedule {
     });
   }
 
-  /** The league kickoffs of these clubs in the cycles around a step. */
+  /** The league kickoffs of these clubs from the cycle before a step to two after it. */
   kickoffsNear(step: number, clubs: Club[]): number[] {
-    return range(3, step - 1).flatMap((near) =>
+    return range(4, step - 1).flatMap((near) =>
       clubs.flatMap((club) => this.cycle(near).get(club)?.kickoff ?? []),
     );
   }

@@ -23,6 +23,15 @@ const wordings: Phrasebook["wordings"] = {
     followUps: `Both teams are out warming up.
       Kick-off is less than an hour away.`,
   },
+  opener: {
+    titles: `{surname} gives {club} the lead against {other}
+      Live: {club} strike first against {other}
+      {other} fall behind to {surname} opener for {club}`,
+    leads: `{player} opened the scoring for {club} against {other} in minute {minute}.
+      {club} drew first blood against {other} {competition} through {player}.`,
+    followUps: `It came from the first real chance of the match.
+      {coach} punched the air on the touchline.`,
+  },
   win: {
     titles: `{surname} on target as {club} beat {other} {score}
       {club} see off {other} thanks to {surname} strike

@@ -23,6 +23,15 @@ const wordings: Phrasebook["wordings"] = {
     followUps: `Los dos equipos ya calientan sobre el césped.
       Falta menos de una hora para el inicio.`,
   },
+  opener: {
+    titles: `{surname} adelanta {to club} ante {the other}
+      En directo: {the club} golpea primero contra {the other}
+      Gol de {surname} y {the club} ya gana {to other}`,
+    leads: `{player} abrió el marcador para {the club} ante {the other} en el minuto {minute}.
+      {the club} se adelantó contra {the other} {competition} con un gol de {player}.`,
+    followUps: `Fue la primera ocasión clara del partido.
+      {coach} lo celebró con rabia en la banda.`,
+  },
   win: {
     titles: `{surname} da la victoria {to club} ante {the other}
       {the club} se impone {to other} por {score}

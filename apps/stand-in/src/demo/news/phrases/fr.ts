@@ -23,6 +23,15 @@ const wordings: Phrasebook["wordings"] = {
     followUps: `Les deux équipes sont à l'échauffement.
       Le coup d'envoi sera donné dans moins d'une heure.`,
   },
+  opener: {
+    titles: `{surname} ouvre le score pour {the club} contre {the other}
+      En direct : {the club} frappe en premier face {to other}
+      {surname} marque, {the club} mène contre {the other}`,
+    leads: `{player} a ouvert le score pour {the club} contre {the other} à la {minute}e minute.
+      {the club} a pris l'avantage face {to other} {competition} grâce à {player}.`,
+    followUps: `C'était la première vraie occasion du match.
+      {coach} a exulté sur son banc.`,
+  },
   win: {
     titles: `{surname} offre la victoire {to club} contre {the other}
       {the club} s'impose {score} face {to other}

@@ -23,6 +23,15 @@ const wordings: Phrasebook["wordings"] = {
     followUps: `As duas equipes já fazem o aquecimento.
       A bola rola em menos de uma hora.`,
   },
+  opener: {
+    titles: `{surname} abre o placar para {the club} contra {the other}
+      Ao vivo: {club} sai na frente {of other}
+      Gol de {surname} coloca {the club} em vantagem sobre {the other}`,
+    leads: `{player} abriu o placar para {the club} contra {the other} no minuto {minute}.
+      {the club} saiu na frente {of other} {competition} com um gol de {player}.`,
+    followUps: `Foi a primeira chance clara do jogo.
+      {coach} vibrou muito à beira do campo.`,
+  },
   win: {
     titles: `{surname} marca e {club} vence {the other} por {score}
       {club} bate {the other} com gol de {surname}
