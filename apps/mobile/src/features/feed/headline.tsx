@@ -46,8 +46,9 @@ export function Headline({ article, kicker, brief, divided, continued }: Headlin
         {!brief && (
           <ArticleImage
             article={article}
-            width={84}
-            height={72}
+            width="30%"
+            maxWidth={132}
+            aspectRatio={1.45}
             borderRadius="$box"
             opacity={read ? 0.5 : 1}
           />
