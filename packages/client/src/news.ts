@@ -31,7 +31,7 @@ export interface ArticleList {
 /** A reader who is past the first page keeps their place for this long. */
 const KEEP_PLACE = 30 * MINUTE;
 /** A server that has only just started has no news yet. */
-const RETRY_WHILE_EMPTY = 10 * SECOND;
+const RETRY_WHILE_EMPTY = 5 * SECOND;
 
 /**
  * The first page is a query of its own, and the later ones hang from its cursor. So a refresh is

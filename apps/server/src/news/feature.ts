@@ -7,7 +7,7 @@ import { createPipeline, type Pipeline } from "./ingest/pipeline";
 import { createPollJob } from "./ingest/poll-job";
 import { addNewsRoutes } from "./routes";
 
-/** A first import changes the catalogue for hours, so retagging rests in proportion to its cost. */
+/** A first import changes the catalogue for hours, so retagging rests as long as it has worked. */
 function createRetagJob(pipeline: Pipeline): Job {
   const job: Job = {
     name: "retag-articles",
@@ -15,7 +15,7 @@ function createRetagJob(pipeline: Pipeline): Job {
     async run(signal) {
       const started = performance.now();
       await pipeline.retag(signal);
-      job.interval = Math.max(SECOND, 2 * (performance.now() - started));
+      job.interval = Math.max(SECOND, performance.now() - started);
     },
   };
   return job;

@@ -28,6 +28,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn("revision", "bigint", required)
     .execute();
   await db.schema.createIndex("articlesByGuid").on("articles").column("guid").execute();
+  await db.schema.createIndex("articlesByStory").on("articles").column("storyId").execute();
   await db.schema.createIndex("articlesByFirstSeen").on("articles").column("firstSeenAt").execute();
   await db.schema
     .createIndex("articlesByRevision")

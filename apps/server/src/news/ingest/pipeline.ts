@@ -9,10 +9,11 @@ import type { ArticleRow } from "../tables";
 import { type Draft, draftArticles } from "./drafts";
 import { loadReader, type Reader } from "./reader";
 import { type FinishedArticle, storeArticles } from "./store";
+import { createBreather, createQueue } from "./turns";
 
 /** Articles first seen within this time are tagged again when the catalogue changes. */
 const RETAG_WINDOW = STORY_WINDOW + DAY;
-/** Small enough that requests are not kept waiting behind one batch. */
+/** One transaction each. Sources take turns by the batch, so a long feed holds up no other. */
 const BATCH_SIZE = 25;
 
 export interface Pipeline {
@@ -29,22 +30,13 @@ interface Desk {
   catalogVersion: number;
 }
 
-/** Runs tasks one at a time, in the order given. */
-function createQueue(): (task: () => Promise<unknown>) => Promise<unknown> {
-  let last: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = last.then(task);
-    last = result.catch(() => {});
-    return result;
-  };
-}
-
 const oldestFirst = (a: Draft, b: Draft): number => a.publishedAt - b.publishedAt;
 
 export function createPipeline(context: Context): Pipeline {
   const { db, changes, now } = context;
   // In turn, so that no article is stored with an old catalogue's tags just after a retagging.
   const inTurn = createQueue();
+  const breathe = createBreather();
   let current: Desk | undefined;
 
   async function publish(
@@ -55,12 +47,12 @@ export function createPipeline(context: Context): Pipeline {
     const finished: FinishedArticle[] = [];
     for (const draft of drafts.toSorted(oldestFirst)) {
       const reading = await reader.read(draft, signal);
-      signal.throwIfAborted();
+      await breathe(signal);
       const { tags } = reading;
       const storyId = tags.football ? stories.assign({ ...draft, ...tags }) : draft.id;
       finished.push({ draft, ...reading, storyId });
     }
-    await storeArticles(context, finished);
+    await storeArticles(context, finished, stories.takeMerges());
   }
 
   /** Rebuilds the stories, and publishes again each recent article that now reads differently. */
@@ -72,13 +64,11 @@ export function createPipeline(context: Context): Pipeline {
       .orderBy("publishedAt")
       .execute();
     const outdated: ArticleRow[] = [];
-    await inBatches(recent, BATCH_SIZE, async (rows) => {
-      signal.throwIfAborted();
-      for (const row of rows) {
-        if (desk.reader.embeddedReading(row) !== row.embeddedReading) outdated.push(row);
-        else if (row.football) restoreStory(desk.stories, row);
-      }
-    });
+    for (const row of recent) {
+      await breathe(signal);
+      if (desk.reader.embeddedReading(row) !== row.embeddedReading) outdated.push(row);
+      else if (row.football) restoreStory(desk.stories, row);
+    }
     await inBatches(outdated, BATCH_SIZE, (rows) => publish(desk, rows, signal));
   }
 

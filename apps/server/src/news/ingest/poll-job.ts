@@ -16,6 +16,15 @@ import type { Source } from "../sources/sources";
 import type { SourceRow } from "../tables";
 import type { Pipeline } from "./pipeline";
 
+const SQUADS_HEAD_START = 4 * SECOND;
+
+/** A new demo has its main squads within seconds, and waiting saves tagging everything twice. */
+async function letSquadsArrive({ db, settings }: Context, signal: AbortSignal): Promise<void> {
+  if (settings.mode !== "demo") return;
+  const player = await db.selectFrom("players").select("id").limit(1).executeTakeFirst();
+  if (!player) await setTimeout(SQUADS_HEAD_START, null, { signal });
+}
+
 export function createPollJob(context: Context, fetcher: FeedFetcher, pipeline: Pipeline): Job {
   const { db, log, now } = context;
   const { pollInterval } = context.settings.news;
@@ -83,6 +92,7 @@ export function createPollJob(context: Context, fetcher: FeedFetcher, pipeline: 
     name: "poll-feeds",
     interval,
     async run(signal) {
+      if (registered === undefined) await letSquadsArrive(context, signal);
       // Goes on starting polls while it waits, so that a slow source delays no other.
       do {
         await startDuePolls(signal);

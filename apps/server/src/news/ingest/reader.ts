@@ -60,7 +60,7 @@ export async function loadReader(context: Context, previous?: Reader): Promise<R
     createTaggingStep(catalog, {
       url: settings.tagger.url,
       name: settings.tagger.model,
-      fetch: fetch as typeof globalThis.fetch,
+      fetch,
       onFailure: (err) =>
         log.warn({ err }, "the language model failed; the embedded tagger served"),
     });

@@ -3,6 +3,7 @@ import type { DataContext } from "../../context";
 import type { Database } from "../../database/schema";
 import { readMove } from "../../rumors/reading/read-move";
 import { saveMoves } from "../../rumors/reports";
+import type { StoryMerge } from "../../stories/story-index";
 import type { Tags } from "../../tagging/types";
 import { reviseArticles } from "../articles";
 import type { ArticleRow } from "../tables";
@@ -64,6 +65,7 @@ export function reportMoves(
 export async function storeArticles(
   context: DataContext,
   articles: FinishedArticle[],
+  merges: StoryMerge[],
 ): Promise<void> {
   if (articles.length === 0) return;
   await reviseArticles(context, async (trx, revision) => {
@@ -84,6 +86,13 @@ export async function storeArticles(
       )
       .returning(["id", "hiddenIn"])
       .execute();
+    for (const { from, into } of merges) {
+      await trx
+        .updateTable("articles")
+        .set({ storyId: into, revision })
+        .where("storyId", "=", from)
+        .execute();
+    }
     const shown = new Set(stored.filter(({ hiddenIn }) => hiddenIn === null).map(({ id }) => id));
     const reporting = articles.filter(({ draft }) => shown.has(draft.id));
     return { rumorsChanged: await reportMoves(trx, reporting) };
