@@ -8,24 +8,23 @@ import { loadFirst, serveMatches } from "./served";
 
 const TEAM_LIST_LENGTH = 5;
 
-const lists = { topics: ["matches", "catalog", "forecasts"] } as const;
-const details = { topics: [...lists.topics, "lineups"] } as const;
+const matchData = { topics: ["matches", "catalog", "forecasts"] } as const;
 
 export function matchesFeature(context: Context): Feature {
   const { db, now } = context;
   const readMatchDetail = createMatchDetailReader(context);
   return {
     routes(router) {
-      router.cached("GET /matches", lists, async ({ query }) => ({
+      router.cached("GET /matches", matchData, async ({ query }) => ({
         items: await serveMatches(db, await matchesBetween(db, query)),
       }));
-      router.cached("GET /matches/:id", details, ({ params, query }) =>
+      router.cached("GET /matches/:id", matchData, ({ params, query }) =>
         readMatchDetail(params.id, query.language),
       );
-      router.cached("GET /competitions/:id/matches", lists, async ({ params }) => ({
+      router.cached("GET /competitions/:id/matches", matchData, async ({ params }) => ({
         items: await serveMatches(db, await seasonMatches(db, supportedId(params.id))),
       }));
-      router.cached("GET /teams/:id/matches", lists, async ({ params }) => {
+      router.cached("GET /teams/:id/matches", matchData, async ({ params }) => {
         if ((await readTeamSummaries(db, [params.id])).size === 0) throw notFound("team");
         const calendar = await teamCalendar(db, params.id);
         return {

@@ -2,43 +2,67 @@ import type { MatchDetail, MatchFacts, MatchStat } from "@football/domain/api/ma
 import type { Locale } from "@football/domain/languages";
 import { LRUCache } from "lru-cache";
 import type { DataContext } from "../context";
+import type { Database } from "../database/schema";
 import { notFound } from "../http/api-error";
+import { JsonText } from "../http/reply";
 import { readLineups } from "../lineups/served";
 import { writeCommentary } from "./commentary/commentary";
 import { readEvents } from "./events/event-store";
 import { readFacts } from "./facts";
 import { findMatch } from "./queries";
 import { serveMatches } from "./served";
+import type { MatchRow } from "./tables";
 
+const MAX_KEPT_CHARACTERS = 12_000_000;
+
+async function readDetail(
+  db: Database,
+  row: MatchRow,
+  facts: MatchFacts,
+  locale: Locale,
+): Promise<MatchDetail> {
+  const [match] = await serveMatches(db, [row]);
+  if (!match) throw notFound("match");
+  const { homeTeam, awayTeam } = match;
+  const events = await readEvents(db, row.id);
+  return {
+    ...match,
+    venue: row.venue,
+    events: writeCommentary({ ...row, homeTeam, awayTeam }, events, locale),
+    lineups: await readLineups(db, row, events),
+    stats: JSON.parse(row.stats ?? "[]") as MatchStat[],
+    facts,
+  };
+}
+
+/**
+ * Any live minute outdates every cached reply about matches. With sixty in play, this spares the
+ * other fifty-nine from being written again, and the one that changed from recounting its facts.
+ */
 export function createMatchDetailReader({
   db,
   changes,
-}: DataContext): (id: string, locale: Locale) => Promise<MatchDetail> {
-  // Facts cost more than the rest together, and a live score does not change them.
-  const currentFacts = changes.derive(
-    ["results", "catalog"],
-    async () => new LRUCache<string, MatchFacts>({ max: 500 }),
-  );
+}: DataContext): (id: string, locale: Locale) => Promise<JsonText> {
+  const currentMemory = changes.derive(["results", "catalog", "forecasts"], async () => ({
+    facts: new LRUCache<string, MatchFacts>({ max: 300 }),
+    details: new LRUCache<string, { revision: number; json: JsonText }>({
+      maxSize: MAX_KEPT_CHARACTERS,
+      sizeCalculation: ({ json }) => json.text.length,
+    }),
+  }));
 
   return async (id, locale) => {
+    const memory = await currentMemory();
     const row = await findMatch(db, id);
-    const [match] = row ? await serveMatches(db, [row]) : [];
-    if (!row || !match) throw notFound("match");
+    if (!row) throw notFound("match");
+    const kept = memory.details.get(`${id} ${locale}`);
+    if (kept?.revision === row.revision) return kept.json;
 
-    const knownFacts = await currentFacts();
     const factsKey = [id, row.kickoff, row.homeTeamId, row.awayTeamId].join();
-    const facts = knownFacts.get(factsKey) ?? (await readFacts(db, row));
-    knownFacts.set(factsKey, facts);
-
-    const { homeTeam, awayTeam } = match;
-    const events = await readEvents(db, id);
-    return {
-      ...match,
-      venue: row.venue,
-      events: writeCommentary({ ...row, homeTeam, awayTeam }, events, locale),
-      lineups: await readLineups(db, row, events),
-      stats: JSON.parse(row.stats ?? "[]") as MatchStat[],
-      facts,
-    };
+    const facts = memory.facts.get(factsKey) ?? (await readFacts(db, row));
+    memory.facts.set(factsKey, facts);
+    const json = new JsonText(JSON.stringify(await readDetail(db, row, facts, locale)));
+    memory.details.set(`${id} ${locale}`, { revision: row.revision, json });
+    return json;
   };
 }

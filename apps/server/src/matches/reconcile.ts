@@ -16,7 +16,7 @@ import { isInPlay, nextMatchState } from "./match-state";
 import type { MatchRow, ReportedColumns } from "./tables";
 
 type Written = ReportedColumns &
-  Pick<MatchRow, "lineupsOut" | "stats" | "alertMemory" | "detailsAt" | "updatedAt">;
+  Pick<MatchRow, "lineupsOut" | "stats" | "alertMemory" | "detailsAt" | "updatedAt" | "revision">;
 
 interface Known {
   match: MatchRow | undefined;
@@ -92,6 +92,7 @@ async function reconcileMatch(
     ...content,
     detailsAt: report.details ? now : detailsAt,
     updatedAt: changed || !stored ? now : stored.updatedAt,
+    revision: (stored?.revision ?? 0) + Number(changed),
     alertMemory: null,
   };
   const { alerts, alertMemory } = watchForAlerts(known, { match, events }, report, now);

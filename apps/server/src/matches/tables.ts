@@ -43,6 +43,8 @@ export interface MatchTables {
     detailsAt: number | null;
     /** When a report last changed the match, its events or its lineups. */
     updatedAt: number;
+    /** Counts those changes. */
+    revision: Generated<number>;
   };
   matchEvents: EventReport & {
     matchId: string;

@@ -27,10 +27,7 @@ async function readJson(response: Response): Promise<unknown> {
   return JSON.parse(new TextDecoder().decode(Buffer.concat(chunks)));
 }
 
-/**
- * Requests leave in the order they were asked for, spaced to the minute's limit. Each job has at
- * most one waiting, so a live poll never queues behind a backfill.
- */
+/** Requests leave in the order they were asked for, spaced to the minute's limit. */
 export function connect({ settings, fetch }: Pick<Context, "settings" | "fetch">, pace: Pace): Get {
   let nextSlot = 0;
 

@@ -10,6 +10,8 @@ const MINIMUM_RESERVE = 100;
 const TICKS_WHILE_SPENT = 12;
 /** The minute's limit is also applied per second, and bursts can get a key blocked. */
 const SHARE_OF_MINUTE_LIMIT = 0.8;
+const LONGEST_QUEUE = 0.2 * SECOND;
+const MOST_AT_ONCE = 5;
 
 export interface Quota {
   dayRemaining: number | null;
@@ -52,6 +54,11 @@ export class Pace {
   /** The least time between two requests. */
   get spacing(): number {
     return MINUTE / (this.#minuteLimit * SHARE_OF_MINUTE_LIMIT);
+  }
+
+  /** How many requests a backfill may have waiting, so that a live poll is not kept long. */
+  get atOnce(): number {
+    return Math.min(MOST_AT_ONCE, Math.max(1, Math.floor(LONGEST_QUEUE / this.spacing)));
   }
 
   get #untilReset(): number {

@@ -12,8 +12,7 @@ import { readRecording, recordingsIn } from "../../test/recordings";
 import { storeSeasons } from "../catalog/seasons";
 import { storeStandings } from "../catalog/standings";
 import { addUnknownTeams } from "../catalog/store-teams";
-import { createMatchDetailReader } from "../matches/match-detail";
-import { createMatchWriter } from "./polling/match-writer";
+import { Writer } from "./polling/writer";
 import { wireAbsence } from "./wire/absences";
 import * as catalog from "./wire/catalog";
 import { openEnvelope, ProviderError } from "./wire/envelope";
@@ -112,18 +111,18 @@ withSharedData("the provider's recorded replies", (path) => {
     "serves all full matches with their score, and goals that add up",
     { timeout: 120_000 },
     async () => {
-      const { context } = await startTestServer();
+      const server = await startTestServer();
+      const { context } = server;
       const recorded = filesIn("fixtures-full").flatMap(
         (file) => readRecording<WireFullFixture>(file).response,
       );
       expect(recorded).toHaveLength(496);
       const reports = recorded.map((match) => wireMatch.parse(match));
-      await createMatchWriter(context)(reports, { askedAt: context.now(), isList: false });
+      await new Writer(context).storeMatches(reports, { askedAt: context.now(), isList: false });
 
-      const serve = createMatchDetailReader(context);
       const wrongWayRound: string[] = [];
       for (const { fixture, goals, lineups } of recorded) {
-        const match = await serve(String(fixture.id), "en");
+        const match = await detailOf(server, fixture);
         const goalsFor = (id: string) =>
           match.events.filter(({ type, teamId }) => type.endsWith("goal") && teamId === id).length;
         expect({ home: match.homeScore, away: match.awayScore }).toEqual(goals);
@@ -184,10 +183,10 @@ withSharedData("the provider's recorded replies", (path) => {
 
   it("keeps the ids of edited events in the evening's other leagues too", async () => {
     const { context, db, clock } = await startTestServer();
-    const write = createMatchWriter(context);
+    const writer = new Writer(context);
     for (const file of filesIn("fixtures-live/series_2026-02-04")) {
       const reports = read(file, wireMatch);
-      await write(reports, { askedAt: clock.now(), isList: false });
+      await writer.storeMatches(reports, { askedAt: clock.now(), isList: false });
       clock.advance(15 * MINUTE);
     }
     // An edit that was taken for a new event would leave the old one behind, withdrawn.

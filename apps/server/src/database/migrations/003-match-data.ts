@@ -97,6 +97,7 @@ async function createMatches(db: Kysely<unknown>): Promise<void> {
     .addColumn("stats", "text")
     .addColumn("alertMemory", "text")
     .addColumn("detailsAt", "bigint")
+    .addColumn("revision", "integer", (column) => column.notNull().defaultTo(0))
     .addColumn("updatedAt", "bigint", required)
     .execute();
   const indexes = {

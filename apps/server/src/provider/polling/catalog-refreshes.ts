@@ -9,13 +9,14 @@ import type { Provider } from "../provider";
 import { seasonIn } from "../schedule";
 import { ProviderError } from "../wire/envelope";
 import type { Polling } from "./polling";
-import { type Refresh, store } from "./refresh";
+import type { Refresh } from "./refresh";
 import { currentSeasons, currentTeams } from "./subjects";
 
 const TRANSFERS_KEPT_FOR = 400 * DAY;
+const LEADING_TEAMS = 100;
 const MAX_AWAITED_TEAMS = 40;
 
-export function seasons({ context: { db }, pace }: Polling, provider: Provider): Refresh {
+export function seasons({ writer, pace }: Polling, provider: Provider): Refresh {
   return {
     kind: "seasons",
     period: 720 * pace.tick,
@@ -24,12 +25,12 @@ export function seasons({ context: { db }, pace }: Polling, provider: Provider):
     async run() {
       const reports = await provider.seasons();
       if (reports.length === 0) throw new ProviderError("outage", "No season is current.");
-      return store(db, "catalog", (trx) => storeSeasons(trx, reports));
+      return writer.store("catalog", (trx) => storeSeasons(trx, reports));
     },
   };
 }
 
-export function teams({ context, pace }: Polling, provider: Provider): Refresh {
+export function teams({ context, writer, pace }: Polling, provider: Provider): Refresh {
   return {
     kind: "teams",
     period: 720 * pace.tick,
@@ -38,15 +39,12 @@ export function teams({ context, pace }: Polling, provider: Provider): Refresh {
     async run([subject]) {
       const season = seasonIn(subject);
       const reports = await provider.teams(season);
-      return store(context.db, "catalog", (trx) =>
-        storeEntrants(trx, season.competitionId, reports),
-      );
+      return writer.store("catalog", (trx) => storeEntrants(trx, season.competitionId, reports));
     },
   };
 }
 
-export function standings({ context, pace }: Polling, provider: Provider): Refresh {
-  const { db } = context;
+export function standings({ context, writer, pace }: Polling, provider: Provider): Refresh {
   return {
     kind: "standings",
     period: 120 * pace.tick,
@@ -58,14 +56,14 @@ export function standings({ context, pace }: Polling, provider: Provider): Refre
       const rows = await provider.standings(season);
       const named = rows.map(({ team }) => ({ ...team, competitionId: season.competitionId }));
       return [
-        ...(await store(db, "catalog", (trx) => addUnknownTeams(trx, named))),
-        ...(await store(db, "standings", (trx) => storeStandings(trx, season, rows))),
+        ...(await writer.store("catalog", (trx) => addUnknownTeams(trx, named))),
+        ...(await writer.store("standings", (trx) => storeStandings(trx, season, rows))),
       ];
     },
   };
 }
 
-export function squads({ context }: Polling, provider: Provider): Refresh {
+export function squads({ context, writer }: Polling, provider: Provider): Refresh {
   return {
     kind: "squads",
     period: 2 * DAY,
@@ -73,13 +71,19 @@ export function squads({ context }: Polling, provider: Provider): Refresh {
     subjects: async () => [...(await currentTeams(context)).keys()],
     async run([teamId]) {
       const squad = await provider.squad(teamId);
-      return store(context.db, "catalog", (trx) => storeSquad(trx, teamId, squad, context.now()));
+      return writer.store("catalog", (trx) => storeSquad(trx, teamId, squad, context.now()));
     },
   };
 }
 
+/** The best-known clubs' players, whom a new fan searches for first. */
+export function leadingSquads(polling: Polling, provider: Provider): Refresh {
+  const all = squads(polling, provider);
+  return { ...all, subjects: async () => (await all.subjects()).slice(0, LEADING_TEAMS) };
+}
+
 /** Full names and nationalities, which squads lack. */
-export function profiles({ context }: Polling, provider: Provider): Refresh {
+export function profiles({ context, writer }: Polling, provider: Provider): Refresh {
   return {
     kind: "profiles",
     period: 7 * DAY,
@@ -89,12 +93,12 @@ export function profiles({ context }: Polling, provider: Provider): Refresh {
     async run([subject]) {
       const [teamId = "", season = ""] = subject.split("/");
       const reports = await provider.playerProfiles(teamId, season);
-      return store(context.db, "catalog", (trx) => storePlayerProfiles(trx, reports));
+      return writer.store("catalog", (trx) => storePlayerProfiles(trx, reports));
     },
   };
 }
 
-export function transfers({ context }: Polling, provider: Provider): Refresh {
+export function transfers({ context, writer }: Polling, provider: Provider): Refresh {
   return {
     kind: "transfers",
     period: 7 * DAY,
@@ -103,7 +107,7 @@ export function transfers({ context }: Polling, provider: Provider): Refresh {
     async run([teamId]) {
       const since = context.now() - TRANSFERS_KEPT_FOR;
       const recent = (await provider.transfers(teamId)).filter(({ date }) => date > since);
-      return store(context.db, "rumors", (trx) => storeTransfers(trx, recent));
+      return writer.store("rumors", (trx) => storeTransfers(trx, recent));
     },
   };
 }

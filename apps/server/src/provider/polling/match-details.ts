@@ -65,7 +65,7 @@ export async function fetchDetails(
   const { db, now } = polling.context;
   const askedAt = now();
   const reports = await provider.matchDetails(matchIds);
-  await polling.writeMatches(
+  await polling.writer.storeMatches(
     reports.map((report) => withLiveScore(report, polling.inPlay.get(report.id))),
     { askedAt, isList: false },
   );

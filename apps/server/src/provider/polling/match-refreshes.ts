@@ -6,7 +6,7 @@ import type { MatchReport } from "../reports";
 import { seasonIn, seasonSubject } from "../schedule";
 import { fetchDetails } from "./match-details";
 import type { Polling } from "./polling";
-import { type Refresh, store } from "./refresh";
+import type { Refresh } from "./refresh";
 import {
   comingMatches,
   currentSeasons,
@@ -17,7 +17,7 @@ import {
 
 async function storeList(polling: Polling, ask: () => Promise<MatchReport[]>): Promise<void> {
   const askedAt = polling.context.now();
-  await polling.writeMatches(await ask(), { askedAt, isList: true });
+  await polling.writer.storeMatches(await ask(), { askedAt, isList: true });
 }
 
 /** Two requests fill the first screen, where the seasons take twenty. */
@@ -43,7 +43,7 @@ export function fixtures(polling: Polling, provider: Provider): Refresh {
     async run([subject]) {
       const season = seasonIn(subject);
       await storeList(polling, () => provider.seasonMatches(season));
-      return store(context.db, "catalog", (trx) => inferEntrants(trx, season));
+      return polling.writer.store("catalog", (trx) => inferEntrants(trx, season));
     },
   };
 }

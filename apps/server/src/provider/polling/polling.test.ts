@@ -30,7 +30,7 @@ describeOnEachDatabase("the first import", (start) => {
     const server = await start();
     const { standIn, clock } = server;
     const [home, away] = [standIn.team({ name: "Home" }), standIn.team({ name: "Away" })];
-    standIn.match({ home, away, kickoff: clock.now() + DAY });
+    standIn.match({ home, away, kickoff: clock.now() + 2 * DAY });
     const results = Array.from({ length: 45 }, (_, index) =>
       standIn.match({ home, away, kickoff: clock.now() - (index + 3) * DAY }).finish(),
     );
@@ -43,9 +43,9 @@ describeOnEachDatabase("the first import", (start) => {
       "/teams?league",
       "/fixtures?date",
       "/standings?league",
+      "/players/squads?team",
       "/fixtures?league",
       "/fixtures?ids",
-      "/players/squads?team",
       "/injuries?ids",
       "/players?team",
       "/fixtures/headtohead?h2h",

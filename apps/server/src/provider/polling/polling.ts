@@ -3,7 +3,7 @@ import { connect } from "../connection";
 import { Pace } from "../pace";
 import { Provider } from "../provider";
 import type { MatchReport } from "../reports";
-import { createMatchWriter, type WriteMatches } from "./match-writer";
+import { Writer } from "./writer";
 
 const LONGEST_BACKOFF = 8;
 
@@ -12,7 +12,7 @@ export interface Polling {
   context: Context;
   pace: Pace;
   provider: (signal: AbortSignal) => Provider;
-  writeMatches: WriteMatches;
+  writer: Writer;
   /** The matches in the latest live reply; none if that poll failed. */
   inPlay: Map<string, MatchReport>;
   /** How many requests in a row have failed. */
@@ -26,7 +26,7 @@ export function startPolling(context: Context): Polling {
     context,
     pace,
     provider: (signal) => new Provider(get, context.log, signal),
-    writeMatches: createMatchWriter(context),
+    writer: new Writer(context),
     inPlay: new Map(),
     failures: { live: 0, details: 0, lists: 0 },
   };

@@ -17,6 +17,8 @@ const refreshes = [
   catalog.teams,
   matches.today,
   catalog.standings,
+  matches.nearDetails,
+  catalog.leadingSquads,
   matches.fixtures,
   matches.nearDetails,
   catalog.squads,
@@ -57,9 +59,10 @@ class RefreshRun {
         this.#isComplete ? (index + done / due.length) / refreshes.length : 0;
       let done = 0;
       while (done < due.length && this.#mayAsk(refresh)) {
-        const [first = "", ...rest] = due.slice(done, done + (refresh.perRequest ?? 1));
-        await this.#ask(refresh, [first, ...rest]);
-        done += 1 + rest.length;
+        // A batch of matches is large enough by itself.
+        const batch = due.slice(done, done + (refresh.perRequest ?? this.polling.pace.atOnce));
+        await this.#askAll(refresh, batch);
+        done += batch.length;
         if (performance.now() - this.#checkpointAt > CHECKPOINT_INTERVAL) {
           await this.#checkpoint(refresh, progress(done));
         }
@@ -87,6 +90,17 @@ class RefreshRun {
     );
   }
 
+  async #askAll(refresh: Refresh, [first = "", ...rest]: string[]): Promise<void> {
+    const requests: Subjects[] = refresh.perRequest
+      ? [[first, ...rest]]
+      : [first, ...rest].map((subject) => [subject]);
+    const outcomes = await Promise.allSettled(requests.map((each) => this.#ask(refresh, each)));
+    const fault = outcomes.find((outcome) => outcome.status === "rejected");
+    if (!fault) return;
+    await this.polling.context.changes.announce(...this.#changed);
+    throw fault.reason;
+  }
+
   async #ask(refresh: Refresh, subjects: Subjects): Promise<void> {
     const { context, pace, failures } = this.polling;
     const isEssential = refresh.priority === "essential";
@@ -96,10 +110,7 @@ class RefreshRun {
       this.outages = 0;
       if (isEssential) failures.lists = 0;
     } catch (err) {
-      if (!(err instanceof ProviderError)) {
-        await context.changes.announce(...this.#changed);
-        throw err;
-      }
+      if (!(err instanceof ProviderError)) throw err;
       context.log.warn({ err, kind: refresh.kind, subjects }, "a refresh failed");
       if (isEssential) failures.lists += 1;
       if (err.kind === "outage") {

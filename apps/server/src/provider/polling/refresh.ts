@@ -1,5 +1,4 @@
 import type { Topic } from "../../database/changes";
-import type { Database } from "../../database/schema";
 
 export type Subjects = [string, ...string[]];
 
@@ -19,13 +18,4 @@ export interface Refresh {
   subjects: () => Promise<string[]>;
   /** Gives the topics that it changed and has not announced. */
   run: (subjects: Subjects) => Promise<Topic[] | void>;
-}
-
-/** Writes in a transaction, and gives the topic if that changed anything. */
-export async function store(
-  db: Database,
-  topic: Topic,
-  write: (trx: Database) => Promise<boolean>,
-): Promise<Topic[]> {
-  return (await db.transaction().execute(write)) ? [topic] : [];
 }

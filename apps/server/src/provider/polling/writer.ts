@@ -1,0 +1,47 @@
+import type { DataContext } from "../../context";
+import { inBatches } from "../../database/batches";
+import type { Topic } from "../../database/changes";
+import type { Database } from "../../database/schema";
+import { type Origin, reconcileMatches } from "../../matches/reconcile";
+import type { MatchReport } from "../reports";
+import { makeDue, seasonSubject } from "../schedule";
+
+// Each transaction holds up requests for a few milliseconds at most.
+const LISTED_PER_TRANSACTION = 100;
+const POLLED_PER_TRANSACTION = 10;
+
+/** Requests run side by side, but the transactions that store their replies take turns. */
+export class Writer {
+  #lastTurn: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly context: DataContext) {}
+
+  /** Gives the topic if the write changed anything, and leaves announcing it to the caller. */
+  async store(topic: Topic, write: (trx: Database) => Promise<boolean>): Promise<Topic[]> {
+    return (await this.#inTurn(write)) ? [topic] : [];
+  }
+
+  async storeMatches(reports: MatchReport[], origin: Origin): Promise<void> {
+    const { changes, now } = this.context;
+    const size = origin.isList ? LISTED_PER_TRANSACTION : POLLED_PER_TRANSACTION;
+    const changed: Topic[] = [];
+    try {
+      await inBatches(reports, size, async (batch) => {
+        const topics = await this.#inTurn(async (trx) => {
+          const { topics, newResults } = await reconcileMatches(trx, batch, origin, now());
+          await makeDue(trx, "standings", newResults.map(seasonSubject));
+          return topics;
+        });
+        changed.push(...topics);
+      });
+    } finally {
+      await changes.announce(...changed);
+    }
+  }
+
+  #inTurn<Result>(work: (trx: Database) => Promise<Result>): Promise<Result> {
+    const turn = this.#lastTurn.then(() => this.context.db.transaction().execute(work));
+    this.#lastTurn = turn.catch(() => {});
+    return turn;
+  }
+}
