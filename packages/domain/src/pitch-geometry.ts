@@ -19,7 +19,7 @@ export interface HalfPitch {
 
 /** Room above a player's disc for his marks, and below it for two lines of his name. */
 export const MARKS_HEIGHT = 9;
-export const NAME_HEIGHT = 28;
+const NAME_HEIGHT = 29;
 
 const TOUCHLINE_GAP = 4;
 const END_GAP = 8;

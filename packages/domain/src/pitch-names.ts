@@ -32,12 +32,14 @@ function ems(text: string): number {
 /** A name on one line or two, at the largest size that fits the width. It may still be too long. */
 export function fitName(name: string, width: number): { lines: string[]; fontSize: number } {
   const usual = width < 100 ? LARGEST_SIZE - 1 : LARGEST_SIZE;
+  const longest = (lines: string[]): number => Math.max(...lines.map(ems));
   const sizeOf = (lines: string[]): number =>
-    Math.min(usual, Math.floor((2 * width) / Math.max(...lines.map(ems))) / 2);
+    Math.min(usual, Math.floor((2 * width) / longest(lines)) / 2);
   const splits = [...name.matchAll(/[ -]/g)].map(({ index }) => [
     name.slice(0, index + 1).trim(),
     name.slice(index + 1),
   ]);
-  const lines = splits.reduce((best, next) => (sizeOf(next) > sizeOf(best) ? next : best), [name]);
+  const [evenest = [name]] = splits.sort((a, b) => longest(a) - longest(b));
+  const lines = sizeOf([name]) === usual ? [name] : evenest;
   return { lines, fontSize: Math.max(SMALLEST_SIZE, sizeOf(lines)) };
 }

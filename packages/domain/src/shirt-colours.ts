@@ -14,7 +14,7 @@ const SPARE_GOALKEEPER = ["#f5c400", "#35c8e0", "#9b2fb5", "#1b2431", "#ff9ec4",
 const READABLE_CONTRAST = 4.5;
 const MID_TONE_CONTRAST = 3.2;
 /** Below this distance two shirts read as one at a glance. Black to white is about 765. */
-export const DISTINCT_DISTANCE = 170;
+export const DISTINCT_DISTANCE = 135;
 
 function channels(colour: string): [number, number, number] {
   const value = Number.parseInt(colour.slice(1), 16);

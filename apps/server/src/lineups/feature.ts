@@ -1,15 +1,18 @@
 import type { Context, Feature } from "../context";
+import { createGuesser } from "./guesser";
 import { readLastLineup } from "./last-lineup";
-import { createTeamNews } from "./team-news";
+import { readTeamNews } from "./team-news";
 
 // Live scores change neither reply, so neither waits on the much busier "matches" topic.
 const rule = { topics: ["lineups", "results", "catalog"] } as const;
 
 export function lineupsFeature(context: Context): Feature {
-  const readTeamNews = createTeamNews(context);
+  const guess = createGuesser(context);
   return {
     routes({ cached }) {
-      cached("GET /matches/:id/team-news", rule, ({ params }) => readTeamNews(params.id));
+      cached("GET /matches/:id/team-news", rule, ({ params }) =>
+        readTeamNews(context.db, guess, params.id),
+      );
       cached("GET /teams/:id/last-lineup", rule, async ({ params }) => ({
         last: await readLastLineup(context.db, params.id),
       }));

@@ -21,6 +21,8 @@ export function findPlayer<Player extends Person>(
   const same = players.filter((player) => isSamePerson(player, wanted));
   if (same.length > 0 || wanted.name === null) return same.length === 1 ? same[0] : undefined;
   const words = wordsOf(wanted.name);
-  const alike = players.filter(({ name }) => name !== null && areAlike(wordsOf(name), words));
+  const alike = players.filter(
+    ({ id, name }) => (id === null || wanted.id === null) && areAlike(wordsOf(name ?? ""), words),
+  );
   return alike.length === 1 ? alike[0] : undefined;
 }

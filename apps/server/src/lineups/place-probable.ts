@@ -36,7 +36,7 @@ function spotOf({ row, column }: Slot, rows: number[]): Spot {
 
 /** How ill a spot suits a player: mostly its distance from the nearest that he has lately had. */
 function misfit(player: Picked, past: Spot[], spot: Spot): number {
-  if ((player.position === "goalkeeper") !== (spot.depth === 0)) return 100;
+  if ((player.position === "goalkeeper") !== (spot.depth === 0)) return Infinity;
   const distances = past.map(
     (had, age) => (had.across - spot.across) ** 2 + 2 * (had.depth - spot.depth) ** 2 + age / 200,
   );
@@ -52,20 +52,27 @@ interface Assignment {
 
 /** The cheapest way to give each player one slot, built up over the sets of slots taken. */
 function assign(costs: number[][]): Assignment {
-  let best = new Map<number, Assignment>([[0, { cost: 0, slots: [] }]]);
-  for (const playerCosts of costs) {
-    const next = new Map<number, Assignment>();
-    for (const [taken, sofar] of best) {
-      playerCosts.forEach((added, slot) => {
-        const now = taken | (1 << slot);
-        const cost = sofar.cost + added;
-        if (now === taken || cost >= (next.get(now)?.cost ?? 100)) return;
-        next.set(now, { cost, slots: [...sofar.slots, slot] });
-      });
+  const allTaken = 2 ** costs.length - 1;
+  const cheapest = new Float64Array(allTaken + 1).fill(Infinity, 1);
+  const lastSlot = new Uint8Array(allTaken + 1);
+  const playersPlaced = new Uint8Array(allTaken + 1);
+  for (let taken = 0; taken < allTaken; taken++) {
+    const player = playersPlaced[taken]!;
+    for (let slot = 0; slot < costs.length; slot++) {
+      const next = taken | (1 << slot);
+      const cost = cheapest[taken]! + costs[player]![slot]!;
+      if (next === taken || cost >= cheapest[next]!) continue;
+      cheapest[next] = cost;
+      lastSlot[next] = slot;
+      playersPlaced[next] = player + 1;
     }
-    best = next;
   }
-  return best.values().next().value ?? { cost: Infinity, slots: [] };
+  const slots: number[] = [];
+  const cost = cheapest[allTaken]!;
+  for (let taken = allTaken; taken > 0 && cost < Infinity; taken ^= 1 << lastSlot[taken]!) {
+    slots.unshift(lastSlot[taken]!);
+  }
+  return { cost, slots };
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { LineupPlayer, PlayerRef } from "@football/domain/api/lineups";
 import type { MatchStatus, StatusDetail } from "@football/domain/api/matches";
 import { isShootOutKick } from "../matches/events/event-order";
-import { isKnown, otherPlayerOf, type Person, playerOf } from "../matches/events/people";
+import { otherPlayerOf, type Person, playerOf } from "../matches/events/people";
 import type { EventReport, LineupPlayerReport, LineupReport } from "../provider/reports";
 import { findPlayer } from "./find-player";
 
@@ -75,10 +75,16 @@ function minutesElapsed(clock: MatchClock, events: EventReport[]): number | null
   return extraTime ? END_OF_EXTRA_TIME : FULL_TIME;
 }
 
+/** Now and then a team's events give one of its players another id than its lineup does. */
+function findIn(team: Participant[], event: EventReport, person: Person): Participant | undefined {
+  const found = findPlayer(team, person);
+  return found ?? (event.teamId === null ? undefined : findPlayer(team, { ...person, id: null }));
+}
+
 function substitute(team: Participant[], event: EventReport): void {
   const arriving = otherPlayerOf(event);
-  const leaver = findPlayer(team, playerOf(event));
-  let arrival = findPlayer(team, arriving);
+  const leaver = findIn(team, event, playerOf(event));
+  let arrival = findIn(team, event, arriving);
   // A substitution that contradicts the ones before it is a repeat or a mistake.
   if ((leaver && leaver.state !== "playing") || (arrival && arrival.state !== "bench")) return;
   if (leaver && !arrival && arriving.name !== null) {
@@ -109,13 +115,11 @@ function sendOff(player: Participant, event: EventReport): void {
 
 function apply(team: Participant[], event: EventReport): void {
   if (event.kind === "sub") return substitute(team, event);
-  const find = (person: Person): Participant | undefined =>
-    isKnown(person) ? findPlayer(team, person) : undefined;
   // A card for the coaching staff finds nobody.
-  const player = find(playerOf(event));
+  const player = findIn(team, event, playerOf(event));
   if (event.kind === "goal") {
-    const provider = find(otherPlayerOf(event));
-    if (provider && provider !== player) provider.marks.assists++;
+    const helper = findIn(team, event, otherPlayerOf(event));
+    if (helper && helper !== player) helper.marks.assists++;
   }
   if (!player) return;
   if (event.kind === "goal" || event.kind === "penalty_goal") player.marks.goals++;

@@ -11,9 +11,31 @@ import { PlayerDisc } from "./player-disc";
 import type { ShownPlayer } from "./sides";
 import { usePlayerWords } from "./use-player-words";
 
-/** How far marks may stand out from each side of the disc. */
-const MARKS_REACH = 16;
 const ROOM_FOR_TWO_MARKS = 66;
+const MARK_ROW = 16;
+
+interface MarkPlaceProps {
+  side: "left" | "right";
+  top: number;
+  /** From the cell's edge to where the marks would start. More marks than fit there grow inwards. */
+  room: number;
+  children: ReactNode;
+}
+
+function MarkPlace({ side, top, room, children }: MarkPlaceProps): ReactNode {
+  return (
+    <Row
+      position="absolute"
+      top={top}
+      {...(side === "left" ? { left: 0, justifyContent: "flex-end" } : { right: 0 })}
+      minWidth={room}
+      height={MARK_ROW}
+      gap={1}
+    >
+      {children}
+    </Row>
+  );
+}
 
 interface PitchPlayerProps {
   player: ShownPlayer;
@@ -29,10 +51,9 @@ export function PitchPlayer(props: PitchPlayerProps): ReactNode {
   const { onMinute, offMinute, goals, ownGoals, assists } = player;
   const words = usePlayerWords();
   const { lines, fontSize } = fitName(props.name, cell.width);
-  const width = Math.min(cell.width, disc + 2 * MARKS_REACH);
-  const tight = width < ROOM_FOR_TWO_MARKS;
-  const side = Math.max(0, (width - disc) / 2 - 9);
-  const middle = MARKS_HEIGHT + disc / 2 - 10;
+  const tight = cell.width < ROOM_FOR_TWO_MARKS && (offMinute ?? onMinute) != null;
+  const beside = (cell.width - disc) / 2;
+  const middle = MARKS_HEIGHT + (disc - MARK_ROW) / 2;
   return (
     <Column role="listitem" position="absolute" left={cell.x} top={cell.y}>
       <Pressable
@@ -45,36 +66,33 @@ export function PitchPlayer(props: PitchPlayerProps): ReactNode {
         pressStyle={{ opacity: 0.8, scale: 0.94 }}
         onPress={onPress}
       >
-        <Column width={width} paddingTop={MARKS_HEIGHT} paddingBottom={3} alignItems="center">
+        <Column paddingTop={MARKS_HEIGHT} paddingBottom={4}>
           <PlayerDisc player={player} shirt={shirt} size={disc} edge={markColors.onNavy} />
-          <Row position="absolute" top={0} left={0}>
-            <SwapMark player={player} tight={tight} />
-          </Row>
-          <Row
-            position="absolute"
-            top={player.rating == null ? 4 : 0}
-            right={player.rating == null ? side + 3 : 0}
-          >
-            <StandingMark player={player} tight={tight && (offMinute ?? onMinute) != null} />
-          </Row>
-          <Row position="absolute" top={middle} left={side}>
-            <CardMark player={player} />
-          </Row>
-          <Row position="absolute" top={middle} right={side}>
-            {player.captain && <CaptainMark />}
-            <ScoringMarks assists={assists} />
-          </Row>
-          <Row position="absolute" bottom={1} right={Math.max(0, side - 2)}>
-            <ScoringMarks goals={goals} ownGoals={ownGoals} />
-          </Row>
         </Column>
+        <MarkPlace side="left" top={1} room={beside + 13}>
+          <SwapMark player={player} tight={tight} />
+        </MarkPlace>
+        <MarkPlace side="right" top={player.rating == null ? 4 : 1} room={beside + 12}>
+          <StandingMark player={player} tight={tight} />
+        </MarkPlace>
+        <MarkPlace side="left" top={middle - 1} room={beside + 7}>
+          <CardMark player={player} />
+        </MarkPlace>
+        <MarkPlace side="right" top={middle - 1} room={beside + 5}>
+          {player.captain && <CaptainMark />}
+          <ScoringMarks assists={assists} />
+        </MarkPlace>
+        <MarkPlace side="right" top={MARKS_HEIGHT + disc - 13} room={beside + 10}>
+          <ScoringMarks goals={goals} ownGoals={ownGoals} />
+        </MarkPlace>
         {lines.map((line) => (
           <Text
             key={line}
             weight="semibold"
             color="$onNavy"
             fontSize={fontSize}
-            lineHeight={12.5}
+            lineHeight={15}
+            marginTop={-2.5}
             maxWidth={cell.width}
             numberOfLines={1}
             allowFontScaling={false}

@@ -138,8 +138,11 @@ function competitionFeatures(player: Contender, squad: Contender[]): number[] {
   const places = sum([player, ...rivals].map(({ starts }) => recencyMean(starts, 0.7)));
   const ahead = (group: Contender[]): number =>
     group.filter(({ chance }) => chance > player.chance).length;
+  const rivalry = new Map(
+    others.map((other) => [other, Math.min(0, startCovariance(player, other))]),
+  );
   const pull = (change: (other: Contender) => number, group: Contender[]): number =>
-    4 * sum(group.map((other) => Math.min(0, startCovariance(player, other)) * change(other)));
+    4 * sum(group.map((other) => rivalry.get(other)! * change(other)));
   const sinceUsual = (other: Contender): number => other.chance - other.usualShare;
   const sinceLast = (other: Contender): number => other.chance - other.starts[0]!;
   return [
