@@ -1,7 +1,7 @@
 import { softmax } from "@football/server/rumors/reading/model";
 import type { Lesson } from "./lessons";
 
-const ROUNDS = 150;
+const ROUNDS = 80;
 const LEARNING_RATE = 0.3;
 const SHRINKAGE = 1.5;
 /** A feature of a single article says more about that article than about the language. */

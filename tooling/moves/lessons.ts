@@ -1,7 +1,7 @@
 import { isShortFor } from "@football/server/rumors/names";
+import { directionOptions } from "@football/server/rumors/reading/direction";
 import type { Option } from "@football/server/rumors/reading/model";
 import {
-  directionOptions,
   feeOptions,
   playerOptions,
   stageOptions,
@@ -40,6 +40,13 @@ export function lessonsOf(article: LabelledArticle, tags: Tags): Lesson[] {
       (answer) => answer.from === from && answer.to === to,
     ),
   ];
+  // Without this the catalogue's word would be relied on, and the text's would go unlearned.
+  if (player?.teamId) {
+    const { teamId } = player;
+    player.teamId = null;
+    lessons.push(lesson(directionOptions({ ...scene, player }), (answer) => answer.from === from && answer.to === to));
+    player.teamId = teamId;
+  }
   if (move) {
     lessons.push(
       lesson(stageOptions({ ...scene, player, to }), (answer) => answer === move.stage),

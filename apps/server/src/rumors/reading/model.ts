@@ -43,3 +43,9 @@ export function likeliest<Answer>(
   const [best] = [...totals].sort(([, one], [, other]) => other - one);
   return best && best[1] >= floor ? best[0] : null;
 }
+
+/** Each question has its own weights, so its name goes before each feature. */
+export function option<Answer>(answer: Answer, question: string, features: string[]): Option<Answer> {
+  return { answer, features: [...new Set(features)].map((feature) => `${question}: ${feature}`) };
+}
+

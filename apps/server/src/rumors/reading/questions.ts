@@ -1,56 +1,9 @@
 import type { Fee } from "@football/domain/api/rumors";
 import { type RumorStage, rumorStages } from "@football/domain/rumor-stages";
-import {
-  classOf,
-  contextFeatures,
-  isVerb,
-  placeOf,
-  type Scene,
-  sidesOf,
-  skeletonOf,
-} from "./context";
-import type { Option } from "./model";
-import type { Party, Token } from "./tokens";
-import type { Cue } from "./wording/wording";
-
-const MAX_CANDIDATES = 8;
-const doneCues = new Set<Cue>(["signs", "joins", "sells", "announces", "official", "newcomer"]);
-
-function option<Answer>(answer: Answer, question: string, features: string[]): Option<Answer> {
-  return { answer, features: [...new Set(features)].map((feature) => `${question}: ${feature}`) };
-}
-
-function partiesIn(tokens: readonly Token[], ...kinds: Party["kind"][]): Party[] {
-  const parties = new Set(tokens.flatMap(({ party }) => party ?? []));
-  return [...parties].filter(({ kind }) => kinds.includes(kind));
-}
-
-function cuesIn(tokens: readonly Token[]): string[] {
-  return tokens.flatMap((token) => (token.cue ? `${placeOf(token)} ${token.cue}` : []));
-}
-
-function partyFeatures(scene: Scene, party: Party, relate: (index: number) => string[]): string[] {
-  const { tokens, language } = scene;
-  const places = tokens.flatMap((token, index) => (token.party === party ? { token, index } : []));
-  const peers = partiesIn(tokens, party.kind);
-  const order = Math.min(peers.indexOf(party), 3);
-  const kind = party.id ? "listed" : party.kind;
-  return [
-    kind,
-    `${kind} of ${Math.min(party.name.split(" ").length, 4)} words`,
-    `${kind} number ${order} of ${Math.min(peers.length, 3)}`,
-    `${language} ${kind} number ${order}`,
-    `named ${Math.min(places.length, 3)} times`,
-    ...places.flatMap(({ token, index }) => [
-      `in ${placeOf(token)}`,
-      `${kind} in ${placeOf(token)}`,
-      ...(token.sentence > 1
-        ? contextFeatures(scene, index).slice(0, 7)
-        : contextFeatures(scene, index)),
-      ...relate(index),
-    ]),
-  ];
-}
+import { classOf, contextFeatures, isVerb, placeOf, type Scene, sidesOf } from "./context";
+import { option, type Option } from "./model";
+import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";
+import type { Party } from "./tokens";
 
 /** Who is moving? */
 export function playerOptions(scene: Scene): Option<Party | null>[] {
@@ -71,103 +24,6 @@ export function playerOptions(scene: Scene): Option<Party | null>[] {
       ),
     ),
   ];
-}
-
-/** The grammar that joins a club to the player in the same sentence. */
-function pathsToPlayer(scene: Scene, index: number): string[] {
-  return Object.entries(sidesOf(scene, index)).flatMap(([side, tokens]) => {
-    const distance = tokens.findIndex(({ party }) => party && party === scene.player);
-    if (distance < 0) return [];
-    const between = tokens.slice(0, distance);
-    const verbs = between.filter(isVerb);
-    return [
-      `player ${side}`,
-      `player ${side} ${skeletonOf(scene, between).join(" ")}`,
-      `player ${side} verbs ${skeletonOf(scene, verbs).join(" ")}`,
-      ...verbs.map(({ cue }) => `player ${side} past ${cue}`),
-    ];
-  });
-}
-
-/** The catalogue's club for the player is the seller, until the catalogue has caught up with a move. */
-function squadFeatures({ tokens, player }: Scene, club: Party): string[] {
-  if (!player?.teamId || !tokens.some(({ party }) => party?.id === player.teamId)) return [];
-  const relation = club.id === player.teamId ? "own club" : "not own club";
-  const done = tokens.some(({ cue, sentence }) => cue && doneCues.has(cue) && sentence < 2);
-  return [relation, `${relation}, ${done ? "done" : "open"}`];
-}
-
-/** The grammar that joins the two clubs, where one sentence names both. */
-function pairFeatures(scene: Scene, { from, to }: Direction): string[] {
-  const { tokens } = scene;
-  const sentence = tokens.find(
-    (one) =>
-      to &&
-      one.party === to &&
-      tokens.some((other) => from && other.party === from && other.sentence === one.sentence),
-  )?.sentence;
-  const shape = [`pair: ${Boolean(from)} ${Boolean(to)}`];
-  if (sentence === undefined) return shape;
-  const outline = tokens
-    .filter((token) => token.sentence === sentence)
-    .flatMap((token) => {
-      if (token.party === from) return "SELLER";
-      const kept =
-        isVerb(token) || (token.party && (token.party === to || token.party === scene.player));
-      return kept ? classOf({ ...scene, to }, token) : [];
-    });
-  const runs = outline.flatMap((_, start) =>
-    [3, 4].map((length) => outline.slice(start, start + length)),
-  );
-  return [
-    ...shape,
-    `pair: ${outline
-      .filter((part) => ["SELLER", "BUYER", "PLAYER"].includes(part))
-      .slice(0, 3)
-      .join(" ")}`,
-    ...new Set(
-      runs
-        .filter((run) => run.includes("SELLER") && run.includes("BUYER"))
-        .map((run) => `pair: ${run.join(" ")}`),
-    ),
-  ];
-}
-
-export interface Direction {
-  from: Party | null;
-  to: Party | null;
-}
-
-/** From where to where? Both are asked at once, since a club that sells is not the one that buys. */
-export function directionOptions(scene: Scene): Option<Direction>[] {
-  const candidates = partiesIn(scene.tokens, "team", "name")
-    .filter((party) => party !== scene.player)
-    .slice(0, MAX_CANDIDATES)
-    .map((party) => ({
-      party,
-      features: [
-        ...partyFeatures(scene, party, (index) => pathsToPlayer(scene, index)),
-        ...squadFeatures(scene, party),
-      ],
-    }));
-  const nobody = {
-    party: null,
-    features: ["nobody", ...cuesIn(scene.tokens).map((cue) => `nobody ${cue}`)],
-  };
-  const optionsFor = (role: string): Option<Party | null>[] =>
-    [nobody, ...candidates].map(({ party, features }) => option(party, role, features));
-  const sellers = optionsFor("from");
-  return optionsFor("to").flatMap((to) =>
-    sellers
-      .filter((from) => from.answer === null || from.answer !== to.answer)
-      .map((from) => {
-        const answer = { from: from.answer, to: to.answer };
-        return {
-          answer,
-          features: [...to.features, ...from.features, ...pairFeatures(scene, answer)],
-        };
-      }),
-  );
 }
 
 function stageFeatures(scene: Scene): string[] {

@@ -3,11 +3,10 @@ import type { RumorStage } from "@football/domain/rumor-stages";
 import type { ArticleText, Tags } from "../../tagging/types";
 import type { Move, Named } from "../move";
 import type { Scene } from "./context";
+import { type Direction, directionOptions } from "./direction";
 import { likeliest, weigh, type Weights } from "./model";
 import learnedWeights from "./moves.weights.json" with { type: "json" };
 import {
-  type Direction,
-  directionOptions,
   feeOptions,
   playerOptions,
   stageOptions,
@@ -15,7 +14,7 @@ import {
 import { type Party, tokenize } from "./tokens";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
-const floors = { player: 0.25, club: 0.4, stage: 0.2, official: 0.6, fee: 0.2 };
+export const floors = { risk: 0.35, player: 0.25, to: 0.4, from: 0.4, stage: 0.2, official: 0.6, fee: 0.2 };
 /** A buyer this likely to be the seller gets no arrow. */
 const MAX_REVERSAL_RISK = 0.35;
 
@@ -26,13 +25,13 @@ function readDirection(scene: Scene, weights: Weights): Direction {
   const likeliestAs = (role: keyof Direction, opposite: keyof Direction): Party | null => {
     const club = likeliest(
       beliefs.map(({ answer, probability }) => ({ answer: answer[role], probability })),
-      floors.club,
+      floors[role],
     );
     const risk = beliefs.reduce(
       (sum, { answer, probability }) => sum + (answer[opposite] === club ? probability : 0),
       0,
     );
-    return risk <= MAX_REVERSAL_RISK ? club : null;
+    return risk <= floors.risk ? club : null;
   };
   return { from: likeliestAs("from", "to"), to: likeliestAs("to", "from") };
 }

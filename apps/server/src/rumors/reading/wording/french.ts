@@ -14,7 +14,7 @@ export const french: Wording = {
       /(prêté|transféré|vendu|cédé) (\S+ an |définitivement )?(à|au)|a signé|signé/,
     ],
     sells: [/prête|vend|cède|a (prêté|vendu|cédé)|libère|prêté par/],
-    leaves: [/quitte|a quitté|résilie|fait adieux/],
+    leaves: [/quitte|quitté|résilie|fait adieux/],
     announces: [/annonce|a annoncé|confirme|a confirmé/],
     official: [/(c' est )?officiel(lement)?|officialis(e|é|ée|er)|off/],
     newcomer: [
@@ -26,7 +26,7 @@ export const french: Wording = {
       /c' est (quasiment )?fait|a choisi|a décidé de|a tranché|dit oui|accept(e|é)/,
     ],
     imminent: [
-      /(va|vont|doit|devrait|allait|s' apprête à) (\S+ )?(signer|s' engager|rejoindre|quitter|être|boucler|finaliser|partir|prêter|acheter|parapher)/,
+      /(va|vont|doit|devrait|allait|s' apprête à)(?= (\S+ )?(signer|s' engager|rejoindre|quitter|être|boucler|finaliser|partir|prêter|acheter|parapher))/,
       /imminent\S*|en route|en passe d[e']|sur point d[e']|évoluera|signera|rejoindra/,
       /pour signer|prochain(e)?s (heures|jours)|attendu/,
     ],
@@ -56,23 +56,23 @@ export const french: Wording = {
     denies: [
       /démen\S*|exclut|abandonn\S*|renonc\S*|avorté|capot\S*|échou\S*|écart(e|é)|annul\S*/,
       /c' est non/,
-      /n[e'] (\S+ )?(signera|recrutera|viendra|ira|partira|quittera|bougera|rejoindra|sera|devrait|serait|est|a|envisage\S*|compte) (pas|plus|jamais)/,
+      /n[e'](?= (signera|recrutera|viendra|ira|partira|quittera|bougera|rejoindra|devrait|envisage\S*|compte) )/,
       /pas (question|intéressé|à vendre|d' actualité)|ferme porte|intransférable|tombe à eau/,
       /aucune? (offre|négociation|contact)/,
     ],
     stays: [/rest(e|er|era)|conserver|garder|retenir/],
     renews: [/prolong\S*/],
     toSign: [
-      /recrut(er|ement)( d[e'])?|(arrivée|venue|signature) d[e']|s' offrir|attirer/,
+      /recrut(era?|ement)( d[e'])?|(arrivée|venue|signature) d[e']|s' offrir|attirer/,
       /s' attacher services|récupérer/,
     ],
     toJoin: [
-      /rejoindre/,
+      /rejoindre|(signera|viendra|ira) (pas )?(à|au)|rejoindra pas/,
       /(signer|s' engager|rebondir|transfert|départ|retour|arrivée|en prêt) (à|au|avec|vers|chez|en faveur d[eu])(?! mercato)/,
-      /direction d[eu']|du côté d[eu']|vers|destination/,
+      /direction d[eu']|du côté d[eu']|vers(?! sortie)|destination/,
     ],
     toLeave: [
-      /départs?|quitter|partir|vendre|vente|sortie|partant|se séparer|brad\S*|céder|avenir/,
+      /départs?|quitter(a|ait)?|partir(a|ait)?|prêter|bouger\S*|vendre|vente|sortie|partant|se séparer|brad\S*|céder|avenir/,
     ],
     move: [/transferts?|mercato|dossier|feuilleton|recrues?|renfort|échange/],
     asks: [/prix|tarif|réclam\S*|fixé|demand\S*|estimé|évalué|montant|indemnité/],

@@ -31,8 +31,8 @@ export const portuguese: Wording = {
     ],
     imminent: [
       /a caminho( d[oae]s?)?/,
-      /(vai|irá|deverá|deve) (ser|reforçar|jogar|assinar|rumar|representar|contratar|emprestar|deixar|rodar)/,
-      /será|prestes a|iminente|de saída|prepara-se para|malas feitas|para assinar/,
+      /(vai|irá|deverá|deve)(?= (ser|reforçar|jogar|assinar|rumar|representar|contratar|emprestar|deixar|rodar) )/,
+      /será|prestes a|iminente|prepara-se para|malas feitas|para assinar/,
     ],
     medical: [/exames( médicos)?|viaj\S*|já está em|desembarca|é esperado/],
     close: [
@@ -57,7 +57,7 @@ export const portuguese: Wording = {
     ],
     stalls: [/impasse|congela\S*|revés|trava\S*|complic\S*|emperr\S*|esfria/],
     denies: [
-      /desment\S*|neg(a|ou)|descart\S*|desist\S*|(cai|caiu|cair) por terra|abort\S*/,
+      /desment\S*|neg(a|ou)|descart\S*|desist\S*|(cai|caiu|cair) por terra|abort\S*|colaps\S*/,
       /fracass\S*|falh(a|ou|ada)|encerr\S* (conversas|negocia\S*)/,
       /não (vai|sai|sairá|será|está à venda|quer)|ponto final|inegociável|cancel\S*/,
       /fim da negociação/,
@@ -68,9 +68,9 @@ export const portuguese: Wording = {
     toJoin: [
       /(para |pode )?(reforçar|rumar( ao| à)?|jogar n[oa]s?|representar)/,
       /assinar (pel[oa]|com)/,
-      /(transferência|empréstimo|mudança|saída|sair|ida|venda) (para|ao)|voltar ao|destino/,
+      /(transferência|empréstimo|mudança|saída|sair|ida|venda) (para|ao)|voltar ao|rumo (ao|à)|transferir-se para|destino/,
     ],
-    toLeave: [/saídas?|sair|deixar|vend(a|as|er)|trocar|rescisão|perder|emprestar/],
+    toLeave: [/(de )?saídas?|dispens\S*|sair|deixar|vend(a|as|er)|trocar|rescisão|perder|emprestar/],
     move: [/transferências?|negócio|mercado|reforços?/],
     asks: [/ped(e|iu|ir)|preço|exig\S*|estipula|avaliad\S*|cust(ou|ado)|a troco de/],
     loan: [/(por |a título de )?empréstimo|emprestad[oa]|cedid[oa]/],

@@ -1,0 +1,115 @@
+import { classOf, isVerb, type Scene, sidesOf, skeletonOf } from "./context";
+import { grammarFeatures } from "./grammar";
+import { option, type Option } from "./model";
+import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";
+import type { Party } from "./tokens";
+import type { Cue } from "./wording/wording";
+
+const doneCues = new Set<Cue>(["signs", "joins", "sells", "announces", "official", "newcomer"]);
+
+/** The grammar that joins a club to the player in the same sentence. */
+function pathsToPlayer(scene: Scene, index: number): string[] {
+  return Object.entries(sidesOf(scene, index)).flatMap(([side, tokens]) => {
+    const distance = tokens.findIndex(({ party }) => party && party === scene.player);
+    if (distance < 0) return [];
+    const between = tokens.slice(0, distance);
+    const verbs = between.filter(isVerb);
+    return [
+      `player ${side}`,
+      `player ${side} ${skeletonOf(scene, between).join(" ")}`,
+      `player ${side} verbs ${skeletonOf(scene, verbs).join(" ")}`,
+      ...verbs.map(({ cue }) => `player ${side} past ${cue}`),
+    ];
+  });
+}
+
+/** The catalogue's club for the player is the seller, until the catalogue has caught up with a move. */
+function squadFeatures({ tokens, player }: Scene, club: Party): string[] {
+  if (!player?.teamId || !tokens.some(({ party }) => party?.id === player.teamId)) return [];
+  const relation = club.id === player.teamId ? "own club" : "not own club";
+  const done = tokens.some(({ cue, sentence }) => cue && doneCues.has(cue) && sentence < 2);
+  return [relation, `${relation}, ${done ? "done" : "open"}`];
+}
+
+/** Where one club heads the article or stands alone in it, the article's verbs are about that club. */
+function topicFeatures({ tokens }: Scene, club: Party): string[] {
+  const clubs = partiesIn(tokens, "team");
+  if (club !== clubs[0]) return [];
+  const topic = clubs.length === 1 ? "only club" : "first club";
+  return tokens.filter(isVerb).map(({ cue }) => `${topic}, ${cue}`);
+}
+
+/** The grammar that joins the two clubs, where one sentence names both. */
+function pairFeatures(scene: Scene, { from, to }: Direction): string[] {
+  const { tokens } = scene;
+  const sentence = tokens.find(
+    (one) =>
+      to &&
+      one.party === to &&
+      tokens.some((other) => from && other.party === from && other.sentence === one.sentence),
+  )?.sentence;
+  const shape = [`pair: ${Boolean(from)} ${Boolean(to)}`];
+  if (sentence === undefined) return shape;
+  const outline = tokens
+    .filter((token) => token.sentence === sentence)
+    .flatMap((token) => {
+      if (token.party === from) return "SELLER";
+      const kept =
+        isVerb(token) || (token.party && (token.party === to || token.party === scene.player));
+      return kept ? classOf({ ...scene, to }, token) : [];
+    });
+  const runs = outline.flatMap((_, start) =>
+    [3, 4].map((length) => outline.slice(start, start + length)),
+  );
+  return [
+    ...shape,
+    `pair: ${outline
+      .filter((part) => ["SELLER", "BUYER", "PLAYER"].includes(part))
+      .slice(0, 3)
+      .join(" ")}`,
+    ...new Set(
+      runs
+        .filter((run) => run.includes("SELLER") && run.includes("BUYER"))
+        .map((run) => `pair: ${run.join(" ")}`),
+    ),
+  ];
+}
+
+export interface Direction {
+  from: Party | null;
+  to: Party | null;
+}
+
+/** From where to where? Both are asked at once, since a club that sells is not the one that buys. */
+export function directionOptions(scene: Scene): Option<Direction>[] {
+  const candidates = partiesIn(scene.tokens, "team", "name")
+    .filter((party) => party !== scene.player)
+    .slice(0, MAX_CANDIDATES)
+    .map((party) => ({
+      party,
+      features: [
+        ...partyFeatures(scene, party, (index) => [...pathsToPlayer(scene, index), ...grammarFeatures(scene, index)]),
+...topicFeatures(scene, party),
+        ...squadFeatures(scene, party),
+      ],
+    }));
+  const nobody = {
+    party: null,
+    features: ["nobody", ...cuesIn(scene.tokens).map((cue) => `nobody ${cue}`)],
+  };
+  const optionsFor = (role: string): Option<Party | null>[] =>
+    [nobody, ...candidates].map(({ party, features }) => option(party, role, features));
+  const sellers = optionsFor("from");
+  return optionsFor("to").flatMap((to) =>
+    sellers
+      .filter((from) => from.answer === null || from.answer !== to.answer)
+      .map((from) => {
+        const answer = { from: from.answer, to: to.answer };
+        return {
+          answer,
+          features: [...to.features, ...from.features, ...pairFeatures(scene, answer)],
+        };
+      }),
+  );
+}
+

@@ -1,0 +1,63 @@
+import { classOf, type Scene, sidesOf } from "./context";
+
+// Patterns over one sentence, in which CLUB is the club in question, cues are in capitals and other
+// names stay as <team> or <player>.
+const OF = "(?:of|de|del|do|da|dos|du|des|d')";
+const TO = "(?:to|a|al|ao|aos|à|au|chez|para|no|na|en)";
+const BY = "(?:by|from|FROM|por|pelo|pela|par)";
+const FEW = String.raw`(?:(?:[\p{Ll}\d']\S*|MAYBE|NOT|POSITION|LOAN|MOVE|<money>|<coach>|<name>) ){0,3}`;
+const ADJECTIVES = String.raw`(?:[\p{Ll}\d]\S{3,} ){0,2}`;
+const SOON = "(?:(?:MAYBE|IMMINENT|CLOSE|AGREED|ANNOUNCES|OFFICIAL|TALKS|DENIES) )";
+const OTHERS = "(?:<team> (?:,|and|y|e|et|ou) ){0,3}";
+
+const patterns = {
+  seller: [
+    `CLUB (?:'s ${ADJECTIVES})?(?:POSITION |<name> )*PLAYER`,
+    `CLUB (?:'s )?${ADJECTIVES}POSITION`,
+    `POSITION ${ADJECTIVES}${OF} CLUB`,
+    `PLAYER (?:, ${OF}|\\(|of|${OF}) CLUB`,
+    `FROM ${FEW}CLUB`,
+    `(?:LEAVES|TOLEAVE) (?:PLAYER )?(?:${OF} )?CLUB`,
+    `CLUB ${FEW}${SOON}*(?:SELLS|TOLEAVE)`,
+    `CLUB (?:TOLEAVE|LEAVES)`,
+    `CLUB ${FEW}(?:ASKS|REJECTS|STAYS|RENEWS)`,
+    `(?:STAYS|RENEWS) ${FEW}CLUB`,
+    `(?:SIGNS|TOSIGN) (?:[^A-Z ]+ |POSITION )*PLAYER (?:ao|aos|à) CLUB`,
+    `BID (?:<money> )?(?:al|ao|aos|à|au) CLUB`,
+    `(?:REJECTS by|SELLS) CLUB`,
+    `(?:AGREED|TALKS) ${FEW}(?:with|con|com|avec) ${FEW}CLUB (?:for|over|por|pour|TOSIGN)`,
+  ],
+  buyer: [
+    `(?:JOINS|TOJOIN|NEWCOMER) ${FEW}CLUB`,
+    `(?:IMMINENT|CLOSE) (?:(?:${OF}|${TO}) )?CLUB`,
+    `WANTED (?:(?:${OF}|${TO}|${BY}) )?${ADJECTIVES}${OTHERS}CLUB`,
+    `(?:WANTS|BID) (?:(?:${OF} )?<money> )?${ADJECTIVES}(?:${OF}|${BY}) ${OTHERS}CLUB`,
+    `CLUB (?:(?:,|and|y|e|et) <team> )*${FEW}${SOON}*(?:SIGNS|TOSIGN|WANTS)`,
+    `CLUB (?:'s )?${FEW}BID`,
+    `CLUB (?:MOVE|MEDICAL|LOAN)`,
+    `(?:SELLS|TOLEAVE|LOAN|MOVE|LEAVES) [^,:]*PLAYER (?:\\( <team> \\) )?${TO} ${FEW}CLUB`,
+    `TOSIGN PLAYER (?:por|pelo|pela|à|au) CLUB`,
+    `(?:^|: |, )PLAYER (?:\\( <team> \\) )?${TO} CLUB`,
+    `(?:LEAVES|TOLEAVE) (?:${OF} )?<team> (?:for|pour|pelo|pela|por) CLUB`,
+    `CLUB ${SOON}+${FEW}(?:(?:with|con|com|avec) <team> )?(?:for|over|por|pour|on) `,
+    `CLUB (?:ANNOUNCES|OFFICIAL) ${FEW}(?:POSITION|PLAYER|NEWCOMER)`,
+  ],
+};
+
+const rules = Object.entries(patterns).flatMap(([role, sources]) =>
+  sources.map((source, index) => ({ role, index, pattern: new RegExp(source, "u") })),
+);
+
+/**
+ * The constructions that make a club the buyer or the seller. They are evidence, not verdicts: the
+ * model learns how far to trust each.
+ */
+export function grammarFeatures(scene: Scene, index: number): string[] {
+  const { before, after } = sidesOf(scene, index);
+  const words = [...before.toReversed(), undefined, ...after].map((token) => (token ? classOf(scene, token) : "CLUB"));
+  const sentence = `${words.join(" ")} `;
+  const about = words.includes("PLAYER") ? "of the player" : words.includes("<player>") ? "of another" : "of nobody";
+  return rules.flatMap(({ role, index: rule, pattern }) =>
+    pattern.test(sentence) ? [role, `${role} ${about}`, `${role} rule ${rule}`] : [],
+  );
+}
