@@ -3,7 +3,7 @@ import type { Lesson } from "./lessons";
 
 const ROUNDS = 80;
 const LEARNING_RATE = 0.3;
-const SHRINKAGE = 1.5;
+const SHRINKAGE = 6;
 /** A feature of a single article says more about that article than about the language. */
 const MIN_LESSONS = 2;
 const SMALLEST_WEIGHT = 0.02;

@@ -14,7 +14,7 @@ import {
 import { type Party, tokenize } from "./tokens";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
-export const floors = { risk: 0.35, player: 0.25, to: 0.4, from: 0.4, stage: 0.2, official: 0.6, fee: 0.2 };
+export const floors = { risk: 0.22, player: 0.25, to: 0.3, from: 0.8, stage: 0.2, official: 0.6, fee: 0.2 };
 /** A buyer this likely to be the seller gets no arrow. */
 const MAX_REVERSAL_RISK = 0.35;
 
