@@ -1,5 +1,5 @@
 import type { ArticleMove } from "@football/domain/api/rumors";
-import { catalogOf } from "./catalog";
+import { catalogOf } from "../catalog/catalog";
 import type { DataContext } from "../context";
 import { ledgerOf } from "./ledger";
 import { presentMove } from "./present";

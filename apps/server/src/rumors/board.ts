@@ -1,7 +1,7 @@
 import type { ParsedInput } from "@football/domain/api";
 import type { RumorSort } from "@football/domain/rumor-stages";
 import { addTo } from "../tagging/multimap";
-import type { Catalog } from "./catalog";
+import type { Catalog } from "../catalog/catalog";
 import { feeValue } from "./fees";
 import { heatOf } from "./heat";
 import { presentRumor, sellerOf } from "./present";

@@ -1,6 +1,6 @@
 import type { Rumor } from "@football/domain/api/rumors";
 import { HOUR } from "@football/domain/time";
-import { catalogOf } from "./catalog";
+import { catalogOf } from "../catalog/catalog";
 import type { Context, Feature } from "../context";
 import { JsonText } from "../http/reply";
 import { Board } from "./board";

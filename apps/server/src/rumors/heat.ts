@@ -13,15 +13,14 @@ const stageWeights: Record<RumorStage, number> = {
   denied: 0.5,
 };
 
-/**
- * Each publisher counts once, by its latest report, which fades by half every two days. All rumors
- * fade alike, so this is the logarithm of their heat at a fixed time, and the order needs no clock.
- */
-export function heatOf({ reports, stage, lastReportedAt }: Saga): number {
+/** The heat just after the last report. Each publisher counts once, by its latest report. */
+export function peakHeatOf({ reports, stage, lastReportedAt }: Saga): number {
   const latest = new Map(reports.map(({ publisher, publishedAt }) => [publisher, publishedAt]));
-  const voices = [...latest.values()].reduce(
-    (sum, time) => sum + 2 ** ((time - lastReportedAt) / HALF_LIFE),
-    0,
-  );
-  return Math.log2(voices * stageWeights[stage]) + lastReportedAt / HALF_LIFE;
+  const voices = [...latest.values()].reduce((sum, time) => sum + 2 ** ((time - lastReportedAt) / HALF_LIFE), 0);
+  return voices * stageWeights[stage];
+}
+
+/** All rumors cool alike, so the logarithm of their heat at one fixed time orders them at any time. */
+export function heatOf(saga: Saga): number {
+  return Math.log2(peakHeatOf(saga)) + saga.lastReportedAt / HALF_LIFE;
 }

@@ -1,6 +1,6 @@
 import type { ArticleMove, MoveParty, Rumor } from "@football/domain/api/rumors";
 import { isoTime } from "@football/domain/time";
-import type { Catalog } from "./catalog";
+import type { Catalog } from "../catalog/catalog";
 import type { Named, Report } from "./move";
 import { isSameClub } from "./names";
 import { isStale, type Saga } from "./saga";

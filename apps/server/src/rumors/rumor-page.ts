@@ -1,7 +1,7 @@
 import type { RumorPage, RumorReport } from "@football/domain/api/rumors";
 import type { Language } from "@football/domain/languages";
 import { HOUR, isoTime } from "@football/domain/time";
-import { catalogOf } from "./catalog";
+import { catalogOf } from "../catalog/catalog";
 import type { DataContext } from "../context";
 import type { Database } from "../database/schema";
 import { notFound } from "../http/api-error";
