@@ -13,9 +13,9 @@ const papers = {
 /** Three imported clubs, two Porto players, and a publisher in each language. */
 export async function transferMarket(server: TestServer) {
   const { standIn } = server;
-  const porto = standIn.team({ id: 212, name: "FC Porto", competition: 94 });
+  const porto = standIn.team({ id: 212, name: "FC Porto", country: "Portugal", competition: 94 });
   const arsenal = standIn.team({ id: 42, name: "Arsenal", competition: 39 });
-  const juventus = standIn.team({ id: 496, name: "Juventus", competition: 135 });
+  const juventus = standIn.team({ id: 496, name: "Juventus", country: "Italy", competition: 135 });
   const valadim = porto.addPlayer({ firstname: "Tiago", lastname: "Valadim" });
   const quaresmo = porto.addPlayer({ firstname: "Nuno", lastname: "Quaresmo" });
   const news = newsroom(server);

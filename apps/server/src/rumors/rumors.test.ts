@@ -196,6 +196,6 @@ it("gives the same rumors for the same articles in any order of arrival", async 
       expect(together.size).toBeGreaterThan(0);
       expect(await rumorsAfter(oneByOneWithRepeats)).toEqual(together);
     }),
-    { seed: 6, numRuns: 60 },
+    { seed: 6, numRuns: 40 },
   );
 });

@@ -10,6 +10,7 @@ export interface Scene {
 }
 
 const bystanders = new Set<Cue>(["position", "staff", "source", "maybe", "not", "former"]);
+const doneCues = new Set<Cue>(["signs", "joins", "sells", "announces", "official", "newcomer"]);
 const linkWords = new Set(
   [
     "to for with at of by and in 's",
@@ -46,6 +47,11 @@ export function skeletonOf(scene: Scene, tokens: readonly Token[]): string[] {
   return tokens
     .filter((token) => isVerb(token) || token.party || linkWords.has(token.word))
     .map((token) => classOf(scene, token));
+}
+
+/** Whether the opening sentences speak of something that has happened. */
+export function toneOf(tokens: readonly Token[]): "done" | "open" {
+  return tokens.some(({ cue, sentence }) => cue && doneCues.has(cue) && sentence < 2) ? "done" : "open";
 }
 
 export function placeOf({ sentence }: Token): string {

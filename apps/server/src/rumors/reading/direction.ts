@@ -1,11 +1,8 @@
-import { classOf, isVerb, type Scene, sidesOf, skeletonOf } from "./context";
+import { classOf, isVerb, type Scene, sidesOf, skeletonOf, toneOf } from "./context";
 import { grammarFeatures } from "./grammar";
 import { option, type Option } from "./model";
 import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";
 import type { Party } from "./tokens";
-import type { Cue } from "./wording/wording";
-
-const doneCues = new Set<Cue>(["signs", "joins", "sells", "announces", "official", "newcomer"]);
 
 /** The grammar that joins a club to the player in the same sentence. */
 function pathsToPlayer(scene: Scene, index: number): string[] {
@@ -27,8 +24,7 @@ function pathsToPlayer(scene: Scene, index: number): string[] {
 function squadFeatures({ tokens, player }: Scene, club: Party): string[] {
   if (!player?.teamId || !tokens.some(({ party }) => party?.id === player.teamId)) return [];
   const relation = club.id === player.teamId ? "own club" : "not own club";
-  const done = tokens.some(({ cue, sentence }) => cue && doneCues.has(cue) && sentence < 2);
-  return [relation, `${relation}, ${done ? "done" : "open"}`];
+  return [relation, `${relation}, ${toneOf(tokens)}`];
 }
 
 /** Where one club heads the article or stands alone in it, the article's verbs are about that club. */

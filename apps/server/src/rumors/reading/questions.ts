@@ -1,6 +1,6 @@
 import type { Fee } from "@football/domain/api/rumors";
 import { type RumorStage, rumorStages } from "@football/domain/rumor-stages";
-import { classOf, contextFeatures, isVerb, placeOf, type Scene, sidesOf } from "./context";
+import { classOf, contextFeatures, isVerb, placeOf, type Scene, sidesOf, toneOf } from "./context";
 import { option, type Option } from "./model";
 import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";
 import type { Party } from "./tokens";
@@ -64,22 +64,29 @@ export function stageOptions(scene: Scene): Option<RumorStage | null>[] {
   return [null, ...rumorStages].map((stage) => option(stage, stage ?? "no stage", features));
 }
 
-/** Which sum, if any, is the fee and not a wage or a new contract's release clause? */
+/** A done deal's clause is the new club's, and wages are never a fee. */
+function isOtherMoney(scene: Scene, index: number): boolean {
+  const { before, after } = sidesOf(scene, index);
+  const cues = [...before.slice(0, 4), ...after.slice(0, 1)].map(({ cue }) => cue);
+  const isNewClause = toneOf(scene.tokens) === "done" && before.slice(0, 4).some(({ word }) => /^(cláusula|multa|blindado|clause)/.test(word));
+  return isNewClause || cues.includes("wages");
+}
+
+/** Which sum, if any, is the fee? */
 export function feeOptions(scene: Scene): Option<Fee | "free" | null>[] {
-  const sums = scene.tokens
-    .flatMap((token, index) => (token.fee || token.cue === "free" ? { token, index } : []))
+  const { tokens } = scene;
+  const sums = tokens
+    .flatMap((token, index) => ((token.fee || token.cue === "free") && !isOtherMoney(scene, index) ? { token, index } : []))
     .slice(0, MAX_CANDIDATES);
   return [
     option(null, "no fee", ["always"]),
     ...sums.map(({ token, index }, order) =>
-      option(token.fee ?? ("free" as const), "fee", [
+      option(token.fee?.amount ? token.fee : ("free" as const), "fee", [
         token.fee ? "sum" : `free ${token.word}`,
         `in ${placeOf(token)}`,
         `number ${order}`,
         ...contextFeatures(scene, index),
-        ...scene.tokens
-          .slice(Math.max(0, index - 4), index + 4)
-          .flatMap(({ cue }) => (cue ? `near ${cue}` : [])),
+        ...tokens.slice(Math.max(0, index - 4), index + 4).flatMap(({ cue }) => (cue ? `near ${cue}` : [])),
       ]),
     ),
   ];

@@ -15,8 +15,9 @@ import { type Party, tokenize } from "./tokens";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
 export const floors = { risk: 0.22, player: 0.25, to: 0.3, from: 0.8, stage: 0.2, official: 0.6, fee: 0.2 };
-/** A buyer this likely to be the seller gets no arrow. */
-const MAX_REVERSAL_RISK = 0.35;
+
+// Loan verbs count as selling or joining, so their stems tell a loan and not their cues.
+const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|prêt/;
 
 const shippedWeights: Weights = new Map(Object.entries(learnedWeights));
 
@@ -46,7 +47,7 @@ function readStage(scene: Scene, weights: Weights): RumorStage | null {
 function readKind({ tokens }: Scene, fee: Fee | "free" | null): MoveKind | null {
   // The first word on the matter decides: "signs permanently after his loan" is no loan.
   const stated = tokens.find(
-    ({ cue, word, sentence }) => sentence < 2 && (cue === "permanent" || loanStem.test(word)),
+    ({ cue, word, sentence }) => sentence < 2 && (cue === "permanent" || (cue && loanStem.test(word))),
   );
   if (stated) return stated.cue === "permanent" ? "permanent" : "loan";
   if (fee === "free") return "free";

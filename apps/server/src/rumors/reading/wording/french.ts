@@ -76,7 +76,7 @@ export const french: Wording = {
     ],
     move: [/transferts?|mercato|dossier|feuilleton|recrues?|renfort|échange/],
     asks: [/prix|tarif|réclam\S*|fixé|demand\S*|estimé|évalué|montant|indemnité/],
-    loan: [/en prêt|prêt(?! à)|prêté/],
+    loan: [/en prêt|prêt(?! (à|pour) (?!<))|prêté/],
     free: [/libre|gratuit\S*|zéro euro/],
     permanent: [/définiti\S*/],
     clause: [/clause( libératoire)?|option d' achat|bonus/],

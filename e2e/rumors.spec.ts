@@ -1,0 +1,74 @@
+import { importAll } from "@football/server/test/match-day";
+import { transferMarket } from "@football/server/test/transfer-market";
+import { expect, test } from "./support/test";
+
+test("reports in three languages become one rumor, which the provider confirms", async ({ page, server, open }) => {
+  const { report, porto, arsenal, valadim } = await transferMarket(server);
+  const cards = page.getByTestId(/^rumor-card-/);
+  const toArsenal = cards.filter({ hasText: "Arsenal" });
+  // The app keeps replies for a minute, also across a reload.
+  const reloadLater = async () => {
+    await page.clock.fastForward("02:00");
+    await page.reload();
+  };
+  await page.clock.install();
+
+  await report("pt", "Arsenal quer contratar Tiago Valadim, do FC Porto");
+  await report("fr", "Mercato : la Juventus s'intéresse à Tiago Valadim");
+  await open("/");
+  await page.getByRole("tab", { name: "Transfers" }).click();
+  await page.getByRole("button", { name: /Rumor board/ }).click();
+  await expect(cards).toHaveCount(2);
+  await expect(toArsenal).toContainText("Interest");
+
+  await report("es", "El Arsenal ofrece 50 millones al Porto por Tiago Valadim");
+  await report("en", "Arsenal agree €60m fee with Porto for Tiago Valadim");
+  await reloadLater();
+  await expect(toArsenal).toContainText("Agreed");
+  await expect(toArsenal).toContainText("3 publishers");
+  await expect(toArsenal).toContainText("€50m–€60m");
+  await expect(cards).toHaveCount(2);
+
+  await toArsenal.click();
+  await expect(page.getByTestId(/^rumor-report-/)).toContainText([
+    "Arsenal agree €60m fee",
+    "Article in Spanish",
+    "Article in Portuguese",
+  ]);
+  await expect(page.getByRole("listitem", { name: "Agreed: reached" })).toBeVisible();
+  await expect(page.getByRole("listitem", { name: "Done: not reached" })).toBeVisible();
+  await page.getByRole("button", { name: /^Follow .*Valadim/ }).click();
+
+  server.standIn.transfer({ player: valadim, from: porto, to: arsenal });
+  await importAll(server);
+  await reloadLater();
+  await expect(page.getByText(/The transfer records show this move/)).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Following .*Valadim/ })).toBeVisible();
+  await page.getByRole("button", { name: /Juventus: Went elsewhere/ }).click();
+  await expect(page.getByText(/show a move to Arsenal instead/)).toBeVisible();
+});
+
+test("a rumor ends in a denial, read in French", async ({ page, server, open }) => {
+  const { report, juventus } = await transferMarket(server);
+  await report("en", "Arsenal bid €30m for Tiago Valadim");
+  await report("es", "La Juventus negocia con el Porto por Nuno Quaresmo");
+  await report("pt", "Juventus desiste da contratação de Nuno Quaresmo");
+  await open("/rumors", { language: "fr", teams: [juventus] });
+  const cards = page.getByTestId(/^rumor-card-/);
+  await expect(cards).toHaveCount(2);
+
+  await page.getByRole("tab", { name: "Mes équipes et joueurs" }).click();
+  await expect(cards).toContainText(["Quaresmo"]);
+  await expect(cards).toHaveCount(1);
+  await page.getByRole("button", { name: /^Étape/ }).click();
+  await page.getByRole("radio", { name: "Offre" }).click();
+  await page.getByRole("button", { name: "Voir toutes les rumeurs" }).click();
+
+  await cards.filter({ hasText: "Démenti" }).click();
+  await expect(page.getByText(/Le transfert a été démenti/)).toBeVisible();
+  await expect(page.getByTestId(/^rumor-report-/)).toContainText(["Article en portugais", "Article en espagnol"]);
+
+  await page.getByRole("button", { name: /Provenance\s*FC Porto/ }).click();
+  await expect(page.getByRole("heading", { name: "Départs" })).toBeVisible();
+  await expect(page.getByTestId(/^rumor-row-/)).toHaveCount(2);
+});
