@@ -1,5 +1,6 @@
 import type { ParsedInput } from "@football/domain/api";
 import type { RumorSort } from "@football/domain/rumor-stages";
+import { HOUR } from "@football/domain/time";
 import { addTo } from "../tagging/multimap";
 import type { Catalog } from "../catalog/catalog";
 import { feeValue } from "./fees";
@@ -15,15 +16,14 @@ interface Card {
   saga: Saga;
   heat: number;
   fee: number;
-  /** Its player and clubs, as keys of `Ordering.places`. */
+  /** Its player, clubs, competitions and stage, as keys of `Ordering.places`. */
   keys: string[];
-  competitionIds: string[];
-  rendered?: { json: string; stale: boolean };
+  rendered?: { json: Buffer; stale: boolean };
 }
 
 interface Ordering {
   cards: Card[];
-  /** For each player and club, the positions of its cards. */
+  /** For each key, the positions of its cards. */
   places: Map<string, number[]>;
 }
 
@@ -33,8 +33,9 @@ const leads: Record<RumorSort, (card: Card) => number> = {
   fee: ({ fee }) => fee,
 };
 
-const teamKey = (id: string): string => `team ${id}`;
-const playerKey = (id: string): string => `player ${id}`;
+const COMMA = Buffer.from(",");
+
+const keyOf = (kind: "team" | "player" | "competition" | "stage", id: string): string => `${kind} ${id}`;
 
 function cardOf(catalog: Catalog, saga: Saga): Card {
   const teamIds = [sellerOf(catalog, saga)?.id, saga.to.id].flatMap((id) => id ?? []);
@@ -42,8 +43,12 @@ function cardOf(catalog: Catalog, saga: Saga): Card {
     saga,
     heat: heatOf(saga),
     fee: saga.fees ? feeValue(saga.fees.high) : -1,
-    keys: [...teamIds.map(teamKey), ...(saga.player.id ? [playerKey(saga.player.id)] : [])],
-    competitionIds: teamIds.flatMap((id) => catalog.teams.get(id)?.competitionIds ?? []),
+    keys: [
+      ...teamIds.map((id) => keyOf("team", id)),
+      ...teamIds.flatMap((id) => catalog.teams.get(id)?.competitionIds ?? []).map((id) => keyOf("competition", id)),
+      ...(saga.player.id ? [keyOf("player", saga.player.id)] : []),
+      keyOf("stage", saga.stage),
+    ],
   };
 }
 
@@ -60,11 +65,32 @@ function order(cards: readonly Card[], sort: RumorSort): Ordering {
   return { cards: sorted, places };
 }
 
-/** The rumors in each order, indexed so that a fan's board costs only as much as their own rumors. */
+/** The cards from `start` to `end` among those with a key from each list, and how many there are. */
+function select({ cards, places }: Ordering, conditions: string[][], start: number, end: number): { found: Card[]; total: number } {
+  if (conditions.length === 0) return { found: cards.slice(start, end), total: cards.length };
+  // Counting in a byte array touches no card but those on the page.
+  const met = new Uint8Array(cards.length);
+  conditions.forEach((keys, count) => {
+    for (const key of keys) {
+      for (const position of places.get(key) ?? []) if (met[position] === count) met[position] = count + 1;
+    }
+  });
+  const found: Card[] = [];
+  let total = 0;
+  for (let position = 0; position < met.length; position++) {
+    if (met[position] !== conditions.length) continue;
+    const card = total >= start && total < end && cards[position];
+    if (card) found.push(card);
+    total++;
+  }
+  return { found, total };
+}
+
+/** The current window's rumors in each order, indexed by everything that a fan can filter on. */
 export class Board {
   readonly #catalog: Catalog;
   readonly #cards = new Map<Saga, Card>();
-  readonly #orderings: Partial<Record<RumorSort, Ordering>> = {};
+  readonly #orderings: Partial<Record<RumorSort, Ordering & { hour: number }>> = {};
 
   constructor(catalog: Catalog, sagas: Iterable<Saga>, previous?: Board) {
     this.#catalog = catalog;
@@ -73,44 +99,40 @@ export class Board {
   }
 
   /** One page as JSON, joined from each rumor's own. */
-  page({ teams, players, competition, stage, sort, cursor }: BoardQuery, now: number): string {
-    const keys = [...teams.map(teamKey), ...players.map(playerKey)];
-    const cards = this.#current(keys, sort, now).filter(
-      ({ saga, competitionIds }) =>
-        (!stage || saga.stage === stage) && (!competition || competitionIds.includes(competition)),
-    );
+  page({ teams, players, competition, stage, sort, cursor }: BoardQuery, now: number): Buffer<ArrayBuffer> {
+    const conditions = [
+      [...teams.map((id) => keyOf("team", id)), ...players.map((id) => keyOf("player", id))],
+      competition ? [keyOf("competition", competition)] : [],
+      stage ? [keyOf("stage", stage)] : [],
+    ].filter((keys) => keys.length > 0);
     const end = Number(cursor ?? 0) + PAGE_SIZE;
-    const items = cards.slice(end - PAGE_SIZE, end).map((card) => this.#render(card, now));
-    const next = end < cards.length ? `,"next":"${end}"` : "";
-    return `{"items":[${items.join(",")}],"total":${cards.length}${next}}`;
+    const { found, total } = select(this.#ordering(sort, now), conditions, end - PAGE_SIZE, end);
+    const next = end < total ? `,"next":"${end}"` : "";
+    return Buffer.concat([
+      Buffer.from('{"items":['),
+      ...found.flatMap((card) => [COMMA, this.#render(card, now)]).slice(1),
+      Buffer.from(`],"total":${total}${next}}`),
+    ]);
   }
 
   /** Hottest first. */
   involving(kind: "team" | "player", id: string, now: number): Saga[] {
-    const key = kind === "team" ? teamKey(id) : playerKey(id);
-    return this.#current([key], "hottest", now).map(({ saga }) => saga);
+    const { found } = select(this.#ordering("hottest", now), [[keyOf(kind, id)]], 0, Infinity);
+    return found.map(({ saga }) => saga);
   }
 
-  /** The cards with any of the keys, or all if there are none, but not those of earlier windows. */
-  #current(keys: string[], sort: RumorSort, now: number): Card[] {
-    const { cards, places } = (this.#orderings[sort] ??= order([...this.#cards.values()], sort));
-    const isCurrent = ({ saga }: Card): boolean => now - saga.lastReportedAt <= RUMOR_WINDOW;
-    if (keys.length === 0) return cards.filter(isCurrent);
-    const positions = Uint32Array.from(
-      ([] as number[]).concat(...keys.map((key) => places.get(key) ?? [])),
-    ).sort();
-    const found: Card[] = [];
-    for (const position of positions) {
-      const card = cards[position];
-      if (card && card !== found.at(-1) && isCurrent(card)) found.push(card);
-    }
-    return found;
+  #ordering(sort: RumorSort, now: number): Ordering {
+    const hour = Math.floor(now / HOUR);
+    const known = this.#orderings[sort];
+    if (known?.hour === hour) return known;
+    const current = [...this.#cards.values()].filter(({ saga }) => now - saga.lastReportedAt <= RUMOR_WINDOW);
+    return (this.#orderings[sort] = { ...order(current, sort), hour });
   }
 
-  #render(card: Card, now: number): string {
+  #render(card: Card, now: number): Buffer {
     const stale = isStale(card.saga, now);
     if (card.rendered?.stale !== stale) {
-      card.rendered = { stale, json: JSON.stringify(presentRumor(this.#catalog, card.saga, now)) };
+      card.rendered = { stale, json: Buffer.from(JSON.stringify(presentRumor(this.#catalog, card.saga, now))) };
     }
     return card.rendered.json;
   }

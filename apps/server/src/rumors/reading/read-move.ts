@@ -54,9 +54,6 @@ function readKind({ tokens }: Scene, fee: Fee | "free" | null): MoveKind | null 
   return fee && "permanent";
 }
 
-const loanStem =
-  /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|prêt(é|e\b)|en prêt|^prêt$/;
-
 function named(party: Party | null): Named | null {
   return party && { id: party.id, name: party.name };
 }
