@@ -2,7 +2,11 @@ import { importAll } from "@football/server/test/match-day";
 import { transferMarket } from "@football/server/test/transfer-market";
 import { expect, test } from "./support/test";
 
-test("reports in three languages become one rumor, which the provider confirms", async ({ page, server, open }) => {
+test("reports in three languages become one rumor, which the provider confirms", async ({
+  page,
+  server,
+  open,
+}) => {
   const { report, porto, arsenal, valadim } = await transferMarket(server);
   const cards = page.getByTestId(/^rumor-card-/);
   const toArsenal = cards.filter({ hasText: "Arsenal" });
@@ -66,7 +70,10 @@ test("a rumor ends in a denial, read in French", async ({ page, server, open }) 
 
   await cards.filter({ hasText: "Démenti" }).click();
   await expect(page.getByText(/Le transfert a été démenti/)).toBeVisible();
-  await expect(page.getByTestId(/^rumor-report-/)).toContainText(["Article en portugais", "Article en espagnol"]);
+  await expect(page.getByTestId(/^rumor-report-/)).toContainText([
+    "Article en portugais",
+    "Article en espagnol",
+  ]);
 
   await page.getByRole("button", { name: /Provenance\s*FC Porto/ }).click();
   await expect(page.getByRole("heading", { name: "Départs" })).toBeVisible();

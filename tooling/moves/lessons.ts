@@ -1,11 +1,7 @@
 import { isShortFor } from "@football/server/rumors/names";
 import { directionOptions } from "@football/server/rumors/reading/direction";
 import type { Option } from "@football/server/rumors/reading/model";
-import {
-  feeOptions,
-  playerOptions,
-  stageOptions,
-} from "@football/server/rumors/reading/questions";
+import { feeOptions, playerOptions, stageOptions } from "@football/server/rumors/reading/questions";
 import { type Party, tokenize } from "@football/server/rumors/reading/tokens";
 import type { Tags } from "@football/server/tagging/types";
 import { textOf } from "../tagging/material";
@@ -44,7 +40,12 @@ export function lessonsOf(article: LabelledArticle, tags: Tags): Lesson[] {
   if (player?.teamId) {
     const { teamId } = player;
     player.teamId = null;
-    lessons.push(lesson(directionOptions({ ...scene, player }), (answer) => answer.from === from && answer.to === to));
+    lessons.push(
+      lesson(
+        directionOptions({ ...scene, player }),
+        (answer) => answer.from === from && answer.to === to,
+      ),
+    );
     player.teamId = teamId;
   }
   if (move) {

@@ -48,7 +48,9 @@ it("opens a rumor from the board, then a source and the share sheet", async () =
   await renderApp("/rumors", {
     api: { "GET /rumors": { items: [rumor], total: 1 }, "GET /rumors/:id": rumor },
   });
-  fireEvent.press(await screen.findByLabelText(/from Hammarby to Arsenal: Reported as done · Loan/));
+  fireEvent.press(
+    await screen.findByLabelText(/from Hammarby to Arsenal: Reported as done · Loan/),
+  );
 
   fireEvent.press(await screen.findByText(/14 of 20/));
   expect(openBrowserAsync).toHaveBeenCalledWith("https://folha.example/a");
@@ -57,7 +59,9 @@ it("opens a rumor from the board, then a source and the share sheet", async () =
 });
 
 it("offers teams to a fan who follows nobody, and asks for no board of their own", async () => {
-  const { requests } = await renderApp("/rumors", { api: { "GET /rumors": { items: [], total: 0 } } });
+  const { requests } = await renderApp("/rumors", {
+    api: { "GET /rumors": { items: [], total: 0 } },
+  });
   expect(await screen.findByText("No rumors yet")).toBeOnTheScreen();
   fireEvent.press(screen.getByText("My teams and players"));
   expect(await screen.findByText("Pick your teams")).toBeOnTheScreen();

@@ -35,7 +35,8 @@ const leads: Record<RumorSort, (card: Card) => number> = {
 
 const COMMA = Buffer.from(",");
 
-const keyOf = (kind: "team" | "player" | "competition" | "stage", id: string): string => `${kind} ${id}`;
+const keyOf = (kind: "team" | "player" | "competition" | "stage", id: string): string =>
+  `${kind} ${id}`;
 
 function cardOf(catalog: Catalog, saga: Saga): Card {
   const teamIds = [sellerOf(catalog, saga)?.id, saga.to.id].flatMap((id) => id ?? []);
@@ -45,7 +46,9 @@ function cardOf(catalog: Catalog, saga: Saga): Card {
     fee: saga.fees ? feeValue(saga.fees.high) : -1,
     keys: [
       ...teamIds.map((id) => keyOf("team", id)),
-      ...teamIds.flatMap((id) => catalog.teams.get(id)?.competitionIds ?? []).map((id) => keyOf("competition", id)),
+      ...teamIds
+        .flatMap((id) => catalog.teams.get(id)?.competitionIds ?? [])
+        .map((id) => keyOf("competition", id)),
       ...(saga.player.id ? [keyOf("player", saga.player.id)] : []),
       keyOf("stage", saga.stage),
     ],
@@ -66,13 +69,19 @@ function order(cards: readonly Card[], sort: RumorSort): Ordering {
 }
 
 /** The cards from `start` to `end` among those with a key from each list, and how many there are. */
-function select({ cards, places }: Ordering, conditions: string[][], start: number, end: number): { found: Card[]; total: number } {
+function select(
+  { cards, places }: Ordering,
+  conditions: string[][],
+  start: number,
+  end: number,
+): { found: Card[]; total: number } {
   if (conditions.length === 0) return { found: cards.slice(start, end), total: cards.length };
   // Counting in a byte array touches no card but those on the page.
   const met = new Uint8Array(cards.length);
   conditions.forEach((keys, count) => {
     for (const key of keys) {
-      for (const position of places.get(key) ?? []) if (met[position] === count) met[position] = count + 1;
+      for (const position of places.get(key) ?? [])
+        if (met[position] === count) met[position] = count + 1;
     }
   });
   const found: Card[] = [];
@@ -99,7 +108,10 @@ export class Board {
   }
 
   /** One page as JSON, joined from each rumor's own. */
-  page({ teams, players, competition, stage, sort, cursor }: BoardQuery, now: number): Buffer<ArrayBuffer> {
+  page(
+    { teams, players, competition, stage, sort, cursor }: BoardQuery,
+    now: number,
+  ): Buffer<ArrayBuffer> {
     const conditions = [
       [...teams.map((id) => keyOf("team", id)), ...players.map((id) => keyOf("player", id))],
       competition ? [keyOf("competition", competition)] : [],
@@ -125,14 +137,19 @@ export class Board {
     const hour = Math.floor(now / HOUR);
     const known = this.#orderings[sort];
     if (known?.hour === hour) return known;
-    const current = [...this.#cards.values()].filter(({ saga }) => now - saga.lastReportedAt <= RUMOR_WINDOW);
+    const current = [...this.#cards.values()].filter(
+      ({ saga }) => now - saga.lastReportedAt <= RUMOR_WINDOW,
+    );
     return (this.#orderings[sort] = { ...order(current, sort), hour });
   }
 
   #render(card: Card, now: number): Buffer {
     const stale = isStale(card.saga, now);
     if (card.rendered?.stale !== stale) {
-      card.rendered = { stale, json: Buffer.from(JSON.stringify(presentRumor(this.#catalog, card.saga, now))) };
+      card.rendered = {
+        stale,
+        json: Buffer.from(JSON.stringify(presentRumor(this.#catalog, card.saga, now))),
+      };
     }
     return card.rendered.json;
   }

@@ -16,7 +16,10 @@ const stageWeights: Record<RumorStage, number> = {
 /** The heat just after the last report. Each publisher counts once, by its latest report. */
 export function peakHeatOf({ reports, stage, lastReportedAt }: Saga): number {
   const latest = new Map(reports.map(({ publisher, publishedAt }) => [publisher, publishedAt]));
-  const voices = [...latest.values()].reduce((sum, time) => sum + 2 ** ((time - lastReportedAt) / HALF_LIFE), 0);
+  const voices = [...latest.values()].reduce(
+    (sum, time) => sum + 2 ** ((time - lastReportedAt) / HALF_LIFE),
+    0,
+  );
   return voices * stageWeights[stage];
 }
 

@@ -12,11 +12,17 @@ import { ledgerOf } from "./ledger";
 import type { ClearMove } from "./move";
 import { type MoveEntry, saveMoves } from "./reports";
 
-async function board({ call }: Pick<TestServer, "call">, query: RouteInput<"GET /rumors">["query"] = {}) {
+async function board(
+  { call }: Pick<TestServer, "call">,
+  query: RouteInput<"GET /rumors">["query"] = {},
+) {
   return (await call("GET /rumors", { query })).items;
 }
 
-async function stages(server: Pick<TestServer, "call">, query?: RouteInput<"GET /rumors">["query"]) {
+async function stages(
+  server: Pick<TestServer, "call">,
+  query?: RouteInput<"GET /rumors">["query"],
+) {
   return (await board(server, query)).map(({ to, stage }) => `${to.name} ${stage}`);
 }
 
@@ -35,7 +41,15 @@ function entry(articleId: string, publishedAt: number, move: Partial<ClearMove>)
     language: "en",
     title: articleId,
     url: `https://news.example/${articleId}`,
-    move: { player: { id: null, name: articleId }, from: null, to, stage: "talks", kind: null, fee: null, ...move },
+    move: {
+      player: { id: null, name: articleId },
+      from: null,
+      to,
+      stage: "talks",
+      kind: null,
+      fee: null,
+      ...move,
+    },
   };
 }
 
@@ -64,7 +78,11 @@ describeOnEachDatabase("rumors", (start) => {
       fees: { low: { amount: 50e6, currency: "EUR" }, high: { amount: 52e6, currency: "GBP" } },
       rivals: [{ toTeamId: "496", fromTeamId: "212" }],
     });
-    expect(page.reports.map(({ title }) => title)).toEqual(["Arsenal s'intéresse à Tiago Valadim", null, null]);
+    expect(page.reports.map(({ title }) => title)).toEqual([
+      "Arsenal s'intéresse à Tiago Valadim",
+      null,
+      null,
+    ]);
 
     server.standIn.transfer({ player: valadim, from: porto, to: arsenal });
     await importAll(server);
@@ -99,7 +117,10 @@ describeOnEachDatabase("rumors", (start) => {
         const age = from === 0 ? 300 * DAY : 200 * DAY;
         return [
           entry(`${player.name}-a`, now - age, { player }),
-          entry(`${player.name}-b`, now - age + HOUR, { player, stage: index < 4 ? "official" : "denied" }),
+          entry(`${player.name}-b`, now - age + HOUR, {
+            player,
+            stage: index < 4 ? "official" : "denied",
+          }),
         ];
       }).flat();
     await save(server, [...settle(0, 6), ...settle(6, 11), entry("Fresh", now, {})]);
@@ -124,13 +145,26 @@ it("filters and sorts the board, and lists a team's and a player's rumors", asyn
   await report("en", "Hammarby in talks to sign Olle Brandqvist from Elfsborg");
 
   expect(await stages(server)).toEqual(["Arsenal bid", "Juventus bid", "Hammarby talks"]);
-  expect(await stages(server, { sort: "latest" })).toEqual(["Hammarby talks", "Juventus bid", "Arsenal bid"]);
-  expect(await stages(server, { sort: "fee" })).toEqual(["Juventus bid", "Arsenal bid", "Hammarby talks"]);
+  expect(await stages(server, { sort: "latest" })).toEqual([
+    "Hammarby talks",
+    "Juventus bid",
+    "Arsenal bid",
+  ]);
+  expect(await stages(server, { sort: "fee" })).toEqual([
+    "Juventus bid",
+    "Arsenal bid",
+    "Hammarby talks",
+  ]);
   expect(await stages(server, { teams: "42,212" })).toEqual(["Arsenal bid", "Juventus bid"]);
   expect(await stages(server, { players: String(quaresmo.id) })).toEqual(["Juventus bid"]);
   expect(await stages(server, { competition: "39" })).toEqual(["Arsenal bid"]);
   expect(await board(server, { stage: "talks" })).toMatchObject([
-    { playerId: null, toTeamId: null, player: { name: "Olle Brandqvist" }, from: { name: "Elfsborg" } },
+    {
+      playerId: null,
+      toTeamId: null,
+      player: { name: "Olle Brandqvist" },
+      from: { name: "Elfsborg" },
+    },
   ]);
 
   const porto = await server.call("GET /teams/:id/rumors", { params: { id: "212" } });
@@ -146,20 +180,26 @@ it("filters and sorts the board, and lists a team's and a player's rumors", asyn
 
 it("pages the board, and refuses what it does not know", async () => {
   const server = await startTestServer();
-  await save(server, Array.from({ length: 25 }, (_, index) => entry(`P${index}`, server.clock.now(), {})));
+  await save(
+    server,
+    Array.from({ length: 25 }, (_, index) => entry(`P${index}`, server.clock.now(), {})),
+  );
   const first = await server.call("GET /rumors", { query: {} });
   const second = await server.call("GET /rumors", { query: { cursor: first.next } });
   expect([first.total, second.next]).toEqual([25, undefined]);
   expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(25);
 
   await expect(board(server, { cursor: "-1" })).rejects.toMatchObject({ status: 400 });
-  await expect(server.call("GET /rumors/:id", { params: { id: "none" }, query: {} })).rejects.toMatchObject({ status: 404 });
+  await expect(
+    server.call("GET /rumors/:id", { params: { id: "none" }, query: {} }),
+  ).rejects.toMatchObject({ status: 404 });
 });
 
 it("gives the same rumors for the same articles in any order of arrival", async () => {
   const server = await startTestServer();
   const now = server.clock.now();
-  const named = (...names: string[]) => fc.constantFrom(...names).map((name) => ({ id: null, name }));
+  const named = (...names: string[]) =>
+    fc.constantFrom(...names).map((name) => ({ id: null, name }));
   const clubs = named("Hammarby", "Malmö FC", "Malmo", "Elfsborg");
   const article = fc.record({
     // Few distinct times, so that ties are common.
@@ -171,13 +211,22 @@ it("gives the same rumors for the same articles in any order of arrival", async 
       to: clubs,
       stage: fc.constantFrom("interest", "talks", "bid", "agreed", "official", "denied"),
       kind: fc.constantFrom("loan", "permanent", null),
-      fee: fc.option(fc.record({ amount: fc.constantFrom(1e6, 2e6), currency: fc.constantFrom("EUR", "GBP") })),
+      fee: fc.option(
+        fc.record({ amount: fc.constantFrom(1e6, 2e6), currency: fc.constantFrom("EUR", "GBP") }),
+      ),
     }),
   });
   const orders = fc
     .array(article, { minLength: 2, maxLength: 12, size: "max" })
-    .map((articles) => articles.map(({ age, publisher, move }, id) => ({ ...entry(`a${id}`, now - age, move), publisher })))
-    .chain((entries) => fc.tuple(fc.constant(entries), fc.shuffledSubarray(entries, { minLength: entries.length })));
+    .map((articles) =>
+      articles.map(({ age, publisher, move }, id) => ({
+        ...entry(`a${id}`, now - age, move),
+        publisher,
+      })),
+    )
+    .chain((entries) =>
+      fc.tuple(fc.constant(entries), fc.shuffledSubarray(entries, { minLength: entries.length })),
+    );
 
   async function rumorsAfter(arrivals: MoveEntry[][]) {
     await server.db.deleteFrom("rumorReports").execute();

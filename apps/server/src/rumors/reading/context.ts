@@ -51,7 +51,9 @@ export function skeletonOf(scene: Scene, tokens: readonly Token[]): string[] {
 
 /** Whether the opening sentences speak of something that has happened. */
 export function toneOf(tokens: readonly Token[]): "done" | "open" {
-  return tokens.some(({ cue, sentence }) => cue && doneCues.has(cue) && sentence < 2) ? "done" : "open";
+  return tokens.some(({ cue, sentence }) => cue && doneCues.has(cue) && sentence < 2)
+    ? "done"
+    : "open";
 }
 
 export function placeOf({ sentence }: Token): string {

@@ -84,8 +84,11 @@ export function directionOptions(scene: Scene): Option<Direction>[] {
     .map((party) => ({
       party,
       features: [
-        ...partyFeatures(scene, party, (index) => [...pathsToPlayer(scene, index), ...grammarFeatures(scene, index)]),
-...topicFeatures(scene, party),
+        ...partyFeatures(scene, party, (index) => [
+          ...pathsToPlayer(scene, index),
+          ...grammarFeatures(scene, index),
+        ]),
+        ...topicFeatures(scene, party),
         ...squadFeatures(scene, party),
       ],
     }));
@@ -108,4 +111,3 @@ export function directionOptions(scene: Scene): Option<Direction>[] {
       }),
   );
 }
-

@@ -54,9 +54,15 @@ const rules = Object.entries(patterns).flatMap(([role, sources]) =>
  */
 export function grammarFeatures(scene: Scene, index: number): string[] {
   const { before, after } = sidesOf(scene, index);
-  const words = [...before.toReversed(), undefined, ...after].map((token) => (token ? classOf(scene, token) : "CLUB"));
+  const words = [...before.toReversed(), undefined, ...after].map((token) =>
+    token ? classOf(scene, token) : "CLUB",
+  );
   const sentence = `${words.join(" ")} `;
-  const about = words.includes("PLAYER") ? "of the player" : words.includes("<player>") ? "of another" : "of nobody";
+  const about = words.includes("PLAYER")
+    ? "of the player"
+    : words.includes("<player>")
+      ? "of another"
+      : "of nobody";
   return rules.flatMap(({ role, index: rule, pattern }) =>
     pattern.test(sentence) ? [role, `${role} ${about}`, `${role} rule ${rule}`] : [],
   );

@@ -45,7 +45,10 @@ export function likeliest<Answer>(
 }
 
 /** Each question has its own weights, so its name goes before each feature. */
-export function option<Answer>(answer: Answer, question: string, features: string[]): Option<Answer> {
+export function option<Answer>(
+  answer: Answer,
+  question: string,
+  features: string[],
+): Option<Answer> {
   return { answer, features: [...new Set(features)].map((feature) => `${question}: ${feature}`) };
 }
-

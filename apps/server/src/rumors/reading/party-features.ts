@@ -12,7 +12,11 @@ export function cuesIn(tokens: readonly Token[]): string[] {
   return tokens.flatMap((token) => (token.cue ? `${placeOf(token)} ${token.cue}` : []));
 }
 
-export function partyFeatures(scene: Scene, party: Party, relate: (index: number) => string[]): string[] {
+export function partyFeatures(
+  scene: Scene,
+  party: Party,
+  relate: (index: number) => string[],
+): string[] {
   const { tokens, language } = scene;
   const places = tokens.flatMap((token, index) => (token.party === party ? { token, index } : []));
   const peers = partiesIn(tokens, party.kind);
@@ -34,4 +38,3 @@ export function partyFeatures(scene: Scene, party: Party, relate: (index: number
     ]),
   ];
 }
-

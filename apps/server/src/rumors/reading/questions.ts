@@ -68,7 +68,9 @@ export function stageOptions(scene: Scene): Option<RumorStage | null>[] {
 function isOtherMoney(scene: Scene, index: number): boolean {
   const { before, after } = sidesOf(scene, index);
   const cues = [...before.slice(0, 4), ...after.slice(0, 1)].map(({ cue }) => cue);
-  const isNewClause = toneOf(scene.tokens) === "done" && before.slice(0, 4).some(({ word }) => /^(cláusula|multa|blindado|clause)/.test(word));
+  const isNewClause =
+    toneOf(scene.tokens) === "done" &&
+    before.slice(0, 4).some(({ word }) => /^(cláusula|multa|blindado|clause)/.test(word));
   return isNewClause || cues.includes("wages");
 }
 
@@ -76,7 +78,9 @@ function isOtherMoney(scene: Scene, index: number): boolean {
 export function feeOptions(scene: Scene): Option<Fee | "free" | null>[] {
   const { tokens } = scene;
   const sums = tokens
-    .flatMap((token, index) => ((token.fee || token.cue === "free") && !isOtherMoney(scene, index) ? { token, index } : []))
+    .flatMap((token, index) =>
+      (token.fee || token.cue === "free") && !isOtherMoney(scene, index) ? { token, index } : [],
+    )
     .slice(0, MAX_CANDIDATES);
   return [
     option(null, "no fee", ["always"]),
@@ -86,7 +90,9 @@ export function feeOptions(scene: Scene): Option<Fee | "free" | null>[] {
         `in ${placeOf(token)}`,
         `number ${order}`,
         ...contextFeatures(scene, index),
-        ...tokens.slice(Math.max(0, index - 4), index + 4).flatMap(({ cue }) => (cue ? `near ${cue}` : [])),
+        ...tokens
+          .slice(Math.max(0, index - 4), index + 4)
+          .flatMap(({ cue }) => (cue ? `near ${cue}` : [])),
       ]),
     ),
   ];

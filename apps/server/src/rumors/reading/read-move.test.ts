@@ -51,11 +51,20 @@ it.each<[Language, string, string]>([
 });
 
 it.each<[Language, string, string, number?]>([
-  ["en", "Arsenal sign Tiago Valadim for €60m | He gets a €150m release clause.", "permanent", 60e6],
+  [
+    "en",
+    "Arsenal sign Tiago Valadim for €60m | He gets a €150m release clause.",
+    "permanent",
+    60e6,
+  ],
   ["en", "Arsenal sign Tiago Valadim on a free transfer", "free"],
   ["es", "Oficial: Tiago Valadim, cedido al Arsenal", "loan"],
   ["pt", "Porto empresta Tiago Valadim ao Arsenal", "loan"],
-  ["pt", "Tiago Valadim assina pelo Arsenal | Fica com cláusula de rescisão de 80 milhões.", "none"],
+  [
+    "pt",
+    "Tiago Valadim assina pelo Arsenal | Fica com cláusula de rescisão de 80 milhões.",
+    "none",
+  ],
   ["fr", "Mercato : Arsenal prêt à offrir 60 M€ pour Tiago Valadim", "permanent", 60e6],
 ])("reads the terms in %s: %s", (language, written, kind, amount) => {
   const move = read(language, written);
@@ -80,13 +89,19 @@ it.each<[Language, string]>([
 });
 
 it("never gives one name two roles, whatever the words", () => {
-  const word = fc.constantFrom(..."Arsenal,Porto,Tiago Valadim,Olle,sign,from,to,€5m,mercato,ficha,ao,:,.,(,'s".split(","));
+  const word = fc.constantFrom(
+    ..."Arsenal,Porto,Tiago Valadim,Olle,sign,from,to,€5m,mercato,ficha,ao,:,.,(,'s".split(","),
+  );
   fc.assert(
-    fc.property(fc.array(word, { maxLength: 25 }), fc.constantFrom(...languages), (words, language) => {
-      const move = read(language, `Transfer: ${words.join(" ")}`);
-      const names = [move?.player, move?.from, move?.to].flatMap((party) => party?.name ?? []);
-      expect(new Set(names).size).toBe(names.length);
-    }),
+    fc.property(
+      fc.array(word, { maxLength: 25 }),
+      fc.constantFrom(...languages),
+      (words, language) => {
+        const move = read(language, `Transfer: ${words.join(" ")}`);
+        const names = [move?.player, move?.from, move?.to].flatMap((party) => party?.name ?? []);
+        expect(new Set(names).size).toBe(names.length);
+      },
+    ),
     { seed: 6, numRuns: 200 },
   );
 });

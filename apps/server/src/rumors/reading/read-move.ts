@@ -6,15 +6,19 @@ import type { Scene } from "./context";
 import { type Direction, directionOptions } from "./direction";
 import { likeliest, weigh, type Weights } from "./model";
 import learnedWeights from "./moves.weights.json" with { type: "json" };
-import {
-  feeOptions,
-  playerOptions,
-  stageOptions,
-} from "./questions";
+import { feeOptions, playerOptions, stageOptions } from "./questions";
 import { type Party, tokenize } from "./tokens";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
-export const floors = { risk: 0.22, player: 0.25, to: 0.3, from: 0.8, stage: 0.2, official: 0.6, fee: 0.2 };
+export const floors = {
+  risk: 0.22,
+  player: 0.25,
+  to: 0.3,
+  from: 0.8,
+  stage: 0.2,
+  official: 0.6,
+  fee: 0.2,
+};
 
 // Loan verbs count as selling or joining, so their stems tell a loan and not their cues.
 const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|prêt/;
@@ -47,7 +51,8 @@ function readStage(scene: Scene, weights: Weights): RumorStage | null {
 function readKind({ tokens }: Scene, fee: Fee | "free" | null): MoveKind | null {
   // The first word on the matter decides: "signs permanently after his loan" is no loan.
   const stated = tokens.find(
-    ({ cue, word, sentence }) => sentence < 2 && (cue === "permanent" || (cue && loanStem.test(word))),
+    ({ cue, word, sentence }) =>
+      sentence < 2 && (cue === "permanent" || (cue && loanStem.test(word))),
   );
   if (stated) return stated.cue === "permanent" ? "permanent" : "loan";
   if (fee === "free") return "free";

@@ -70,7 +70,9 @@ export const portuguese: Wording = {
       /assinar (pel[oa]|com)/,
       /(transferência|empréstimo|mudança|saída|sair|ida|venda) (para|ao)|voltar ao|rumo (ao|à)|transferir-se para|destino/,
     ],
-    toLeave: [/(de )?saídas?|dispens\S*|sair|deixar|vend(a|as|er)|trocar|rescisão|perder|emprestar/],
+    toLeave: [
+      /(de )?saídas?|dispens\S*|sair|deixar|vend(a|as|er)|trocar|rescisão|perder|emprestar/,
+    ],
     move: [/transferências?|negócio|mercado|reforços?/],
     asks: [/ped(e|iu|ir)|preço|exig\S*|estipula|avaliad\S*|cust(ou|ado)|a troco de/],
     loan: [/(por |a título de )?empréstimo|emprestad[oa]|cedid[oa]/],
