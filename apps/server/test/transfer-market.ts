@@ -31,9 +31,9 @@ export async function transferMarket(server: TestServer) {
     poll: () => news.poll(),
 
     /** Publishes an article and has the server read it. Gives its address. */
-    async report(language: Language, title: string, { summary = "", by = papers[language] } = {}) {
+    report: async (language: Language, title: string) => {
       const url = `https://news.example/${++count}`;
-      news.publisher(by, language).publish({ title, summary, url });
+      news.publisher(papers[language], language).publish({ title, url });
       await news.poll();
       return url;
     },

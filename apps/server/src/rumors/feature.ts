@@ -18,7 +18,7 @@ export function rumorsFeature(context: Context): Feature {
   const readPage = createRumorPages(context);
   const board = changes.derive<Board>(topics, async (previous) => {
     const [catalog, ledger] = await Promise.all([catalogOf(context), ledgerOf(context)]);
-    return new Board(catalog, ledger.sagas.values(), previous);
+    return new Board(catalog, ledger.sagas.values(), now(), previous);
   });
 
   async function list(sagas: Saga[]): Promise<Rumor[]> {

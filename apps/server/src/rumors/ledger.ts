@@ -13,36 +13,45 @@ export interface Ledger {
   prunedTrackRecords: TrackRecords;
 }
 
-/** Works out again only the subjects whose revision has changed. */
-export async function loadLedger(db: Database, previous?: Ledger): Promise<Ledger> {
-  const rows = await db.selectFrom("rumorSubjects").selectAll().execute();
-  const subjects: Ledger["subjects"] = new Map();
-  const revised = rows.filter(({ subject, revision }) => {
-    const known = previous?.subjects.get(subject);
-    if (known?.revision === revision) subjects.set(subject, known);
-    return known?.revision !== revision;
-  });
-  await inBatches(revised, 200, async (batch) => {
-    const loaded = await loadSagas(
-      db,
-      batch.map(({ subject }) => subject),
-    );
-    for (const { subject, revision } of batch)
-      subjects.set(subject, { revision, sagas: loaded.get(subject) ?? [] });
-  });
-  const pruned = await db.selectFrom("prunedTrackRecords").selectAll().execute();
+function forget({ subjects, sagas, sagasByArticle }: Ledger, subject: string): void {
+  for (const saga of subjects.get(subject)?.sagas ?? []) {
+    sagas.delete(saga.id);
+    for (const { articleId } of saga.reports) {
+      // A retagged article may already belong to another subject.
+      if (sagasByArticle.get(articleId) === saga) sagasByArticle.delete(articleId);
+    }
+  }
+  subjects.delete(subject);
+}
 
+function remember(ledger: Ledger, subject: string, revision: string, sagas: Saga[]): void {
+  forget(ledger, subject);
+  ledger.subjects.set(subject, { revision, sagas });
+  for (const saga of sagas) {
+    ledger.sagas.set(saga.id, saga);
+    for (const { articleId } of saga.reports) ledger.sagasByArticle.set(articleId, saga);
+  }
+}
+
+/** Works out again only the subjects whose revision has changed, and takes over the previous maps. */
+async function loadLedger(db: Database, previous?: Ledger): Promise<Ledger> {
+  const rows = await db.selectFrom("rumorSubjects").selectAll().execute();
+  const pruned = await db.selectFrom("prunedTrackRecords").selectAll().execute();
   const ledger: Ledger = {
-    subjects,
+    subjects: new Map(),
     sagas: new Map(),
     sagasByArticle: new Map(),
+    ...previous,
     prunedTrackRecords: new Map(pruned.map(({ publisher, ...record }) => [publisher, record])),
   };
-  for (const { sagas } of subjects.values()) {
-    for (const saga of sagas) {
-      ledger.sagas.set(saga.id, saga);
-      for (const { articleId } of saga.reports) ledger.sagasByArticle.set(articleId, saga);
-    }
+  const revised = rows.filter(({ subject, revision }) => ledger.subjects.get(subject)?.revision !== revision);
+  await inBatches(revised, 200, async (batch) => {
+    const loaded = await loadSagas(db, batch.map(({ subject }) => subject));
+    for (const { subject, revision } of batch) remember(ledger, subject, revision, loaded.get(subject) ?? []);
+  });
+  if (ledger.subjects.size > rows.length) {
+    const stored = new Set(rows.map(({ subject }) => subject));
+    for (const subject of ledger.subjects.keys()) if (!stored.has(subject)) forget(ledger, subject);
   }
   return ledger;
 }

@@ -235,7 +235,7 @@ it("gives the same rumors for the same articles in any order of arrival", async 
       await save(server, entries);
       await ledgerOf(server.context);
     }
-    return (await ledgerOf(server.context)).sagas;
+    return new Map((await ledgerOf(server.context)).sagas);
   }
 
   await fc.assert(

@@ -14,7 +14,7 @@ export const floors = {
   risk: 0.22,
   player: 0.25,
   to: 0.3,
-  from: 0.8,
+  from: 0.75,
   stage: 0.2,
   official: 0.6,
   fee: 0.2,
