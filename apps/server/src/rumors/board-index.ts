@@ -23,7 +23,11 @@ export function cardOf(catalog: Catalog, saga: Saga): Card {
   const competitionIds = teamIds.flatMap((id) => catalog.teams.get(id)?.competitionIds ?? []);
   return {
     saga,
-    leads: { hottest: heatOf(saga), latest: saga.lastReportedAt, fee: saga.fees ? feeValue(saga.fees.high) : -1 },
+    leads: {
+      hottest: heatOf(saga),
+      latest: saga.lastReportedAt,
+      fee: saga.fees ? feeValue(saga.fees.high) : -1,
+    },
     keys: [
       ...teamIds.map((id) => keyOf("team", id)),
       ...competitionIds.map((id) => keyOf("competition", id)),
@@ -42,7 +46,8 @@ export class BoardIndex {
   constructor(cards: readonly Card[]) {
     // Cards are numbered hottest first, which breaks the other orders' ties.
     this.#cards = cards.toSorted(
-      (one, other) => other.leads.hottest - one.leads.hottest || (one.saga.id < other.saga.id ? -1 : 1),
+      (one, other) =>
+        other.leads.hottest - one.leads.hottest || (one.saga.id < other.saga.id ? -1 : 1),
     );
     this.#cards.forEach(({ keys }, number) => {
       for (const key of keys) addTo(this.#numbersByKey, key, number);
@@ -55,7 +60,12 @@ export class BoardIndex {
   }
 
   /** The cards from `start` to `end` among those with a key from each list, and how many there are. */
-  select(conditions: string[][], sort: RumorSort, start: number, end: number): { found: Card[]; total: number } {
+  select(
+    conditions: string[][],
+    sort: RumorSort,
+    start: number,
+    end: number,
+  ): { found: Card[]; total: number } {
     const met = new Uint8Array(this.#cards.length);
     let total = met.length;
     conditions.forEach((keys, count) => {

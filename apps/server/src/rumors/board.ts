@@ -21,7 +21,9 @@ export class Board {
     // Unchanged rumors keep their cards, and come nearly sorted.
     const reusable = previous && previous.#catalog === catalog ? previous.#index.cards : [];
     const kept = reusable.filter(({ saga }) => fresh.delete(saga));
-    const added = [...fresh].filter((saga) => isCurrent(saga, now)).map((saga) => cardOf(catalog, saga));
+    const added = [...fresh]
+      .filter((saga) => isCurrent(saga, now))
+      .map((saga) => cardOf(catalog, saga));
     this.#catalog = catalog;
     this.#index = indexCurrent([...kept, ...added], now);
     this.#indexedAt = now;
@@ -63,7 +65,10 @@ export class Board {
   #render(card: Card, now: number): Buffer {
     const stale = isStale(card.saga, now);
     if (card.rendered?.stale !== stale) {
-      card.rendered = { stale, json: Buffer.from(JSON.stringify(presentRumor(this.#catalog, card.saga, now))) };
+      card.rendered = {
+        stale,
+        json: Buffer.from(JSON.stringify(presentRumor(this.#catalog, card.saga, now))),
+      };
     }
     return card.rendered.json;
   }

@@ -44,10 +44,16 @@ async function loadLedger(db: Database, previous?: Ledger): Promise<Ledger> {
     ...previous,
     prunedTrackRecords: new Map(pruned.map(({ publisher, ...record }) => [publisher, record])),
   };
-  const revised = rows.filter(({ subject, revision }) => ledger.subjects.get(subject)?.revision !== revision);
+  const revised = rows.filter(
+    ({ subject, revision }) => ledger.subjects.get(subject)?.revision !== revision,
+  );
   await inBatches(revised, 200, async (batch) => {
-    const loaded = await loadSagas(db, batch.map(({ subject }) => subject));
-    for (const { subject, revision } of batch) remember(ledger, subject, revision, loaded.get(subject) ?? []);
+    const loaded = await loadSagas(
+      db,
+      batch.map(({ subject }) => subject),
+    );
+    for (const { subject, revision } of batch)
+      remember(ledger, subject, revision, loaded.get(subject) ?? []);
   });
   if (ledger.subjects.size > rows.length) {
     const stored = new Set(rows.map(({ subject }) => subject));
