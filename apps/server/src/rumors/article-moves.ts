@@ -2,7 +2,7 @@ import type { ArticleMove } from "@football/domain/api/rumors";
 import { catalogOf } from "../catalog/catalog";
 import type { DataContext } from "../context";
 import { ledgerOf } from "./ledger";
-import { presentMove } from "./present";
+import { isPlausible, presentMove } from "./present";
 
 /** Looks up an article's move strip. It is good until "rumors" or "catalog" changes. */
 export async function articleMoves(
@@ -12,6 +12,6 @@ export async function articleMoves(
   return (articleId) => {
     const saga = sagasByArticle.get(articleId);
     const report = saga?.reports.find((each) => each.articleId === articleId);
-    return saga && report ? presentMove(catalog, saga, report) : null;
+    return saga && report && isPlausible(catalog, saga) ? presentMove(catalog, saga, report) : null;
   };
 }

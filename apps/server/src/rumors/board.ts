@@ -2,7 +2,7 @@ import type { ParsedInput } from "@football/domain/api";
 import { HOUR } from "@football/domain/time";
 import type { Catalog } from "../catalog/catalog";
 import { BoardIndex, type Card, cardOf, keyOf } from "./board-index";
-import { presentRumor } from "./present";
+import { isPlausible, presentRumor } from "./present";
 import { isStale, RUMOR_WINDOW, type Saga } from "./saga";
 
 const PAGE_SIZE = 20;
@@ -22,7 +22,7 @@ export class Board {
     const reusable = previous && previous.#catalog === catalog ? previous.#index.cards : [];
     const kept = reusable.filter(({ saga }) => fresh.delete(saga));
     const added = [...fresh]
-      .filter((saga) => isCurrent(saga, now))
+      .filter((saga) => isCurrent(saga, now) && isPlausible(catalog, saga))
       .map((saga) => cardOf(catalog, saga));
     this.#catalog = catalog;
     this.#index = indexCurrent([...kept, ...added], now);

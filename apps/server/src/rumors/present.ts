@@ -26,6 +26,12 @@ export function sellerOf(catalog: Catalog, { player, from, to, record }: Saga): 
   return team && !team.national && !isSameClub(team, to) ? team : null;
 }
 
+/** An unfinished move from nowhere to the player's own club is a misread renewal or match report. */
+export function isPlausible({ players }: Catalog, { player, from, to, stage }: Saga): boolean {
+  const ownClub = player.id === null ? null : players.get(player.id)?.teamId;
+  return from !== null || stage === "official" || !ownClub || ownClub !== to.id;
+}
+
 function partiesOf(catalog: Catalog, saga: Saga): Pick<Rumor, "player" | "from" | "to"> {
   const seller = sellerOf(catalog, saga);
   return {

@@ -8,7 +8,7 @@ import { notFound } from "../http/api-error";
 import { heatOf } from "./heat";
 import { type Ledger, ledgerOf } from "./ledger";
 import { isShortFor, subjectOf } from "./names";
-import { clubParty, presentRumor } from "./present";
+import { clubParty, isPlausible, presentRumor } from "./present";
 import { RUMOR_WINDOW, type Saga } from "./saga";
 import { shownTrackRecord, tallyTrackRecords, type TrackRecords } from "./track-records";
 
@@ -95,7 +95,7 @@ export function createRumorPages(
         date: isoTime(record.date).slice(0, 10),
       },
       reports: await timelineOf(context.db, saga, language, trackRecordsAt(ledger, now)),
-      rivals: rivalsOf(ledger, saga).map((rival) => presentRumor(catalog, rival, now)),
+      rivals: rivalsOf(ledger, saga).filter((rival) => isPlausible(catalog, rival)).map((rival) => presentRumor(catalog, rival, now)),
     };
   };
 }

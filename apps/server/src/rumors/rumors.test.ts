@@ -178,6 +178,14 @@ it("filters and sorts the board, and lists a team's and a player's rumors", asyn
   expect((await board(server)).map(({ stale }) => stale)).toEqual([true, true, true]);
 });
 
+it("lists no move to the club that the player is already at", async () => {
+  const server = await startTestServer();
+  const { valadim } = await transferMarket(server);
+  const player = { id: String(valadim.id), name: "Valadim" };
+  await save(server, [entry("a", server.clock.now(), { player, to: { id: "212", name: "Porto" } })]);
+  expect(await stages(server)).toEqual([]);
+});
+
 it("pages the board, and refuses what it does not know", async () => {
   const server = await startTestServer();
   await save(

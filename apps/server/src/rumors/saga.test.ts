@@ -104,6 +104,11 @@ describe("grouping", () => {
     expect(new Set(brothers.map(({ id }) => id)).size).toBe(2);
   });
 
+  it("drops a lone report that has the clubs the other way round", () => {
+    const reports = [0, 1, 2].map((day) => report("talks", day));
+    expect(only([...reports, report("bid", 1, { from: arsenal, to: porto })]).to).toEqual(arsenal);
+  });
+
   it("takes the seller that most reports name, and orders fees across currencies", () => {
     const saga = only([
       report("bid", 0, { from: chelsea, fee: { amount: 55e6, currency: "GBP" } }),

@@ -13,7 +13,7 @@ import { useTranslation } from "react-i18next";
 export function RumorBoardEntry(): ReactNode {
   const { t } = useTranslation("rumors");
   const hottest = useRumorBoard({ sort: "hottest" }).data?.pages[0]?.items ?? [];
-  const players = [...new Set(hottest.map(({ player }) => player.name))].slice(0, 3).join(", ");
+  const players = [...new Set(hottest.map(({ player }) => player.name))].slice(0, 2).join(", ");
   return (
     <PressableCard
       navy
