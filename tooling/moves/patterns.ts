@@ -26,13 +26,13 @@ function caseOf(pattern: Pattern, sellerKnown: boolean): Case {
     const written = (pattern[field] ?? "").replace(/\{(fee|sum)\}/g, (slot) => sums[slot] ?? slot);
     for (const { 0: slot, 1: id = "", index: start } of written.matchAll(/\{(\w+)\}/g)) {
       const place = { field, start, end: start + slot.length };
-      const club = { teamId: id === "player" && sellerKnown ? "from" : null };
+      const teamId = id === "player" && sellerKnown ? "from" : null;
       if (id === "coach") tags.otherNames?.push({ kind: "coach", ...place });
       else
         tags.mentions.push({
           kind: people.has(id) ? "player" : "team",
           id,
-          ...club,
+          teamId,
           ...place,
         });
     }

@@ -7,8 +7,18 @@ export function feeValue({ amount, currency }: Fee): number {
   return amount * eurosPerUnit[currency];
 }
 
+/** A sum outside these bounds is a misprint, or a club's whole budget. */
+export function couldBeFee(fee: Fee): boolean {
+  return feeValue(fee) >= 1e4 && feeValue(fee) <= 4e8;
+}
+
+/** Among three or more sums, one this many times above or below the middle one is about something else. */
+const OUTLIER_FACTOR = 1.75;
+
 export function feeRange(fees: Fee[]): Rumor["fees"] {
-  const sorted = fees.toSorted((one, other) => feeValue(one) - feeValue(other));
+  const all = fees.toSorted((one, other) => feeValue(one) - feeValue(other));
+  const middle = all.length >= 3 ? all[Math.floor(all.length / 2)] : undefined;
+  const sorted = all.filter((fee) => !middle || Math.abs(Math.log(feeValue(fee) / feeValue(middle))) <= Math.log(OUTLIER_FACTOR));
   const [low] = sorted;
   const high = sorted.at(-1);
   return low && high ? { low, high } : null;

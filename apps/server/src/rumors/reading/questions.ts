@@ -1,5 +1,6 @@
 import type { Fee } from "@football/domain/api/rumors";
 import { type RumorStage, rumorStages } from "@football/domain/rumor-stages";
+import { couldBeFee } from "../fees";
 import { classOf, contextFeatures, isVerb, placeOf, type Scene, sidesOf, toneOf } from "./context";
 import { option, type Option } from "./model";
 import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";
@@ -66,8 +67,12 @@ export function stageOptions(scene: Scene): Option<RumorStage | null>[] {
 
 /** A done deal's clause is the new club's, and wages are never a fee. */
 function isOtherMoney(scene: Scene, index: number): boolean {
+  const fee = scene.tokens[index]?.fee;
+  if (fee?.amount && !couldBeFee(fee)) return true;
   const { before, after } = sidesOf(scene, index);
-  const cues = [...before.slice(0, 4), ...after.slice(0, 1)].map(({ cue }) => cue);
+  // "€17m (£14.5m) a season" says it of both sums.
+  const next = after.find(({ fee: other, word }) => !other && word !== "(" && word !== ")");
+  const cues = [...before.slice(0, 4), ...(next ? [next] : [])].map(({ cue }) => cue);
   const isNewClause =
     toneOf(scene.tokens) === "done" &&
     before.slice(0, 4).some(({ word }) => /^(cláusula|multa|blindado|clause)/.test(word));

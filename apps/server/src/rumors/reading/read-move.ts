@@ -8,17 +8,10 @@ import { likeliest, weigh, type Weights } from "./model";
 import learnedWeights from "./moves.weights.json" with { type: "json" };
 import { feeOptions, playerOptions, stageOptions } from "./questions";
 import { type Party, tokenize } from "./tokens";
+import type { Cue } from "./wording/wording";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
-export const floors = {
-  risk: 0.22,
-  player: 0.25,
-  to: 0.3,
-  from: 0.75,
-  stage: 0.2,
-  official: 0.6,
-  fee: 0.2,
-};
+export const floors = { risk: 0.22, player: 0.25, to: 0.3, from: 0.75, stage: 0.12, fee: 0.3, official: 0.6, agreed: 0.45 };
 
 // Loan verbs count as selling or joining, so their stems tell a loan and not their cues.
 const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|prêt/;
@@ -41,11 +34,20 @@ function readDirection(scene: Scene, weights: Weights): Direction {
   return { from: likeliestAs("from", "to"), to: likeliestAs("to", "from") };
 }
 
+/** A rumor never goes back, so its last two stages need a word that says so, and more belief. */
 function readStage(scene: Scene, weights: Weights): RumorStage | null {
-  const beliefs = weigh(stageOptions(scene), weights).filter(
-    ({ answer, probability }) => answer !== "official" || probability >= floors.official,
+  const says = (cues: Cue[]): boolean => scene.tokens.some(({ cue }) => cue && cues.includes(cue));
+  const done = says(["signs", "joins", "sells", "leaves", "announces", "official", "newcomer"]);
+  const beliefs = weigh(stageOptions(scene), weights);
+  const official = beliefs.find(({ answer }) => answer === "official")?.probability ?? 0;
+  return likeliest(
+    beliefs.filter(({ answer, probability }) => {
+      if (answer === "official") return done && probability >= floors.official;
+      if (answer !== "agreed") return true;
+      return (done || says(["agreed", "imminent", "medical"])) && probability + official >= floors.agreed;
+    }),
+    floors.stage,
   );
-  return likeliest(beliefs, floors.stage);
 }
 
 function readKind({ tokens }: Scene, fee: Fee | "free" | null): MoveKind | null {

@@ -1,5 +1,5 @@
 import type { Fee } from "@football/domain/api/rumors";
-import type { ArticleField, ArticleText, Mention, Tags } from "../../tagging/types";
+import type { ArticleField, ArticleText, Tags } from "../../tagging/types";
 import type { Named } from "../move";
 import { isShortFor } from "../names";
 import { findAmounts } from "./amounts";
@@ -37,7 +37,7 @@ function wordsIn(text: string): string[] {
 
 function partySpans(article: ArticleText, tags: Tags): (Span & { field: ArticleField })[] {
   const spans = [
-    ...tags.mentions.map((mention: Mention & { national?: boolean; teamId?: string | null }) => ({
+    ...tags.mentions.map((mention) => ({
       ...mention,
       kind: mention.national ? ("nation" as const) : mention.kind,
     })),

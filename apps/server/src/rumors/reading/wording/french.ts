@@ -4,8 +4,8 @@ export const french: Wording = {
   articles: ["le", "la", "les", "l'", "un", "une", "son", "sa", "ses"],
   cues: {
     signs: [
-      /recrute|a recruté|s' offre|s' attache services|engage|enrôle|accueille|enregistre/,
-      /met main sur|achète|tient|lève option|s' est offert/,
+      /recrute|a recruté|s' offre(?! (\S+ ){0,2}contrat)|s' attache services|engage|enrôle|accueille|enregistre/,
+      /met main sur|achète|lève option|s' est offert/,
     ],
     joins: [
       /(signe|a signé|s' engage|s' est (officiellement )?engagé|vient de (s' engager|signer))( (\S+ (ans|saisons) )?(à|au|avec|chez|en faveur d[eu]))?/,
@@ -15,7 +15,7 @@ export const french: Wording = {
     ],
     sells: [/prête|vend|cède|a (prêté|vendu|cédé)|libère|prêté par/],
     leaves: [/quitte|quitté|résilie|fait adieux/],
-    announces: [/annonce|a annoncé|confirme|a confirmé/],
+    announces: [/annonce(?= (arrivée|signature|départ|transfert|prêt|recrutement|venue|renfort|<player>))|a annoncé|confirme|a confirmé/],
     official: [/(c' est )?officiel(lement)?|officialis(e|é|ée|er)|off/],
     newcomer: [
       /nouve(au|l|lle) (joueur|recrue|milieu|attaquant|défenseur|gardien)|première recrue/,

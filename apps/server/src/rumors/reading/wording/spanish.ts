@@ -45,7 +45,7 @@ export const spanish: Wording = {
     rejects: [/rechaz\S*|desoye|dice no|negativa/],
     wants: [
       /quieren?|inter(és|esad\S*)|se interesa|busca\S*|objetivo|sonde\S*|explora|estudia/,
-      /sigue a|piensa en|se fija en|pregunta por|(va|van|lanza) a? ?por|pretend\S*|tante\S*/,
+      /sigue( de cerca)? a|piensa en|se fija en|pregunta por|(va|van|lanza) a? ?por|pretend\S*|tante\S*/,
       /pone (ojo|ojos)|prioridad|prioritario|prepara (\S+ )?oferta|vuelve a carga|insiste/,
       /sueñ\S*|aprieta|vigila|pole|apunta a/,
     ],
