@@ -18,7 +18,10 @@ const OUTLIER_FACTOR = 1.75;
 export function feeRange(fees: Fee[]): Rumor["fees"] {
   const all = fees.toSorted((one, other) => feeValue(one) - feeValue(other));
   const middle = all.length >= 3 ? all[Math.floor(all.length / 2)] : undefined;
-  const sorted = all.filter((fee) => !middle || Math.abs(Math.log(feeValue(fee) / feeValue(middle))) <= Math.log(OUTLIER_FACTOR));
+  const sorted = all.filter(
+    (fee) =>
+      !middle || Math.abs(Math.log(feeValue(fee) / feeValue(middle))) <= Math.log(OUTLIER_FACTOR),
+  );
   const [low] = sorted;
   const high = sorted.at(-1);
   return low && high ? { low, high } : null;

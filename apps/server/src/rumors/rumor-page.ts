@@ -95,7 +95,9 @@ export function createRumorPages(
         date: isoTime(record.date).slice(0, 10),
       },
       reports: await timelineOf(context.db, saga, language, trackRecordsAt(ledger, now)),
-      rivals: rivalsOf(ledger, saga).filter((rival) => isPlausible(catalog, rival)).map((rival) => presentRumor(catalog, rival, now)),
+      rivals: rivalsOf(ledger, saga)
+        .filter((rival) => isPlausible(catalog, rival))
+        .map((rival) => presentRumor(catalog, rival, now)),
     };
   };
 }

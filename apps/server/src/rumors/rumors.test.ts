@@ -182,7 +182,9 @@ it("lists no move to the club that the player is already at", async () => {
   const server = await startTestServer();
   const { valadim } = await transferMarket(server);
   const player = { id: String(valadim.id), name: "Valadim" };
-  await save(server, [entry("a", server.clock.now(), { player, to: { id: "212", name: "Porto" } })]);
+  await save(server, [
+    entry("a", server.clock.now(), { player, to: { id: "212", name: "Porto" } }),
+  ]);
   expect(await stages(server)).toEqual([]);
 });
 

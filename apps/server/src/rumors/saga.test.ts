@@ -121,7 +121,9 @@ describe("grouping", () => {
 });
 
 it("leaves a stray sum out of the range of fees", () => {
-  const reports = [7, 50, 63, 70].map((millions) => report("bid", 0, { fee: { amount: millions * 1e6, currency: "EUR" } }));
+  const reports = [7, 50, 63, 70].map((millions) =>
+    report("bid", 0, { fee: { amount: millions * 1e6, currency: "EUR" } }),
+  );
   expect(only(reports).fees).toMatchObject({ low: { amount: 50e6 }, high: { amount: 70e6 } });
 });
 

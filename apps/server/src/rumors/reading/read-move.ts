@@ -11,7 +11,16 @@ import { type Party, tokenize } from "./tokens";
 import type { Cue } from "./wording/wording";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
-export const floors = { risk: 0.22, player: 0.25, to: 0.3, from: 0.75, stage: 0.12, fee: 0.3, official: 0.6, agreed: 0.45 };
+export const floors = {
+  risk: 0.22,
+  player: 0.25,
+  to: 0.3,
+  from: 0.75,
+  stage: 0.12,
+  fee: 0.3,
+  official: 0.6,
+  agreed: 0.45,
+};
 
 // Loan verbs count as selling or joining, so their stems tell a loan and not their cues.
 const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|prêt/;
@@ -44,7 +53,9 @@ function readStage(scene: Scene, weights: Weights): RumorStage | null {
     beliefs.filter(({ answer, probability }) => {
       if (answer === "official") return done && probability >= floors.official;
       if (answer !== "agreed") return true;
-      return (done || says(["agreed", "imminent", "medical"])) && probability + official >= floors.agreed;
+      return (
+        (done || says(["agreed", "imminent", "medical"])) && probability + official >= floors.agreed
+      );
     }),
     floors.stage,
   );

@@ -75,7 +75,9 @@ export const english: Wording = {
     free: [/free (transfer|agent)|on free|for free|free of charge/],
     permanent: [/permanent(ly)?/],
     clause: [/clause|option|obligation|add-ons|sell-on/],
-    wages: [/salary|wages?|earn\S*|(per )?(week|season|year)(?<=<money> (\) )?(per )?\S+)|combined/],
+    wages: [
+      /salary|wages?|earn\S*|(per )?(week|season|year)(?<=<money> (\) )?(per )?\S+)|combined/,
+    ],
     not: [/not|no|never|\S+n 't|yet to/],
     maybe: [/could|may|might|would|should|if|report(ed)?ly|possible|potential|likely/],
     from: [/from/],

@@ -15,7 +15,9 @@ export const french: Wording = {
     ],
     sells: [/prête|vend|cède|a (prêté|vendu|cédé)|libère|prêté par/],
     leaves: [/quitte|quitté|résilie|fait adieux/],
-    announces: [/annonce(?= (arrivée|signature|départ|transfert|prêt|recrutement|venue|renfort|<player>))|a annoncé|confirme|a confirmé/],
+    announces: [
+      /annonce(?= (arrivée|signature|départ|transfert|prêt|recrutement|venue|renfort|<player>))|a annoncé|confirme|a confirmé/,
+    ],
     official: [/(c' est )?officiel(lement)?|officialis(e|é|ée|er)|off/],
     newcomer: [
       /nouve(au|l|lle) (joueur|recrue|milieu|attaquant|défenseur|gardien)|première recrue/,
