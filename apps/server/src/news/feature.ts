@@ -13,9 +13,7 @@ function createRetagJob(pipeline: Pipeline): Job {
     name: "retag-articles",
     interval: SECOND,
     async run(signal) {
-      const started = performance.now();
-      await pipeline.retag(signal);
-      job.interval = Math.max(SECOND, performance.now() - started);
+      job.interval = Math.max(SECOND, await pipeline.retag(signal));
     },
   };
   return job;

@@ -19,8 +19,8 @@ const BATCH_SIZE = 25;
 export interface Pipeline {
   /** Takes a feed's new and edited items through tag → story → rumor → store. */
   ingest(source: Source, items: FeedItem[], signal: AbortSignal): Promise<void>;
-  /** Tags recent articles again if the catalogue has changed since they were tagged. */
-  retag(signal: AbortSignal): Promise<void>;
+  /** Tags recent articles again if the catalogue has changed. Gives the milliseconds it took. */
+  retag(signal: AbortSignal): Promise<number>;
   forgetOldStories(): void;
 }
 
@@ -91,9 +91,12 @@ export function createPipeline(context: Context): Pipeline {
           await publish(desk, await draftArticles(db, source, batch, now()), signal);
         }),
       ),
-    async retag(signal) {
-      await inTurn(() => updateDesk(signal));
-    },
+    retag: (signal) =>
+      inTurn(async () => {
+        const started = performance.now();
+        await updateDesk(signal);
+        return performance.now() - started;
+      }),
     forgetOldStories: () => current?.stories.forgetBefore(now() - RETAG_WINDOW),
   };
 }

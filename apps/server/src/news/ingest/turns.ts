@@ -4,7 +4,7 @@ import { setImmediate } from "node:timers/promises";
 const TIME_SLICE = 5;
 
 /** Runs tasks one at a time, in the order given. */
-export function createQueue(): (task: () => Promise<unknown>) => Promise<unknown> {
+export function createQueue(): <Result>(task: () => Promise<Result>) => Promise<Result> {
   let last: Promise<unknown> = Promise.resolve();
   return (task) => {
     const result = last.then(task);
