@@ -1,11 +1,16 @@
 import type { LastLineup, TeamNews } from "@football/domain/api/lineups";
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { MatchDetail } from "@football/domain/api/matches";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { freshness } from "./freshness";
 import { routeQuery } from "./route-query";
 
-export function useTeamNews(matchId: string): UseQueryResult<TeamNews> {
+/** Asked for again as each team announces its lineup, since that settles its doubts. */
+export function useTeamNews({ id, lineups }: MatchDetail): UseQueryResult<TeamNews> {
+  const query = routeQuery("GET /matches/:id/team-news", { params: { id } }, freshness.recent);
   return useQuery({
-    ...routeQuery("GET /matches/:id/team-news", { params: { id: matchId } }, freshness.recent),
+    ...query,
+    queryKey: [...query.queryKey, lineups.length],
+    placeholderData: keepPreviousData,
     refetchInterval: freshness.calm,
   });
 }

@@ -35,7 +35,7 @@ function hasChanged({ lineup }: Side): boolean {
 
 export function MatchLineups({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation("lineups");
-  const news = useTeamNews(match.id);
+  const news = useTeamNews(match);
   const prefersList = usePrefersList();
   const [listChoice, setListChoice] = useState<boolean>();
   const [moment, setMoment] = useState<Moment>("start");
