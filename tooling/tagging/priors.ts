@@ -64,5 +64,5 @@ export const priors: Record<ClassifierName, Weights> = {
     -2: #player>0, #coach>0`),
   transfer: weightsOf(`
     0.7: #market>0, #move>0, #loan>0, #pursuit>0, #deal>0, #exit>0
-    -1: #renewal>0, #title renewal, #title staff, #title business, #title match`),
+    -1: #noMoveCue, #renewal>0, #title renewal, #title staff, #title business, #title match`),
 };

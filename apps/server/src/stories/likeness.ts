@@ -11,68 +11,67 @@ export type Likeness = Record<string, number>;
 const LATEST_MEMBERS = 8;
 const subjectChannels: readonly Channel[] = ["team", "player", "name"];
 
-interface Overlap {
-  cosine: number;
-  /** The weight of all shared terms, and of the most telling one. */
-  total: number;
-  strongest: number;
-  /** The most telling term that only the article has, and that only the story has. */
-  unmatched: number;
-  missing: number;
-}
+/** In a large story, a term that fewer of its articles have changes no measure. */
+const LEAST_SHARE = 0.1;
 
-/** `theirs` is the sum over `size` articles. */
-function overlapOf(
-  ours: Terms,
-  theirs: Terms,
-  size: number,
-  rarityOf: (term: string) => number,
-): Overlap {
-  const overlap = { cosine: 0, total: 0, strongest: 0, unmatched: 0, missing: 0 };
-  let [ourSquares, theirSquares] = [0, 0];
-  for (const [term, prominence] of ours) {
-    const weight = prominence * rarityOf(term);
-    const share = (theirs.get(term) ?? 0) / size;
-    const product = weight * share * rarityOf(term);
-    ourSquares += weight ** 2;
-    overlap.total += product;
-    overlap.strongest = Math.max(overlap.strongest, product);
-    if (share === 0) overlap.unmatched = Math.max(overlap.unmatched, weight);
-  }
-  for (const [term, sum] of theirs) {
-    const weight = (sum / size) * rarityOf(term);
-    theirSquares += weight ** 2;
-    if (!ours.has(term)) overlap.missing = Math.max(overlap.missing, weight);
-  }
-  overlap.cosine = overlap.total && overlap.total / Math.sqrt(ourSquares * theirSquares);
-  return overlap;
+interface WeighedTerm {
+  term: string;
+  rarity: number;
+  /** Its rarity and its prominence together. */
+  weight: number;
 }
 
 function latestOf(story: Story): Profile[] {
   return [...story.members].slice(-LATEST_MEMBERS);
 }
 
+/** How much of the article's weight the closest single article of the story shares. */
+function nearestMember(ours: readonly WeighedTerm[], theirs: readonly Terms[]): number {
+  const whole = ours.reduce((sum, { weight }) => sum + weight, 0);
+  const shares = theirs.map((terms) => {
+    const shared = ours.reduce((sum, { term, weight }) => sum + weight * (terms.get(term) ?? 0), 0);
+    return shared && (shared / whole) * Math.min(1, Math.sqrt(ours.length / terms.size));
+  });
+  return Math.max(...shares);
+}
+
 function channelMeasures(
   channel: Channel,
   profile: Profile,
   story: Story,
-  rarity: Rarity,
+  rarityOf: Rarity,
 ): Likeness {
-  const rarityOf = (term: string): number => rarity(channel, term);
-  const ours = profile.terms[channel];
-  const { cosine, total, strongest, unmatched, missing } = overlapOf(
-    ours,
-    story.terms[channel],
-    story.members.size,
-    rarityOf,
-  );
-  const cosines = latestOf(story).map(
-    (member) => overlapOf(ours, member.terms[channel], 1, rarityOf).cosine,
-  );
+  const ours = [...profile.terms[channel]].map(([term, prominence]): WeighedTerm => {
+    const rarity = rarityOf(channel, term);
+    return { term, rarity, weight: rarity * prominence };
+  });
+  const theirs = story.terms[channel];
+  const { size } = story.members;
+  let [total, ourSquares, theirSquares] = [0, 0, 0];
+  // The most telling term that both have, that only the article has, and that only the story has.
+  let [strongest, unmatched, missing] = [0, 0, 0];
+  for (const { term, rarity, weight } of ours) {
+    const product = (weight * rarity * (theirs.get(term) ?? 0)) / size;
+    ourSquares += weight ** 2;
+    total += product;
+    strongest = Math.max(strongest, product);
+    if (product === 0) unmatched = Math.max(unmatched, weight);
+  }
+  for (const [term, sum] of theirs) {
+    if (sum / size < LEAST_SHARE) continue;
+    const weight = (sum / size) * rarityOf(channel, term);
+    theirSquares += weight ** 2;
+    if (!profile.terms[channel].has(term)) missing = Math.max(missing, weight);
+  }
   const measures = {
-    cosine,
+    cosine: theirSquares && total && Math.min(1, total / Math.sqrt(ourSquares * theirSquares)),
     total: Math.sqrt(total),
-    nearest: Math.max(...cosines),
+    nearest:
+      total &&
+      nearestMember(
+        ours,
+        latestOf(story).map(({ terms }) => terms[channel]),
+      ),
     ...(subjectChannels.includes(channel) && {
       strongest,
       unmatched,

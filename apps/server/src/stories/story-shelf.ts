@@ -10,8 +10,8 @@ const ASSUMED_STORIES = 100;
 // One story in this many is as rare as a term gets.
 const RAREST = 300;
 // A term in more stories than this finds none of them, and walking its list would cost the most.
-const MOST_HOLDERS = 300;
-const CANDIDATES = 8;
+const MOST_HOLDERS = 150;
+const CANDIDATES = 6;
 const pull: Record<Channel, number> = {
   team: 3,
   player: 3,

@@ -6,6 +6,7 @@ export type Weights = Record<string, number>;
 export type Model = (features: Features) => number;
 
 export const BIAS = "bias";
+export const LIKELY = 0.5;
 
 export function sigmoid(score: number): number {
   return 1 / (1 + Math.exp(-score));
@@ -28,4 +29,22 @@ export function present(conditions: Record<string, boolean | undefined>): Featur
 /** A count as steps ("fame>0", "fame>3"), so that a rare size borrows from the smaller ones. */
 export function steps(name: string, value: number, limits: readonly number[]): Features {
   return limits.filter((limit) => value > limit).map((limit) => `${name}>${limit}`);
+}
+
+/** Several models over the same features, with one look-up of each feature for them all. */
+export function createModels(models: readonly Weights[]): (features: Features) => number[] {
+  const names = new Set(models.flatMap((weights) => Object.keys(weights)));
+  const weightsOf = new Map(
+    [...names].map((name) => [
+      name,
+      models.map((weights) => (Object.hasOwn(weights, name) ? (weights[name] ?? 0) : 0)),
+    ]),
+  );
+  return (features) => {
+    const scores = models.map((weights) => weights[BIAS] ?? 0);
+    for (const feature of features) {
+      weightsOf.get(feature)?.forEach((weight, index) => (scores[index]! += weight));
+    }
+    return scores.map(sigmoid);
+  };
 }

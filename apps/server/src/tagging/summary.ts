@@ -1,32 +1,42 @@
 import type { ArticleText } from "./types";
-import { keysOf, nameKey, wordsOf } from "./words";
+import { keysOf, wordsOf } from "./words";
 
-const LONGEST_SUMMARY = 360;
+const LONGEST_PAIR = 360;
+// A long sentence stays whole, since its end may be the "according to reports".
+const LONGEST_SENTENCE = 600;
 /** A cut sentence with fewer words than this says nothing. */
 const SHORTEST_FRAGMENT = 5;
 const LONGEST_LEAD = 2000;
 
 const boilerplate = [
-  /\s*(?:The post|O post|La entrada|L['’]article|Cet article) .{0,300}?(?:appeared first on|apareceu primeiro em|(?:se publicó|aparece) primero en|est apparu en premier sur).*$/su,
+  /\s*(?:The post|O post|O conteúdo|La entrada|L['’]article|Cet article) .{0,300}?(?:appeared first on|aparece(?:u)? primeiro em|(?:se publicó|aparece) primero en|est apparu en premier sur).*$/u,
+  // The same footer, itself cut short.
+  /(?<=\[…\]) The post .*$/u,
   /\s*(?:Continue reading|Read more|Read the full (?:story|article)|Leer(?: más)?|Seguir leyendo|Sigue leyendo|Le(?:ia|r) mais|Saiba mais|Lire la suite|Lire l['’]article|En savoir plus)[\s.…»›>→]*$/u,
   /\s*\[\+\d+ chars\]$/u,
+  /^\(?(?:EFE|AFP|Lusa|Reuters|Europa Press)\)? ?[.:–-]+ /u,
 ];
-const cutMark = /\s*[[(]?(?:\.{3}|…)[\])]?$/u;
+const filler = /^(?:Photo by|Foto:|Photo :|Acompanhe aqui)/u;
+const cutMark = /\s*[[(]?(?:\.{2,3}|…)[\])]?$/u;
 const sentenceEnd = /[.!?]['"’”»)\s]*$/u;
 const endsInAbbreviation =
   /(?:^|[\s(])(?:\p{Lu}|Sp|St|Jr|Sr|Sra|Dr|Mr|Mrs|Atl|At|Ac|Desp|Man|vs|No|ex)\.\s*$/u;
-const danglingWords = /(?:\s+\p{Ll}{1,3})*[\s,;:(«“"'’–—-]*$/u;
-const segmenter = new Intl.Segmenter("en", { granularity: "sentence" });
+const danglingWords = /(?:[\s,;:(«“"'’–—-]|(?<=\s)\p{Ll}{1,3}(?=[\s,]|$))+$/u;
+// Feeds run paragraphs together, so the space after a full stop may be missing.
+const sentenceBreak =
+  /(?<=[.!?…]['"’”»)]?) (?=[¿¡«“"‘']? ?[\p{Lu}\p{N}])|(?<=\p{Ll}{2}[.!?])(?=\p{Lu}\p{Ll})/u;
 
 export function sentencesOf(text: string): string[] {
-  // Feeds run paragraphs together: "…straightforward.Gvidas Gineitis…".
-  const spaced = text.replace(/(\p{Ll}{2}[.!?])(?=\p{Lu}\p{Ll})/gu, "$1 ");
   const sentences: string[] = [];
-  for (const { segment } of segmenter.segment(spaced)) {
-    const joins = endsInAbbreviation.test(sentences.at(-1) ?? "");
-    sentences.push(joins ? `${sentences.pop()}${segment}` : segment);
+  for (const piece of text.split(sentenceBreak)) {
+    const joins = endsInAbbreviation.test(sentences.at(-1)?.slice(-8) ?? "");
+    sentences.push(joins ? `${sentences.pop()} ${piece}` : piece);
   }
-  return sentences.map((sentence) => sentence.trim());
+  return sentences;
+}
+
+function lettersOf(text: string): string {
+  return text.replace(/[^\p{L}\p{N}]/gu, "").toLowerCase();
 }
 
 /** Ends a cut sentence on a whole word. The last one goes, since the cut may have split it. */
@@ -45,21 +55,21 @@ const SHORTEST_CUT_LEAD = 150;
 export function summarise(title: string, text: string): string {
   const flat = text.slice(0, LONGEST_LEAD).replace(/\s+/g, " ").trim();
   const lead = boilerplate.reduce((rest, pattern) => rest.replace(pattern, ""), flat);
-  const headline = nameKey(title);
+  const headline = lettersOf(title);
   const sentences = sentencesOf(lead).filter(
-    (sentence) => ![headline, ""].includes(nameKey(sentence)),
+    (sentence) => ![headline, ""].includes(lettersOf(sentence)) && !filler.test(sentence),
   );
   const last = sentences.at(-1) ?? "";
-  const signedOff = lead !== flat;
+  const signedOff = !flat.endsWith(lead);
   const wasCut =
-    cutMark.test(lead) ||
-    (!sentenceEnd.test(lead) && !signedOff && lead.length >= SHORTEST_CUT_LEAD);
+    cutMark.test(last) ||
+    (!sentenceEnd.test(last) && !signedOff && lead.length >= SHORTEST_CUT_LEAD);
   const [first, second] = wasCut ? sentences.slice(0, -1) : sentences;
 
-  if (first === undefined) return closeFragment(last.slice(0, LONGEST_SUMMARY));
-  if (first.length > LONGEST_SUMMARY) return closeFragment(first.slice(0, LONGEST_SUMMARY));
+  if (first === undefined) return closeFragment(last.slice(0, LONGEST_SENTENCE));
+  if (first.length > LONGEST_SENTENCE) return closeFragment(first.slice(0, LONGEST_SENTENCE));
   const both = second === undefined ? first : `${first} ${second}`;
-  return both.length <= LONGEST_SUMMARY ? both : first;
+  return both.length <= LONGEST_PAIR ? both : first;
 }
 
 /** A model's summary cut to two sentences, or nothing if it brings in a name or figure of its own. */

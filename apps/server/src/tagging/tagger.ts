@@ -1,4 +1,4 @@
-import { createModel, type Model, type Weights } from "./linear-model";
+import { createModel, createModels, LIKELY, type Weights } from "./linear-model";
 import { link, type Link } from "./linker/link";
 import { committedUsage, type NameUsage } from "./linker/name-usage";
 import { indexPlayers } from "./linker/player-names";
@@ -45,17 +45,19 @@ export function idsOf(mentions: readonly Mention[], kind: Mention["kind"]): stri
 /** The embedded AI step. Build a new one when the catalogue changes. */
 export function createTagger(catalog: TaggingCatalog, learned = committed): Tagger {
   const readArticle = createReader(catalog, learned.usage);
-  const model = (name: ClassifierName): Model => createModel(learned.classifiers[name]);
-  const linkModels = { team: model("team"), player: model("player") };
-  const [isFootball, isWomen, isTransfer] = [model("football"), model("women"), model("transfer")];
+  const { team, player, ...topics } = learned.classifiers;
+  const linkModels = { team: createModel(team), player: createModel(player) };
+  const topicChances = createModels([topics.football, topics.women, topics.transfer]);
 
   return {
     tag(article) {
       const reading = readArticle(article);
       const links = link(reading, linkModels);
-      const topic = topicFeatures(reading, links);
-      const football = isFootball(topic) >= 0.5;
-      const women = football && isWomen(topic) >= 0.5;
+      const [football = true, aboutWomen = false, transfer = false] = topicChances(
+        topicFeatures(reading, links),
+      ).map((chance) => chance >= LIKELY);
+
+      const women = football && aboutWomen;
 
       const isTag = (each: Link): each is Link & Pick<Mention, "kind" | "id"> =>
         each.id !== null && !women;
@@ -74,7 +76,7 @@ export function createTagger(catalog: TaggingCatalog, learned = committed): Tagg
       return {
         teamIds: idsOf(mentions, "team"),
         playerIds: idsOf(mentions, "player"),
-        category: football && isTransfer(topic) >= 0.5 ? "transfer" : "news",
+        category: football && transfer ? "transfer" : "news",
         football,
         women,
         summary: summarise(article.title, article.text),

@@ -5,40 +5,49 @@ import type { Reading } from "./linker/reading";
 import type { Word } from "./words";
 
 const STEM_LENGTH = 6;
+const moveCues: readonly Cue[] = [
+  "market",
+  "move",
+  "newcomer",
+  "arrival",
+  "loan",
+  "pursuit",
+  "deal",
+  "exit",
+  "future",
+];
 /** Marks the words of unknown names, which tell the sport but not the category. */
 export const NAME_PREFIX = "@";
 /** Joins two cues that may be far apart, which is weak evidence. */
 export const LOOSE_PAIR = "&";
 
-function countFeatures({ words }: Reading, links: readonly Link[]): Features {
-  return (["team", "player", "coach", "name"] as const).flatMap((kind) => {
+/** Features are gathered into one set, since building a list for each kind took most of the time. */
+type Gathered = Set<string>;
+
+function addAll(features: Gathered, more: Features): void {
+  for (const feature of more) features.add(feature);
+}
+
+function addCounts(features: Gathered, { words }: Reading, links: readonly Link[]): void {
+  for (const kind of ["team", "player", "coach", "name"] as const) {
     const named = links.filter((link) => link.kind === kind);
     const inTitle = named.filter(({ from }) => words[from]?.field === "title");
-    return [
-      ...steps(`#${kind}`, new Set(named.map(({ id }) => id)).size, [0, 1, 2]),
-      ...steps(`#title ${kind}`, inTitle.length, [0, 1]),
-    ];
-  });
+    addAll(features, steps(`#${kind}`, new Set(named.map(({ id }) => id)).size, [0, 1, 2]));
+    addAll(features, steps(`#title ${kind}`, inTitle.length, [0, 1]));
+  }
 }
 
-function pairsOf(cues: readonly Cue[], joint: string): Features {
-  return cues.flatMap((cue, index) => cues.slice(index + 1).map((other) => cue + joint + other));
+function addPairs(features: Gathered, cues: readonly Cue[], joint: string): void {
+  for (const cue of cues)
+    for (const other of cues) if (cue < other) features.add(cue + joint + other);
 }
 
-function cueFeatures({ words, cues }: Reading): Features {
-  const all = cues.flat();
-  const anywhere = [...new Set(all)].sort();
-  const inTitle = [
-    ...new Set(cues.filter((_, index) => words[index]?.field === "title").flat()),
-  ].sort();
-  return [
-    ...anywhere.flatMap((cue) =>
-      steps(`#${cue}`, all.filter((other) => other === cue).length, [0, 1, 2]),
-    ),
-    ...inTitle.map((cue) => `#title ${cue}`),
-    ...pairsOf(inTitle, "+"),
-    ...pairsOf(anywhere, LOOSE_PAIR),
-  ];
+function addCues(features: Gathered, { cueCounts, titleCues }: Reading): void {
+  for (const [cue, count] of cueCounts) addAll(features, steps(`#${cue}`, count, [0, 1, 2]));
+  for (const cue of titleCues) features.add(`#title ${cue}`);
+  if (!moveCues.some((cue) => cueCounts.has(cue))) features.add("#noMoveCue");
+  addPairs(features, titleCues, "+");
+  addPairs(features, [...cueCounts.keys()], LOOSE_PAIR);
 }
 
 /** A word or a whole name, as the classifiers see it. */
@@ -63,26 +72,27 @@ function termsOf({ words, cues }: Reading, links: readonly Link[]): Term[] {
   return terms;
 }
 
-function wordingFeatures(terms: readonly Term[]): Features {
-  return terms.flatMap(({ stem, meaning, word }, index) => {
+function addWording(features: Gathered, terms: readonly Term[]): void {
+  terms.forEach(({ stem, meaning, word }, index) => {
     const previous = word.gap === "stop" ? undefined : terms[index - 1];
-    const features = [stem, `${previous?.stem ?? "^"}_${stem}`];
-    if (word.field === "title") features.push(`title ${stem}`);
-    if (previous) features.push(`${previous.meaning}_${meaning}`);
-    return features;
+    features.add(stem).add(`${previous?.stem ?? "^"}_${stem}`);
+    if (word.field === "title") features.add(`title ${stem}`);
+    if (previous && (meaning !== stem || previous.meaning !== previous.stem)) {
+      features.add(`${previous.meaning}_${meaning}`);
+    }
   });
 }
 
 /** The order of names and cues with the small words left out: "TEAM <move> PLAYER" in any language. */
-function outlineFeatures(terms: readonly Term[]): Features {
+function addOutline(features: Gathered, terms: readonly Term[]): void {
   const outline = terms.filter(({ meaning }) => /^[<A-Z]/.test(meaning));
-  return outline.flatMap(({ word }, index) =>
-    [2, 3].flatMap((length) => {
-      const run = outline.slice(index, index + length);
-      if (run.length < length || run.at(-1)?.word.field !== word.field) return [];
-      return `~${run.map(({ meaning }) => meaning).join(" ")}`;
-    }),
-  );
+  outline.forEach(({ meaning, word }, index) => {
+    const [second, third] = [outline[index + 1], outline[index + 2]];
+    if (second?.word.field !== word.field) return;
+    features.add(`~${meaning} ${second.meaning}`);
+    if (third?.word.field === word.field)
+      features.add(`~${meaning} ${second.meaning} ${third.meaning}`);
+  });
 }
 
 function shapeFeatures({ words, title }: Reading, links: readonly Link[]): Features {
@@ -105,17 +115,13 @@ function shapeFeatures({ words, title }: Reading, links: readonly Link[]): Featu
  */
 export function topicFeatures(reading: Reading, links: readonly Link[]): Features {
   const terms = termsOf(reading, links);
-  const unknownWords = links
-    .filter(({ kind }) => kind === "name")
-    .flatMap(({ from, to }) => reading.words.slice(from, to));
-  return [
-    ...new Set([
-      ...countFeatures(reading, links),
-      ...cueFeatures(reading),
-      ...shapeFeatures(reading, links),
-      ...wordingFeatures(terms),
-      ...outlineFeatures(terms),
-      ...unknownWords.map(({ key }) => NAME_PREFIX + key),
-    ]),
-  ];
+  const features = new Set(shapeFeatures(reading, links));
+  addCounts(features, reading, links);
+  addCues(features, reading);
+  addWording(features, terms);
+  addOutline(features, terms);
+  for (const { from, to } of links.filter(({ kind }) => kind === "name")) {
+    for (const { key } of reading.words.slice(from, to)) features.add(NAME_PREFIX + key);
+  }
+  return [...features];
 }

@@ -12,7 +12,7 @@ export const iberianClubs: ClubTables = {
 2 | Valencia, Valencia CF, Valence, FC Valence | valencianista(s), conjunto che, club che
 2 | Villarreal, Villareal | Submarino Amarillo, Submarino Amarelo, Yellow Submarine, Sous-marin jaune, groguet(s)
 2 | Celta Vigo, Celta de Vigo, Celta | celtista(s), celeste(s)?
-2 | Espanyol, Espanyol Barcelone, Espanyol de Barcelona, RCD Espanyol, Espanhol? | perico(s), blanquiazul(es)?
+2 | Espanyol, Espanyol Barcelone, Espanyol de Barcelona, RCD Espanyol | perico(s), blanquiazul(es)?
 2 | Deportivo Alavés, Alavés | babazorro(s)
 2 | Deportivo La Coruña, Deportivo de La Coruña, Deportivo A Coruña, Deportivo da Corunha, Deportivo La Corogne, La Corogne, Dépor, Deportivo | deportivista(s)
 2 | Elche | franjiverde(s)

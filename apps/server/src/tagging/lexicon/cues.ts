@@ -9,21 +9,36 @@ const cueTable = { ...marketCues, ...sportCues };
 export type Cue = keyof typeof cueTable;
 
 const OPENING_LENGTH = 4;
+const none: readonly Cue[] = [];
 
-/** Gives the cues that start at a word. */
-function cueFinder(language: Language): (word: Word, next: Word | undefined) => Cue[] {
-  const byWord = new Map<string, Cue[]>();
-  const byOpening = new Map<string, { stem: string; cue: Cue }[]>();
-  for (const [cue, words] of Object.entries(cueTable) as [Cue, CueWords][]) {
-    for (const entry of wordSet(`${words.all ?? ""} ${words[language] ?? ""}`)) {
-      if (!entry.endsWith("*")) addTo(byWord, entry, cue);
-      else addTo(byOpening, entry.slice(0, OPENING_LENGTH), { stem: entry.slice(0, -1), cue });
-    }
+interface Entry {
+  cue: Cue;
+  /** The word, or how it starts. */
+  first: string;
+  isStem: boolean;
+  second: string | undefined;
+}
+
+/** Gives the cues that start at a word, those of two words first. */
+function cueFinder(language: Language): (word: Word, next: Word | undefined) => readonly Cue[] {
+  const entries = (Object.entries(cueTable) as [Cue, CueWords][]).flatMap(([cue, words]) =>
+    [...wordSet(`${words.all ?? ""} ${words[language] ?? ""}`)].map((entry): Entry => {
+      const [first = "", second] = entry.replace("*", "").split("_");
+      return { cue, first, second, isStem: entry.endsWith("*") };
+    }),
+  );
+  const byOpening = new Map<string, Entry[]>();
+  for (const entry of entries.sort((one, other) => Number(!one.second) - Number(!other.second))) {
+    addTo(byOpening, entry.first.slice(0, OPENING_LENGTH), entry);
   }
   return ({ key }, next) => {
-    const cues = [...(byWord.get(`${key}_${next?.key}`) ?? []), ...(byWord.get(key) ?? [])];
-    for (const { stem, cue } of byOpening.get(key.slice(0, OPENING_LENGTH)) ?? []) {
-      if (key.startsWith(stem)) cues.push(cue);
+    let cues = none;
+    for (const { cue, first, second, isStem } of byOpening.get(key.slice(0, OPENING_LENGTH)) ??
+      []) {
+      const fits = isStem
+        ? key.startsWith(first)
+        : key === first && (!second || second === next?.key);
+      if (fits) cues = [...cues, cue];
     }
     return cues;
   };
@@ -37,6 +52,6 @@ const finders = {
 };
 
 /** The cues that start at each word. */
-export function cuesOf(words: readonly Word[], language: Language): Cue[][] {
+export function cuesOf(words: readonly Word[], language: Language): (readonly Cue[])[] {
   return words.map((word, index) => finders[language](word, words[index + 1]));
 }

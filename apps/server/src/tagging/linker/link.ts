@@ -1,4 +1,4 @@
-import type { Model } from "../linear-model";
+import { LIKELY, type Model } from "../linear-model";
 import { continuesName } from "../words";
 import { playerCandidates } from "./player-evidence";
 import { particles } from "./player-names";
@@ -20,8 +20,6 @@ export interface LinkModels {
   team: Model;
   player: Model;
 }
-
-const LIKELY = 0.5;
 
 export function linkTeams(reading: Reading, model: Model): (Link & { team: Team })[] {
   return [...teamCandidates(reading)]

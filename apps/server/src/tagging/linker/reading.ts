@@ -13,7 +13,10 @@ export interface Reading {
   title: string;
   /** The title's words, then the text's. */
   words: Word[];
-  cues: Cue[][];
+  cues: (readonly Cue[])[];
+  /** How often each cue occurs, and which are in the title. */
+  cueCounts: Map<Cue, number>;
+  titleCues: Cue[];
   spans: Span[];
   /** The span that holds each word, if any. */
   spanAt: (Span | undefined)[];
@@ -30,13 +33,24 @@ export function read(article: ArticleText, names: Names, usage: NameUsage): Read
     ...wordsOf(text.slice(0, LONGEST_FIELD), "text"),
   ];
   const spans = findSpans(words, names, language);
-  const spanAt = Array.from<Span | undefined>({ length: words.length });
+  const spanAt = words.map((): Span | undefined => undefined);
   for (const span of spans) spanAt.fill(span, span.from, span.to);
+  const cues = cuesOf(words, language);
+  const cueCounts = new Map<Cue, number>();
+  const titleCues = new Set<Cue>();
+  cues.forEach((found, index) => {
+    for (const cue of found) {
+      cueCounts.set(cue, (cueCounts.get(cue) ?? 0) + 1);
+      if (words[index]?.field === "title") titleCues.add(cue);
+    }
+  });
   return {
     language,
     title: title.slice(0, LONGEST_FIELD),
     words,
-    cues: cuesOf(words, language),
+    cues,
+    cueCounts,
+    titleCues: [...titleCues].sort(),
     spans,
     spanAt,
     usage,

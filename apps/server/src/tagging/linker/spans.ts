@@ -25,7 +25,9 @@ export interface Names {
 }
 
 const LONGEST_NAME = 6;
+const LONGEST_LINKING_WORD = 3;
 const lookalikeKeys = new Set(itemsOf(lookalikes).map(nameKey));
+const lookalikeOpeners = new Set(itemsOf(lookalikes).map((name) => keysOf(name)[0]));
 const nonPlayerKeys = new Set(itemsOf(nonPlayers).map(nameKey));
 const surnamesOf = (name: string): string[] => [
   keysOf(name).slice(1).join(""),
@@ -47,6 +49,9 @@ function spanOf(
   names: Names,
   language: Language,
 ): Span | undefined {
+  const { capital: opensWithCapital, key: opener = "" } = words[from] ?? {};
+  const mayBeLowerCase = names.teams.lowerCaseOpeners.has(opener) || lookalikeOpeners.has(opener);
+  if (!opensWithCapital && !mayBeLowerCase) return undefined;
   let span: Span | undefined;
   let key = "";
   let capital = false;
@@ -59,25 +64,37 @@ function spanOf(
       .get(key)
       ?.filter(
         (name) =>
-          (name.needsCapital ? words[from]?.capital : true) &&
+          (opensWithCapital || !name.needsCapital) &&
           (name.language ?? language) === language &&
           (name.hyphenated || !isFixture(words.slice(from, to), names.teams)),
       );
     const players =
-      words[from]?.capital && (word.capital || word.gap !== "space" || /^\d/.test(word.key))
+      opensWithCapital && (word.capital || word.gap !== "space" || /^\d/.test(word.key))
         ? names.players.get(key)
         : undefined;
     const nonPlayer = capital && nonPlayerKeys.has(key);
     if (teams?.length || players || nonPlayer || (capital && lookalikeKeys.has(key))) {
       span = { from, to, key, teams: teams ?? [], players: players ?? [], nonPlayer };
     }
+    // An ordinary word may end a name ("Stade rennais"), but none goes on past one.
+    if (
+      to > from + 1 &&
+      !word.capital &&
+      word.gap === "space" &&
+      word.key.length > LONGEST_LINKING_WORD
+    )
+      break;
   }
   return span;
 }
 
 /** "Sélection algérienne" and "seleção brasileira" name a nation by its adjective. */
 function selectionAt(words: readonly Word[], from: number, teams: TeamNames): Span | undefined {
-  const [first = "", second = "", third = ""] = words.slice(from, from + 3).map(({ key }) => key);
+  const [first, second, third] = [
+    words[from]?.key ?? "",
+    words[from + 1]?.key ?? "",
+    words[from + 2]?.key,
+  ];
   const english = second === "national" && (third === "team" || third === "side");
   if (!english && !selectionWords.has(first)) return undefined;
   const adjective = english ? first : second;

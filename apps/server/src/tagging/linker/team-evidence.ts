@@ -26,7 +26,7 @@ const sideWords = wordSet(
   "b ii c u sub women ladies femenino femeni feminino feminin feminines juvenil academy youth espoirs under",
 );
 
-function settingOf({ spans, cues, words, usage }: Reading): Setting {
+function settingOf({ spans, cueCounts, titleCues, usage }: Reading): Setting {
   const plainlyNamed = new Map<Team, Span[]>();
   const playersClubs = new Set<string>();
   for (const span of spans) {
@@ -41,16 +41,16 @@ function settingOf({ spans, cues, words, usage }: Reading): Setting {
       for (const club of [player.team?.name ?? "", ...player.use.clubs]) playersClubs.add(club);
     }
   }
-  const titleCues = cues.filter((_, index) => words[index]?.field === "title");
+
   return {
     plainlyNamed,
     playersClubs,
     nationCount: [...plainlyNamed.keys()].filter(({ national }) => national).length,
     nationalCues: present({
       "nation noClubs": [...plainlyNamed.keys()].every(({ national }) => national),
-      "nation tournament": cues.some((each) => each.includes("nationalSide")),
+      "nation tournament": cueCounts.has("nationalSide"),
     }),
-    topics: [...new Set(titleCues.flat())].map((cue) => `title:${cue}`),
+    topics: titleCues.map((cue) => `title:${cue}`),
   };
 }
 
@@ -71,7 +71,7 @@ function isInsideName(reading: Reading, span: Span): boolean {
 function surroundings(reading: Reading, span: Span): Features {
   const { words, cues, spans, usage, language } = reading;
   const [previous, next] = [besideOf(reading, span, -1), besideOf(reading, span, 1)];
-  const nearby = cues.slice(Math.max(0, span.from - 4), span.to + 2).flat();
+  const nearby = cues.slice(Math.max(0, span.from - 4), span.to + 2);
   const oneWord = span.to === span.from + 1;
   const commonWord = oneWord && usage.isCommonWord(span.key, language);
   const insideName = isInsideName(reading, span);
@@ -87,7 +87,7 @@ function surroundings(reading: Reading, span: Span): Features {
     affix: clubAffixes.has(previous) || clubAffixes.has(next),
     venue: namesVenue(reading, span),
     otherSide: sideWords.has(next),
-    youthNearby: nearby.includes("youth"),
+    youthNearby: nearby.some((found) => found.includes("youth")),
     commonWord,
     commonOpening: commonWord && words[span.from]?.gap === "stop" && !next.endsWith("TEAM"),
     besideTeam: previous.endsWith("TEAM") || next.endsWith("TEAM"),

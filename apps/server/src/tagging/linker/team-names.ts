@@ -8,7 +8,7 @@ import {
 import type { Alias } from "../lexicon/notation";
 import { addTo } from "../multimap";
 import type { CatalogTeam, TaggingCatalog } from "../types";
-import { nameKey, wordSet } from "../words";
+import { keysOf, nameKey, wordSet } from "../words";
 
 /** With no id it is outside the catalogue, and only keeps its names from being taken for another's. */
 export interface Team extends Omit<KnownTeam, "aliases"> {
@@ -29,6 +29,8 @@ export interface TeamNames {
   byKey: Map<string, TeamName[]>;
   byId: Map<string, Team>;
   nations: Team[];
+  /** The first words of the names that may be written in lower case. */
+  lowerCaseOpeners: Set<string>;
 }
 
 const UNLISTED_RANK = 4;
@@ -52,7 +54,12 @@ function unlistedTeam({ name, country, national }: CatalogTeam): KnownTeam {
 }
 
 export function indexTeams(catalog: TaggingCatalog): TeamNames {
-  const names: TeamNames = { byKey: new Map(), byId: new Map(), nations: [] };
+  const names: TeamNames = {
+    byKey: new Map(),
+    byId: new Map(),
+    nations: [],
+    lowerCaseOpeners: new Set(),
+  };
   const squads = new Set(catalog.players.map(({ teamId }) => teamId));
 
   function addName(key: string, name: TeamName): void {
@@ -69,6 +76,7 @@ export function indexTeams(catalog: TaggingCatalog): TeamNames {
     if (team.national) names.nations.push(team);
     for (const { text, kind, doubtful, language } of aliases) {
       const needsCapital = /^\p{Lu}/u.test(text);
+      if (!needsCapital) names.lowerCaseOpeners.add(keysOf(text)[0] ?? "");
       const hyphenated = text.includes("-");
       addName(nameKey(text), { team, form: kind, doubtful, language, needsCapital, hyphenated });
     }
@@ -93,9 +101,17 @@ export function indexTeams(catalog: TaggingCatalog): TeamNames {
       Number(squads.has(other.id)) - Number(squads.has(one.id)) ||
       other.name.length - one.name.length,
   );
-  for (const listed of squadsFirst) {
-    const known = knownTeamFor(listed);
-    addTeam(known && unclaimed.delete(known) ? known : unlistedTeam(listed), listed);
+  const claim = (listed: CatalogTeam, known: KnownTeam | undefined): boolean => {
+    if (!known || !unclaimed.delete(known)) return false;
+    addTeam(known, listed);
+    return true;
+  };
+  for (const listed of squadsFirst.filter((team) => !claim(team, knownTeamFor(team)))) {
+    // The catalogue's only "Juventus" is the famous one, whatever country it is filed under.
+    const namesake = knownTeamFor({ ...listed, country: null });
+    const famous =
+      namesake && namesake.rank <= 2 && nameKey(namesake.name) === nameKey(listed.name);
+    if (!famous || !claim(listed, namesake)) addTeam(unlistedTeam(listed), listed);
   }
   for (const known of unclaimed) addTeam(known);
   return names;
