@@ -1,7 +1,8 @@
+import { isInPlay } from "@football/domain/match-polling";
 import { HOUR } from "@football/domain/time";
 import { byMinute } from "../matches/events/event-order";
 import type { TrackedEvent } from "../matches/events/identity";
-import { isInPlay, isInPlayOrOver } from "../matches/match-state";
+import { isInPlayOrOver } from "../matches/match-state";
 import type { ReportedColumns } from "../matches/tables";
 import { followScore, type GoalTally, type MatchMoment, startTally } from "./goal-alerts";
 import type { RaisedAlert } from "./tables";

@@ -29,7 +29,7 @@ withSharedData("lineups of the recorded matches", (path) => {
       const now = Date.now();
       await db
         .transaction()
-        .execute((trx) => reconcileMatches(trx, reports, { askedAt: now, isList: false }, now));
+        .execute((trx) => reconcileMatches(trx, reports, { askedAt: now, source: "details" }, now));
       for (const wire of batch) {
         const id = String(wire.fixture.id);
         const lineups = await readLineups(db, (await findMatch(db, id))!, await readEvents(db, id));

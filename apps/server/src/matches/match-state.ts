@@ -1,10 +1,12 @@
 import type { MatchStatus, Score } from "@football/domain/api/matches";
-import { HOUR } from "@football/domain/time";
+import { isInPlay } from "@football/domain/match-polling";
+import { HOUR, MINUTE } from "@football/domain/time";
 import type { MatchReport, MatchState } from "../provider/reports";
 import { isGoal } from "./events/event-order";
 import type { ReportedColumns } from "./tables";
 
 const LONGEST_SUSPENSION = 3 * HOUR;
+const LONGEST_SILENCE = 20 * MINUTE;
 const USUAL_DURATION = 2 * HOUR;
 
 type Stored = ReportedColumns | undefined;
@@ -12,12 +14,16 @@ type Columns<Name extends keyof ReportedColumns> = Pick<ReportedColumns, Name>;
 
 export const inPlayStatuses = ["live", "halftime"] as const satisfies MatchStatus[];
 
-export function isInPlay({ status }: { status: MatchStatus }): boolean {
-  return status === "live" || status === "halftime";
-}
-
 export function isInPlayOrOver(match: { status: MatchStatus }): boolean {
   return isInPlay(match) || match.status === "finished";
+}
+
+/** In play, and not gone silent for longer than a half-time break. */
+export function isBeingReported(
+  match: { status: MatchStatus; updatedAt: number },
+  now: number,
+): boolean {
+  return isInPlay(match) && now - match.updatedAt < LONGEST_SILENCE;
 }
 
 export function scoreOf(home: number | null, away: number | null): Score | null {

@@ -1,8 +1,9 @@
 import type { ParsedInput } from "@football/domain/api";
+import { isInPlay } from "@football/domain/match-polling";
 import { HOUR } from "@football/domain/time";
 import { byKey } from "../database/rows";
 import type { Database } from "../database/schema";
-import { inPlayStatuses, isInPlay } from "./match-state";
+import { inPlayStatuses } from "./match-state";
 import type { MatchRow } from "./tables";
 
 /** A match without live coverage stays scheduled for a while after it is played. */

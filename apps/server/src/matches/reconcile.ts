@@ -1,40 +1,20 @@
-import { MINUTE } from "@football/domain/time";
 import { appendAlerts } from "../alerts/alert-log";
-import { type AlertMemory, detectAlerts } from "../alerts/detect-alerts";
 import type { RaisedAlert } from "../alerts/tables";
 import { addUnknownTeams } from "../catalog/store-teams";
 import type { Topic } from "../database/changes";
-import { byKey, differs, listsDiffer } from "../database/rows";
+import { byKey, differs } from "../database/rows";
 import type { Database } from "../database/schema";
-import { isComplete } from "../lineups/sheet";
-import { storeLineups } from "../lineups/store";
 import type { MatchReport } from "../provider/reports";
-import { readTrackedEvents, replaceEvents } from "./events/event-store";
-import type { TrackedEvent } from "./events/identity";
-import { reconcileEvents } from "./events/reconcile-events";
-import { isInPlay, nextMatchState } from "./match-state";
+import { readTrackedEvents } from "./events/event-store";
+import { isBeingReported, nextMatchState } from "./match-state";
+import { reconcileMatch } from "./reconcile-match";
 import type { MatchRow, ReportedColumns } from "./tables";
-
-type Written = ReportedColumns &
-  Pick<MatchRow, "lineupsOut" | "stats" | "alertMemory" | "detailsAt" | "updatedAt" | "revision">;
-
-interface Known {
-  match: MatchRow | undefined;
-  events: TrackedEvent[];
-}
-
-interface Outcome {
-  match: Written;
-  alerts: RaisedAlert[];
-  changed: boolean;
-  lineupsChanged: boolean;
-}
 
 export interface Origin {
   /** When the request left. */
   askedAt: number;
-  /** A season or a head to head, as opposed to a poll of these matches. */
-  isList: boolean;
+  /** A `list` is a day, a season or a head to head. */
+  source: "live" | "details" | "list";
 }
 
 export interface Reconciled {
@@ -43,73 +23,23 @@ export interface Reconciled {
   newResults: ReportedColumns[];
 }
 
-function watchForAlerts(
-  known: Known,
-  after: { match: Written; events: TrackedEvent[] },
+/** The live list is the newest word on a match. Any other reply must not turn its score back. */
+function isOutdated(stored: MatchRow, { askedAt, source }: Origin, now: number): boolean {
+  if (source === "live") return false;
+  const changedSince = askedAt < stored.updatedAt && stored.updatedAt <= now;
+  return changedSince || (source === "list" && isBeingReported(stored, now));
+}
+
+function isNews(
   report: MatchReport,
+  stored: MatchRow | undefined,
+  origin: Origin,
   now: number,
-): { alerts: RaisedAlert[]; alertMemory: string | null } {
-  const stored = known.match?.alertMemory ?? null;
-  // A match that is new to us is compared with itself, so nothing that it has had is raised.
-  const before = known.match ? { match: known.match, events: known.events } : after;
-  const memory = stored === null ? null : (JSON.parse(stored) as AlertMemory);
-  const detected = detectAlerts({ before, after, memory }, now);
-  const isWatched = stored !== null || report.events !== null || detected.alerts.length > 0;
-  return {
-    alerts: detected.alerts,
-    alertMemory: isWatched ? JSON.stringify(detected.memory) : null,
-  };
-}
-
-async function reconcileMatch(
-  trx: Database,
-  known: Known,
-  report: MatchReport,
-  now: number,
-): Promise<Outcome> {
-  const stored = known.match;
-  const state = nextMatchState(stored, report, now);
-  const { lineups = [], playerFigures = [], stats = [] } = report.details ?? {};
-  const { sheets, changed: lineupsChanged } =
-    report.details || report.events?.some(({ kind }) => kind === "sub")
-      ? await storeLineups(trx, { matchId: report.id, lineups, playerFigures })
-      : { sheets: [], changed: false };
-
-  const events = reconcileEvents(state, known.events, report.events ?? [], sheets);
-  const eventsChanged = listsDiffer(events, known.events);
-  if (eventsChanged) await replaceEvents(trx, report.id, events);
-
-  const fullSheets = sheets.filter(isComplete);
-  const content = {
-    ...state,
-    lineupsOut: fullSheets.length === 2 ? 1 : (stored?.lineupsOut ?? 0),
-    stats: stats.length > 0 ? JSON.stringify(stats) : (stored?.stats ?? null),
-  };
-  const changed = eventsChanged || lineupsChanged || differs(content, stored);
-  // What a list changes, such as a corrected result, makes the details worth asking for again.
-  const detailsAt = changed && report.events === null ? null : (stored?.detailsAt ?? null);
-  const match = {
-    ...content,
-    detailsAt: report.details ? now : detailsAt,
-    updatedAt: changed || !stored ? now : stored.updatedAt,
-    revision: (stored?.revision ?? 0) + Number(changed),
-    alertMemory: null,
-  };
-  const { alerts, alertMemory } = watchForAlerts(known, { match, events }, report, now);
-  return { match: { ...match, alertMemory }, alerts, changed, lineupsChanged };
-}
-
-/** A list may be older than what the live poll has stored, and must not turn a score back. */
-function isOutdated(stored: MatchRow | undefined, { askedAt, isList }: Origin): boolean {
-  if (!stored) return false;
-  const isBeingPolled = isInPlay(stored) && askedAt - stored.updatedAt < 10 * MINUTE;
-  return stored.updatedAt > askedAt || (isList && isBeingPolled);
-}
-
-/** Most of a season's list says nothing new, and is passed over without reading its events. */
-function isNews(report: MatchReport, stored: MatchRow | undefined, now: number): boolean {
-  if (report.events !== null || report.details !== null) return true;
-  return differs(nextMatchState(stored, report, now), stored);
+): boolean {
+  if (!stored) return true;
+  if (isOutdated(stored, origin, now)) return false;
+  // Most of a list says nothing new, and is passed over without reading its events.
+  return origin.source !== "list" || differs(nextMatchState(stored, report, now), stored);
 }
 
 /** Brings matches, events, lineups and the alert log in line with reports, in one transaction. */
@@ -124,10 +54,9 @@ export async function reconcileMatches(
     await trx.selectFrom("matches").selectAll().where("id", "in", ids).execute(),
     "id",
   );
-  const news = [...byKey(reports, "id").values()].filter((report) => {
-    const match = stored.get(report.id);
-    return !isOutdated(match, origin) && isNews(report, match, now);
-  });
+  const news = [...byKey(reports, "id").values()].filter((report) =>
+    isNews(report, stored.get(report.id), origin, now),
+  );
   // Picks lock match rows in this order too, so the two cannot deadlock.
   news.sort((a, b) => (a.id < b.id ? -1 : 1));
   const events = await readTrackedEvents(
@@ -142,7 +71,7 @@ export async function reconcileMatches(
   );
   if (await addUnknownTeams(trx, teams)) topics.add("catalog");
 
-  const added: Written[] = [];
+  const added: MatchRow[] = [];
   const raised: (RaisedAlert & { matchId: string })[] = [];
   for (const report of news) {
     const known = { match: stored.get(report.id), events: events.get(report.id) ?? [] };

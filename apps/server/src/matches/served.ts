@@ -1,9 +1,10 @@
 import type { TeamSummary } from "@football/domain/api/catalog";
 import type { Match, Probabilities } from "@football/domain/api/matches";
+import { isInPlay } from "@football/domain/match-polling";
 import { isoTime } from "@football/domain/time";
 import { readTeamSummaries } from "../catalog/teams";
 import type { Database } from "../database/schema";
-import { isInPlay, scoreOf } from "./match-state";
+import { scoreOf } from "./match-state";
 import { readMatches } from "./queries";
 import type { MatchRow } from "./tables";
 

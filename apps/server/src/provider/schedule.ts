@@ -1,3 +1,4 @@
+import { inBatches } from "../database/batches";
 import type { Database } from "../database/schema";
 import type { Season } from "./reports";
 
@@ -34,12 +35,13 @@ export async function postpone(
   subjects: string[],
   dueAt: number,
 ): Promise<void> {
-  if (subjects.length === 0) return;
-  await db
-    .insertInto("refreshes")
-    .values(subjects.map((subject) => ({ kind, subject, dueAt })))
-    .onConflict((conflict) => conflict.columns(["kind", "subject"]).doUpdateSet({ dueAt }))
-    .execute();
+  await inBatches(subjects, 1000, (batch) =>
+    db
+      .insertInto("refreshes")
+      .values(batch.map((subject) => ({ kind, subject, dueAt })))
+      .onConflict((conflict) => conflict.columns(["kind", "subject"]).doUpdateSet({ dueAt }))
+      .execute(),
+  );
 }
 
 export async function makeDue(db: Database, kind: string, subjects: string[]): Promise<void> {

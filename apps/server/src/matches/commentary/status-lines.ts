@@ -1,4 +1,5 @@
-import { isInPlay, scoreOf } from "../match-state";
+import { isInPlay } from "@football/domain/match-polling";
+import { scoreOf } from "../match-state";
 import type { Voice } from "./voice";
 
 /** The parts of a match, in order. Events fall between these lines. */

@@ -33,7 +33,7 @@ export function liveScoresJob(polling: Polling): Job {
     const askedAt = now();
     const reports = await polling.provider(signal).liveMatches();
     polling.inPlay = byKey(reports, "id");
-    await polling.writer.storeMatches(reports, { askedAt, isList: false });
+    await polling.writer.storeMatches(reports, { askedAt, source: "live" });
 
     // Once an outage is over, the other jobs' failures during it say nothing.
     if (failures.live > 0) Object.assign(failures, { live: 0, details: 0, lists: 0 });

@@ -1,7 +1,8 @@
+import { isInPlay } from "@football/domain/match-polling";
 import { DAY, HOUR, MINUTE } from "@football/domain/time";
 import { inBatches } from "../../database/batches";
 import type { Job } from "../../jobs/job";
-import { inPlayStatuses, isInPlay } from "../../matches/match-state";
+import { inPlayStatuses, isBeingReported } from "../../matches/match-state";
 import type { MatchRow } from "../../matches/tables";
 import { MAX_IDS_PER_REQUEST, type Provider } from "../provider";
 import type { MatchReport } from "../reports";
@@ -15,12 +16,15 @@ const MATCH_DAY = 6 * HOUR;
 /** More would delay the next run, which may have a final whistle to fetch. */
 const MAX_MATCHES_PER_RUN = 5 * MAX_IDS_PER_REQUEST;
 
-const watchedColumns = ["id", "status", "detail", "kickoff", "detailsAt"] as const;
+const watchedColumns = ["id", "status", "detail", "kickoff", "updatedAt", "detailsAt"] as const;
 type Watched = Pick<MatchRow, (typeof watchedColumns)[number]>;
 
 function ticksBetweenRequests(match: Watched, isListedLive: boolean, now: number): number {
-  // Dropping out of the live list is the only sign that a match has ended.
-  if (isInPlay(match)) return isListedLive || match.detail === "suspended" ? 6 : 0;
+  if (isInPlay(match)) {
+    // Dropping out of the live list is the only sign that a match has ended.
+    const droppedOut = !isListedLive && match.detail !== "suspended";
+    return droppedOut && isBeingReported(match, now) ? 0 : 6;
+  }
   const ahead = match.kickoff - now;
   if (Math.abs(ahead) > MATCH_DAY) return match.status === "finished" ? 180 : 24;
   return match.status === "scheduled" && ahead <= LINEUPS_FROM ? 3 : 6;
@@ -67,7 +71,7 @@ export async function fetchDetails(
   const reports = await provider.matchDetails(matchIds);
   await polling.writer.storeMatches(
     reports.map((report) => withLiveScore(report, polling.inPlay.get(report.id))),
-    { askedAt, isList: false },
+    { askedAt, source: "details" },
   );
 
   // Without this, a match that the provider says nothing about would be asked for without end.

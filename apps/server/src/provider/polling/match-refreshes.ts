@@ -17,7 +17,7 @@ import {
 
 async function storeList(polling: Polling, ask: () => Promise<MatchReport[]>): Promise<void> {
   const askedAt = polling.context.now();
-  await polling.writer.storeMatches(await ask(), { askedAt, isList: true });
+  await polling.writer.storeMatches(await ask(), { askedAt, source: "list" });
 }
 
 /** Two requests fill the first screen, where the seasons take twenty. */

@@ -165,6 +165,16 @@ describe("polling", () => {
     expect((await healthOf(server)).importProgress).toBeNull();
   });
 
+  it("leaves an endpoint that is down, and imports the rest", async () => {
+    const server = await startTestServer();
+    server.standIn.match({ kickoff: server.clock.now() + 9 * DAY });
+    server.standIn.fail(500, { path: "/standings" });
+    const requests = await requestsAfter(server, 0);
+    expect(requests.filter((url) => url.startsWith("/standings")).length).toBeLessThan(10);
+    const season = await server.call("GET /competitions/:id/matches", { params: { id: "39" } });
+    expect(season.items).toHaveLength(1);
+  });
+
   it("keeps a short quota for live scores, and makes it last until midnight", async () => {
     const server = await startTestServer();
     server.standIn.match().kickOff();

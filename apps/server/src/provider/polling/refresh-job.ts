@@ -1,5 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import { MINUTE, SECOND } from "@football/domain/time";
+import { readSeasons } from "../../catalog/seasons";
 import type { Topic } from "../../database/changes";
 import type { Job } from "../../jobs/job";
 import { recordImportProgress } from "../health";
@@ -8,7 +9,7 @@ import { dueSubjects, postpone } from "../schedule";
 import { ProviderError } from "../wire/envelope";
 import * as catalog from "./catalog-refreshes";
 import * as matches from "./match-refreshes";
-import { backedOff, type Polling } from "./polling";
+import type { Polling } from "./polling";
 import type { Refresh, Subjects } from "./refresh";
 
 /** Everything but live scores and the watched matches, in the order that a fan would miss it. */
@@ -20,6 +21,7 @@ const refreshes = [
   matches.nearDetails,
   catalog.leadingSquads,
   matches.fixtures,
+  // Again, for the days around today that the seasons have brought.
   matches.nearDetails,
   catalog.squads,
   matches.absences,
@@ -35,59 +37,57 @@ const refreshes = [
 const LONGEST_RUN = MINUTE;
 /** Each announcement empties caches and restarts derived work, so they are gathered. */
 const CHECKPOINT_INTERVAL = 10 * SECOND;
-const OUTAGES_BEFORE_STOPPING = 3;
-const TICKS_BEFORE_RETRY = { outage: 6, request: 120 };
+/** After this many in a row an endpoint is taken to be down, and the run goes on without it. */
+const OUTAGES_BEFORE_RESTING = 3;
+/** What failed waits longer than what was not tried, so it cannot keep standing in the way. */
+const TICKS_BEFORE_RETRY = { untried: 6, outage: 12, request: 120 };
 
 /** One pass over everything that is due. */
 class RefreshRun {
-  /** How many requests in a row have met an outage. */
-  outages = 0;
   isCutShort = false;
   #isComplete = true;
+  #outages = 0;
   #checkpointAt = performance.now();
-  #done: string[] = [];
-  #changed: Topic[] = [];
+  readonly #done: string[] = [];
+  readonly #changed: Topic[] = [];
   readonly #deadline = performance.now() + LONGEST_RUN;
 
   constructor(private readonly polling: Polling) {}
 
   async run(provider: Provider): Promise<void> {
     for (const [index, describe] of refreshes.entries()) {
-      const refresh = describe(this.polling, provider);
-      const due = await this.#dueFor(refresh);
-      const progress = (done: number): number =>
-        this.#isComplete ? (index + done / due.length) / refreshes.length : 0;
-      let done = 0;
-      while (done < due.length && this.#mayAsk(refresh)) {
-        // A batch of matches is large enough by itself.
-        const batch = due.slice(done, done + (refresh.perRequest ?? this.polling.pace.atOnce));
-        await this.#askAll(refresh, batch);
-        done += batch.length;
-        if (performance.now() - this.#checkpointAt > CHECKPOINT_INTERVAL) {
-          await this.#checkpoint(refresh, progress(done));
-        }
-      }
-      if (done > 0) await this.#checkpoint(refresh, progress(done));
-      if (done < due.length) this.#isComplete = false;
+      await setImmediate();
+      const progress = (share: number): number => (index + share) / refreshes.length;
+      await this.#workThrough(describe(this.polling, provider), progress);
     }
     const { db } = this.polling.context;
-    const hasSeasons = await db.selectFrom("seasons").select("season").executeTakeFirst();
-    if (this.#isComplete && hasSeasons) await recordImportProgress(db, 1);
+    if (this.#isComplete && (await readSeasons(db)).length > 0) await recordImportProgress(db, 1);
   }
 
-  async #dueFor({ kind, subjects }: Refresh): Promise<string[]> {
+  async #workThrough(refresh: Refresh, progress: (share: number) => number): Promise<void> {
     const { db, now } = this.polling.context;
-    await setImmediate();
-    return dueSubjects(db, kind, await subjects(), now());
+    const due = await dueSubjects(db, refresh.kind, await refresh.subjects(), now());
+    const total = due.length;
+    this.#outages = 0;
+    while (due.length > 0 && this.#mayAsk(refresh)) {
+      // A batch of matches is large enough by itself.
+      await this.#askAll(refresh, due.splice(0, refresh.perRequest ?? this.polling.pace.atOnce));
+      if (this.#outages >= OUTAGES_BEFORE_RESTING) {
+        await this.#retryLater(refresh, due.splice(0), "untried");
+      }
+      if (performance.now() - this.#checkpointAt > CHECKPOINT_INTERVAL) {
+        await this.#checkpoint(refresh, progress(1 - due.length / total));
+      }
+    }
+    if (due.length < total) await this.#checkpoint(refresh, progress(1 - due.length / total));
+    if (due.length > 0) this.#isComplete = false;
   }
 
   #mayAsk({ priority }: Refresh): boolean {
     const { pace, failures } = this.polling;
     this.isCutShort ||= performance.now() > this.#deadline;
     if (this.isCutShort || failures.live > 0) return false;
-    return (
-      this.outages < OUTAGES_BEFORE_STOPPING && (priority !== "backfill" || pace.allowsBackfill)
-    );
+    return priority !== "backfill" || pace.allowsBackfill;
   }
 
   async #askAll(refresh: Refresh, [first = "", ...rest]: string[]): Promise<void> {
@@ -102,32 +102,44 @@ class RefreshRun {
   }
 
   async #ask(refresh: Refresh, subjects: Subjects): Promise<void> {
-    const { context, pace, failures } = this.polling;
+    const { context, failures } = this.polling;
     const isEssential = refresh.priority === "essential";
     try {
       this.#changed.push(...((await refresh.run(subjects)) ?? []));
       this.#done.push(...subjects);
-      this.outages = 0;
+      this.#outages = 0;
       if (isEssential) failures.lists = 0;
     } catch (err) {
       if (!(err instanceof ProviderError)) throw err;
       context.log.warn({ err, kind: refresh.kind, subjects }, "a refresh failed");
       if (isEssential) failures.lists += 1;
       if (err.kind === "outage") {
-        this.outages += 1;
+        this.#outages += 1;
         this.#isComplete = false;
       }
-      // A request that keeps failing must not stand in the way of the others.
-      const retryAt = context.now() + TICKS_BEFORE_RETRY[err.kind] * pace.tick;
-      await postpone(context.db, refresh.kind, subjects, retryAt);
+      await this.#retryLater(refresh, subjects, err.kind);
     }
+  }
+
+  #retryLater(
+    { kind }: Refresh,
+    subjects: string[],
+    why: keyof typeof TICKS_BEFORE_RETRY,
+  ): Promise<void> {
+    const { context, pace } = this.polling;
+    return postpone(
+      context.db,
+      kind,
+      subjects,
+      context.now() + TICKS_BEFORE_RETRY[why] * pace.tick,
+    );
   }
 
   async #checkpoint({ kind, period }: Refresh, progress: number): Promise<void> {
     const { db, now, changes } = this.polling.context;
     await changes.announce(...this.#changed.splice(0));
     await postpone(db, kind, this.#done.splice(0), now() + period);
-    await recordImportProgress(db, progress);
+    if (this.#isComplete) await recordImportProgress(db, progress);
     this.#checkpointAt = performance.now();
   }
 }
@@ -137,7 +149,7 @@ export function refreshJob(polling: Polling): Job {
   return {
     name: "provider-refresh",
     get interval() {
-      return latest?.isCutShort ? 0 : backedOff(2 * polling.pace.tick, latest?.outages ?? 0);
+      return latest?.isCutShort ? 0 : 2 * polling.pace.tick;
     },
     async run(signal) {
       if (polling.failures.live > 0) return;

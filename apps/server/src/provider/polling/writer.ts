@@ -23,7 +23,7 @@ export class Writer {
 
   async storeMatches(reports: MatchReport[], origin: Origin): Promise<void> {
     const { changes, now } = this.context;
-    const size = origin.isList ? LISTED_PER_TRANSACTION : POLLED_PER_TRANSACTION;
+    const size = origin.source === "list" ? LISTED_PER_TRANSACTION : POLLED_PER_TRANSACTION;
     const changed: Topic[] = [];
     try {
       await inBatches(reports, size, async (batch) => {
