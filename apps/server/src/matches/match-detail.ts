@@ -13,7 +13,7 @@ import { findMatch } from "./queries";
 import { serveMatches } from "./served";
 import type { MatchRow } from "./tables";
 
-const MAX_KEPT_CHARACTERS = 12_000_000;
+const MAX_KEPT_BYTES = 16 * 1024 * 1024;
 
 async function readDetail(
   db: Database,
@@ -46,7 +46,7 @@ export function createMatchDetailReader({
   const currentMemory = changes.derive(["results", "catalog", "forecasts"], async () => ({
     facts: new LRUCache<string, MatchFacts>({ max: 300 }),
     details: new LRUCache<string, { revision: number; json: JsonText }>({
-      maxSize: MAX_KEPT_CHARACTERS,
+      maxSize: MAX_KEPT_BYTES,
       sizeCalculation: ({ json }) => json.text.length,
     }),
   }));
@@ -61,7 +61,9 @@ export function createMatchDetailReader({
     const factsKey = [id, row.kickoff, row.homeTeamId, row.awayTeamId].join();
     const facts = memory.facts.get(factsKey) ?? (await readFacts(db, row));
     memory.facts.set(factsKey, facts);
-    const json = new JsonText(JSON.stringify(await readDetail(db, row, facts, locale)));
+    const json = new JsonText(
+      Buffer.from(JSON.stringify(await readDetail(db, row, facts, locale))),
+    );
     memory.details.set(`${id} ${locale}`, { revision: row.revision, json });
     return json;
   };

@@ -127,7 +127,9 @@ withSharedData("the provider's recorded replies", (path) => {
       const serve = createMatchDetailReader(context);
       const wrongWayRound: string[] = [];
       for (const { fixture, goals, lineups } of recorded) {
-        const match = JSON.parse((await serve(String(fixture.id), "en")).text) as MatchDetail;
+        const match = JSON.parse(
+          String((await serve(String(fixture.id), "en")).text),
+        ) as MatchDetail;
         const goalsFor = (id: string) =>
           match.events.filter(({ type, teamId }) => type.endsWith("goal") && teamId === id).length;
         expect({ home: match.homeScore, away: match.awayScore }).toEqual(goals);
