@@ -97,7 +97,9 @@ test("Share captures an opaque card that Android cannot flatten, and opens the s
   const card = await screen.findByTestId("share-card", hidden);
   expect(card.props.collapsable).toBe(false);
   expect(StyleSheet.flatten(card.props.style).backgroundColor).toMatch(/^#[\da-f]{6}$/);
-  expect(card).toHaveTextContent(/Mi pronóstico.*Arsenal2–1.*Chelsea.*Resultado 3–2 · 3 puntos/);
+  expect(card).toHaveTextContent(
+    /Mi pronóstico.*Arsenal2\s–\s1.*Chelsea.*Resultado 3–2 · 3 puntos/,
+  );
   // Neither badge ever loads.
   await waitFor(() => expect(shareAsync).toHaveBeenCalled(), patience);
   expect(jest.mocked(shareAsync).mock.calls).toEqual([

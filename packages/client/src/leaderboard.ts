@@ -3,10 +3,11 @@ import { type QueryClient, useQuery, type UseQueryResult } from "@tanstack/react
 import { freshness } from "./freshness";
 import { routeQuery } from "./route-query";
 
-export function useLeaderboard(query: BoardQuery): UseQueryResult<Leaderboard> {
+export function useLeaderboard(query: BoardQuery, visible: boolean): UseQueryResult<Leaderboard> {
   return useQuery({
     ...routeQuery("GET /leaderboard", { query }, freshness.live),
     refetchInterval: freshness.recent,
+    subscribed: visible,
   });
 }
 

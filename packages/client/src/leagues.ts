@@ -20,19 +20,25 @@ export function useLeague(id: string, enabled: boolean): UseQueryResult<League> 
   return useQuery({ ...routeQuery("GET /leagues/:id", { params: { id } }, 0), enabled });
 }
 
-export function useLeagueTable(id: string, query: BoardQuery): UseQueryResult<LeagueRow[]> {
+export function useLeagueTable(
+  id: string,
+  query: BoardQuery,
+  visible: boolean,
+): UseQueryResult<LeagueRow[]> {
   return useQuery({
     ...routeQuery("GET /leagues/:id/table", { params: { id }, query }, 0),
     select: ({ items }) => items,
     refetchInterval: freshness.recent,
+    subscribed: visible,
   });
 }
 
-export function useLeaguePicks(id: string): UseQueryResult<LeagueMatch[]> {
+export function useLeaguePicks(id: string, visible: boolean): UseQueryResult<LeagueMatch[]> {
   return useQuery({
     ...routeQuery("GET /leagues/:id/picks", { params: { id } }, 0),
     select: ({ items }) => items,
     refetchInterval: freshness.live,
+    subscribed: visible,
   });
 }
 

@@ -107,7 +107,10 @@ export function useMatchesToPick(
   });
 }
 
-export function useHistory(part: "pending" | "settled"): UseInfiniteQueryResult<HistoryEntry[]> {
+export function useHistory(
+  part: "pending" | "settled",
+  visible: boolean,
+): UseInfiniteQueryResult<HistoryEntry[]> {
   return useInfiniteQuery({
     queryKey: ["GET /game/history", part],
     queryFn: ({ pageParam, signal }) =>
@@ -116,6 +119,7 @@ export function useHistory(part: "pending" | "settled"): UseInfiniteQueryResult<
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
     staleTime: 0,
+    subscribed: visible,
     refetchInterval: ({ state }) =>
       part === "pending" && paceOf(state.data?.pages[0]?.items.map(({ match }) => match)),
   });

@@ -1,41 +1,37 @@
 import type { BoardQuery } from "@football/domain/api/leaderboard";
-import type { Tally } from "@football/domain/player-rank";
-import { type Expression, sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import { readSeasons } from "../catalog/seasons";
 import type { DataContext } from "../context";
 import { boardOfQuery } from "./board-ids";
 import { readScoringState } from "./scoring-state";
 
-export interface PlayerTotal extends Tally {
-  userId: string;
+/** Which totals a reader is to see. */
+export interface BoardEdition {
+  boardId: string;
+  published: number;
 }
 
-export interface PublishedTotals {
-  boardOf: (query: BoardQuery) => Promise<string>;
-  /** The totals of those players who have a scored pick on the board. */
-  of: (boardId: string, userIds: string[]) => Promise<PlayerTotal[]>;
+/** A column of `totals` as it was last published, whatever scoring has written since. */
+export function publishedValue(
+  column: "points" | "exactScores" | "picks",
+  published: number,
+): RawBuilder<number> {
+  return sql`case when totals.edition > ${published}
+    then ${sql.ref(`totals.${column}Before`)} else ${sql.ref(`totals.${column}`)} end`;
 }
 
-export function createPublishedTotals({ db, changes, now }: DataContext): PublishedTotals {
+export function createEditionFinder({
+  db,
+  changes,
+  now,
+}: DataContext): (query: BoardQuery) => Promise<BoardEdition> {
   const scoring = changes.derive(["leaderboard"], () => readScoringState(db));
   const currentSeasons = changes.derive(["catalog"], async () => {
     const seasons = await readSeasons(db);
     return new Map(seasons.map(({ competitionId, season }) => [competitionId, season]));
   });
-
-  return {
-    boardOf: async (query) => boardOfQuery(query, now(), await currentSeasons()),
-
-    async of(boardId, userIds) {
-      const { published } = await scoring();
-      const shown = (column: string): Expression<number> =>
-        sql`case when edition > ${published} then ${sql.ref(`${column}Before`)} else ${sql.ref(column)} end`;
-      const { rows } = await sql<PlayerTotal>`
-        select "userId", ${shown("points")} as points, ${shown("exactScores")} as "exactScores"
-        from totals
-        where "boardId" = ${boardId} and "userId" in (${sql.join(userIds)}) and ${shown("picks")} > 0
-      `.execute(db);
-      return rows;
-    },
-  };
+  return async (query) => ({
+    boardId: boardOfQuery(query, now(), await currentSeasons()),
+    published: (await scoring()).published,
+  });
 }

@@ -2,17 +2,18 @@ import type { BoardQuery, Leaderboard } from "@football/domain/api/leaderboard";
 import { type Ladder, rankOnLadder, withRanks } from "@football/domain/player-rank";
 import { LRUCache } from "lru-cache";
 import type { DataContext } from "../context";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/schema";
 import { JsonText } from "../http/reply";
-import { createPublishedTotals } from "./published-totals";
+import { type BoardEdition, createEditionFinder, publishedValue } from "./published-totals";
 
 type OwnPlace = Leaderboard["me"];
 
 interface Board {
   ladder: Ladder;
   placesOfLeaders: Map<string, OwnPlace>;
-  /** The part of the reply that everyone shares, as JSON members. */
-  sharedJson: string;
+  /** The reply up to the value of `me`, which is the same for everyone. */
+  replyStart: Buffer;
 }
 
 const unranked: OwnPlace = { rank: null, points: 0, exactScores: 0, index: null };
@@ -44,7 +45,7 @@ async function loadBoard(db: Database, boardId: string): Promise<Board> {
   };
   return {
     ladder,
-    sharedJson: JSON.stringify(shared).slice(1, -1),
+    replyStart: Buffer.from(`${JSON.stringify(shared).slice(0, -1)},"me":`),
     placesOfLeaders: new Map(
       leaders.map(({ userId, rank, points, exactScores }, index) => [
         userId,
@@ -58,28 +59,43 @@ async function loadBoard(db: Database, boardId: string): Promise<Board> {
 export function createLeaderboardReader(
   context: DataContext,
 ): (query: BoardQuery, userId: string) => Promise<JsonText> {
-  const totals = createPublishedTotals(context);
-  const loadedBoards = context.changes.derive(
+  const { db, changes } = context;
+  const editionOf = createEditionFinder(context);
+  const loadedBoards = changes.derive(
     ["leaderboard"],
     async () =>
       new LRUCache<string, Board>({
         max: 100,
         ignoreFetchAbort: true,
-        fetchMethod: (boardId) => loadBoard(context.db, boardId),
+        fetchMethod: (boardId) => loadBoard(db, boardId),
       }),
   );
 
-  async function placeOf(userId: string, boardId: string, board: Board): Promise<OwnPlace> {
-    const [total] = await totals.of(boardId, [userId]);
-    if (!total) return unranked;
-    const { points, exactScores } = total;
-    return { rank: rankOnLadder(board.ladder, total), points, exactScores, index: null };
+  const totalOf = prepared(
+    db,
+    ({ boardId, userId, published }: BoardEdition & { userId: string }) =>
+      db
+        .selectFrom("totals")
+        .select([
+          publishedValue("points", published).as("points"),
+          publishedValue("exactScores", published).as("exactScores"),
+        ])
+        .where("boardId", "=", boardId)
+        .where("userId", "=", userId)
+        .where(publishedValue("picks", published), ">", 0),
+  );
+
+  async function placeOf(userId: string, edition: BoardEdition, ladder: Ladder): Promise<OwnPlace> {
+    const [total] = await totalOf({ userId, ...edition });
+    return total ? { rank: rankOnLadder(ladder, total), ...total, index: null } : unranked;
   }
 
   return async (query, userId) => {
-    const boardId = await totals.boardOf(query);
-    const board = await (await loadedBoards()).forceFetch(boardId);
-    const me = board.placesOfLeaders.get(userId) ?? (await placeOf(userId, boardId, board));
-    return new JsonText(`{${board.sharedJson},"me":${JSON.stringify(me)}}`);
+    const edition = await editionOf(query);
+    const { ladder, placesOfLeaders, replyStart } = await (
+      await loadedBoards()
+    ).forceFetch(edition.boardId);
+    const me = placesOfLeaders.get(userId) ?? (await placeOf(userId, edition, ladder));
+    return new JsonText(Buffer.concat([replyStart, Buffer.from(`${JSON.stringify(me)}}`)]));
   };
 }

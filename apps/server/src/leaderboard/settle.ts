@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import type { DataContext } from "../context";
 import type { Database } from "../database/schema";
-import { nextRange } from "../predictions/player-ranges";
+import { letRequestsIn, nextRange } from "../predictions/player-ranges";
 import { addPoints } from "./add-points";
 import { type BoardCount, countBoard } from "./count-board";
 import { findDueMatches } from "./due-matches";
@@ -13,10 +13,10 @@ import {
   saveScoringState,
 } from "./scoring-state";
 
-// A step holds the embedded database for about ten milliseconds.
-const PLAYERS_PER_STEP = 1500;
-// Reading a total costs about a fifth of scoring a pick.
-const COUNT_SPEEDUP = 5;
+// A step holds the embedded database for about twenty milliseconds.
+const PLAYERS_PER_STEP = 2500;
+// Reading a total costs about a tenth of scoring a pick.
+const COUNT_SPEEDUP = 10;
 // Small matches share an edition, and so one count of the boards. Big ones do not keep them waiting.
 const STEPS_PER_EDITION = 200;
 
@@ -75,7 +75,7 @@ async function writeEdition(
   async function finishMatch(): Promise<void> {
     for (let remains = true; remains && !signal.aborted; steps += 1) {
       remains = await takeStep(db, playersPerStep);
-      await setImmediate();
+      await (remains ? letRequestsIn() : setImmediate());
     }
   }
 

@@ -29,9 +29,9 @@ describeOnEachDatabase("private leagues", (start) => {
     await pick(stranger, match.id, "1-1");
     const ofMatch = { params: { matchId: String(match.id) } };
     const seenByAna = async () => ({
-      league: (await ana.call("GET /leagues/:id/picks", { params })).items[0]?.picks.map(
-        (one) => one.displayName,
-      ),
+      league: (await ana.call("GET /leagues/:id/picks", { params })).items[0]?.picks
+        .map((one) => one.displayName)
+        .sort(),
       friends: (await ana.call("GET /predictions/:matchId/friends", ofMatch)).items.map(
         (one) => one.displayName,
       ),

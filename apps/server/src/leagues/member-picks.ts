@@ -1,73 +1,94 @@
 import type { League, LeagueMatch } from "@football/domain/api/leagues";
+import type { Match } from "@football/domain/api/matches";
 import type { MemberPick } from "@football/domain/api/predictions";
+import { pointsFor, scoreOfPick } from "@football/domain/points";
 import { DAY } from "@football/domain/time";
+import { type Compilable, sql } from "kysely";
 import type { DataContext } from "../context";
-import { loadMatches } from "../matches/served";
-import { cameTooLate, outcomeOf, selectPicks, type StoredPick } from "../predictions/read-picks";
+import { prepared } from "../database/prepared";
+import { groupBy } from "../database/rows";
+import type { Database } from "../database/schema";
+import { notFound } from "../http/api-error";
+import { isCountedRevision } from "../predictions/counted-revision";
+import { createMatchLookup } from "../predictions/match-cache";
 
 const LOOK_BACK = 14 * DAY;
 const LOOK_AHEAD = 7 * DAY;
 const BEGUN_MATCHES = 10;
 const COMING_MATCHES = 3;
 
-type NamedPick = StoredPick & { displayName: string };
-
-async function readPicks(
-  { db }: DataContext,
-  matchIds: string[],
-  userIds: string[],
-): Promise<NamedPick[]> {
-  if (matchIds.length === 0 || userIds.length === 0) return [];
-  const picks = await selectPicks(db)
-    .innerJoin("users", "users.id", "picks.userId")
-    .select("users.displayName")
-    .where("picks.matchId", "in", matchIds)
-    .where("picks.userId", "in", userIds)
-    .orderBy("users.foldedName")
-    .execute();
-  return picks.filter((pick) => !cameTooLate(pick));
-}
+type NamedPick = Omit<MemberPick, "points">;
 
 /** The one place where a pick is handed to another user: only once play has been seen. */
-function visibleTo(viewerId: string, picks: NamedPick[], now: number): MemberPick[] {
+function visibleTo(viewerId: string, match: Match, picks: NamedPick[]): MemberPick[] {
+  const result = match.status === "finished" ? match.regularScore : null;
   return picks
-    .filter((pick) => pick.playSeenAt !== null || pick.userId === viewerId)
-    .map((pick) => {
-      const { userId, displayName, homeGoals, awayGoals } = pick;
-      return { userId, displayName, homeGoals, awayGoals, points: outcomeOf(pick, now).points };
-    });
+    .filter(({ userId }) => match.playSeen || userId === viewerId)
+    .map(({ userId, displayName, homeGoals, awayGoals }) => ({
+      userId,
+      displayName,
+      homeGoals,
+      awayGoals,
+      points: result && pointsFor(scoreOfPick({ homeGoals, awayGoals }), result),
+    }));
 }
 
-/** The picks of everyone who shares a league with the user. */
-export async function readFriendsPicks(
-  context: DataContext,
-  matchId: string,
-  userId: string,
-): Promise<MemberPick[]> {
-  const friends = await context.db
+function selectFriendsPicks(db: Database, matchId: string, userId: string): Compilable<NamedPick> {
+  const friendIds = db
     .selectFrom("leagueMembers as own")
     .innerJoin("leagueMembers as friend", "friend.leagueId", "own.leagueId")
     .select("friend.userId")
-    .distinct()
     .where("own.userId", "=", userId)
-    .where("friend.userId", "!=", userId)
-    .execute();
-  const friendIds = friends.map((friend) => friend.userId);
-  return visibleTo(userId, await readPicks(context, [matchId], friendIds), context.now());
+    .where("friend.userId", "!=", userId);
+  return db
+    .selectFrom("picks")
+    .innerJoin("matches", "matches.id", "picks.matchId")
+    .innerJoin("users", "users.id", "picks.userId")
+    .select(["userId", "displayName", "homeGoals", "awayGoals"])
+    .where("matchId", "=", matchId)
+    .where("userId", "in", friendIds)
+    .where(isCountedRevision(sql.ref("matches.startedAt")));
 }
 
-/** The latest matches that members picked, newest first, then their next ones. */
-async function findLeagueMatchIds(
-  { db, now }: DataContext,
-  { competitionId }: League,
-  memberIds: string[],
-): Promise<string[]> {
+/** The picks of everyone who shares a league with the user. */
+export function createFriendsReader(
+  context: DataContext,
+): (matchId: string, userId: string) => Promise<MemberPick[]> {
+  const lookUpMatches = createMatchLookup(context);
+  const friendsPicks = prepared(
+    context.db,
+    ({ matchId, userId }: Record<"matchId" | "userId", string>) =>
+      selectFriendsPicks(context.db, matchId, userId),
+  );
+  return async (matchId, userId) => {
+    const match = (await lookUpMatches([matchId]))(matchId);
+    if (!match) throw notFound("match");
+    return visibleTo(userId, match, await friendsPicks({ matchId, userId }));
+  };
+}
+
+interface LeagueScope {
+  leagueId: string;
+  competitionId: string | null;
+  from: number;
+  to: number;
+}
+
+/** Members' picks for the latest matches that any of them picked, and for their next ones. */
+function selectLeaguePicks(
+  db: Database,
+  { leagueId, competitionId, from, to }: LeagueScope,
+): Compilable<NamedPick & { matchId: string }> {
+  const memberIds = db
+    .selectFrom("leagueMembers")
+    .select("userId")
+    .where("leagueId", "=", leagueId);
   const picked = db
     .selectFrom("matches")
-    .select("id")
-    .where("kickoff", ">", now() - LOOK_BACK)
-    .where("kickoff", "<", now() + LOOK_AHEAD)
-    .$if(competitionId !== null, (query) => query.where("competitionId", "=", competitionId))
+    .select(["id", "startedAt"])
+    .where("kickoff", ">", from)
+    .where("kickoff", "<", to)
+    .where("competitionId", "=", sql<string>`coalesce(${competitionId}, "competitionId")`)
     .where((eb) =>
       eb.exists(
         eb
@@ -77,36 +98,55 @@ async function findLeagueMatchIds(
           .where("userId", "in", memberIds),
       ),
     );
-  const begun = await picked
+  const begun = picked
     .where("playSeenAt", "is not", null)
     .orderBy("kickoff", "desc")
-    .limit(BEGUN_MATCHES)
-    .execute();
-  const coming = await picked
+    .limit(sql.lit(BEGUN_MATCHES));
+  const coming = picked
     .where("playSeenAt", "is", null)
     .where("status", "=", "scheduled")
     .orderBy("kickoff")
-    .limit(COMING_MATCHES)
-    .execute();
-  return [...new Set([...begun, ...coming].map(({ id }) => id))];
+    .limit(sql.lit(COMING_MATCHES));
+  const shown = db
+    .selectFrom(begun.as("begun"))
+    .selectAll()
+    .unionAll(db.selectFrom(coming.as("coming")).selectAll());
+  // A cross join fixes libSQL's order, which must not start from every pick that a member ever made.
+  return db
+    .selectFrom(shown.as("shown"))
+    .crossJoin("leagueMembers")
+    .crossJoin("picks")
+    .innerJoin("users", "users.id", "leagueMembers.userId")
+    .select(["matchId", "picks.userId", "displayName", "homeGoals", "awayGoals"])
+    .where("leagueId", "=", leagueId)
+    .whereRef("picks.matchId", "=", "shown.id")
+    .whereRef("picks.userId", "=", "leagueMembers.userId")
+    .where(isCountedRevision(sql.ref("shown.startedAt")));
 }
 
-export async function readLeaguePicks(
+/** Begun matches first, newest on top, then the coming ones in order. */
+function byRelevance({ match: one }: LeagueMatch, { match: other }: LeagueMatch): number {
+  const byKickoff = Date.parse(one.kickoff) - Date.parse(other.kickoff);
+  return Number(other.playSeen) - Number(one.playSeen) || (one.playSeen ? -byKickoff : byKickoff);
+}
+
+export function createLeaguePicksReader(
   context: DataContext,
-  league: League,
-  userId: string,
-): Promise<LeagueMatch[]> {
+): (league: League, userId: string) => Promise<LeagueMatch[]> {
   const { db, now } = context;
-  const members = await db
-    .selectFrom("leagueMembers")
-    .select("userId")
-    .where("leagueId", "=", league.id)
-    .execute();
-  const memberIds = [...new Set([userId, ...members.map((member) => member.userId)])];
-  const matchIds = await findLeagueMatchIds(context, league, memberIds);
-  const allPicks = await readPicks(context, matchIds, memberIds);
-  return (await loadMatches(db, matchIds)).map((match) => {
-    const picks = allPicks.filter(({ matchId }) => matchId === match.id);
-    return { match, picks: visibleTo(userId, picks, now()), pickCount: picks.length };
-  });
+  const lookUpMatches = createMatchLookup(context);
+  const leaguePicks = prepared(db, (scope: LeagueScope) => selectLeaguePicks(db, scope));
+  return async ({ id, competitionId }, userId) => {
+    const scope = { leagueId: id, competitionId, from: now() - LOOK_BACK, to: now() + LOOK_AHEAD };
+    const byMatch = groupBy(await leaguePicks(scope), "matchId");
+    const matchOf = await lookUpMatches([...byMatch.keys()]);
+    return [...byMatch]
+      .flatMap(([matchId, picks]) => {
+        const match = matchOf(matchId);
+        return match
+          ? { match, picks: visibleTo(userId, match, picks), pickCount: picks.length }
+          : [];
+      })
+      .sort(byRelevance);
+  };
 }

@@ -1,70 +1,68 @@
+import type { Prediction } from "@football/domain/api/predictions";
 import { RECENT_PICKS_PERIOD } from "@football/domain/pick-lock";
 import { SECOND } from "@football/domain/time";
 import type { Context, Feature } from "../context";
+import { prepared } from "../database/prepared";
 import { notFound } from "../http/api-error";
 import type { Router } from "../http/router";
 import { createCrowdReader } from "./crowd";
 import { playDemoRivals } from "./demo-rivals";
-import { readHistory } from "./history";
-import { openPrediction, type PickQuery, selectPicks, toPrediction } from "./read-picks";
+import { createHistoryReader } from "./history";
+import { matchTopics } from "./match-cache";
+import { openPrediction, selectPicks, toPrediction } from "./read-picks";
 import { createTeamMatchesReader, readRound } from "./rounds";
 import { createPickSaver } from "./save-picks";
-import { statsOf } from "./stats";
+import { createStatsReader } from "./stats";
 
-function serveRoutes(router: Router, context: Context): void {
+function servePicks(router: Router, context: Context): void {
   const { db, now } = context;
   const savePick = createPickSaver(context);
-  const readCrowd = createCrowdReader(context);
-  const readTeamMatches = createTeamMatchesReader(context);
-  const picksOf = (userId: string): PickQuery => selectPicks(db).where("picks.userId", "=", userId);
+  const recentPicks = prepared(db, ({ userId, since }: { userId: string; since: number }) =>
+    selectPicks(db, userId).where((eb) =>
+      eb("matches.kickoff", ">=", since).or("status", "=", "postponed"),
+    ),
+  );
 
-  router.route("PUT /predictions/:matchId", async ({ params, body, session }) =>
-    openPrediction(await savePick({ ...body, matchId: params.matchId, userId: session.userId })),
+  async function readPredictions(userId: string, matchIds: string[]): Promise<Prediction[]> {
+    const picks = await (matchIds.length > 0
+      ? selectPicks(db, userId).where("picks.matchId", "in", matchIds).execute()
+      : recentPicks({ userId, since: now() - RECENT_PICKS_PERIOD }));
+    return picks.map((pick) => toPrediction(userId, pick, now()));
+  }
+
+  router.route("PUT /predictions/:matchId", async ({ params, body, session: { userId } }) =>
+    openPrediction(userId, await savePick({ ...body, matchId: params.matchId, userId })),
   );
 
   router.route("GET /predictions/:matchId", async ({ params, session }) => {
-    const pick = await picksOf(session.userId)
-      .where("picks.matchId", "=", params.matchId)
-      .executeTakeFirst();
-    if (!pick) throw notFound("prediction");
-    return toPrediction(pick, now());
+    const [prediction] = await readPredictions(session.userId, [params.matchId]);
+    if (!prediction) throw notFound("prediction");
+    return prediction;
   });
 
-  router.route("GET /predictions", async ({ query: { matchIds }, session }) => {
-    const picks = await picksOf(session.userId)
-      .where((eb) =>
-        matchIds.length > 0
-          ? eb("picks.matchId", "in", matchIds)
-          : eb("matches.kickoff", ">=", now() - RECENT_PICKS_PERIOD).or("status", "=", "postponed"),
-      )
-      .execute();
-    return { items: picks.map((pick) => toPrediction(pick, now())) };
-  });
+  router.route("GET /predictions", async ({ query, session }) => ({
+    items: await readPredictions(session.userId, query.matchIds),
+  }));
+}
+
+function serveOverviews(router: Router, context: Context): void {
+  const readCrowd = createCrowdReader(context);
+  const readTeamMatches = createTeamMatchesReader(context);
+  const readHistory = createHistoryReader(context);
+  const readStats = createStatsReader(context);
 
   router.cached("GET /predictions/:matchId/crowd", { topics: ["matches", "picks"] }, ({ params }) =>
     readCrowd(params.matchId),
   );
-
-  const fixtures = { topics: ["matches", "catalog", "forecasts"] } as const;
-  router.cached("GET /game/round", fixtures, ({ query }) => readRound(context, query));
-
-  // Not cached by address, since a guest's follows are kept nowhere.
+  router.cached("GET /game/round", { topics: matchTopics }, ({ query }) =>
+    readRound(context, query),
+  );
+  // Not cached by address, since each fan follows other teams.
   router.route("GET /game/team-matches", async ({ query }) => ({
     items: await readTeamMatches(query.teams),
   }));
-
-  router.route("GET /game/history", ({ query, session }) =>
-    readHistory(context, session.userId, query),
-  );
-
-  router.route("GET /game/stats", async ({ session }) => {
-    const picks = await picksOf(session.userId)
-      .where("settlements.scored", "=", 1)
-      .orderBy("matches.kickoff")
-      .orderBy("picks.matchId")
-      .execute();
-    return statsOf(picks, now());
-  });
+  router.route("GET /game/history", ({ query, session }) => readHistory(session.userId, query));
+  router.route("GET /game/stats", ({ session }) => readStats(session.userId));
 }
 
 export function predictionsFeature(context: Context): Feature {
@@ -74,7 +72,10 @@ export function predictionsFeature(context: Context): Feature {
     run: () => playDemoRivals(context),
   };
   return {
-    routes: (router) => serveRoutes(router, context),
+    routes(router) {
+      servePicks(router, context);
+      serveOverviews(router, context);
+    },
     jobs: () => (context.settings.mode === "demo" ? [demoRivals] : []),
   };
 }

@@ -1,47 +1,55 @@
 import type { ParsedInput, RouteOutput } from "@football/domain/api";
 import { sql } from "kysely";
 import type { DataContext } from "../context";
-import { loadMatches } from "../matches/served";
-import { selectPicks, toPrediction } from "./read-picks";
+import { prepared } from "../database/prepared";
+import type { Database } from "../database/schema";
+import { createMatchLookup } from "./match-cache";
+import { selectPicks, type StoredPick, toPrediction } from "./read-picks";
 
 const PAGE_SIZE = 30;
 
-const isSettled = sql<boolean>`(settlements.scored = 1 or matches.status = 'cancelled')`;
+const parts = {
+  pending: { isSettled: false, order: "asc", beyond: ">", start: "0:" },
+  settled: { isSettled: true, order: "desc", beyond: "<", start: `${Number.MAX_SAFE_INTEGER}:` },
+} as const;
 
-export async function readHistory(
-  { db, now }: DataContext,
-  userId: string,
-  { part, after }: ParsedInput<"GET /game/history">["query"],
-): Promise<RouteOutput<"GET /game/history">> {
-  const settled = part === "settled";
-  const order = settled ? "desc" : "asc";
-  const [kickoff = "", matchId = ""] = after?.split(":") ?? [];
-  const rows = await selectPicks(db)
-    .where("picks.userId", "=", userId)
-    .where((eb) => (settled ? isSettled : eb.not(isSettled)))
-    .$if(after !== undefined, (query) =>
-      query.where((eb) =>
-        eb(
-          eb.refTuple("matches.kickoff", "picks.matchId"),
-          settled ? "<" : ">",
-          eb.tuple(Number(kickoff), matchId),
-        ),
-      ),
-    )
-    .orderBy("matches.kickoff", order)
-    .orderBy("picks.matchId", order)
-    .limit(PAGE_SIZE + 1)
-    .execute();
+type Query = ParsedInput<"GET /game/history">["query"];
+type PageStart = { userId: string; kickoff: number; matchId: string };
 
-  const page = rows.slice(0, PAGE_SIZE);
-  const matches = await loadMatches(
-    db,
-    page.map((pick) => pick.matchId),
+function preparePage(
+  db: Database,
+  part: Query["part"],
+): (start: PageStart) => Promise<StoredPick[]> {
+  const { isSettled, order, beyond } = parts[part];
+  return prepared(db, ({ userId, kickoff, matchId }: PageStart) =>
+    selectPicks(db, userId)
+      .where(sql`(settlements.scored = 1 or matches.status = 'cancelled')`, "=", sql.lit(isSettled))
+      .where((eb) =>
+        eb(eb.refTuple("matches.kickoff", "picks.matchId"), beyond, eb.tuple(kickoff, matchId)),
+      )
+      .orderBy("matches.kickoff", order)
+      .orderBy("picks.matchId", order)
+      .limit(sql.lit(PAGE_SIZE + 1)),
   );
-  const items = page.flatMap((pick) => {
-    const match = matches.find(({ id }) => id === pick.matchId);
-    return match ? [{ prediction: toPrediction(pick, now()), match }] : [];
-  });
-  const last = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
-  return { items, next: last && `${last.kickoff}:${last.matchId}` };
+}
+
+export function createHistoryReader(
+  context: DataContext,
+): (userId: string, query: Query) => Promise<RouteOutput<"GET /game/history">> {
+  const { db, now } = context;
+  const lookUpMatches = createMatchLookup(context);
+  const pages = { pending: preparePage(db, "pending"), settled: preparePage(db, "settled") };
+
+  return async (userId, { part, after = parts[part].start }) => {
+    const [kickoff, matchId = ""] = after.split(":");
+    const rows = await pages[part]({ userId, kickoff: Number(kickoff), matchId });
+    const page = rows.slice(0, PAGE_SIZE);
+    const matchOf = await lookUpMatches(page.map((pick) => pick.matchId));
+    const items = page.flatMap((pick) => {
+      const match = matchOf(pick.matchId);
+      return match ? { prediction: toPrediction(userId, pick, now()), match } : [];
+    });
+    const last = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
+    return { items, next: last && `${last.kickoff}:${last.matchId}` };
+  };
 }

@@ -1,4 +1,4 @@
-import { setImmediate } from "node:timers/promises";
+import { setTimeout } from "node:timers/promises";
 import { type Expression, type SqlBool, sql } from "kysely";
 import type { Database } from "../database/schema";
 
@@ -27,6 +27,11 @@ export async function nextRange(
   return { after, last: found[0]?.userId };
 }
 
+/** Longer than one turn of the event loop, in which Node would accept only one new connection. */
+export async function letRequestsIn(): Promise<void> {
+  await setTimeout(4);
+}
+
 /** Walks a match or a board in small steps, and lets requests be served between them. */
 export async function* playerRanges(
   db: Database,
@@ -36,7 +41,7 @@ export async function* playerRanges(
   let range = await nextRange(db, rows, "", size);
   yield range;
   while (range.last !== undefined) {
-    await setImmediate();
+    await letRequestsIn();
     range = await nextRange(db, rows, range.last, size);
     yield range;
   }

@@ -10,7 +10,9 @@ import { isShownRevision } from "./counted-revision";
 import { lockColumns, lockFactsOf, type StoredLockFacts } from "./lock-facts";
 import type { PickRow } from "./tables";
 
-export interface StoredPick extends PickRow, StoredLockFacts {
+type OwnPick = Omit<PickRow, "userId">;
+
+export interface StoredPick extends OwnPick, StoredLockFacts {
   startedAt: number | null;
   scored: 0 | 1;
   homeScore: number | null;
@@ -19,16 +21,21 @@ export interface StoredPick extends PickRow, StoredLockFacts {
   earlierAwayScore: number | null;
 }
 
-export type PickQuery = SelectQueryBuilder<Tables, "picks" | "matches" | "settlements", StoredPick>;
+type PickQuery = SelectQueryBuilder<Tables, "picks" | "matches" | "settlements", StoredPick>;
 
-/** One row for each pick, with what its state and points follow from. */
-export function selectPicks(db: Database): PickQuery {
+/** One row for each of a user's picks, with what its state and points follow from. */
+export function selectPicks(db: Database, userId: string): PickQuery {
   return db
     .selectFrom("picks")
     .innerJoin("matches", "matches.id", "picks.matchId")
     .innerJoin("settlements", "settlements.matchId", "picks.matchId")
-    .selectAll("picks")
     .select([
+      "picks.matchId",
+      "revision",
+      "homeGoals",
+      "awayGoals",
+      "submittedAt",
+      "replacedAt",
       ...lockColumns,
       "matches.startedAt",
       "settlements.scored",
@@ -37,18 +44,19 @@ export function selectPicks(db: Database): PickQuery {
       "settlements.earlierHomeScore",
       "settlements.earlierAwayScore",
     ])
+    .where("picks.userId", "=", userId)
     .where(isShownRevision(sql.ref("matches.startedAt")));
 }
 
 /** A version 8 UUID made from the pick's key, which spares storing one with every pick. */
-function predictionId({ userId, matchId }: PickRow): string {
+function predictionId(userId: string, matchId: string): string {
   return hash("sha256", `${userId} ${matchId}`).replace(
     /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
     "$1-$2-8$3-8$4-$5",
   );
 }
 
-export function cameTooLate({ startedAt, submittedAt }: StoredPick): boolean {
+function cameTooLate({ startedAt, submittedAt }: StoredPick): boolean {
   return startedAt !== null && submittedAt >= startedAt;
 }
 
@@ -56,7 +64,7 @@ type Outcome = Pick<Prediction, "state" | "points" | "tier" | "result" | "correc
 
 const unscored = { points: null, tier: null, result: null, correctedFrom: null };
 
-export function outcomeOf(pick: StoredPick, now: number): Outcome {
+function outcomeOf(pick: StoredPick, now: number): Outcome {
   const window = pickWindow(lockFactsOf(pick), now, true);
   if (window === "cancelled" || cameTooLate(pick)) return { ...unscored, state: "void", points: 0 };
 
@@ -68,10 +76,10 @@ export function outcomeOf(pick: StoredPick, now: number): Outcome {
   return { state: "scored", points: tierPoints[tier], tier, result, correctedFrom };
 }
 
-export function openPrediction(pick: PickRow): Prediction {
-  const { userId, matchId, homeGoals, awayGoals, revision } = pick;
+export function openPrediction(userId: string, pick: OwnPick): Prediction {
+  const { matchId, homeGoals, awayGoals, revision } = pick;
   return {
-    id: predictionId(pick),
+    id: predictionId(userId, matchId),
     userId,
     matchId,
     homeGoals,
@@ -84,7 +92,7 @@ export function openPrediction(pick: PickRow): Prediction {
   };
 }
 
-export function toPrediction(pick: StoredPick, now: number): Prediction {
+export function toPrediction(userId: string, pick: StoredPick, now: number): Prediction {
   const savedTooLate = pick.replacedAt !== null || cameTooLate(pick);
-  return Object.assign(openPrediction(pick), outcomeOf(pick, now), { savedTooLate });
+  return Object.assign(openPrediction(userId, pick), outcomeOf(pick, now), { savedTooLate });
 }

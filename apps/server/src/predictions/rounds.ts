@@ -9,6 +9,7 @@ import { supportedId } from "../catalog/seasons";
 import type { DataContext } from "../context";
 import { matchesBetween, seasonMatches } from "../matches/queries";
 import { serveMatches } from "../matches/served";
+import { matchTopics } from "./match-cache";
 
 const PLAYS_SOON = 7 * DAY;
 const TEAMS_LOOK_BACK = DAY;
@@ -65,7 +66,7 @@ export function createTeamMatchesReader({
   now,
 }: DataContext): (teamIds: string[]) => Promise<Match[]> {
   const byDay = changes.derive(
-    ["matches", "catalog", "forecasts"],
+    matchTopics,
     async () =>
       new LRUCache<number, Match[]>({
         max: 2,

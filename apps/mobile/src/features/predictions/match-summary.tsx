@@ -6,7 +6,6 @@ import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-
 import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
 import { useMatchWords } from "../matches/use-match-words";

@@ -23,7 +23,10 @@ export function MemberPicks({ picks, match, limit }: MemberPicksProps): ReactNod
     return "points" in standing ? standing.points : 0;
   };
   return [...picks]
-    .sort((one, other) => pointsOf(other) - pointsOf(one))
+    .sort(
+      (one, other) =>
+        pointsOf(other) - pointsOf(one) || one.displayName.localeCompare(other.displayName),
+    )
     .slice(0, limit)
     .map((pick) => (
       <Row

@@ -19,7 +19,20 @@ async function createPickTables(db: Kysely<unknown>): Promise<void> {
     .addColumn("replacedAt", "bigint")
     .addPrimaryKeyConstraint("picksKey", ["matchId", "userId", "revision"])
     .execute();
-  await db.schema.createIndex("picksByUser").on("picks").columns(["userId", "matchId"]).execute();
+  // With every column, so that one user's picks are read together and not from all over the table.
+  await db.schema
+    .createIndex("picksByUser")
+    .on("picks")
+    .columns([
+      "userId",
+      "matchId",
+      "revision",
+      "homeGoals",
+      "awayGoals",
+      "submittedAt",
+      "replacedAt",
+    ])
+    .execute();
 
   await db.schema
     .createTable("settlements")

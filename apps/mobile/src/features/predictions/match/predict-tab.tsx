@@ -1,5 +1,4 @@
 import { usePicks } from "@football/client/predictions";
-import { useServerNow } from "@football/client/server-clock";
 import type { MatchDetail } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
 import { Skeleton } from "@football/ui/skeleton";
@@ -10,6 +9,7 @@ import { QueryView } from "../../../components/query-view";
 import { useSignedIn } from "../../accounts/use-profile";
 import { LineupsNotice } from "../../lineups/lineups-notice";
 import { windowOf } from "../match-window";
+import { useLockClock } from "../use-lock-clock";
 import { CrowdCard, FriendsCard } from "./crowd-cards";
 import { ForecastCard } from "./forecast-card";
 import { PickCard } from "./pick-card";
@@ -21,7 +21,7 @@ interface PickViewProps {
 }
 
 function PickView({ match, saved }: PickViewProps): ReactNode {
-  const window = windowOf(match, useServerNow(), saved !== undefined);
+  const window = windowOf(match, useLockClock([match]), saved !== undefined);
   return (
     <Column gap="$md">
       <PickCard match={match} saved={saved} window={window} />

@@ -1,10 +1,10 @@
 import { usePicks } from "@football/client/predictions";
-import { useServerNow } from "@football/client/server-clock";
 import type { Match } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { windowOf } from "../match-window";
+import { useLockClock } from "../use-lock-clock";
 
 export interface RoundEntry {
   match: Match;
@@ -23,10 +23,10 @@ export function useRoundEntries(source: UseQueryResult<{ items: Match[] }>): Rou
   const matches = source.data?.items;
   const picksQuery = usePicks(matches ?? [], true);
   const picks = picksQuery.data;
-  const now = useServerNow();
+  const now = useLockClock(matches ?? []);
   const hasPick = (match: Match): boolean =>
     picks?.some(({ matchId }) => matchId === match.id) ?? false;
-  // The clock ticks each second, but the list is rebuilt only when a match locks.
+  // The clock ticks, but the list is rebuilt only when a match locks.
   const openFlags = matches
     ?.map((match) => Number(windowOf(match, now, hasPick(match)) === "open"))
     .join("");

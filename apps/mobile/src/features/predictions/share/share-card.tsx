@@ -106,7 +106,8 @@ export function ShareCard({
   const format = useFormat();
   const names = useNames();
   const isDemo = useIsDemo();
-  const score = pickText(pick);
+  // Hair spaces, or at this size the dash runs into the digits.
+  const score = pickText(pick).replace("–", "\u200a–\u200a");
   const outcome =
     pick.result && pick.points !== null
       ? `${t("share.result", { score: scoreText(pick.result) })} · ${t("points", { count: pick.points })}`
@@ -137,13 +138,15 @@ export function ShareCard({
       <View style={{ flexDirection: "row", paddingTop: px(50) }}>
         <Side name={names.team(match.homeTeam)} badge={badges.home} onSettled={onBadgeSettled} />
         <View style={{ width: px(400), height: px(230), justifyContent: "center" }}>
-          <Line size={score.length > 3 ? 120 : 190} weight="bold">
+          <Line size={score.length > 5 ? 115 : 175} weight="bold">
             {score}
           </Line>
         </View>
         <Side name={names.team(match.awayTeam)} badge={badges.away} onSettled={onBadgeSettled} />
       </View>
-      <View style={{ gap: px(16), alignItems: "center" }}>
+      <View
+        style={{ height: px(160), gap: px(16), alignItems: "center", justifyContent: "center" }}
+      >
         {outcome && (
           <View
             style={{
