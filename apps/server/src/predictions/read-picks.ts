@@ -31,11 +31,11 @@ export function selectPicks(db: Database, userId: string): PickQuery {
     .innerJoin("settlements", "settlements.matchId", "picks.matchId")
     .select([
       "picks.matchId",
-      "revision",
-      "homeGoals",
-      "awayGoals",
-      "submittedAt",
-      "replacedAt",
+      "picks.revision",
+      "picks.homeGoals",
+      "picks.awayGoals",
+      "picks.submittedAt",
+      "picks.replacedAt",
       ...lockColumns,
       "matches.startedAt",
       "settlements.scored",

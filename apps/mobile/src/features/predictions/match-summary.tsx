@@ -47,8 +47,9 @@ export function MatchSummary({
     <Pressable
       flexDirection="row"
       alignItems="center"
-      gap="$md"
+      gap="$sm"
       padding="$md"
+      paddingRight="$xs"
       onPress={() => router.push(predictPath(match.id))}
     >
       <Column flex={1} gap="$xs">
@@ -56,7 +57,7 @@ export function MatchSummary({
         {sides.map(({ team, goals }) => (
           <Row key={team.id} gap="$sm">
             <TeamBadge name={names.team(team)} imageUrl={team.badgeUrl} size={22} />
-            <Text variant="label" flex={1} numberOfLines={1}>
+            <Text variant="label" flex={1}>
               {names.shortTeam(team)}
             </Text>
             <Text variant="title" tabular>
@@ -66,12 +67,13 @@ export function MatchSummary({
         ))}
       </Column>
       <Column
-        width={104}
+        width="36%"
+        maxWidth={120}
         gap="$xxs"
         alignSelf="stretch"
         alignItems="center"
         justifyContent="center"
-        paddingLeft="$sm"
+        paddingLeft="$xs"
         borderLeftWidth={1}
         borderColor="$divider"
       >
