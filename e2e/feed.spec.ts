@@ -64,6 +64,7 @@ test("a follow lifts its news, and the chips and tags lead where they say", asyn
 
   await page.getByRole("link", { name: "Porto", exact: true }).click();
   await expect(page).toHaveURL(/\/team\/212$/);
+  await page.getByRole("tab", { name: "News" }).click();
   await expect(page.getByRole("link", { name: PORTO })).toBeVisible();
 });
 

@@ -13,7 +13,7 @@ export function newsroom(server: TestServer) {
     publisher: (name: string, language = "en") => server.standIn.publisher({ name, language }),
 
     /** Moves the clock on to the next poll, and runs it. */
-    async poll(wait = 2 * MINUTE) {
+    poll: async (wait = 2 * MINUTE) => {
       server.clock.advance(wait);
       await server.runJobs("retag-articles", "poll-feeds");
     },

@@ -84,15 +84,14 @@ export function createPipeline(context: Context): Pipeline {
 
   return {
     ingest: (source, items, signal) =>
-      // Feeds list the newest first, and a story should open with its oldest article.
-      inBatches(items.toReversed(), BATCH_SIZE, (batch) =>
-        inTurn(async () => {
+      inBatches(items, BATCH_SIZE, (batch) =>
+        inTurn("last", async () => {
           const desk = current ?? (await updateDesk(signal));
           await publish(desk, await draftArticles(db, source, batch, now()), signal);
         }),
       ),
     retag: (signal) =>
-      inTurn(async () => {
+      inTurn("first", async () => {
         const started = performance.now();
         await updateDesk(signal);
         return performance.now() - started;

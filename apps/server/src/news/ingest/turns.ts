@@ -1,15 +1,23 @@
 import { setImmediate } from "node:timers/promises";
 
 /** In milliseconds: about the longest that a request should wait behind tagging. */
-const TIME_SLICE = 5;
+const TIME_SLICE = 10;
 
-/** Runs tasks one at a time, in the order given. */
-export function createQueue(): <Result>(task: () => Promise<Result>) => Promise<Result> {
-  let last: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = last.then(task);
-    last = result.catch(() => {});
-    return result;
+type Queue = <Result>(place: "first" | "last", task: () => Promise<Result>) => Promise<Result>;
+
+/** Runs tasks one at a time. */
+export function createQueue(): Queue {
+  const waiting: (() => void)[] = [];
+  let busy = false;
+  return async (place, task) => {
+    if (busy) await new Promise<void>((go) => waiting[place === "first" ? "unshift" : "push"](go));
+    busy = true;
+    try {
+      return await task();
+    } finally {
+      busy = waiting.length > 0;
+      waiting.shift()?.();
+    }
   };
 }
 
