@@ -200,7 +200,7 @@ const wordings: Phrasebook["wordings"] = {
       {other} fecha acordo com {the club} por {player}
       Acordo fechado: {player} vai para {the other}`,
     leads: `{the other} chegou a um acordo com {the club} para contratar {player} por {fee} milhões de euros.
-      {player} vai jogar com a camisa {of other} após acordo de {fee} milhões de euros com {the club}.`,
+      {player} vai deixar {the club} rumo {to other} após um acordo de {fee} milhões de euros.`,
     followUps: `Os exames estão marcados para esta semana.
       Falta apenas a assinatura.`,
   },
