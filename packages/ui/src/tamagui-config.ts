@@ -20,7 +20,11 @@ export const tamaguiConfig = createTamagui({
     zIndex: { true: 0 },
   }),
   fonts: { body: font("regular"), semibold: font("semibold"), bold: font("bold") },
-  animations: createAnimations({ quick: { type: "timing", duration: 150 } }),
+  // The two that Tamagui's toast asks for.
+  animations: createAnimations({
+    "200ms": { type: "timing", duration: 200 },
+    "400ms": { type: "timing", duration: 400 },
+  }),
   settings: { defaultFont: "body", disableSSR: true, styleCompat: "react-native" },
 });
 

@@ -19,7 +19,7 @@ function ToastCard({ toast: shown, index, handleClose }: ToastItemRenderProps): 
   const { tone = "success", detail, onPress }: ToastOptions = shown.data ?? {};
   const { fill, text } = tones[tone];
   return (
-    <Toast.Item toast={shown} index={index} unstyled position="absolute" left={0} right={0}>
+    <Toast.Item toast={shown} index={index} unstyled>
       <Pressable
         padding="$md"
         borderRadius="$box"
@@ -52,6 +52,7 @@ export function ToastStack({ label }: { label: string }): ReactNode {
     <Toast position="top-center" expand visibleToasts={3} gap={space.sm}>
       <Toast.Viewport
         label={label}
+        maxWidth="94%"
         offset={{ top: insets.top + space.sm, left: space.lg, right: space.lg }}
       >
         <Toast.List renderItem={(item) => <ToastCard {...item} />} />

@@ -29,11 +29,11 @@ function Tile({ target, note }: Candidate): ReactNode {
       flexGrow={1}
       alignItems="center"
       justifyContent="flex-start"
-      minHeight={116}
+      minHeight={102}
       margin="$xs"
       paddingTop="$md"
       paddingBottom="$sm"
-      paddingHorizontal="$xxs"
+      paddingHorizontal={3}
       borderRadius="$tile"
       borderColor={following ? "$action" : "$divider"}
       backgroundColor={following ? "$highlight" : "$card"}

@@ -48,7 +48,7 @@ export function IdentityCard({ profile }: { profile: UserProfile }): ReactNode {
           <Text variant="title" color="$onNavy">
             {profile.displayName}
           </Text>
-          <Text variant="small" color="$onNavyMuted">
+          <Text variant="caption" color="$onNavyMuted" numberOfLines={1}>
             {profile.email}
           </Text>
         </Column>
