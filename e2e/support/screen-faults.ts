@@ -24,6 +24,10 @@ function interfaceTexts(language: Language) {
 /** Runs in the page. Headlines and names may be cut short on purpose; the interface's words not. */
 function findLayoutFaults({ keys, texts }: { keys: string[]; texts: string[] }) {
   const faults: string[] = [];
+  const scrollsSideways = (element: Element | null): boolean =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === "auto" || scrollsSideways(element.parentElement));
+
   for (const element of document.querySelectorAll<HTMLElement>("#root *")) {
     if (!element.checkVisibility() || element.closest("[aria-hidden=true], svg")) continue;
     const style = getComputedStyle(element);
@@ -46,9 +50,10 @@ function findLayoutFaults({ keys, texts }: { keys: string[]; texts: string[] }) 
       range.setEnd(node, word.index + word[0].length);
       if (range.getClientRects().length > 1) faults.push(`broken word: ${word[0]}`);
     }
-    // Chips scroll by design, and have no track. Segments and all else must fit.
+    // Rows of chips scroll by design. Segments, which stand on a track, and all else must fit.
     const group = element.closest("[role=tablist]");
-    const chip = group && getComputedStyle(group).backgroundColor === "rgba(0, 0, 0, 0)";
+    const segment = group && getComputedStyle(group).backgroundColor !== "rgba(0, 0, 0, 0)";
+    const chip = !segment && scrollsSideways(element);
     if (!chip && element.getBoundingClientRect().right > innerWidth)
       faults.push(`off the screen: ${text}`);
   }
