@@ -14,7 +14,8 @@ import { priors } from "./priors";
 const linkFitting: Fitting = { leastUses: 3, penaltyOf: () => 2 };
 const topicFitting: Fitting = {
   leastUses: 3,
-  penaltyOf: (name) => (name.includes(LOOSE_PAIR) ? 8 : 2),
+  // Words are many and each is rare, so they are trusted less than the "#" signs that sum them up.
+  penaltyOf: (name) => (name.includes(LOOSE_PAIR) ? 8 : name.startsWith("#") ? 2 : 5),
 };
 
 function teamExamples(reading: Reading, { teams = [] }: ArticleRow): Example[] {

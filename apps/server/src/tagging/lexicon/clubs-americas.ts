@@ -77,6 +77,8 @@ export const americanClubs: ClubTables = {
   Uruguay: `
 3 | Peñarol | Carbonero, Manya
 3 | Nacional de Montevideo, Club Nacional, Nacional de Montevidéu, Nacional-URU, Nacional? | Bolso
+3 | Boston River |
+3 | Danubio |
 3 | Defensor Sporting |
 3 | Racing Montevideo, Racing CM |`,
   Paraguay: `
@@ -90,7 +92,8 @@ export const americanClubs: ClubTables = {
 3 | Universidad de Chile, U. de Chile |
 3 | Universidad Católica, U. Católica |
 3 | Deportes Iquique, Iquique |
-3 | Palestino |`,
+3 | Palestino |
+3 | Unión Española |`,
   Colombia: `
 3 | Atlético Nacional | Verdolaga
 3 | América de Cali, América? |
@@ -105,6 +108,7 @@ export const americanClubs: ClubTables = {
 3 | LDU Quito, LDU de Quito, Liga de Quito, LDU |
 3 | Independiente del Valle, Del Valle, IDV |
 3 | Barcelona SC, Barcelona Guayaquil, Barcelona de Guayaquil, Barcelona-EQU |
+3 | Aucas |
 3 | Emelec |
 3 | Macará |`,
   Peru: `
@@ -114,6 +118,7 @@ export const americanClubs: ClubTables = {
 3 | Melgar, FBC Melgar |
 3 | Cienciano |`,
   Bolivia: `
+3 | Always Ready |
 3 | Bolívar |
 3 | The Strongest |
 3 | Nacional Potosí |`,

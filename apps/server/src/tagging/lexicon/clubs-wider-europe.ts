@@ -46,7 +46,7 @@ export const widerEuropeanClubs: ClubTables = {
 3 | Akhmat Grozny, Akhmat |
 3 | Akron Togliatti, Akron |
 3 | Baltika, Baltika Kaliningrad |
-3 | Dynamo Makhachkala, Dinamo Makhachkala |
+3 | Dynamo Makhachkala, Dinamo Makhachkala, Makhachkala |
 3 | Krylia Sovetov, Krylya Sovetov, Krylya Sovetov Samara |
 3 | Nizhny Novgorod, Pari NN |
 3 | Orenburg |
@@ -56,6 +56,9 @@ export const widerEuropeanClubs: ClubTables = {
   Ukraine: `
 2 | Shakhtar Donetsk, Shakhtar, Chakhtior, Chakhtior Donetsk, Shaktar, Shajtar |
 3 | Dynamo Kyiv, Dynamo Kiev, Dinamo Kiev, Dinamo de Kiev, Dínamo Kyiv, Dynamo? |
+3 | Epitsentr Dunayivtsi, Epitsentr |
+3 | Kudrivka |
+3 | SK Poltava |
 3 | Karpaty, Karpaty Lviv |
 3 | Kolos Kovalivka, Kolos |
 3 | Kryvbas, Kryvbas KR, Kryvbas Kryvyi Rih |

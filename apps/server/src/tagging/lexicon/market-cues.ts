@@ -11,7 +11,7 @@ export const marketCues = {
   move: {
     en: "sign signs signed join joins joining rejoin* swoop snap_up land lands move moves switch capture buy buys bought",
     es: "ficha fichar* fichado ficho fichan firma firmar firmara incorpora* refuerza reforzar* nuevo_jugador ya_es jugara compra comprar ata atado atar llevara",
-    pt: "contrata contratar contratou contratad* reforca reforcar* reforcam assina assinar assinou ruma rumar rumou recruta* repatria* garante_a troca trocar compra comprar junta_se muda_se novo_jogador",
+    pt: "contrata contratar contratou contratad* reforca reforcar* reforcam assina assinar assinou ruma rumar rumou recruta* repatria* resgata* garante_a troca trocar compra comprar junta_se muda_se novo_jogador",
     fr: "signe signer signent signature recrute recruter recrutent engage engager rejoin* debarqu* renforcer enrol* attirer s_offre s_offrir rebondi* achete* file filer recuperer",
   },
   newcomer: {
@@ -36,7 +36,7 @@ export const marketCues = {
     en: "interest* target* link links linked eye eyes eyeing keen chase chasing pursu* monitor* track* tabs race_for suitor* approach* enquir* shortlist radar hijack* battle_for alternative* replacement* sought identif*",
     es: "interes* pretend* sonde* tantea* objetivo* orbita radar agenda vincula* relacionad* situan colocan suena sonar puja opcion* alternativa* plan_b ofensiva cerco gusta pregunt* tras_los detras sustitu* recambio aprieta a_por lanza tienta",
     pt: "interess* pretend* sondag* sonda sondar sondado alvo* mira radar cobic* associad* na_lista na_rota hipotese apontad* de_olho insist* identificad* assedio substitut* procura busca",
-    fr: "interess* interet* cible* piste* viseur convoit* courtis* pense_a penserait vise viserait lorgne* dossier* pretendant* tablettes priorite renseign* positionn* contact* remplacer succession quete recherche* reve_de disputent suivi annonce_a",
+    fr: "interess* interet* cible* piste* viseur convoit* courtis* pense_a penserait vise viserait lorgne* dossier* pretendant* tablettes priorite renseign* pensent songe* positionn* contact* remplacer succession quete recherche* reve_de disputent suivi annonce_a",
   },
   wish: {
     en: "want wants could would",
@@ -48,7 +48,7 @@ export const marketCues = {
     en: "bid bids offer* fee deal deals agree* talks negoti* medical clause price valuation personal_terms swap",
     es: "oferta* ofrec* propuesta* acuerdo negoci* reconocimiento revision_medica clausula* precio cerrad* cierra cerrar operacion* exigencia* trueque pellizco desenc*",
     pt: "oferta* oferec* propost* acordo negoci* exames clausula* preco fecha fechar fechad* acerta* acerto encaminh* conversa* passe",
-    fr: "offre offres accord negoci* visite_medicale clause prix boucl* operation echang* indemnite discussion* gourmand* montant propose",
+    fr: "offre offres accord negoci* visite_medicale clause prix boucl* echang* indemnite discussion* gourmand* montant propose",
   },
   exit: {
     en: "leave leaves leaving exit depart* sell sells selling sale sold release* free_agent part_ways parts_ways terminat* offload* cash_in",

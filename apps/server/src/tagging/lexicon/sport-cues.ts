@@ -11,9 +11,9 @@ export const sportCues = {
   match: {
     all: "final finale semifinal* elimin* debut* vs v x",
     en: "win wins won beat beats defeat* draw victory loss lose highlights ratings against face faces host hosts meet meeting semi quarter friendly opener lead",
-    es: "gana* vence* vencio derrota* empat* victoria golea* contra ante frente partido* amistoso* jornada triunfo enfrenta* duelo once resumen alineacion* estreno",
+    es: "gana* vence* vencio derrota* empat* recibe recibir puntos victoria golea* contra ante frente partido* amistoso* jornada triunfo enfrenta* duelo once resumen alineacion* estreno",
     pt: "ganha* vence* derrota* empat* vitoria golea* contra frente diante jogo* partida amistoso* jornada rodada triunfo enfrenta* defronta* duelo escalac* onze* resumo estrei* estreou oitavas quartas",
-    fr: "match matchs matches victoire defaite bat battu* nul contre face_a amical amicaux compo* affront* journee s_impose",
+    fr: "match matchs matches victoire defaite bat battu* nul contre face_a incline pelouse recoit amical amicaux compo* affront* journee s_impose",
   },
   goal: {
     en: "goal goals scorer* scores scored penalt*",
@@ -31,7 +31,7 @@ export const sportCues = {
     en: "injur* surgery suspen*",
     es: "lesion* quirofano operado baja sancion*",
     pt: "lesao lesoes lesion* cirurgia operado desfalc* castigo suspen*",
-    fr: "bless* forfait suspen*",
+    fr: "bless* absent indisponib* positif* forfait suspen*",
   },
   speech: {
     en: "says said insists admits interview explains reveals",
@@ -82,11 +82,10 @@ export const sportCues = {
   otherSport: {
     all: `rugby cricket tennis tenis tenista* wimbledon roland atp wta us_open golf pga ryder nba nfl
       nhl mlb mvp all_star basket* basquet* eurobasket euroliga euroleague euroligue hockey futsal
-      volley* volei* f_1 gp grand_prix motogp nascar ferrari mclaren ufc mma judo surf ski olympic*
-      olimpi* padel marat* baseball`,
-    en: "wicket* innings bowler batter odi ashes t_20 formula cycling boxing boxer heavyweight snooker darts racecourse jockey horse athletics swim* netball softball quarterback hull_kr warrington six_nations",
+      volley* volei* f_1 gp grand_prix motogp nascar ferrari mclaren ufc mma judo surf ski olympics padel baseball`,
+    en: "wicket* innings bowler batter odi ashes t_20 formula cycling boxing boxer heavyweight snooker darts racecourse jockey horse athletics swim* netball softball quarterback super_giants hull_kr warrington six_nations",
     es: "baloncesto acb endesa palau balonmano asobal futbol_sala formula piloto* ciclis* boxeo atletismo natacion alero pivot vi_naciones",
-    pt: "andebol handebol hoquei formula piloto* rali ciclis* pelotao boxe atletismo natacao canoagem triatlo de_praia poste",
+    pt: "andebol handebol hoquei formula piloto* rali ciclis* pelotao etapa boxe atletismo natacao canoagem triatlo de_praia poste",
     fr: "top_14 pro_d xv federale asvel jeep_elite handball formule pilote* rallye cycli* peloton tour_de boxe athletisme natation biathlon jo voile escalade patinage pivot pilier talonneur demi_de troisieme_ligne",
   },
   otherAthlete: {

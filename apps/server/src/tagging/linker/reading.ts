@@ -104,8 +104,12 @@ const venueWords = wordSet(
   "estadio stade stadium arena academia aeroporto aeropuerto cidade ciudad ville trofeo trofeu trophee premio",
 );
 
-/** "Estádio José Gomes", "cidade do Porto". */
-export function namesVenue({ words }: Reading, { from }: Range): boolean {
+const venueEndings = wordSet("arena stadium park airport");
+
+/** "Estádio José Gomes", "cidade do Porto", "Obolon Arena". */
+export function namesVenue({ words }: Reading, { from, to }: Range): boolean {
   const before = words[from - (particles.has(words[from - 1]?.key ?? "") ? 2 : 1)];
+  const after = words[to];
+  if (after?.gap === "space" && after.capital && venueEndings.has(after.key)) return true;
   return venueWords.has(before?.key ?? "") && words[from]?.gap === "space";
 }
