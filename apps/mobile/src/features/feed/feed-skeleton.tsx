@@ -10,7 +10,7 @@ export function HeadlineSkeleton(): ReactNode {
         <Skeleton width="75%" />
         <Skeleton width="40%" height={10} marginTop="$xs" />
       </Column>
-      <Skeleton width="30%" maxWidth={132} aspectRatio={1.45} borderRadius="$box" />
+      <Skeleton width="30%" maxWidth={132} height={64} borderRadius="$box" />
     </Row>
   );
 }

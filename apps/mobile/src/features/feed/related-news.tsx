@@ -13,14 +13,15 @@ import { Headline } from "./headline";
 const FIRST_SHOWN = 4;
 const STEP = 8;
 
-/** A titled section with a team's or a player's latest articles, for inside a `ScrollBody`. */
-export function RelatedNews({
-  subject,
-  id,
-}: {
+interface RelatedNewsProps {
   subject: "team" | "player";
   id: string;
-}): ReactNode {
+  /** For under a tab that already says "News". */
+  untitled?: boolean;
+}
+
+/** A section with a team's or a player's latest articles, for inside a `ScrollBody`. */
+export function RelatedNews({ subject, id, untitled }: RelatedNewsProps): ReactNode {
   const { t } = useTranslation("feed");
   const news = useRelatedNews(subject, id, useLanguage());
   const [shown, setShown] = useState(FIRST_SHOWN);
@@ -32,7 +33,7 @@ export function RelatedNews({
 
   return (
     <>
-      <SectionTitle title={t("related.title")} />
+      {!untitled && <SectionTitle title={t("related.title")} />}
       <QueryView query={news} skeleton={<HeadlineSkeleton />}>
         {(articles) => (
           <Card flush>

@@ -63,13 +63,19 @@ export function createPipeline(context: Context): Pipeline {
       .where("firstSeenAt", ">", now() - RETAG_WINDOW)
       .orderBy("publishedAt")
       .execute();
-    const outdated: ArticleRow[] = [];
+    const outdated = new Set<string>();
     for (const row of recent) {
       await breathe(signal);
-      if (desk.reader.embeddedReading(row) !== row.embeddedReading) outdated.push(row);
-      else if (row.football) restoreStory(desk.stories, row);
+      if (desk.reader.embeddedReading(row) !== row.embeddedReading) outdated.add(row.id);
     }
-    await inBatches(outdated, BATCH_SIZE, (rows) => publish(desk, rows, signal));
+    // A story bears its first article's id, so it cannot stand if that article may leave it.
+    const unsettled = ({ id, storyId }: ArticleRow): boolean =>
+      outdated.has(id) || outdated.has(storyId);
+    for (const row of recent) {
+      await breathe(signal);
+      if (row.football && !unsettled(row)) restoreStory(desk.stories, row);
+    }
+    await inBatches(recent.filter(unsettled), BATCH_SIZE, (rows) => publish(desk, rows, signal));
   }
 
   async function updateDesk(signal: AbortSignal): Promise<Desk> {
