@@ -2,6 +2,7 @@ import type { Standing } from "@football/domain/api/catalog";
 import { TeamBadge } from "@football/ui/avatar";
 import { Card } from "@football/ui/card";
 import { Pressable } from "@football/ui/pressable";
+import { spokenAs } from "@football/ui/spoken";
 import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
@@ -36,7 +37,7 @@ function StandingRow({ row, followed }: { row: Standing; followed: boolean }): R
   return (
     <Pressable
       testID={`standing-${row.teamId}`}
-      aria-label={[`${row.position}. ${names.team(row.team)}`, ...figures].join(", ")}
+      {...spokenAs([`${row.position}. ${names.team(row.team)}`, ...figures].join(", "))}
       flexDirection="row"
       alignItems="center"
       paddingRight="$xs"

@@ -1,51 +1,22 @@
-import type { MatchDetail, Probabilities } from "@football/domain/api/matches";
+import type { MatchDetail } from "@football/domain/api/matches";
 import { TeamBadge } from "@football/ui/avatar";
 import { Card } from "@football/ui/card";
 import { ListRow } from "@football/ui/list-row";
-import { OutcomeBar } from "@football/ui/outcome-bar";
 import { SectionTitle } from "@football/ui/section-title";
 import { Divider } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
 import { MatchListCard } from "../matches/match-list-card";
+import { OutcomeShares } from "../matches/outcome-shares";
 import { openPlayer } from "../teams/open-team";
 import { RecentForm } from "./recent-form";
 
 const MEETINGS_SHOWN = 5;
 
-interface OutcomesProps {
-  match: MatchDetail;
-  amounts: Probabilities;
-  write: (amount: number) => string;
-}
-
-function Outcomes({ match, amounts, write }: OutcomesProps): ReactNode {
-  const { t } = useTranslation("matches");
-  const names = useNames();
-  const total = amounts.home + amounts.draw + amounts.away;
-  const part = (
-    label: string,
-    amount: number,
-  ): { label: string; value: string; share: number } => ({
-    label,
-    value: write(amount),
-    share: amount / total,
-  });
-  return (
-    <OutcomeBar
-      home={part(names.team(match.homeTeam), amounts.home)}
-      draw={part(t("result.draw"), amounts.draw)}
-      away={part(names.team(match.awayTeam), amounts.away)}
-    />
-  );
-}
-
 function HeadToHead({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation("matches");
-  const format = useFormat();
   const { homeWins: home, draws: draw, awayWins: away, matches } = match.facts.headToHead;
   const count = home + draw + away;
   return (
@@ -53,7 +24,11 @@ function HeadToHead({ match }: { match: MatchDetail }): ReactNode {
       <SectionTitle title={t("facts.headToHead")} />
       <Card gap="$md">
         {count > 0 && (
-          <Outcomes match={match} amounts={{ home, draw, away }} write={format.number} />
+          <OutcomeShares
+            match={match}
+            shares={{ home: home / count, draw: draw / count, away: away / count }}
+            counts={{ home, draw, away }}
+          />
         )}
         <Text variant="caption" muted>
           {count > 0 ? t("facts.meetings", { count }) : t("facts.noMeetings")}
@@ -92,7 +67,6 @@ function TopScorers({ match }: { match: MatchDetail }): ReactNode {
 
 export function FactsTab({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation("matches");
-  const format = useFormat();
   const { probabilities, facts } = match;
   return (
     <>
@@ -100,7 +74,7 @@ export function FactsTab({ match }: { match: MatchDetail }): ReactNode {
         <>
           <SectionTitle title={t("facts.probabilities")} paddingTop={0} />
           <Card gap="$md">
-            <Outcomes match={match} amounts={probabilities} write={format.percent} />
+            <OutcomeShares match={match} shares={probabilities} />
             <Text variant="caption" muted>
               {t("facts.probabilitiesNote")}
             </Text>

@@ -4,6 +4,7 @@ import { resultFor, type TeamResult } from "@football/domain/match-result";
 import { TeamBadge } from "@football/ui/avatar";
 import { Badge } from "@football/ui/badge";
 import { Pressable } from "@football/ui/pressable";
+import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { Tone } from "@football/ui/theme";
@@ -23,7 +24,7 @@ function Result({ teamId, match }: { teamId: string; match: Match }): ReactNode 
   const opponent = teamId === match.homeTeamId ? match.awayTeam : match.homeTeam;
   return (
     <Pressable
-      aria-label={`${t(`result.${result}`)}: ${spoken}`}
+      {...spokenAs(`${t(`result.${result}`)}: ${spoken}`)}
       width={`${100 / FORM_LENGTH}%`}
       alignItems="center"
       gap="$xs"

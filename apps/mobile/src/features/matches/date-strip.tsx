@@ -1,4 +1,5 @@
 import { Pressable } from "@football/ui/pressable";
+import { spokenAs } from "@football/ui/spoken";
 import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { space } from "@football/ui/theme";
@@ -51,7 +52,7 @@ export function DateStrip({ today, offset, onChange }: DateStripProps): ReactNod
               key={each}
               role="tab"
               aria-selected={chosen}
-              aria-label={format.day(date)}
+              {...spokenAs(format.day(date))}
               minWidth={DAY_WIDTH}
               alignItems="center"
               paddingVertical="$sm"

@@ -2,6 +2,7 @@ import type { Match } from "@football/domain/api/matches";
 import { TeamBadge } from "@football/ui/avatar";
 import { Badge } from "@football/ui/badge";
 import { PressableCard } from "@football/ui/card";
+import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { memo, type ReactNode } from "react";
@@ -34,7 +35,7 @@ export const MatchCard = memo(function MatchCard({ match }: { match: Match }): R
     <PressableCard
       navy
       testID={`match-card-${match.id}`}
-      aria-label={pick ? `${spoken}. ${pick.label}` : spoken}
+      {...spokenAs(pick ? `${spoken}. ${pick.label}` : spoken)}
       gap="$sm"
       padding="$md"
       onPress={() => openMatch(match.id)}

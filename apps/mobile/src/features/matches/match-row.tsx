@@ -4,6 +4,7 @@ import { type Side, winnerOf } from "@football/domain/match-result";
 import { TeamBadge } from "@football/ui/avatar";
 import { Badge } from "@football/ui/badge";
 import { Pressable } from "@football/ui/pressable";
+import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { memo, type ReactNode } from "react";
@@ -57,7 +58,7 @@ export const MatchRow = memo(function MatchRow({
   return (
     <Pressable
       testID={`match-row-${match.id}`}
-      aria-label={pick ? `${spoken}. ${pick.label}` : spoken}
+      {...spokenAs(pick ? `${spoken}. ${pick.label}` : spoken)}
       flexDirection="row"
       alignItems="center"
       gap="$sm"

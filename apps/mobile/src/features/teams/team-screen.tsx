@@ -39,7 +39,7 @@ function TeamPage({ team }: { team: RouteOutput<"GET /teams/:id"> }): ReactNode 
         onChange={setTab}
       />
       {tab === "overview" && <TeamOverview team={team} />}
-      {tab === "news" && <RelatedNews subject="team" id={team.id} />}
+      {tab === "news" && <RelatedNews subject="team" id={team.id} untitled />}
       {tab === "squad" && <Squad squad={team.squad} />}
       {tab === "transfers" && <TeamTransfers teamId={team.id} />}
     </ScrollBody>
