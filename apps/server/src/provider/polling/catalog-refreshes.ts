@@ -13,7 +13,6 @@ import type { Refresh } from "./refresh";
 import { currentSeasons, currentTeams } from "./subjects";
 
 const TRANSFERS_KEPT_FOR = 400 * DAY;
-const LEADING_TEAMS = 100;
 const MAX_AWAITED_TEAMS = 40;
 
 export function seasons({ writer, pace }: Polling, provider: Provider): Refresh {
@@ -74,12 +73,6 @@ export function squads({ context, writer }: Polling, provider: Provider): Refres
       return writer.store("catalog", (trx) => storeSquad(trx, teamId, squad, context.now()));
     },
   };
-}
-
-/** The best-known clubs' players, whom a new fan searches for first. */
-export function leadingSquads(polling: Polling, provider: Provider): Refresh {
-  const all = squads(polling, provider);
-  return { ...all, subjects: async () => (await all.subjects()).slice(0, LEADING_TEAMS) };
 }
 
 /** Full names and nationalities, which squads lack. */

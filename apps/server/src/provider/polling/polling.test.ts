@@ -45,9 +45,9 @@ describeOnEachDatabase("the first import", (start) => {
       "/standings?league",
       "/players/squads?team",
       "/fixtures?league",
+      "/players?team",
       "/fixtures?ids",
       "/injuries?ids",
-      "/players?team",
       "/fixtures/headtohead?h2h",
       "/transfers?team",
     ]);

@@ -12,15 +12,28 @@ import * as matches from "./match-refreshes";
 import type { Polling } from "./polling";
 import type { Refresh, Subjects } from "./refresh";
 
+type Describe = (polling: Polling, provider: Provider) => Refresh;
+
+/** About the five best-known leagues, whose players fans search for and news is about. */
+const LEADING_TEAMS = 100;
+
+function forLeadingTeams(describe: Describe): Describe {
+  return (polling, provider) => {
+    const all = describe(polling, provider);
+    return { ...all, subjects: async () => (await all.subjects()).slice(0, LEADING_TEAMS) };
+  };
+}
+
 /** Everything but live scores and the watched matches, in the order that a fan would miss it. */
-const refreshes = [
+const refreshes: Describe[] = [
   catalog.seasons,
   catalog.teams,
   matches.today,
   catalog.standings,
   matches.nearDetails,
-  catalog.leadingSquads,
+  forLeadingTeams(catalog.squads),
   matches.fixtures,
+  forLeadingTeams(catalog.profiles),
   // Again, for the days around today that the seasons have brought.
   matches.nearDetails,
   catalog.squads,
