@@ -25,7 +25,7 @@ export function LineupsNotice({ match, onPress }: LineupsNoticeProps): ReactNode
   const comparable = lineups.length > 0 && lineups.every(({ droppedOut }) => droppedOut !== null);
   const count = lineups.flatMap(({ starters }) => starters).filter(({ isNew }) => isNew).length;
   const changes = count === 0 ? t("notice.unchanged") : t("notice.changes", { count });
-  const timeLeft = t("notice.timeLeft", { count: Math.ceil(left / MINUTE) });
+  const timeLeft = t("notice.timeLeft", { count: Math.max(1, Math.floor(left / MINUTE)) });
   return (
     <Pressable
       role="link"

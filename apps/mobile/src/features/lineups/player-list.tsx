@@ -3,17 +3,20 @@ import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { useColors } from "@football/ui/theme-provider";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { useNames } from "../../i18n/use-names";
 import { CaptainMark, CardMark, ScoringMarks, StandingMark } from "./marks";
 import { PlayerDisc } from "./player-disc";
 import { keyOf, type OpenPlayer, shirtOf, type ShownPlayer, type Side } from "./sides";
 import { usePlayerWords } from "./use-player-words";
 
+const ROOM_FOR_TWO_NAMES = 360;
+
 interface PlayerListProps {
   label: string;
   players: ShownPlayer[];
   side: Side;
-  /** Two to a line, for those of whom there is little to say. */
+  /** Smaller, and two to a line where they fit, for those of whom there is little to say. */
   compact?: boolean;
   onOpen: OpenPlayer;
 }
@@ -22,6 +25,8 @@ export function PlayerList({ label, players, side, compact, onOpen }: PlayerList
   const words = usePlayerWords();
   const names = useNames();
   const { divider } = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const paired = compact && width / fontScale >= ROOM_FOR_TWO_NAMES;
   return (
     <Row role="list" aria-label={label} flexWrap="wrap" alignItems="stretch">
       {players.map((player) => {
@@ -29,7 +34,7 @@ export function PlayerList({ label, players, side, compact, onOpen }: PlayerList
         const movements = words.movements(player);
         const captions = movements.length > 0 || !position ? movements : [names.position(position)];
         return (
-          <Column key={keyOf(player)} role="listitem" width={compact ? "50%" : "100%"}>
+          <Column key={keyOf(player)} role="listitem" width={paired ? "50%" : "100%"}>
             <Pressable
               aria-label={words.spoken(player)}
               flexGrow={1}
@@ -37,7 +42,7 @@ export function PlayerList({ label, players, side, compact, onOpen }: PlayerList
               alignItems="center"
               gap={compact ? "$sm" : 10}
               paddingLeft="$md"
-              paddingRight={compact ? "$xs" : "$md"}
+              paddingRight={paired ? "$xs" : "$md"}
               paddingVertical="$sm"
               onPress={() => onOpen(player, side)}
             >
