@@ -8,7 +8,7 @@ export interface LanguageModel {
   url: string;
   /** TAGGER_MODEL */
   name?: string | undefined;
-  fetch: Context["fetch"] | typeof fetch;
+  fetch: Context["fetch"];
   /** Told each time that the embedded step has to serve in the model's place. */
   onFailure: (error: unknown) => void;
 }

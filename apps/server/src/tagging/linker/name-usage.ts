@@ -29,8 +29,16 @@ export interface NameUsage {
 
 const unknown: NameUse = { count: 0, clubs: [] };
 
+/** Clubs' names that are everyday words too, though too rare in sports news for training to see it. */
+const uncountedWords: Partial<Record<Language, string>> = { en: "nice lens angers reading" };
+
 export function readNameUsage(counts: NameCounts): NameUsage {
-  const common = new Map(languages.map((code) => [code, wordSet(counts.commonWords[code])]));
+  const common = new Map(
+    languages.map((code) => [
+      code,
+      wordSet(`${counts.commonWords[code]} ${uncountedWords[code] ?? ""}`),
+    ]),
+  );
   const alone = new Map<string, NameUse>();
   const bySurname = new Map<string, (NameUse & { given: string })[]>();
   const givenCounts = new Map<string, number>();

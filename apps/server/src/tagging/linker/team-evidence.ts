@@ -31,7 +31,7 @@ function settingOf({ spans, cueCounts, titleCues, usage }: Reading): Setting {
   const playersClubs = new Set<string>();
   for (const span of spans) {
     const [name, rival] = span.teams.filter(({ doubtful }) => !doubtful);
-    if (name?.form === "name" && !rival) {
+    if (name && name.form !== "shortened" && !rival) {
       plainlyNamed.set(name.team, [...(plainlyNamed.get(name.team) ?? []), span]);
     }
     if (span.teams.length > 0) continue;

@@ -1,0 +1,67 @@
+import type { Language } from "@football/domain/languages";
+import { describe, expect, it } from "vitest";
+import { catalog } from "../../test/tagging-catalog";
+import { createTagger } from "../tagging/tagger";
+import { createStoryIndex, STORY_WINDOW, type StoryArticle } from "./story-index";
+
+const tagger = createTagger(catalog);
+const NOON = Date.UTC(2026, 7, 8, 12);
+
+function articleOf(id: string, language: Language, title: string): StoryArticle {
+  const tags = tagger.tag({ language, title, text: "" });
+  return { ...tags, id, language, title, publishedAt: NOON };
+}
+
+const bid = articleOf("bid", "en", "Barcelona make £60m bid for Arsenal captain Odegaard");
+const offer = articleOf("offer", "en", "Odegaard transfer: Arsenal reject Barcelona offer");
+const oferta = articleOf("oferta", "es", "El Barça negocia con el Arsenal el fichaje de Odegaard");
+const offre = articleOf("offre", "fr", "Mercato : offre du Barça à Arsenal pour Odegaard");
+const stadium = articleOf("stadium", "en", "Arsenal unveil plans to expand their stadium");
+const win = articleOf("win", "en", "Arsenal beat Benfica 3-0 in a friendly");
+
+describe("the story index", () => {
+  it("joins one story across publishers and languages", () => {
+    const index = createStoryIndex();
+    expect([bid, offer, oferta, offre].map(index.assign)).toEqual(["bid", "bid", "bid", "bid"]);
+  });
+
+  it("keeps stories about one club apart", () => {
+    const index = createStoryIndex();
+    expect([bid, stadium, win, offer].map(index.assign)).toEqual(["bid", "stadium", "win", "bid"]);
+    expect(index.takeMerges()).toEqual([]);
+  });
+
+  it("opens a new story once the old one has gone quiet", () => {
+    const index = createStoryIndex();
+    index.assign(bid);
+    expect(index.assign({ ...offer, publishedAt: NOON + STORY_WINDOW + 1 })).toBe("offer");
+  });
+
+  it("holds an article once when it is tagged again", () => {
+    const index = createStoryIndex();
+    expect([bid, offer, offer].map(index.assign)).toEqual(["bid", "bid", "bid"]);
+  });
+
+  it("carries on from stored stories after a restart", () => {
+    const index = createStoryIndex();
+    index.restore(bid, "stored");
+    expect(index.assign(offer)).toBe("stored");
+  });
+
+  it("reports, once, two stories that prove to be one", () => {
+    const index = createStoryIndex();
+    index.restore(bid, "larger");
+    index.restore(offer, "larger");
+    index.restore(oferta, "smaller");
+    expect(index.assign(offre)).toBe("larger");
+    expect(index.takeMerges()).toEqual([{ from: "smaller", into: "larger" }]);
+    expect(index.takeMerges()).toEqual([]);
+  });
+
+  it("forgets old articles", () => {
+    const index = createStoryIndex();
+    index.assign(bid);
+    index.forgetBefore(NOON + 1);
+    expect(index.assign(offer)).toBe("offer");
+  });
+});

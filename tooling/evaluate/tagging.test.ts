@@ -1,0 +1,40 @@
+import { readdirSync } from "node:fs";
+import { createTagger } from "@football/server/tagging/tagger";
+import { expect, it } from "vitest";
+import { withSharedData } from "@football/server/test/availability";
+import { readArticles, readCatalog, readLabels, textOf } from "../tagging/material";
+import { labelsOf, scoreTags } from "../tagging/scores";
+import { cluster, readStories, scoreStories, storyArticles } from "../tagging/stories";
+
+// Floors a little under the figures in docs/tagging.md, to catch a lexicon or weights gone wrong.
+withSharedData("accuracy on the held-out labels", (path) => {
+  function material(ids: ReadonlyMap<string, unknown>) {
+    const rows = readdirSync(path("news", "articles"))
+      .filter((file) => file.endsWith(".jsonl"))
+      .flatMap((file) => readArticles(path("news", "articles", file)))
+      .filter(({ id }) => ids.has(id));
+    return { rows, tagger: createTagger(readCatalog(path("news", "labelled", "catalog.json"))) };
+  }
+
+  it("holds for teams, players and transfers", () => {
+    const labels = readLabels(new URL("../labels/tagging-test.tsv", import.meta.url));
+    const { rows, tagger } = material(labels);
+    const { all } = scoreTags(
+      rows.map((row) => ({
+        expected: { ...row, ...labels.get(row.id) },
+        found: labelsOf(tagger.tag(textOf(row))),
+      })),
+    );
+    expect(all?.teams?.f1).toBeGreaterThan(0.95);
+    expect(all?.players?.f1).toBeGreaterThan(0.95);
+    expect(all?.transfer?.f1).toBeGreaterThan(0.86);
+  });
+
+  it("holds for a day's stories", () => {
+    const expected = readStories(new URL("../labels/stories-test.tsv", import.meta.url));
+    const { rows, tagger } = material(expected);
+    const { precision, recall } = scoreStories(expected, cluster(storyArticles(rows, tagger)));
+    expect(precision).toBeGreaterThan(0.88);
+    expect(recall).toBeGreaterThan(0.75);
+  });
+});
