@@ -95,7 +95,7 @@ it("uses every key", () => {
     sources.flatMap((source) => [...source.matchAll(pattern)].map(([, text = ""]) => text));
   const written = new Set(found(/"([\w:.-]+)"/g));
   // `stage.${name}` stands for all keys of that shape.
-  const built = found(/`((?:[\w:.-]|\${[^}]*})+)`/g)
+  const built = found(/`(?=((?:[\w:.-]|\${[^}`]*})+)`)/g)
     .filter((template) => /^[a-z]\w*[:.]|}\.[a-z]/i.test(template))
     .map((template) => template.replace(/\${[^}]*}|\./g, (part) => (part === "." ? "\\." : ".+")))
     .map((pattern) => new RegExp(`^${pattern}$`));
