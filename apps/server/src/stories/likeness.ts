@@ -136,3 +136,26 @@ export function likenessOf(profile: Profile, story: Story, rarity: Rarity): Like
     Object.assign(measures, channelMeasures(channel, profile, story, rarity));
   return Object.assign(measures, combinedMeasures(measures, profile, story));
 }
+
+/** The share of a story's articles that name a team when it is one side of the story's match. */
+const SIDE_SHARE = 0.8;
+/** Until then, quotes after a match often look ahead to the next opponent. */
+const AFTERMATH = DAY / 2;
+
+/**
+ * A club's next match has the same players and wording as its last, and would chain the season
+ * into one story. It shows by a new opponent in place of the old, away from the story's peak.
+ */
+export function isAnotherMatch({ article }: Profile, { members, terms }: Story): boolean {
+  if (article.category !== "news" || article.teamIds.length < 2) return false;
+  const sides = [...terms.team].filter(([, sum]) => sum >= SIDE_SHARE * members.size);
+  const hasNewOpponent =
+    sides.length === 2 &&
+    sides.some(([id]) => !article.teamIds.includes(id)) &&
+    article.teamIds.slice(0, 2).some((id) => !terms.team.has(id));
+  if (!hasNewOpponent) return false;
+  const near = [...members].filter(
+    (member) => Math.abs(member.article.publishedAt - article.publishedAt) < AFTERMATH,
+  );
+  return near.length < members.size / 2;
+}

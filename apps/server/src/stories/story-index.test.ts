@@ -22,13 +22,33 @@ const win = articleOf("win", "en", "Arsenal beat Benfica 3-0 in a friendly");
 describe("the story index", () => {
   it("joins one story across publishers and languages", () => {
     const index = createStoryIndex();
-    expect([bid, offer, oferta, offre].map(index.assign)).toEqual(["bid", "bid", "bid", "bid"]);
+    expect([bid, offer, oferta, offre].map((article) => index.assign(article))).toEqual([
+      "bid",
+      "bid",
+      "bid",
+      "bid",
+    ]);
   });
 
   it("keeps stories about one club apart", () => {
     const index = createStoryIndex();
-    expect([bid, stadium, win, offer].map(index.assign)).toEqual(["bid", "stadium", "win", "bid"]);
+    expect([bid, stadium, win, offer].map((article) => index.assign(article))).toEqual([
+      "bid",
+      "stadium",
+      "win",
+      "bid",
+    ]);
     expect(index.takeMerges()).toEqual([]);
+  });
+
+  it("keeps a club's next match apart from its last", () => {
+    const stock = "Odegaard starts, confirmed lineups, kick-off time and TV channel";
+    const index = createStoryIndex();
+    for (const id of ["last", "copy", "another copy"]) {
+      index.assign(articleOf(id, "en", `Arsenal v Benfica: ${stock}`));
+    }
+    const next = articleOf("next", "en", `Arsenal v Inter: ${stock}`);
+    expect(index.assign({ ...next, publishedAt: NOON + STORY_WINDOW / 2 })).toBe("next");
   });
 
   it("opens a new story once the old one has gone quiet", () => {
@@ -39,7 +59,11 @@ describe("the story index", () => {
 
   it("holds an article once when it is tagged again", () => {
     const index = createStoryIndex();
-    expect([bid, offer, offer].map(index.assign)).toEqual(["bid", "bid", "bid"]);
+    expect([bid, offer, offer].map((article) => index.assign(article))).toEqual([
+      "bid",
+      "bid",
+      "bid",
+    ]);
   });
 
   it("carries on from stored stories after a restart", () => {

@@ -1,5 +1,5 @@
 import { BIAS, sigmoid, type Weights } from "../tagging/linear-model";
-import { likenessOf } from "./likeness";
+import { isAnotherMatch, likenessOf } from "./likeness";
 import committedWeights from "./likeness.weights.json" with { type: "json" };
 import { profileOf, type Profile, type StoryArticle } from "./profile";
 import type { Story } from "./story";
@@ -35,6 +35,7 @@ export function createStoryIndex(weights: Weights = committedWeights): StoryInde
   const merges: StoryMerge[] = [];
 
   function chanceOf(profile: Profile, story: Story): number {
+    if (isAnotherMatch(profile, story)) return 0;
     const measures = Object.entries(likenessOf(profile, story, shelf.rarity));
     return sigmoid(
       measures.reduce(

@@ -37,9 +37,11 @@ interface ModelRequest {
 /** A stand-in for a model server. It proves how replies are handled, not that a real one agrees. */
 async function stepWithModel(reply: string, { status = 200, path = "" } = {}) {
   const requests: ModelRequest[] = [];
-  const server = createServer(async (request, response) => {
-    requests.push({ path: request.url, ...JSON.parse(await readBody(request)) });
-    response.writeHead(status, { connection: "close" }).end(reply);
+  const server = createServer((request, response) => {
+    void readBody(request).then((body) => {
+      requests.push({ path: request.url, ...JSON.parse(body) });
+      return response.writeHead(status, { connection: "close" }).end(reply);
+    });
   }).listen(0, "127.0.0.1");
   await once(server, "listening");
   onTestFinished(() => void server.close());
