@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { Icon } from "./icon";
 import { Pressable } from "./pressable";
 import { Sheet } from "./sheet";
+import { spokenAs } from "./spoken";
 import { Column } from "./stack";
 import { Text } from "./text";
 
@@ -48,7 +49,7 @@ export function Select({ label, closeLabel, options, value, onChange }: SelectPr
     <>
       <Pressable
         {...line}
-        aria-label={chosen ? `${label}: ${chosen.label}` : label}
+        {...spokenAs(chosen ? `${label}: ${chosen.label}` : label)}
         aria-expanded={open}
         borderWidth={1}
         borderColor="$outline"

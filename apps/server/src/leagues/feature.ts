@@ -44,10 +44,9 @@ function serveReads(router: Router, context: Context, leagues: LeagueReader): vo
     items: await readTable(params.id, query, session.userId),
   }));
 
-  router.route("GET /leagues/:id/picks", async ({ params, session: { userId } }) => {
-    const league = await leagues.own(params.id, userId);
-    return { items: await readLeaguePicks(league, userId) };
-  });
+  router.route("GET /leagues/:id/picks", async ({ params, session }) => ({
+    items: await readLeaguePicks(params.id, session.userId),
+  }));
 
   router.route("GET /predictions/:matchId/friends", async ({ params, session }) => ({
     items: await readFriendsPicks(params.matchId, session.userId),

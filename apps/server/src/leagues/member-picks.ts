@@ -1,4 +1,4 @@
-import type { League, LeagueMatch } from "@football/domain/api/leagues";
+import type { LeagueMatch } from "@football/domain/api/leagues";
 import type { Match } from "@football/domain/api/matches";
 import type { MemberPick } from "@football/domain/api/predictions";
 import { pointsFor, scoreOfPick } from "@football/domain/points";
@@ -6,7 +6,7 @@ import { DAY } from "@football/domain/time";
 import { type Compilable, sql } from "kysely";
 import type { DataContext } from "../context";
 import { prepared } from "../database/prepared";
-import { groupBy } from "../database/rows";
+import { byKey, groupBy } from "../database/rows";
 import type { Database } from "../database/schema";
 import { notFound } from "../http/api-error";
 import { isCountedRevision } from "../predictions/counted-revision";
@@ -78,7 +78,7 @@ interface LeagueScope {
 function selectLeaguePicks(
   db: Database,
   { leagueId, competitionId, from, to }: LeagueScope,
-): Compilable<NamedPick & { matchId: string }> {
+): Compilable<Omit<NamedPick, "displayName"> & { matchId: string }> {
   const memberIds = db
     .selectFrom("leagueMembers")
     .select("userId")
@@ -116,8 +116,7 @@ function selectLeaguePicks(
     .selectFrom(shown.as("shown"))
     .crossJoin("leagueMembers")
     .crossJoin("picks")
-    .innerJoin("users", "users.id", "leagueMembers.userId")
-    .select(["matchId", "picks.userId", "displayName", "homeGoals", "awayGoals"])
+    .select(["matchId", "picks.userId", "homeGoals", "awayGoals"])
     .where("leagueId", "=", leagueId)
     .whereRef("picks.matchId", "=", "shown.id")
     .whereRef("picks.userId", "=", "leagueMembers.userId")
@@ -132,19 +131,35 @@ function byRelevance({ match: one }: LeagueMatch, { match: other }: LeagueMatch)
 
 export function createLeaguePicksReader(
   context: DataContext,
-): (league: League, userId: string) => Promise<LeagueMatch[]> {
+): (leagueId: string, viewerId: string) => Promise<LeagueMatch[]> {
   const { db, now } = context;
   const lookUpMatches = createMatchLookup(context);
   const leaguePicks = prepared(db, (scope: LeagueScope) => selectLeaguePicks(db, scope));
-  return async ({ id, competitionId }, userId) => {
-    const scope = { leagueId: id, competitionId, from: now() - LOOK_BACK, to: now() + LOOK_AHEAD };
-    const byMatch = groupBy(await leaguePicks(scope), "matchId");
+  const membersOf = prepared(db, ({ leagueId }: { leagueId: string }) =>
+    db
+      .selectFrom("leagueMembers")
+      .innerJoin("leagues", "leagues.id", "leagueMembers.leagueId")
+      .innerJoin("users", "users.id", "leagueMembers.userId")
+      .select(["userId", "displayName", "competitionId"])
+      .where("leagueId", "=", leagueId),
+  );
+
+  return async (leagueId, viewerId) => {
+    const members = byKey(await membersOf({ leagueId }), "userId");
+    const viewer = members.get(viewerId);
+    if (!viewer) throw notFound("league");
+    const { competitionId } = viewer;
+    const scope = { leagueId, competitionId, from: now() - LOOK_BACK, to: now() + LOOK_AHEAD };
+    const named = (await leaguePicks(scope)).map((pick) =>
+      Object.assign(pick, { displayName: members.get(pick.userId)?.displayName ?? "" }),
+    );
+    const byMatch = groupBy(named, "matchId");
     const matchOf = await lookUpMatches([...byMatch.keys()]);
     return [...byMatch]
       .flatMap(([matchId, picks]) => {
         const match = matchOf(matchId);
         return match
-          ? { match, picks: visibleTo(userId, match, picks), pickCount: picks.length }
+          ? { match, picks: visibleTo(viewerId, match, picks), pickCount: picks.length }
           : [];
       })
       .sort(byRelevance);

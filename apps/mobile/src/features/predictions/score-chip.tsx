@@ -1,5 +1,6 @@
 import type { Score } from "@football/domain/api/matches";
 import { Pressable } from "@football/ui/pressable";
+import { spokenAs } from "@football/ui/spoken";
 import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
@@ -21,7 +22,10 @@ export function ScoreChip({ score, note, current, onPick }: ScoreChipProps): Rea
   const chosen = isSamePick(pick, current);
   const label = t("stepper.set", { score: scoreText(score) });
   return (
-    <Pressable aria-label={note ? `${label}, ${note}` : label} onPress={() => onPick(pick)}>
+    <Pressable
+      {...(note ? spokenAs(`${label}, ${note}`) : { "aria-label": label })}
+      onPress={() => onPick(pick)}
+    >
       <Row
         gap="$xs"
         minHeight={30}

@@ -9,9 +9,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/use-format";
 import { useSignedIn } from "../../accounts/use-profile";
+import { OutcomeShares } from "../../matches/outcome-shares";
 import { MemberPicks } from "../member-picks";
 import { scoreText } from "../score-text";
-import { OutcomeShares } from "./outcome-shares";
 
 export function CrowdCard({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation("predictions");

@@ -8,10 +8,10 @@ import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/use-format";
+import { OutcomeShares } from "../../matches/outcome-shares";
 import { ScoreChip } from "../score-chip";
 import { scoreText } from "../score-text";
 import { usePickDraft } from "../use-pick-draft";
-import { OutcomeShares } from "./outcome-shares";
 
 const SCORES_SHOWN = 3;
 

@@ -1,5 +1,6 @@
 import type { Match, Probabilities, Score } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
+import { wholePercents } from "@football/domain/whole-percents";
 import { TeamBadge } from "@football/ui/avatar";
 import { Card } from "@football/ui/card";
 import { Icon } from "@football/ui/icon";
@@ -63,9 +64,10 @@ export function RoundCard({
   const format = useFormat();
   const names = useNames();
   const { shown, unsaved, change } = usePickDraft(match.id, saved, true);
+  const chances = match.probabilities && wholePercents(match.probabilities);
   const sides = [
-    { team: match.homeTeam, goals: "homeGoals", chance: match.probabilities?.home },
-    { team: match.awayTeam, goals: "awayGoals", chance: match.probabilities?.away },
+    { team: match.homeTeam, goals: "homeGoals", chance: chances?.home },
+    { team: match.awayTeam, goals: "awayGoals", chance: chances?.away },
   ] as const;
   const openMatch = (): void => router.push(predictPath(match.id));
   return (
