@@ -26,10 +26,13 @@ export function sellerOf(catalog: Catalog, { player, from, to, record }: Saga): 
   return team && !team.national && !isSameClub(team, to) ? team : null;
 }
 
-/** An unfinished move from nowhere to the player's own club is a misread renewal or match report. */
+/**
+ * Nobody courts a player whom they already have, so such a rumor is a misreading. Only a deal at
+ * its very end can be one that the catalogue has caught up with.
+ */
 export function isPlausible({ players }: Catalog, { player, from, to, stage }: Saga): boolean {
   const ownClub = player.id === null ? null : players.get(player.id)?.teamId;
-  return from !== null || stage === "official" || !ownClub || ownClub !== to.id;
+  return !ownClub || ownClub !== to.id || stage === "official" || (stage === "agreed" && from !== null);
 }
 
 function partiesOf(catalog: Catalog, saga: Saga): Pick<Rumor, "player" | "from" | "to"> {

@@ -21,10 +21,11 @@ function pathsToPlayer(scene: Scene, index: number): string[] {
 }
 
 /** The catalogue's club for the player is the seller, until the catalogue has caught up with a move. */
-function squadFeatures({ tokens, player }: Scene, club: Party): string[] {
+function squadFeatures({ tokens, player, language }: Scene, club: Party): string[] {
   if (!player?.teamId || !tokens.some(({ party }) => party?.id === player.teamId)) return [];
   const relation = club.id === player.teamId ? "own club" : "not own club";
-  return [relation, `${relation}, ${toneOf(tokens)}`];
+  const toned = `${relation}, ${toneOf(tokens)}`;
+  return [relation, toned, `${relation}, ${language}`, `${toned}, ${language}`];
 }
 
 /** Where one club heads the article or stands alone in it, the article's verbs are about that club. */

@@ -70,7 +70,7 @@ export const spanish: Wording = {
       /(fichar|firmar|fichaje) (por|con)/,
       /(llegada|regreso|traspaso|cesión|salida|venta|marcha|irse|pase) al?|jugar en|destino/,
     ],
-    toLeave: [/sali(r|da|das)|venta|vender\S*|traspasar|dejar|marcharse|rescisión/],
+    toLeave: [/sali(r|da|das)|venta|vend(er\S*|a)|traspasar|dejar|marcharse|rescisión/],
     move: [/fichajes?|traspaso|operación|pase|mercado/],
     asks: [/pide|precio|exige|tasa\S*|cuesta/],
     loan: [/cesión|cedid[oa]|(a )?préstamo/],
