@@ -10,7 +10,7 @@ export interface Scene {
 }
 
 const bystanders = new Set<Cue>(["position", "staff", "source", "maybe", "not", "former"]);
-const doneCues = new Set<Cue>(["signs", "joins", "sells", "announces", "official", "newcomer"]);
+export const doneCues = new Set<Cue>(["signs", "joins", "sells", "announces", "official", "newcomer"]);
 const linkWords = new Set(
   [
     "to for with at of by and in 's",

@@ -2,7 +2,7 @@ import type { Fee, MoveKind } from "@football/domain/api/rumors";
 import type { RumorStage } from "@football/domain/rumor-stages";
 import type { ArticleText, Tags } from "../../tagging/types";
 import type { Move, Named } from "../move";
-import type { Scene } from "./context";
+import { doneCues, type Scene } from "./context";
 import { type Direction, directionOptions } from "./direction";
 import { likeliest, weigh, type Weights } from "./model";
 import learnedWeights from "./moves.weights.json" with { type: "json" };
@@ -11,16 +11,9 @@ import { type Party, tokenize } from "./tokens";
 import type { Cue } from "./wording/wording";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
-export const floors = {
-  risk: 0.22,
-  player: 0.25,
-  to: 0.3,
-  from: 0.75,
-  stage: 0.12,
-  fee: 0.3,
-  official: 0.6,
-  agreed: 0.45,
-};
+const floors = { player: 0.25, to: 0.3, from: 0.75, stage: 0.12, agreed: 0.45, official: 0.67, fee: 0.3 };
+/** A club more likely than this to be on the other side of the deal is left out. */
+const MAX_REVERSAL_RISK = 0.22;
 
 // Loan verbs count as selling or joining, so their stems tell a loan and not their cues.
 const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|prêt/;
@@ -38,7 +31,7 @@ function readDirection(scene: Scene, weights: Weights): Direction {
       (sum, { answer, probability }) => sum + (answer[opposite] === club ? probability : 0),
       0,
     );
-    return risk <= floors.risk ? club : null;
+    return risk <= MAX_REVERSAL_RISK ? club : null;
   };
   return { from: likeliestAs("from", "to"), to: likeliestAs("to", "from") };
 }
@@ -46,7 +39,7 @@ function readDirection(scene: Scene, weights: Weights): Direction {
 /** A rumor never goes back, so its last two stages need a word that says so, and more belief. */
 function readStage(scene: Scene, weights: Weights): RumorStage | null {
   const says = (cues: Cue[]): boolean => scene.tokens.some(({ cue }) => cue && cues.includes(cue));
-  const done = says(["signs", "joins", "sells", "leaves", "announces", "official", "newcomer"]);
+  const done = says([...doneCues, "leaves"]);
   const beliefs = weigh(stageOptions(scene), weights);
   const official = beliefs.find(({ answer }) => answer === "official")?.probability ?? 0;
   return likeliest(
