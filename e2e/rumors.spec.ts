@@ -48,7 +48,7 @@ test("reports in three languages become one rumor, which the provider confirms",
   await reloadLater();
   await expect(page.getByText(/The transfer records show this move/)).toBeVisible();
   await expect(page.getByRole("button", { name: /^Following .*Valadim/ })).toBeVisible();
-  await page.getByRole("button", { name: /Juventus: Went elsewhere/ }).click();
+  await page.getByRole("button", { name: /Juventus\s*Went elsewhere/ }).click();
   await expect(page.getByText(/show a move to Arsenal instead/)).toBeVisible();
 });
 
@@ -76,6 +76,7 @@ test("a rumor ends in a denial, read in French", async ({ page, server, open }) 
   ]);
 
   await page.getByRole("button", { name: /Provenance\s*FC Porto/ }).click();
+  await page.getByRole("tab", { name: "Transferts" }).click();
   await expect(page.getByRole("heading", { name: "Départs" })).toBeVisible();
   await expect(page.getByTestId(/^rumor-row-/)).toHaveCount(2);
 });

@@ -32,7 +32,9 @@ export function sellerOf(catalog: Catalog, { player, from, to, record }: Saga): 
  */
 export function isPlausible({ players }: Catalog, { player, from, to, stage }: Saga): boolean {
   const ownClub = player.id === null ? null : players.get(player.id)?.teamId;
-  return !ownClub || ownClub !== to.id || stage === "official" || (stage === "agreed" && from !== null);
+  return (
+    !ownClub || ownClub !== to.id || stage === "official" || (stage === "agreed" && from !== null)
+  );
 }
 
 function partiesOf(catalog: Catalog, saga: Saga): Pick<Rumor, "player" | "from" | "to"> {

@@ -136,6 +136,11 @@ describe("the provider's records", () => {
     ]);
   });
 
+  it("turn round a report that mirrors them", () => {
+    const mirrored = report("agreed", 0, { from: arsenal, to: porto });
+    expect(only([report("bid", 0), mirrored], [record(1)]).reports).toHaveLength(2);
+  });
+
   it("do neither from an earlier season", () => {
     const saga = only([report("talks", 0)], [record(-365), record(-180, chelsea)]);
     expect(saga).toMatchObject({ stage: "talks", record: null });

@@ -6,6 +6,7 @@ import { feeRange } from "./fees";
 import { groupBy } from "./group-by";
 import type { Named, Report, TransferRecord } from "./move";
 import { clubKey, isSameClub, isShortFor, nameWords, subjectOf } from "./names";
+import { mendReversals } from "./reversals";
 import { type Progress, progressOf } from "./stage";
 
 /** After this much silence, the same player and club make a new rumor. */
@@ -120,21 +121,6 @@ function sagaOf(id: string, player: Named, reports: Run, records: readonly Trans
   };
 }
 
-/**
- * Drops each report whose buyer is, by more reports of that window, the club that he would leave.
- * One misread headline then makes no rumor of a move to the player's own club.
- */
-function withoutReversals(reports: readonly Report[]): Report[] {
-  const buyers = groupBy(reports, ({ to }) => clubKey(to));
-  const sellers = groupBy(reports, ({ from }) => (from ? clubKey(from) : ""));
-  return reports.filter(({ to, publishedAt }) => {
-    const countNear = (others: Report[] = []): number =>
-      others.filter((other) => Math.abs(other.publishedAt - publishedAt) <= STALE_AFTER).length;
-    const asSeller = sellers.get(clubKey(to));
-    return !asSeller || countNear(asSeller) <= countNear(buyers.get(clubKey(to))) + 1;
-  });
-}
-
 function idOf(...parts: (string | number)[]): string {
   return createHash("sha256").update(parts.join("\n")).digest("hex").slice(0, 16);
 }
@@ -147,7 +133,9 @@ export function sagasOf(reports: readonly Report[], records: readonly TransferRe
   const datedRecords = records.toSorted(
     (one, other) => one.date - other.date || one.to.name.localeCompare(other.to.name, "en"),
   );
-  const byClub = groupBy(withoutReversals(reports).sort(compareReports), ({ to }) => clubKey(to));
+  const byClub = groupBy(mendReversals(reports, records).sort(compareReports), ({ to }) =>
+    clubKey(to),
+  );
   return [...byClub].flatMap(([club, clubReports]) => {
     const names = fullNames(clubReports);
     const nameOf = ({ player }: Report): string => names.get(player.name) ?? player.name;

@@ -1,6 +1,7 @@
 import type { ArticleMove } from "@football/domain/api/rumors";
 import { Icon } from "@football/ui/icon";
 import { Pressable } from "@football/ui/pressable";
+import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -17,7 +18,7 @@ export function MoveStrip({ move }: { move: ArticleMove }): ReactNode {
   return (
     <Pressable
       testID="move-strip"
-      aria-label={joinFacts(words.sentence(move), terms)}
+      {...spokenAs(joinFacts(words.sentence(move), terms))}
       flexDirection="row"
       alignItems="center"
       gap="$xs"

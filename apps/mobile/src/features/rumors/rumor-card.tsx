@@ -2,6 +2,7 @@ import type { Rumor } from "@football/domain/api/rumors";
 import { Avatar } from "@football/ui/avatar";
 import { PressableCard } from "@football/ui/card";
 import { Skeleton } from "@football/ui/skeleton";
+import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
@@ -25,7 +26,7 @@ export function RumorCard({ rumor }: { rumor: Rumor }): ReactNode {
   return (
     <PressableCard
       testID={`rumor-card-${rumor.id}`}
-      aria-label={joinFacts(words.sentence(rumor), terms, coverage)}
+      {...spokenAs(joinFacts(words.sentence(rumor), terms, coverage))}
       gap="$md"
       padding="$md"
       onPress={() => openRumor(rumor.id)}

@@ -3,6 +3,7 @@ import { Avatar, TeamBadge } from "@football/ui/avatar";
 import { Button } from "@football/ui/button";
 import { Card } from "@football/ui/card";
 import { Pressable } from "@football/ui/pressable";
+import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { type ReactNode, useState } from "react";
@@ -40,7 +41,7 @@ function RumorRow({
   return (
     <Pressable
       testID={`rumor-row-${rumor.id}`}
-      aria-label={joinFacts(words.sentence(rumor), terms)}
+      {...spokenAs(joinFacts(words.sentence(rumor), terms))}
       flexDirection="row"
       alignItems="center"
       gap="$md"

@@ -10,7 +10,14 @@ export interface Scene {
 }
 
 const bystanders = new Set<Cue>(["position", "staff", "source", "maybe", "not", "former"]);
-export const doneCues = new Set<Cue>(["signs", "joins", "sells", "announces", "official", "newcomer"]);
+export const doneCues = new Set<Cue>([
+  "signs",
+  "joins",
+  "sells",
+  "announces",
+  "official",
+  "newcomer",
+]);
 const linkWords = new Set(
   [
     "to for with at of by and in 's",

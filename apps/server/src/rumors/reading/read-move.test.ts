@@ -28,6 +28,7 @@ function read(language: Language, written: string) {
 
 it.each<[Language, string, string]>([
   ["en", "Arsenal keen to sign Porto's Portugal winger Tiago Valadim", "interest"],
+  ["en", "Porto receive €86m bid from Arsenal for Tiago Valadim", "bid"],
   ["en", "Porto reject Arsenal bid for Tiago Valadim", "bid"],
   ["en", "Tiago Valadim joins Arsenal from Porto as Nuno Quaresmo eyes Juventus", "official"],
   ["en", "Arsenal deny they will sign Tiago Valadim from Porto", "denied"],
@@ -81,6 +82,7 @@ it("keeps the names of those outside the catalogue", () => {
 it.each<[Language, string]>([
   ["en", "Tiago Valadim signs new five-year contract at Porto"],
   ["es", "Tiago Valadim renueva con el Porto hasta 2031"],
+  ["fr", "Arsenal bat Porto | Un but signé Tiago Valadim a lancé Arsenal vers un succès 2-1."],
   ["en", "Arsenal appoint Rui Almeirim as head coach"],
   ["en", "Transfer news live: all the latest deals and rumours"],
   ["fr", "Mercato : Tiago Valadim veut quitter Porto"],

@@ -11,7 +11,15 @@ import { type Party, tokenize } from "./tokens";
 import type { Cue } from "./wording/wording";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
-const floors = { player: 0.25, to: 0.3, from: 0.75, stage: 0.12, agreed: 0.45, official: 0.67, fee: 0.3 };
+const floors = {
+  player: 0.25,
+  to: 0.3,
+  from: 0.75,
+  stage: 0.12,
+  agreed: 0.45,
+  official: 0.67,
+  fee: 0.3,
+};
 /** A club more likely than this to be on the other side of the deal is left out. */
 const MAX_REVERSAL_RISK = 0.22;
 
@@ -65,6 +73,15 @@ function readKind({ tokens }: Scene, fee: Fee | "free" | null): MoveKind | null 
   return fee && "permanent";
 }
 
+/** Goals are "signed" and "offered" too, so beside a scoreline only the market's own words count. */
+function isMatchReport({ tokens }: Scene): boolean {
+  const marketCues: Cue[] = ["move", "toSign", "toJoin", "loan", "official", "agreed", "talks"];
+  return (
+    tokens.some(({ word }) => /^\d-\d$/.test(word)) &&
+    !tokens.some(({ cue, fee }) => fee ?? (cue && marketCues.includes(cue)))
+  );
+}
+
 function named(party: Party | null): Named | null {
   return party && { id: party.id, name: party.name };
 }
@@ -73,6 +90,7 @@ function named(party: Party | null): Named | null {
 export function readMove(article: ArticleText, tags: Tags, weights = shippedWeights): Move | null {
   if (tags.category !== "transfer" || !tags.football || tags.women) return null;
   const scene: Scene = { tokens: tokenize(article, tags), language: article.language };
+  if (isMatchReport(scene)) return null;
   const player = likeliest(weigh(playerOptions(scene), weights), floors.player);
   const { from, to } = readDirection({ ...scene, player }, weights);
   if (!player && !from && !to) return null;

@@ -71,7 +71,7 @@ export const french: Wording = {
     toJoin: [
       /rejoindre|(signera|viendra|ira) (pas )?(à|au)|rejoindra pas/,
       /(signer|s' engager|rebondir|transfert|départ|retour|arrivée|en prêt) (à|au|avec|vers|chez|en faveur d[eu])(?! mercato)/,
-      /pren\S* direction d[eu']|(annoncé|engager|rebondir)( avec insistance)? du côté d[eu']|vers(?! sortie)|destination/,
+      /pren\S* direction d[eu']|(annoncé|engager|rebondir)( avec insistance)? du côté d[eu']|vers(?= <)|destination/,
     ],
     toLeave: [
       /(sur )?départs?|loin d[eu']|quitter(a|ait)?|partir(a|ait)?|prêter|bouger\S*|vendre|vente|sortie|partant|se séparer|brad\S*|céder|avenir/,
