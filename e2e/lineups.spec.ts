@@ -23,7 +23,7 @@ test("one match from probable to finished", async ({ page, server, open }) => {
   match.absent("home", home.shirt(11));
   await importAll(server);
 
-  const named = (shirt: number) => ({ name: new RegExp(`Number ${shirt},`) });
+  const named = (shirt: number) => ({ description: new RegExp(`Number ${shirt},`) });
   const arsenal = page.getByRole("list", { name: "Lineup: Arsenal" });
   const player = (shirt: number) => arsenal.getByRole("button", named(shirt));
   // The clock jumps past the screen's polling interval, so it updates as it would for a fan.
@@ -48,7 +48,7 @@ test("one match from probable to finished", async ({ page, server, open }) => {
       substitutes: home.players.slice(11, 16),
     });
     await update();
-    await expect(player(17)).toHaveAccessibleName(/New to the XI/);
+    await expect(player(17)).toHaveAccessibleDescription(/New to the XI/);
     await expect(page.getByText("Still waiting for one team: Chelsea.")).toBeVisible();
     await expect(page.getByText("Probable XI", { exact: true })).toHaveCount(1);
   });
@@ -71,7 +71,7 @@ test("one match from probable to finished", async ({ page, server, open }) => {
     match.goal("home", { minute: 12, player: home.shirt(9), assist: home.shirt(8) });
     match.substitute("home", { off: home.shirt(9), on: home.shirt(14), minute: 60 });
     await update();
-    await expect(player(9)).toHaveAccessibleName(/Off at 60'.*1 goal/);
+    await expect(player(9)).toHaveAccessibleDescription(/Off at 60'.*1 goal/);
     await expect(page.getByText(`On at 60' for ${home.shirt(9).name}`)).toBeVisible();
     await page.getByRole("tab", { name: "On the pitch" }).click();
     await expect(player(14)).toBeVisible();
@@ -112,7 +112,7 @@ function spills(players: Locator) {
               part.bottom - box.bottom,
             ) > 0.5,
         );
-      return outside ? cell.ariaLabel : [];
+      return outside ? cell.textContent : [];
     }),
   );
 }

@@ -4,16 +4,17 @@ import { readLastLineup } from "./last-lineup";
 import { readTeamNews } from "./team-news";
 
 // Live scores change neither reply, so neither waits on the much busier "matches" topic.
-const rule = { topics: ["lineups", "results", "catalog"] } as const;
+const past = { topics: ["results", "catalog"] } as const;
+const coming = { topics: [...past.topics, "lineups"] } as const;
 
 export function lineupsFeature(context: Context): Feature {
   const guess = createGuesser(context);
   return {
     routes({ cached }) {
-      cached("GET /matches/:id/team-news", rule, ({ params }) =>
+      cached("GET /matches/:id/team-news", coming, ({ params }) =>
         readTeamNews(context.db, guess, params.id),
       );
-      cached("GET /teams/:id/last-lineup", rule, async ({ params }) => ({
+      cached("GET /teams/:id/last-lineup", past, async ({ params }) => ({
         last: await readLastLineup(context.db, params.id),
       }));
     },

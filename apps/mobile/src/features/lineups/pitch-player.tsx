@@ -2,6 +2,7 @@ import { type Box, MARKS_HEIGHT } from "@football/domain/pitch-geometry";
 import { fitName } from "@football/domain/pitch-names";
 import type { DrawnShirt } from "@football/domain/shirt-colours";
 import { Pressable } from "@football/ui/pressable";
+import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
@@ -25,6 +26,7 @@ interface MarkPlaceProps {
 function MarkPlace({ side, top, room, children }: MarkPlaceProps): ReactNode {
   return (
     <Row
+      aria-hidden
       position="absolute"
       top={top}
       {...(side === "left" ? { left: 0, justifyContent: "flex-end" } : { right: 0 })}
@@ -57,7 +59,7 @@ export function PitchPlayer(props: PitchPlayerProps): ReactNode {
   return (
     <Column role="listitem" position="absolute" left={cell.x} top={cell.y}>
       <Pressable
-        aria-label={words.spoken(player)}
+        {...spokenAs(words.spoken(player))}
         width={cell.width}
         height={cell.height}
         alignItems="center"

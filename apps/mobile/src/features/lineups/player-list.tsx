@@ -1,4 +1,5 @@
 import { Pressable } from "@football/ui/pressable";
+import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { useColors } from "@football/ui/theme-provider";
@@ -36,7 +37,7 @@ export function PlayerList({ label, players, side, compact, onOpen }: PlayerList
         return (
           <Column key={keyOf(player)} role="listitem" width={paired ? "50%" : "100%"}>
             <Pressable
-              aria-label={words.spoken(player)}
+              {...spokenAs(words.spoken(player))}
               flexGrow={1}
               flexDirection="row"
               alignItems="center"
@@ -62,7 +63,7 @@ export function PlayerList({ label, players, side, compact, onOpen }: PlayerList
                   </Text>
                 ))}
               </Column>
-              <Row gap="$xs">
+              <Row aria-hidden gap="$xs">
                 {player.captain && <CaptainMark />}
                 <ScoringMarks goals={goals} ownGoals={ownGoals} assists={assists} />
                 <CardMark player={player} />
