@@ -24,7 +24,7 @@ export function createMailer(smtpUrl: string, from: string): SendMail {
     dnsTimeout: SMTP_TIMEOUT,
     connectionTimeout: SMTP_TIMEOUT,
     greetingTimeout: SMTP_TIMEOUT,
-    socketTimeout: 2 * SMTP_TIMEOUT,
+    socketTimeout: 1.5 * SMTP_TIMEOUT,
   });
   return async (mail) => {
     await transport.sendMail({ ...mail, from });

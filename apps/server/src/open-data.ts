@@ -15,7 +15,7 @@ export async function openData(
   options: DataOptions = {},
 ): Promise<DataContext> {
   const { now = Date.now, log = createLog(settings.logLevel) } = options;
-  const db = await openDatabase(settings.databaseUrl, log);
+  const db = await openDatabase(settings.databaseUrl);
   try {
     await claimForMode(db, settings.mode);
     const changes = createChanges(db);

@@ -5,6 +5,7 @@ import { SECOND } from "@football/domain/time";
 import { getRequestListener } from "@hono/node-server";
 import { fetch } from "undici";
 import type { Context } from "./context";
+import { allTopics } from "./database/changes";
 import { createJobLock } from "./database/open-database";
 import { createFeatures } from "./features";
 import { type AppOptions, createApp } from "./http/create-app";
@@ -77,11 +78,21 @@ export async function startServer(
 
   const stopping = new AbortController();
   const createJobs = (): Job[] => features.flatMap((feature) => feature.jobs?.() ?? []);
-  const syncChanges = { name: "changes", interval: CHANGE_SYNC_INTERVAL, run: data.changes.sync };
+  const syncChanges = {
+    name: "changes",
+    interval: CHANGE_SYNC_INTERVAL,
+    retryAfter: SECOND,
+    run: data.changes.sync,
+  };
   const background = [repeat(syncChanges, data.log, stopping.signal)];
   if (options.runsJobs !== false) {
     const lock = createJobLock(settings.databaseUrl);
-    background.push(runJobsWhileLocked(createJobs, lock, data.log, stopping.signal));
+    const takeOver = async (): Promise<Job[]> => {
+      // The server that ran them before may have died between a commit and its announcement.
+      await data.changes.announce(...allTopics);
+      return createJobs();
+    };
+    background.push(runJobsWhileLocked(takeOver, lock, data.log, stopping.signal));
   }
 
   async function close(): Promise<void> {

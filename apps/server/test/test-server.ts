@@ -142,8 +142,8 @@ export async function createTestServer(options: TestServerOptions = {}) {
     },
 
     /** Another server on the same database. */
-    async startSibling() {
-      const sibling = await start({ PORT: "0" });
+    async startSibling(overrides?: Environment) {
+      const sibling = await start({ PORT: "0", ...overrides });
       siblings.push(sibling);
       return { url: sibling.url, context: sibling.context, call: createCaller(() => sibling.url) };
     },

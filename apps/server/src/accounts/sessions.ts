@@ -25,7 +25,7 @@ export async function closeSession({ db, changes }: DataContext, session: Sessio
 }
 
 async function loadSession(
-  { db, now }: DataContext,
+  { db, now, log }: DataContext,
   tokenHash: string,
 ): Promise<Session | undefined> {
   const row = await db
@@ -41,7 +41,9 @@ async function loadSession(
       .updateTable("sessions")
       .set({ expiresAt })
       .where("tokenHash", "=", tokenHash)
-      .execute();
+      .execute()
+      // A full disk must not keep the user from reading. The next look-up tries again.
+      .catch((err: unknown) => log.warn({ err }, "could not renew a session"));
   }
   return { userId: row.userId, tokenHash };
 }

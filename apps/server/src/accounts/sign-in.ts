@@ -4,7 +4,7 @@ import { DAY, MINUTE } from "@football/domain/time";
 import type { Context } from "../context";
 import type { Database } from "../database/schema";
 import { ApiError } from "../http/api-error";
-import { type RateLimit, spend } from "../http/rate-limit";
+import { type RateLimit, refund, spend } from "../http/rate-limit";
 import { hashSecret, newCode, newToken } from "./secrets";
 import { openSession } from "./sessions";
 import { writeSignInMail } from "./sign-in-mail";
@@ -24,6 +24,18 @@ type Proof = ParsedInput<"POST /auth/verify">["body"];
 
 function hashCode(email: string, code: string): string {
   return hashSecret(`${email} ${code}`);
+}
+
+/** A mail that never left must not lock its address out, unless someone has guessed at its code. */
+async function withdrawSignIn(context: Context, email: string, tokenHash: string): Promise<void> {
+  const withdrawn = await context.db
+    .deleteFrom("signIns")
+    .where("tokenHash", "=", tokenHash)
+    .returning("codeTries")
+    .executeTakeFirst();
+  if (withdrawn?.codeTries !== 0) return;
+  await refund(context, mailsPerAddress, email);
+  await refund(context, dailyMailsPerAddress, email);
 }
 
 /** Does the same for known and unknown addresses, so the reply tells nobody who has an account. */
@@ -58,6 +70,7 @@ export async function mailSignIn(
     // Only the code: a mail server's message quotes the address.
     const reason = error instanceof Error && "code" in error ? error.code : "unknown";
     context.log.error({ reason }, "could not send a sign-in mail");
+    await withdrawSignIn(context, email, hashSecret(token));
     throw new ApiError(503, "mail_unavailable", "The mail could not be sent. Try again shortly.");
   }
 }

@@ -13,6 +13,8 @@ type Start = (settings: Settings, options: ServerOptions) => Promise<RunningServ
 export async function serve(settings: Settings, start: Start): Promise<void> {
   // A mistyped list stops the start. Once running, a broken one leaves the last good one in use.
   await readSources(settings.news.sourcesFile);
+  // A log that cannot be written, as on a full disk, is no reason to stop serving.
+  process.stdout.on("error", () => {});
   const stopped = new Promise((resolve) => {
     process.on("SIGINT", resolve).on("SIGTERM", resolve);
   });

@@ -26,11 +26,11 @@ async function fill(server: TestServer) {
   return tables;
 }
 
-async function restoreInto(engine: Engine, file: string, { context: { log } }: TestServer) {
+async function restoreInto(engine: Engine, file: string) {
   const target = await createScratchDatabase(engine);
   onTestFinished(target.remove);
-  await restore(file, target.url, log);
-  const db = await openDatabase(target.url, log);
+  await restore(file, target.url);
+  const db = await openDatabase(target.url);
   return dumpTables(db).finally(() => db.destroy());
 }
 
@@ -39,17 +39,17 @@ describeOnEachDatabase("a backup", (start, engine) => {
     const server = await start();
     const tables = await fill(server);
     const file = join(server.folder, "backup's.db");
-    await backUp(server.context.settings.databaseUrl, file, server.context.log);
-    expect(await restoreInto(engine, file, server)).toEqual(tables);
+    await backUp(server.context.settings.databaseUrl, file);
+    expect(await restoreInto(engine, file)).toEqual(tables);
   });
 
   it("overwrites neither a file nor a database in use", async () => {
     const { folder, context } = await start();
     const [url, file] = [context.settings.databaseUrl, join(folder, "backup.db")];
-    await backUp(url, file, context.log);
-    await expect(backUp(url, file, context.log)).rejects.toThrow("exists already");
-    await expect(restore(file, url, context.log)).rejects.toThrow("in use already");
-    await expect(restore(`${file}.typo`, url, context.log)).rejects.toThrow("no database at");
+    await backUp(url, file);
+    await expect(backUp(url, file)).rejects.toThrow("exists already");
+    await expect(restore(file, url)).rejects.toThrow("in use already");
+    await expect(restore(`${file}.typo`, url)).rejects.toThrow("no database at");
   });
 });
 
@@ -60,8 +60,8 @@ describeOnPostgres("moving an embedded database", () => {
     const file = server.context.settings.databaseUrl;
     const runningServer = createJobLock(file);
     await runningServer.hold();
-    await expect(restoreInto("postgres", file, server)).rejects.toThrow("Stop it first");
+    await expect(restoreInto("postgres", file)).rejects.toThrow("Stop it first");
     await runningServer.release();
-    expect(await restoreInto("postgres", file, server)).toEqual(tables);
+    expect(await restoreInto("postgres", file)).toEqual(tables);
   });
 });

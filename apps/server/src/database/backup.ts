@@ -1,7 +1,6 @@
 import { existsSync } from "node:fs";
 import { chmod, rename, rm } from "node:fs/promises";
 import { sql } from "kysely";
-import type { Log } from "../log";
 import { OperatorError } from "../operator-error";
 import { copyDatabase, type OpenDatabase } from "./copy-database";
 import { createJobLock, engineOf, openDatabase } from "./open-database";
@@ -9,10 +8,9 @@ import { readState } from "./state";
 
 async function using<Result>(
   url: string,
-  log: Log,
   work: (database: OpenDatabase) => Promise<Result>,
 ): Promise<Result> {
-  const db = await openDatabase(url, log);
+  const db = await openDatabase(url);
   try {
     return await work({ db, engine: engineOf(url) });
   } finally {
@@ -26,7 +24,7 @@ function requireExisting(url: string): void {
 }
 
 /** Writes a consistent copy to an embedded database file, while servers go on using the original. */
-export async function backUp(url: string, file: string, log: Log): Promise<void> {
+export async function backUp(url: string, file: string): Promise<void> {
   requireExisting(url);
   if (existsSync(file)) throw new OperatorError(`${file} exists already. Name a new file.`);
   // Renamed at the end, so that a backup cut short never looks like a whole one.
@@ -35,10 +33,10 @@ export async function backUp(url: string, file: string, log: Log): Promise<void>
     sql`vacuum into ${partial}`.execute(db);
   const staging = `${partial}.staging`;
   try {
-    await using(url, log, (source) =>
+    await using(url, (source) =>
       source.engine === "libsql"
         ? writeSnapshot(source)
-        : using(staging, log, (copy) => copyDatabase(source, copy).then(() => writeSnapshot(copy))),
+        : using(staging, (copy) => copyDatabase(source, copy).then(() => writeSnapshot(copy))),
     );
     await chmod(partial, 0o600);
     await rename(partial, file);
@@ -49,7 +47,7 @@ export async function backUp(url: string, file: string, log: Log): Promise<void>
 }
 
 /** Fills a database that no server has used yet from an embedded one. Gives the number of rows. */
-export async function restore(file: string, url: string, log: Log): Promise<number> {
+export async function restore(file: string, url: string): Promise<number> {
   if (engineOf(file) !== "libsql") throw new OperatorError("The source must be a database file.");
   requireExisting(file);
   const lock = createJobLock(file);
@@ -59,8 +57,8 @@ export async function restore(file: string, url: string, log: Log): Promise<numb
     );
   }
   try {
-    return await using(file, log, (source) =>
-      using(url, log, async (target) => {
+    return await using(file, (source) =>
+      using(url, async (target) => {
         if (!(await readState(source.db, "mode")))
           throw new OperatorError(`${file} holds no data.`);
         if (await readState(target.db, "mode")) {

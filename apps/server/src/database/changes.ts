@@ -1,19 +1,22 @@
 import { sql } from "kysely";
 import type { Database } from "./schema";
 
-export type Topic =
-  | "alerts"
-  | "articles"
-  | "catalog"
-  | "forecasts"
-  | "leaderboard"
-  | "lineups"
-  | "matches"
-  | "picks"
-  | "results"
-  | "rumors"
-  | "sessions"
-  | "standings";
+export const allTopics = [
+  "alerts",
+  "articles",
+  "catalog",
+  "forecasts",
+  "leaderboard",
+  "lineups",
+  "matches",
+  "picks",
+  "results",
+  "rumors",
+  "sessions",
+  "standings",
+] as const;
+
+export type Topic = (typeof allTopics)[number];
 
 /** Tells every process on one database that what it keeps in memory is out of date. */
 export interface Changes {

@@ -1,12 +1,10 @@
 import type { Command } from "commander";
-import { createLog } from "../log";
 import { OperatorError } from "../operator-error";
 import { readSettings } from "../settings";
 import { backUp, restore } from "./backup";
 import { engineOf } from "./open-database";
 
 export function addDatabaseCommands(program: Command): void {
-  const log = createLog("warn");
   const databaseUrl = (): string => readSettings(process.env, { sendsMail: false }).databaseUrl;
   const say = (line: string): void => void process.stdout.write(`${line}\n`);
 
@@ -15,7 +13,7 @@ export function addDatabaseCommands(program: Command): void {
     .description("write a consistent copy of the database to a new file, while it is in use")
     .argument("<file>")
     .action(async (file: string) => {
-      await backUp(databaseUrl(), file, log);
+      await backUp(databaseUrl(), file);
       say(`Backed up to ${file}.`);
     });
 
@@ -23,9 +21,7 @@ export function addDatabaseCommands(program: Command): void {
     .command("restore")
     .description("fill the empty database at DATABASE_URL from a backup")
     .argument("<file>")
-    .action(async (file: string) =>
-      say(`Restored ${await restore(file, databaseUrl(), log)} rows.`),
-    );
+    .action(async (file: string) => say(`Restored ${await restore(file, databaseUrl())} rows.`));
 
   program
     .command("move-to-postgres")
@@ -34,7 +30,7 @@ export function addDatabaseCommands(program: Command): void {
     .action(async (url: string) => {
       if (engineOf(url) !== "postgres")
         throw new OperatorError("The target must be a postgres:// address.");
-      const rows = await restore(databaseUrl(), url, log);
+      const rows = await restore(databaseUrl(), url);
       say(`Copied ${rows} rows. Set DATABASE_URL to that address and start the servers.`);
     });
 }

@@ -1,7 +1,6 @@
 import type { Mode } from "@football/domain/api/health";
 import { Kysely, Migrator } from "kysely";
 import type { JobLock } from "../jobs/job";
-import type { Log } from "../log";
 import { OperatorError } from "../operator-error";
 import { libsqlDialect, libsqlJobLock } from "./libsql";
 import { migrations } from "./migrations";
@@ -24,16 +23,18 @@ async function migrate(db: Database): Promise<void> {
 }
 
 /** Connects and brings the schema up to date. */
-export async function openDatabase(url: string, log: Log): Promise<Database> {
+export async function openDatabase(url: string): Promise<Database> {
   let db: Database | undefined;
   try {
-    const dialect = engineOf(url) === "postgres" ? postgresDialect(url, log) : libsqlDialect(url);
+    const dialect = engineOf(url) === "postgres" ? postgresDialect(url) : libsqlDialect(url);
     db = new Kysely<Tables>({ dialect });
     await migrate(db);
     return db;
   } catch (cause) {
     await db?.destroy();
-    throw new OperatorError(`The database could not be opened. ${String(cause)}`, { cause });
+    throw new OperatorError(`The database could not be opened. ${(cause as Error).message}`, {
+      cause,
+    });
   }
 }
 

@@ -2,7 +2,7 @@ import { SECOND } from "@football/domain/time";
 import { type Dialect, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { JobLock } from "../jobs/job";
-import type { Log } from "../log";
+import { WatchfulPool } from "./postgres-pool";
 
 // Times and counts are bigints, all far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -10,18 +10,8 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 const JOB_LOCK_KEY = 1;
 
-export function postgresDialect(connectionString: string, log: Log): Dialect {
-  const pool = new pg.Pool({
-    connectionString,
-    connectionTimeoutMillis: 5 * SECOND,
-    query_timeout: 60 * SECOND,
-    idle_in_transaction_session_timeout: 60 * SECOND,
-    keepAlive: true,
-  });
-  // Without listeners a dropped connection would end the process. Its query fails by itself.
-  pool.on("error", (err) => log.warn({ err }, "lost a database connection"));
-  pool.on("connect", (client) => client.on("error", () => {}));
-  return new PostgresDialect({ pool });
+export function postgresDialect(connectionString: string): Dialect {
+  return new PostgresDialect({ pool: new WatchfulPool(connectionString) });
 }
 
 /** An advisory lock on a connection of its own, which PostgreSQL frees when its holder is gone. */
@@ -46,7 +36,9 @@ export function postgresJobLock(connectionString: string): JobLock {
     const closing = client;
     client = undefined;
     held = false;
-    await closing?.end();
+    // Says goodbye without waiting for an answer, which a silent database never gives.
+    void closing?.end();
+    closing?.connection.stream.destroy();
   }
 
   return {
@@ -57,7 +49,7 @@ export function postgresJobLock(connectionString: string): JobLock {
         );
         held = rows[0]?.held === true;
       } catch {
-        void release();
+        await release();
       }
       return held;
     },

@@ -1,3 +1,5 @@
+import { DatabaseUnavailable } from "../database/unavailable";
+
 export type ErrorStatus = 400 | 401 | 403 | 404 | 409 | 413 | 429 | 500 | 503;
 
 /** A refusal that the caller is told about. The app translates `code`; `message` is for developers. */
@@ -23,6 +25,18 @@ export function invalidRequest(message: string): ApiError {
 export function tooManyRequests(retryAfterSeconds: number): ApiError {
   const message = `Too many requests. Try again in ${retryAfterSeconds} s.`;
   return new ApiError(429, "rate_limited", message, retryAfterSeconds);
+}
+
+/** What the caller is told of an error that no handler meant to throw. */
+export function explainFailure(error: unknown): ApiError {
+  return error instanceof DatabaseUnavailable
+    ? new ApiError(
+        503,
+        "database_unavailable",
+        "The database is unavailable. Try again shortly.",
+        5,
+      )
+    : new ApiError(500, "internal", "The server failed. Try again shortly.");
 }
 
 export function errorResponse({ status, code, message, retryAfterSeconds }: ApiError): Response {

@@ -2,7 +2,7 @@ import { Hono } from "hono";
 import { routePath } from "hono/route";
 import { createSessionFinder } from "../accounts/sessions";
 import type { Context, Feature } from "../context";
-import { ApiError, errorResponse, notFound } from "./api-error";
+import { ApiError, errorResponse, explainFailure, notFound } from "./api-error";
 import { buildOpenApiDocument } from "./openapi";
 import { Reply } from "./reply";
 import { type App, createRouter } from "./router";
@@ -46,10 +46,11 @@ export function createApp(context: Context, features: Feature[], options: AppOpt
   });
 
   app.onError((err, exchange) => {
-    if (err instanceof ApiError) return errorResponse(err);
+    const failure = err instanceof ApiError ? err : explainFailure(err);
     // The route's pattern only: a guest's follows travel in the query string.
-    context.log.error({ err, route: routePath(exchange) }, "request failed");
-    return errorResponse(new ApiError(500, "internal", "The server failed. Try again shortly."));
+    if (failure.status >= 500)
+      context.log.error({ err, route: routePath(exchange) }, "request failed");
+    return errorResponse(failure);
   });
   return app;
 }

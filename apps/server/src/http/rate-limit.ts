@@ -10,13 +10,17 @@ export interface RateLimit {
   period: number;
 }
 
+function keyOf(limit: RateLimit, subject: string): string {
+  return hash("sha256", `${limit.name} ${subject}`, "base64url");
+}
+
 /** Counts one use by a subject (a user, address or client) across all servers, and refuses past the limit. */
 export async function spend(
   { db, now }: DataContext,
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  const key = hash("sha256", `${limit.name} ${subject}`, "base64url");
+  const key = keyOf(limit, subject);
   await db
     .deleteFrom("rateLimits")
     .where("key", "=", key)
@@ -31,6 +35,19 @@ export async function spend(
     .returning(["count", "expiresAt"])
     .executeTakeFirstOrThrow();
   if (count > limit.count) throw tooManyRequests(Math.ceil((expiresAt - now()) / SECOND));
+}
+
+/** Takes back a use that came to nothing through no fault of the subject. */
+export async function refund(
+  { db }: DataContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await db
+    .updateTable("rateLimits")
+    .set((eb) => ({ count: eb("count", "-", 1) }))
+    .where("key", "=", keyOf(limit, subject))
+    .execute();
 }
 
 export async function pruneRateLimits({ db, now }: DataContext): Promise<void> {

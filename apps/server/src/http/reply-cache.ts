@@ -3,6 +3,7 @@ import { LRUCache } from "lru-cache";
 import type { DataContext } from "../context";
 import type { Topic } from "../database/changes";
 import { ApiError } from "./api-error";
+import { withinDeadline } from "./deadline";
 import type { Reply } from "./reply";
 
 export interface CacheRule {
@@ -34,12 +35,12 @@ export function createReplyCache({ changes, now, log }: DataContext): ReplyCache
   async function store(url: string, version: number, build: () => Promise<Reply>): Promise<Reply> {
     const builtAt = now();
     try {
-      const reply = await build();
+      const reply = await withinDeadline(build());
       entries.set(url, { reply, version, builtAt });
       return reply;
     } catch (err) {
       const stale = entries.get(url);
-      if (!stale || err instanceof ApiError) throw err;
+      if (!stale || (err instanceof ApiError && err.status < 500)) throw err;
       log.warn({ err }, "served a stored reply");
       return stale.reply;
     }

@@ -11,6 +11,7 @@ import type { Hono } from "hono";
 import type { DataContext } from "../context";
 import { ApiError } from "./api-error";
 import { createClientGate } from "./clients";
+import { withinDeadline } from "./deadline";
 import { type Exchange, readInput } from "./read-input";
 import { type CachePolicy, type Json, JsonText, Reply } from "./reply";
 import { type CacheRule, createReplyCache } from "./reply-cache";
@@ -89,13 +90,14 @@ export function createRouter(app: App, context: DataContext, options: RouterOpti
     route<R extends Route>(route: R, handler: Handler<R, RouteRequest<R>>) {
       const definition: RouteDefinition = routes[route];
       const policy = route.startsWith("GET") ? "private, no-cache" : "no-store";
-      register(route, async (exchange) => {
+      async function serve(exchange: Exchange): Promise<Response> {
         const client = admit(exchange.env.incoming);
         const session = await sessionFor(definition, exchange);
         const request = { ...(await readInput(definition, exchange)), session, client };
         const result = await handler(request as RouteRequest<R>);
         return encode(result, policy).respondTo(exchange.env.incoming);
-      });
+      }
+      register(route, (exchange) => withinDeadline(serve(exchange)));
     },
 
     cached<R extends PublicRead>(route: R, rule: CacheRule, handler: Handler<R, ParsedInput<R>>) {

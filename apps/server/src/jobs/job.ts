@@ -2,6 +2,8 @@ export interface Job {
   name: string;
   /** The pause between the end of one run and the start of the next, in milliseconds. */
   interval: number;
+  /** The pause after a failed run, if not the usual one. */
+  retryAfter?: number;
   /** Does what is due. Long work checks `signal`, which aborts when this server stops its jobs. */
   run: (signal: AbortSignal) => Promise<void>;
 }

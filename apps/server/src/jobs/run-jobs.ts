@@ -1,10 +1,13 @@
 import { setMaxListeners } from "node:events";
 import { setTimeout } from "node:timers/promises";
-import { SECOND } from "@football/domain/time";
+import { MINUTE, SECOND } from "@football/domain/time";
 import type { Log } from "../log";
 import type { Job, JobLock } from "./job";
 
-const RETRY_AFTER_FAILURE = 5 * SECOND;
+/** A job that polls slowly to save the provider's quota must not hurry because it failed. */
+function retryAfter(job: Job): number {
+  return job.retryAfter ?? Math.min(Math.max(job.interval, 5 * SECOND), MINUTE);
+}
 
 async function pause(milliseconds: number, signal: AbortSignal): Promise<void> {
   await setTimeout(milliseconds, undefined, { signal }).catch(() => {});
@@ -18,7 +21,7 @@ export async function repeat(job: Job, log: Log, signal: AbortSignal): Promise<v
       await pause(job.interval, signal);
     } catch (err) {
       if (!signal.aborted) log.error({ err, job: job.name }, "job failed");
-      await pause(RETRY_AFTER_FAILURE, signal);
+      await pause(retryAfter(job), signal);
     }
   }
 }
@@ -37,7 +40,7 @@ function startAll(jobs: Job[], log: Log): () => Promise<void> {
 
 /** Runs the jobs whenever this server holds the lock, until the signal aborts. */
 export async function runJobsWhileLocked(
-  createJobs: () => Job[],
+  takeOver: () => Promise<Job[]>,
   lock: JobLock,
   log: Log,
   signal: AbortSignal,
@@ -45,7 +48,7 @@ export async function runJobsWhileLocked(
   let stopAll: (() => Promise<void>) | undefined;
   while (!signal.aborted) {
     if (await lock.hold()) {
-      stopAll ??= startAll(createJobs(), log);
+      stopAll ??= startAll(await takeOver(), log);
     } else {
       await stopAll?.();
       stopAll = undefined;
