@@ -1,4 +1,4 @@
-import { type ComponentProps, lazy, type ReactNode } from "react";
+import { type ComponentProps, lazy, type ReactNode, useRef } from "react";
 import { View } from "react-native";
 import type * as Parts from "./parts";
 
@@ -13,4 +13,23 @@ const stillParts: typeof Parts = {
 const load = (): Promise<typeof Parts> => import("./parts").catch(() => stillParts);
 
 export const GrowingFill = lazy(async () => ({ default: (await load()).GrowingFill }));
-export const Swipeable = lazy(async () => ({ default: (await load()).Swipeable }));
+const LoadedSwipeable = lazy(async () => ({ default: (await load()).Swipeable }));
+
+const DRAG_DISTANCE = 10;
+
+/** A browser ends a mouse drag with a click, which must not open the row. */
+export function Swipeable(props: ComponentProps<typeof Parts.Swipeable>): ReactNode {
+  const pressedAt = useRef(0);
+  return (
+    <div
+      onPointerDownCapture={({ clientX }) => (pressedAt.current = clientX)}
+      onClickCapture={(click) => {
+        const byPointer = click.detail > 0;
+        if (byPointer && Math.abs(click.clientX - pressedAt.current) > DRAG_DISTANCE)
+          click.stopPropagation();
+      }}
+    >
+      <LoadedSwipeable {...props} />
+    </div>
+  );
+}

@@ -1,6 +1,5 @@
 // The only file that imports Reanimated and Gesture Handler, which the web build loads late.
-import { type ReactNode, useEffect, useState } from "react";
-import { View } from "react-native";
+import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -25,18 +24,14 @@ interface SwipeableProps {
 }
 
 export function Swipeable({ behind, onSwipe, children }: SwipeableProps): ReactNode {
-  // A browser would end a mouse drag with a click on the row.
-  const [dragging, setDragging] = useState(false);
   return (
     <GestureHandlerRootView style={{}}>
       <ReanimatedSwipeable
         rightThreshold={80}
         renderRightActions={() => behind}
-        onSwipeableOpenStartDrag={() => setDragging(true)}
-        onSwipeableWillClose={() => setDragging(false)}
         onSwipeableOpen={onSwipe}
       >
-        <View style={{ pointerEvents: dragging ? "none" : "auto" }}>{children}</View>
+        {children}
       </ReanimatedSwipeable>
     </GestureHandlerRootView>
   );
