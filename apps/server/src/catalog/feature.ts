@@ -1,7 +1,7 @@
 import { HOUR } from "@football/domain/time";
 import type { Context, Feature } from "../context";
 import { notFound } from "../http/api-error";
-import { readPlayers, readSquad } from "./players";
+import { readPlayer, readSquad } from "./players";
 import { createSearch } from "./search";
 import { readCompetitions, supportedId } from "./seasons";
 import { readStandings } from "./standings";
@@ -30,7 +30,7 @@ export function catalogFeature(context: Context): Feature {
         return { ...team, squad: await readSquad(db, team.id) };
       });
       router.cached("GET /players/:id", catalog, async ({ params }) => {
-        const [player] = await readPlayers(db, [params.id]);
+        const player = await readPlayer(db, params.id);
         if (!player) throw notFound("player");
         return player;
       });

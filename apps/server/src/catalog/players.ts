@@ -1,10 +1,9 @@
 import type { Player, Position, SquadMember, TeamSummary } from "@football/domain/api/catalog";
-import { byKey } from "../database/rows";
 import type { Database } from "../database/schema";
 import type { CatalogTables } from "./tables";
 import { readTeamSummaries } from "./teams";
 
-type PlayerRow = CatalogTables["players"];
+export type PlayerRow = CatalogTables["players"];
 
 const positionOrder: (Position | null)[] = [
   "goalkeeper",
@@ -14,10 +13,14 @@ const positionOrder: (Position | null)[] = [
   null,
 ];
 
-function toPlayer(row: PlayerRow, teams: Map<string, TeamSummary>): Player {
+function summaryOf({ id, name, shortName, badgeUrl, national }: TeamSummary): TeamSummary {
+  return { id, name, shortName, badgeUrl, national };
+}
+
+export function toPlayer(row: PlayerRow, teams: Map<string, TeamSummary>): Player {
   const { id, name, teamId, position, nationality, photoUrl } = row;
-  const team = (teamId && teams.get(teamId)) || null;
-  return { id, name, teamId, team, position, nationality, photoUrl };
+  const team = teamId === null ? undefined : teams.get(teamId);
+  return { id, name, teamId, team: team ? summaryOf(team) : null, position, nationality, photoUrl };
 }
 
 function teamsOf(db: Database, rows: PlayerRow[]): Promise<Map<string, TeamSummary>> {
@@ -27,12 +30,9 @@ function teamsOf(db: Database, rows: PlayerRow[]): Promise<Map<string, TeamSumma
   );
 }
 
-/** In the order asked for, leaving out unknown ids. */
-export async function readPlayers(db: Database, ids: string[]): Promise<Player[]> {
-  if (ids.length === 0) return [];
-  const rows = await db.selectFrom("players").selectAll().where("id", "in", ids).execute();
-  const [found, teams] = [byKey(rows, "id"), await teamsOf(db, rows)];
-  return ids.flatMap((id) => found.get(id) ?? []).map((row) => toPlayer(row, teams));
+export async function readPlayer(db: Database, id: string): Promise<Player | undefined> {
+  const row = await db.selectFrom("players").selectAll().where("id", "=", id).executeTakeFirst();
+  return row && toPlayer(row, await teamsOf(db, [row]));
 }
 
 /** By position, then shirt number. */

@@ -6,14 +6,15 @@ import { inBatches } from "../database/batches";
 import { teamAliases } from "../tagging/team-aliases";
 import { type Catalog, catalogOf } from "./catalog";
 import { NameIndex } from "./name-index";
-import { readPlayers } from "./players";
+import { type PlayerRow, toPlayer } from "./players";
 
 const MAX_RESULTS = 20;
 const INDEXED_PER_BATCH = 300;
 
 interface Indexes {
   teams: NameIndex<Team>;
-  playerIds: NameIndex<string>;
+  players: NameIndex<PlayerRow>;
+  catalog: Catalog;
 }
 
 /** Competitions are listed by how widely they are followed. A club's league counts most. */
@@ -27,8 +28,9 @@ function obscurityOf(competitionIds: string[]): number {
   return 2 * bestRank("league") + bestRank("cup");
 }
 
-async function buildIndexes({ teams, players }: Catalog): Promise<Indexes> {
-  const indexes: Indexes = { teams: new NameIndex(), playerIds: new NameIndex() };
+async function buildIndexes(catalog: Catalog): Promise<Indexes> {
+  const { teams, players } = catalog;
+  const indexes: Indexes = { teams: new NameIndex(), players: new NameIndex(), catalog };
   const obscurities = new Map<string | null, number>();
   await inBatches([...teams.values()], INDEXED_PER_BATCH, async (batch) => {
     for (const team of batch) {
@@ -41,9 +43,10 @@ async function buildIndexes({ teams, players }: Catalog): Promise<Indexes> {
 
   const unattached = obscurityOf([]);
   await inBatches([...players.values()], INDEXED_PER_BATCH, async (batch) => {
-    for (const { id, name, fullName, teamId } of batch) {
+    for (const item of batch) {
+      const { name, fullName, teamId } = item;
       const names = fullName ? [name, fullName] : [name];
-      indexes.playerIds.add({ item: id, names, obscurity: obscurities.get(teamId) ?? unattached });
+      indexes.players.add({ item, names, obscurity: obscurities.get(teamId) ?? unattached });
     }
   });
   return indexes;
@@ -52,15 +55,14 @@ async function buildIndexes({ teams, players }: Catalog): Promise<Indexes> {
 export function createSearch(
   context: DataContext,
 ): (text: string) => Promise<RouteOutput<"GET /search">> {
-  const { db, changes } = context;
-  const currentIndexes = changes.derive<Indexes>(["catalog"], async () =>
+  const currentIndexes = context.changes.derive<Indexes>(["catalog"], async () =>
     buildIndexes(await catalogOf(context)),
   );
   return async (text) => {
-    const { teams, playerIds } = await currentIndexes();
+    const { teams, players, catalog } = await currentIndexes();
     return {
       teams: teams.find(text, MAX_RESULTS),
-      players: await readPlayers(db, playerIds.find(text, MAX_RESULTS)),
+      players: players.find(text, MAX_RESULTS).map((row) => toPlayer(row, catalog.teams)),
     };
   };
 }

@@ -56,7 +56,8 @@ export class DemoWorld implements World {
     }));
   }
 
-  matches({ league, season, team, opponent, live }: FixtureScope): Match[] {
+  matches(scope: FixtureScope): Match[] {
+    const { league, season, team, opponent, live, from = -Infinity, until = Infinity } = scope;
     const { schedule } = this.universe;
     const now = this.now();
     const first = team === undefined ? FIRST_LISTED_EDITION : FIRST_REMEMBERED_EDITION;
@@ -71,6 +72,7 @@ export class DemoWorld implements World {
             ),
           );
     return fixtures
+      .filter(({ kickoff }) => kickoff >= from && kickoff < until)
       .filter(({ home, away }) => clubs.every((club) => club === home || club === away))
       .filter((fixture) => this.isDrawn(fixture))
       .map((fixture) => this.matchOf(fixture));
@@ -120,7 +122,12 @@ export class DemoWorld implements World {
   }
 
   entrants(league: number, season: number): Team[] {
-    return [...new Set(this.matches({ league, season }).flatMap(({ home, away }) => [home, away]))];
+    const competition = competitionById(league);
+    const clubs = this.editions(competition, FIRST_LISTED_EDITION, season)
+      .flatMap((edition) => this.universe.schedule.fixtures(competition, edition))
+      .filter((fixture) => this.isDrawn(fixture))
+      .flatMap(({ home, away }) => [home, away]);
+    return [...new Set(clubs)].map(this.withCoach);
   }
 
   team(id: number): Team | undefined {
