@@ -57,9 +57,11 @@ function build() {
 const commands = {
   build,
   prepare: build,
-  start() {
+  async start() {
     build();
-    run(process.execPath, [join(root, "dist", "cli.mjs"), "serve", ...commandArguments]);
+    // In this process, so that the signal that npm passes on reaches the server.
+    process.argv.splice(2, 1, "serve");
+    await import("../dist/cli.mjs");
   },
   test() {
     turbo("format:check", "lint", "typecheck");
@@ -78,5 +80,5 @@ const commands = {
 // pnpm runs `prepare` on every install, including the one below.
 if (command !== "prepare" || !process.env.npm_config_user_agent?.startsWith("pnpm")) {
   install();
-  commands[command]();
+  await commands[command]();
 }

@@ -3,29 +3,10 @@ import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
-import { build } from "esbuild";
+import { bundleCommandLine } from "@football/server/bundle";
 
 const root = fileURLToPath(new URL("..", import.meta.url));
 const dist = join(root, "dist");
-
-async function bundleCommandLine(): Promise<void> {
-  await build({
-    entryPoints: [join(root, "apps/server/src/cli/main.ts")],
-    outfile: join(dist, "cli.mjs"),
-    bundle: true,
-    platform: "node",
-    format: "esm",
-    target: "node20",
-    external: ["libsql", "pg"],
-    // Bundled CommonJS libraries still `require` Node's own modules.
-    banner: {
-      js: `#!/usr/bin/env node
-import { createRequire as createBundleRequire } from "node:module";
-const require = createBundleRequire(import.meta.url);`,
-    },
-    logLevel: "warning",
-  });
-}
 
 async function precompress(path: string): Promise<void> {
   const bytes = await readFile(path);
@@ -43,4 +24,4 @@ async function copyWebApp(): Promise<void> {
 }
 
 await rm(dist, { recursive: true, force: true });
-await Promise.all([bundleCommandLine(), copyWebApp()]);
+await Promise.all([bundleCommandLine(join(dist, "cli.mjs")), copyWebApp()]);

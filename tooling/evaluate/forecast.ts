@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
-import { parseArgs } from "node:util";
 import type { Probabilities } from "@football/domain/api/matches";
 import { Ratings, type Tuning } from "@football/server/forecast/ratings";
 import { outcomeChances } from "@football/server/forecast/score-grid";
+import { Command } from "commander";
 import { parse } from "csv-parse/sync";
 import { z } from "zod";
 
@@ -93,15 +93,24 @@ export function measure(forecasts: Forecast[]): { matches: number; rps: number; 
   return { matches, rps: rps / matches, logLoss: logLoss / matches };
 }
 
-export async function run(args: string[]): Promise<void> {
-  const options = { score: { type: "boolean" } } as const;
-  const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
-  const leagues = positionals.map(readResults);
-  if (values.score) {
+function evaluate(files: string[], options: { score?: boolean }): void {
+  const leagues = files.map(readResults);
+  if (options.score) {
     const lastTwoSeasons = leagues.flatMap((rows) => walkForward(rows, inSeasons(rows, -2)));
+    if (lastTwoSeasons.length === 0) throw new Error("Scoring needs rows with results.");
     console.log(JSON.stringify(measure(lastTwoSeasons)));
     return;
   }
-  const forecasts = leagues.flatMap((rows) => walkForward(rows));
-  console.log(forecasts.map(({ chances }) => JSON.stringify(chances)).join("\n"));
+  for (const { chances } of leagues.flatMap((rows) => walkForward(rows))) {
+    console.log(JSON.stringify(chances));
+  }
+}
+
+export async function run(args: string[]): Promise<void> {
+  await new Command("npm run -s evaluate -- forecast")
+    .description("Prints each row's win, draw and win probabilities, from earlier rows only")
+    .argument("<csv...>", "a league each: date, season, home, away, homeGoals and awayGoals")
+    .option("--score", "print the measures over each league's last two seasons instead")
+    .action(evaluate)
+    .parseAsync(args, { from: "user" });
 }

@@ -42,7 +42,10 @@ const variables = z.object({
   NEWS_POLL_SECONDS: numberBetween(0.1, 86_400).default(120),
   SMTP_URL: z
     .string()
-    .regex(/^(console|smtps?:\/\/\S+)$/, "must be smtp://… or console")
+    .refine(
+      (url) => url === "console" || (/^smtps?:\/\/\S+$/.test(url) && URL.canParse(url)),
+      "must be console or smtp://…, with any / ? # in its password percent-encoded",
+    )
     .optional(),
   MAIL_FROM: z
     .string()

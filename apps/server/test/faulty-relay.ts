@@ -16,7 +16,8 @@ export async function startFaultyRelay(serviceUrl: string) {
   // A spoiled connection stays so after the recovery, like one to a machine that has gone.
   function spoil(caller: Socket) {
     caller.unpipe().resume();
-    links.get(caller)?.unpipe().destroy();
+    links.get(caller)?.unpipe().resume();
+    if (fault !== "hangs") links.get(caller)?.destroy();
     if (fault === "refuses") caller.resetAndDestroy();
     if (fault === "returns rubbish") caller.write(RUBBISH);
   }
@@ -25,10 +26,7 @@ export async function startFaultyRelay(serviceUrl: string) {
     const onward = fault ? undefined : connect({ ...service, noDelay: true });
     links.set(caller, onward);
     caller.on("error", () => {});
-    caller.on("close", () => {
-      onward?.destroy();
-      links.delete(caller);
-    });
+    caller.on("close", () => fault !== "hangs" && onward?.destroy());
     if (onward) caller.pipe(onward.on("error", () => caller.destroy())).pipe(caller);
     else spoil(caller);
   });
@@ -39,11 +37,11 @@ export async function startFaultyRelay(serviceUrl: string) {
     url: url.href,
     fail(kind: NetworkFault) {
       fault = kind;
-      for (const caller of links.keys()) spoil(caller);
+      for (const caller of links.keys()) if (!caller.destroyed) spoil(caller);
     },
     recover: () => void (fault = undefined),
     async close(this: void) {
-      for (const caller of links.keys()) caller.destroy();
+      for (const socket of [...links].flat()) socket?.destroy();
       await once(relay.close(), "close");
     },
   };

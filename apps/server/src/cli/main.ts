@@ -1,5 +1,7 @@
 import { Command } from "commander";
+import { version } from "../../../../package.json";
 import { addDatabaseCommands } from "../database/commands";
+import { DatabaseUnavailable } from "../database/unavailable";
 import { addNewsCommands } from "../news/commands";
 import { OperatorError } from "../operator-error";
 import { startServer } from "../server";
@@ -8,12 +10,15 @@ import { addReplayCommand } from "./replay";
 import { serve } from "./serve";
 import { startDemoServer } from "./stand-in-server";
 
-const program = new Command("football-news-scores").description(
-  "Football news, live scores and a prediction game. Settings come from environment variables.",
-);
+const program = new Command("football-news-scores")
+  .version(version)
+  .showHelpAfterError("Run it with --help for the commands.")
+  .description(
+    "Football news, live scores and a prediction game. Settings come from environment variables.",
+  );
 
 program
-  .command("serve", { isDefault: true })
+  .command("serve")
   .description("serve the API and the web app; without PROVIDER_KEY, on demo data")
   .action(() => {
     const settings = readSettings(process.env);
@@ -25,8 +30,9 @@ addNewsCommands(program);
 addDatabaseCommands(program);
 
 try {
-  await program.parseAsync();
+  const args = process.argv.slice(2);
+  await program.parseAsync(args.length > 0 ? args : ["serve"], { from: "user" });
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
-  program.error(error.message);
+  if (!(error instanceof OperatorError || error instanceof DatabaseUnavailable)) throw error;
+  program.showHelpAfterError(false).error(error.message);
 }

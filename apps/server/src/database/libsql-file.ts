@@ -65,6 +65,12 @@ export class LibsqlFile implements SqliteDatabase {
   }
 
   close(): void {
+    // libsql closes only once its statements are collected, too late to fold the log into the file.
+    try {
+      this.#file.exec("pragma busy_timeout = 0; pragma wal_checkpoint(truncate)");
+    } catch {
+      // The log is read again at the next start.
+    }
     this.#file.close();
   }
 

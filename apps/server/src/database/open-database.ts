@@ -32,7 +32,9 @@ export async function openDatabase(url: string): Promise<Database> {
     return db;
   } catch (cause) {
     await db?.destroy();
-    throw new OperatorError(`The database could not be opened. ${(cause as Error).message}`, {
+    // A PostgreSQL address holds its password.
+    const name = engineOf(url) === "postgres" ? "The PostgreSQL database" : url;
+    throw new OperatorError(`${name} could not be opened: ${(cause as Error).message}`, {
       cause,
     });
   }
