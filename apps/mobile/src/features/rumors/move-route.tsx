@@ -21,7 +21,7 @@ function Club({
   buyer?: boolean;
 }): ReactNode {
   return (
-    <Row gap={compact ? "$xs" : "$sm"} flexShrink={1} minWidth={0}>
+    <Row gap={compact ? "$xs" : "$sm"} flexShrink={buyer ? 0 : 1} maxWidth="60%" minWidth={0}>
       <TeamBadge name={club.name} imageUrl={club.imageUrl} size={compact ? 18 : 26} />
       <Text
         variant={compact ? "caption" : "small"}

@@ -14,7 +14,7 @@ import type { Cue } from "./wording/wording";
 const floors = {
   player: 0.25,
   to: 0.3,
-  from: 0.75,
+  from: 0.75, unknownClub: 0.75,
   stage: 0.12,
   agreed: 0.45,
   official: 0.67,
@@ -31,15 +31,15 @@ const shippedWeights: Weights = new Map(Object.entries(learnedWeights));
 function readDirection(scene: Scene, weights: Weights): Direction {
   const beliefs = weigh(directionOptions(scene), weights);
   const likeliestAs = (role: keyof Direction, opposite: keyof Direction): Party | null => {
+    const chanceAs = (side: keyof Direction, club: Party): number =>
+      beliefs.reduce((sum, { answer, probability }) => sum + (answer[side] === club ? probability : 0), 0);
     const club = likeliest(
       beliefs.map(({ answer, probability }) => ({ answer: answer[role], probability })),
       floors[role],
     );
-    const risk = beliefs.reduce(
-      (sum, { answer, probability }) => sum + (answer[opposite] === club ? probability : 0),
-      0,
-    );
-    return risk <= MAX_REVERSAL_RISK ? club : null;
+    if (!club || chanceAs(opposite, club) > MAX_REVERSAL_RISK) return null;
+    // A name that no list knows is as often a coach's as a club's.
+    return club.kind === "name" && chanceAs(role, club) < floors.unknownClub ? null : club;
   };
   return { from: likeliestAs("from", "to"), to: likeliestAs("to", "from") };
 }
