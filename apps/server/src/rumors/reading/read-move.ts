@@ -14,7 +14,8 @@ import type { Cue } from "./wording/wording";
 const floors = {
   player: 0.25,
   to: 0.3,
-  from: 0.75, unknownClub: 0.75,
+  from: 0.75,
+  unknownClub: 0.75,
   stage: 0.12,
   agreed: 0.45,
   official: 0.67,
@@ -32,7 +33,10 @@ function readDirection(scene: Scene, weights: Weights): Direction {
   const beliefs = weigh(directionOptions(scene), weights);
   const likeliestAs = (role: keyof Direction, opposite: keyof Direction): Party | null => {
     const chanceAs = (side: keyof Direction, club: Party): number =>
-      beliefs.reduce((sum, { answer, probability }) => sum + (answer[side] === club ? probability : 0), 0);
+      beliefs.reduce(
+        (sum, { answer, probability }) => sum + (answer[side] === club ? probability : 0),
+        0,
+      );
     const club = likeliest(
       beliefs.map(({ answer, probability }) => ({ answer: answer[role], probability })),
       floors[role],
@@ -75,7 +79,7 @@ function readKind({ tokens }: Scene, fee: Fee | "free" | null): MoveKind | null 
 
 /** Goals are "signed" and "offered" too, so beside a scoreline only the market's own words count. */
 function isMatchReport({ tokens }: Scene): boolean {
-  const marketCues: Cue[] = ["move", "toSign", "toJoin", "loan", "official", "agreed", "talks"];
+  const marketCues: Cue[] = ["move", "toSign", "toJoin", "loan", "official", "talks"];
   return (
     tokens.some(({ word }) => /^\d-\d$/.test(word)) &&
     !tokens.some(({ cue, fee }) => fee ?? (cue && marketCues.includes(cue)))
