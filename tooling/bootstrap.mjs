@@ -54,12 +54,18 @@ function build() {
   runTool("build.ts", []);
 }
 
+// npm passes SIGTERM on to a shell, which may die without passing it further.
+function stopWithParent() {
+  const { ppid, pid } = process;
+  setInterval(() => process.ppid === ppid || process.kill(pid), 250).unref();
+}
+
 const commands = {
   build,
   prepare: build,
   async start() {
     build();
-    // In this process, so that the signal that npm passes on reaches the server.
+    stopWithParent();
     process.argv.splice(2, 1, "serve");
     await import("../dist/cli.mjs");
   },

@@ -102,6 +102,8 @@ export async function createTestServer(options: TestServerOptions = {}) {
     standIn,
     mails,
     logLines,
+    /** The warnings and errors in the log. */
+    problems: () => logLines.filter((line) => JSON.parse(line).level >= 40),
     environment,
     folder: database.folder,
     get url() {

@@ -75,6 +75,6 @@ describeOnEachDatabase("every route", (start) => {
     // Refusals alone would say nothing of the handlers. A new route may need `knownValues`.
     expect([...neverServed]).toEqual([]);
     await server.runJobs();
-    expect(server.logLines.filter((line) => JSON.parse(line).level >= 50)).toEqual([]);
+    expect(server.problems()).toEqual([]);
   }, 300_000);
 });

@@ -21,29 +21,30 @@ import type { TestServer } from "../test-server";
 
 const KILLS = Number(process.env.KILLS ?? 25);
 // More than one step of scoring takes, so that a kill can fall between two.
-const CROWD = 3000;
+const CROWD = 2600;
+const CROWDED_MATCHES = 6;
 
 const program = await buildCommandLine();
 afterAll(() => program.remove());
 
-async function addCrowd({ db }: TestServer, matchId: string) {
+async function addCrowd({ db }: TestServer, matchIds: string[]) {
   const ids = Array.from({ length: CROWD }, () => randomUUID());
   await inBatches(ids, 1000, async (batch) => {
     const names = batch.map((id) => ({ id, email: id, displayName: id, foldedName: id }));
-    await db
-      .insertInto("users")
-      .values(names.map((user) => ({ ...user, language: "en" as const, createdAt: 0 })))
-      .execute();
-    const first = { matchId, revision: 1, submittedAt: 0, replacedAt: null };
-    await storeRevisions(
-      db,
-      batch.map((userId, index) => ({
-        ...first,
-        userId,
-        homeGoals: index % 4,
-        awayGoals: index % 3,
-      })),
-    );
+    const users = names.map((user) => ({ ...user, language: "en" as const, createdAt: 0 }));
+    await db.insertInto("users").values(users).execute();
+    const picks = batch.map((userId, index) => ({
+      userId,
+      homeGoals: index % 4,
+      awayGoals: index % 3,
+    }));
+    for (const matchId of matchIds) {
+      const first = { matchId, revision: 1, submittedAt: 0, replacedAt: null };
+      await storeRevisions(
+        db,
+        picks.map((made) => ({ ...first, ...made })),
+      );
+    }
   });
 }
 
@@ -94,7 +95,8 @@ async function recount(db: Database) {
 describeOnEachDatabase("a server killed during saves and scoring", (start, engine) => {
   it(`${KILLS} times loses no acknowledged pick, and its totals equal a recount`, async () => {
     const setUp = await start({ time: undefined });
-    const [crowded = "", ...matchIds] = await importMatches(setUp, KILLS + 1);
+    const matchIds = await importMatches(setUp, KILLS + CROWDED_MATCHES);
+    const crowded = matchIds.splice(KILLS);
     await addCrowd(setUp, crowded);
     const fans = await Promise.all(Array.from({ length: 4 }, () => setUp.signIn()));
     // The results are set by hand, and the provider would put them back.
@@ -110,19 +112,22 @@ describeOnEachDatabase("a server killed during saves and scoring", (start, engin
     onTestFinished(() => db.destroy());
 
     const acknowledged: Prediction[] = [];
-    const delays = fc.sample(fc.noBias(fc.nat(250)), { seed: 8, numRuns: KILLS });
+    const moment = fc.noBias(fc.record({ saves: fc.nat(30), milliseconds: fc.nat(15) }));
+    const moments = fc.sample(moment, { seed: 8, numRuns: KILLS });
     let killsDuringScoring = 0;
     for (const [round, matchId] of matchIds.entries()) {
-      await setResult(db, crowded, round % 4);
+      const { saves, milliseconds } = moments[round]!;
+      for (const corrected of crowded) await setResult(db, corrected, round % 4);
       await db.destroy();
       const server = await program.serve(environment);
       let saving: Promise<unknown> | undefined;
-      await new Promise((firstSaved, failed) => {
-        const onSaved = (saved: Prediction) => firstSaved(acknowledged.push(saved));
+      const enough = acknowledged.length + saves;
+      await new Promise<void>((savedEnough, failed) => {
+        const onSaved = (saved: Prediction) => acknowledged.push(saved) > enough && savedEnough();
         saving = Promise.all(fans.map((fan) => keepSaving(fan, server.url, matchId, onSaved)));
         saving.catch(failed);
       });
-      await setTimeout(delays[round]);
+      await setTimeout(milliseconds);
       await server.stop("SIGKILL");
       await saving;
       db = await openDatabase(url);
