@@ -3,6 +3,7 @@ import { fileURLToPath } from "node:url";
 import { readSources } from "../news/sources/source-list";
 import type { RunningServer, ServerOptions } from "../server";
 import type { Settings } from "../settings";
+import { limitMemory } from "./limit-memory";
 
 // The build puts the web app beside the bundled command line.
 const builtWebApp = fileURLToPath(new URL("web", import.meta.url));
@@ -11,6 +12,7 @@ type Start = (settings: Settings, options: ServerOptions) => Promise<RunningServ
 
 /** Serves until the process is told to stop. */
 export async function serve(settings: Settings, start: Start): Promise<void> {
+  limitMemory();
   // A mistyped list stops the start. Once running, a broken one leaves the last good one in use.
   await readSources(settings.news.sourcesFile);
   // A log that cannot be written, as on a full disk, is no reason to stop serving.

@@ -46,7 +46,8 @@ export class LibsqlFile implements SqliteDatabase {
   readonly #file: Libsql.Database;
   readonly #statements = new LRUCache<string, SqliteStatement>({
     max: 1000,
-    maxSize: 2_000_000,
+    // A statement takes some fifty times its text in native memory.
+    maxSize: 400_000,
     sizeCalculation: (_statement, sql) => sql.length,
     memoMethod: (sql) => this.#compile(sql),
   });
@@ -56,7 +57,7 @@ export class LibsqlFile implements SqliteDatabase {
     const file = new Libsql(path, { timeout: LOCK_WAIT });
     // FULL syncs every commit, so an acknowledged pick survives a power cut.
     file.exec("pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on");
-    file.exec("pragma cache_size = -32000; pragma journal_size_limit = 67108864");
+    file.exec("pragma cache_size = -24000; pragma journal_size_limit = 67108864");
     this.#file = file;
   }
 

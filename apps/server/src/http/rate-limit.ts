@@ -37,6 +37,22 @@ export async function spend(
   if (count > limit.count) throw tooManyRequests(Math.ceil((expiresAt - now()) / SECOND));
 }
 
+/** Refuses a subject who has used up the limit, without counting a use. */
+export async function refuseIfSpent(
+  { db, now }: DataContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const used = await db
+    .selectFrom("rateLimits")
+    .select(["count", "expiresAt"])
+    .where("key", "=", keyOf(limit, subject))
+    .executeTakeFirst();
+  if (used && used.count >= limit.count && used.expiresAt > now()) {
+    throw tooManyRequests(Math.ceil((used.expiresAt - now()) / SECOND));
+  }
+}
+
 /** Takes back a use that came to nothing through no fault of the subject. */
 export async function refund(
   { db }: DataContext,

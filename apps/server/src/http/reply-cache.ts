@@ -6,6 +6,10 @@ import { ApiError } from "./api-error";
 import { withinDeadline } from "./deadline";
 import type { Reply } from "./reply";
 
+const MAX_KEPT_BYTES = 32 * 1024 * 1024;
+/** About what an entry takes besides its text. */
+const ENTRY_BYTES = 1024;
+
 export interface CacheRule {
   topics: readonly Topic[];
   /** For replies that also depend on the clock, in milliseconds. A minute by default. */
@@ -26,16 +30,15 @@ export interface ReplyCache {
 
 export function createReplyCache({ changes, now, log }: DataContext): ReplyCache {
   const entries = new LRUCache<string, Entry>({
-    max: 20_000,
-    maxSize: 48 * 1024 * 1024,
-    sizeCalculation: ({ reply }, url) => reply.bytes.length + url.length,
+    maxSize: MAX_KEPT_BYTES,
+    sizeCalculation: ({ reply }, url) => reply.size + url.length + ENTRY_BYTES,
   });
   const building = new Map<string, Promise<Reply>>();
 
   async function store(url: string, version: number, build: () => Promise<Reply>): Promise<Reply> {
     const builtAt = now();
     try {
-      const reply = await withinDeadline(build());
+      const reply = (await withinDeadline(build())).keep(entries.peek(url)?.reply);
       entries.set(url, { reply, version, builtAt });
       return reply;
     } catch (err) {

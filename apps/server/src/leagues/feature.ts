@@ -3,13 +3,13 @@ import { homeBoardOf } from "@football/domain/league-rules";
 import { HOUR } from "@football/domain/time";
 import type { Context, Feature } from "../context";
 import type { Database } from "../database/schema";
-import { type RateLimit, spend } from "../http/rate-limit";
+import { type RateLimit, refuseIfSpent, spend } from "../http/rate-limit";
 import type { Router } from "../http/router";
 import { DEMO_LEAGUE_CODE } from "../predictions/demo-rivals";
 import { createTableReader } from "./league-table";
 import { createFriendsReader, createLeaguePicksReader } from "./member-picks";
-import { createLeague, joinLeague, removeMember, renewCode } from "./membership";
-import { createLeagueReader, type LeagueReader, readInvite } from "./read-leagues";
+import { createLeague, joinLeague, removeMember, renewCode, unknownInvite } from "./membership";
+import { createInviteFinder, createLeagueReader, type LeagueReader } from "./read-leagues";
 
 // Plenty for typing mistakes, and hopeless for guessing a code.
 const codeTries: RateLimit = { name: "invite codes", count: 120, period: HOUR };
@@ -18,6 +18,7 @@ function serveReads(router: Router, context: Context, leagues: LeagueReader): vo
   const { db, settings } = context;
   const readTable = createTableReader(context);
   const readLeaguePicks = createLeaguePicksReader(context);
+  const findInvite = createInviteFinder(db);
   const readFriendsPicks = createFriendsReader(context);
 
   async function withOwnPlace(league: League, userId: string): Promise<LeagueSummary> {
@@ -53,8 +54,11 @@ function serveReads(router: Router, context: Context, leagues: LeagueReader): vo
   }));
 
   router.route("GET /invites/:code", async ({ params, session: { userId } }) => {
-    await spend(context, codeTries, userId);
-    return readInvite(db, params.code, userId);
+    const invite = await findInvite(params.code, userId);
+    // Only a miss counts, which spares a write. Past the limit, a hit is refused just like a miss.
+    await (invite ? refuseIfSpent : spend)(context, codeTries, userId);
+    if (!invite) throw unknownInvite();
+    return invite;
   });
 }
 

@@ -102,6 +102,24 @@ test("a league is closed to outsiders, and only its owner manages it", async () 
   ).not.toContain("@");
 });
 
+test("guessing codes is refused for an hour, right ones included, and looking at one is free", async () => {
+  const server = await startTestServer();
+  const { ben, league } = await foundLeague(server);
+  const guesser = await server.signIn();
+  const look = (fan: typeof ben, code: string) =>
+    fan.call("GET /invites/:code", { params: { code } });
+
+  for (let tries = 0; tries < 120; tries++) {
+    await look(ben, league.code);
+    await expect(look(guesser, "AAAAAAAA")).rejects.toMatchObject({ status: 404 });
+  }
+  await look(ben, league.code);
+  await expect(look(guesser, league.code)).rejects.toMatchObject({ status: 429 });
+  await expect(look(guesser, "AAAAAAAA")).rejects.toMatchObject({ status: 429 });
+  server.clock.advance(HOUR);
+  await look(guesser, league.code);
+});
+
 test("renewing the code, or removing a member, ends the old invite", async () => {
   const server = await startTestServer();
   const { ana, ben, league, params } = await foundLeague(server);

@@ -4,7 +4,6 @@ import type { Context } from "../context";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/schema";
 import { notFound } from "../http/api-error";
-import { unknownInvite } from "./membership";
 
 const memberCount = sql<number>`(
   select count(*) from "leagueMembers" as everyone where everyone."leagueId" = leagues.id
@@ -42,15 +41,17 @@ export function createLeagueReader({ db, publicUrl }: Context): LeagueReader {
   return { allOf, own };
 }
 
-export async function readInvite(db: Database, code: string, userId: string): Promise<Invite> {
-  const invite = await db
-    .selectFrom("leagues")
-    .leftJoin("leagueMembers", (join) =>
-      join.onRef("leagueMembers.leagueId", "=", "leagues.id").on("userId", "=", userId),
-    )
-    .select(["name", "competitionId", memberCount, "leagueMembers.leagueId as joinedLeagueId"])
-    .where("code", "=", code)
-    .executeTakeFirst();
-  if (!invite) throw unknownInvite();
-  return invite;
+export function createInviteFinder(
+  db: Database,
+): (code: string, userId: string) => Promise<Invite | undefined> {
+  const invites = prepared(db, ({ code, userId }: Record<"code" | "userId", string>) =>
+    db
+      .selectFrom("leagues")
+      .leftJoin("leagueMembers", (join) =>
+        join.onRef("leagueMembers.leagueId", "=", "leagues.id").on("userId", "=", userId),
+      )
+      .select(["name", "competitionId", memberCount, "leagueMembers.leagueId as joinedLeagueId"])
+      .where("code", "=", code),
+  );
+  return async (code, userId) => (await invites({ code, userId }))[0];
 }
