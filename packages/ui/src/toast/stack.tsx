@@ -12,7 +12,9 @@ export interface ToastOptions {
 }
 
 export function addToast(message: string, options: ToastOptions = {}): void {
-  toast(message, { data: { ...options }, duration: options.onPress ? 8000 : 4000 });
+  const id = toast(message, { data: { ...options } });
+  // Tamagui stops its own timers while the stack is spread out, which ours always is.
+  setTimeout(() => toast.dismiss(id), options.onPress ? 8000 : 4000);
 }
 
 function ToastCard({ toast: shown, index, handleClose }: ToastItemRenderProps): ReactNode {
