@@ -106,9 +106,67 @@ test("Facts show probabilities, form and the head-to-head record", async ({
 
   await expect(page.getByText("Who will win?")).toBeVisible();
   await expect(page.getByText("Wins and draws in their last 2 meetings.")).toBeVisible();
-  await expect(page.getByRole("button", { description: /^Loss: PSV 0, Ajax 3/ })).toBeVisible();
-  await page.getByRole("button", { description: /^Win: PSV 0, Ajax 3/ }).click();
+  const result = (description: RegExp) => page.getByRole("button", { description });
+  await expect(result(/^Loss: PSV 0, Ajax 3/)).toContainText("0–3");
+  await expect(result(/^Win: PSV 0, Ajax 3/)).toContainText("3–0");
+  await result(/^Win: PSV 0, Ajax 3/).click();
   await expect(page.getByTestId("match-header").last()).toContainText("0 – 3");
+});
+
+test("a match's header fits long names, and leads to its competition", async ({
+  page,
+  server,
+  open,
+}) => {
+  const { standIn, clock } = server;
+  const [home, away] = ["Borussia Mönchengladbach", "Chornomorets"].map((name) =>
+    standIn.team({ name }),
+  );
+  const match = standIn.match({
+    home,
+    away,
+    competition: 333,
+    round: "Regular Season - 7",
+    kickoff: clock.now() - DAY,
+  });
+  match.finish({ home: 2, away: 0 });
+  await server.runJobs();
+  await page.setViewportSize({ width: 320, height: 700 });
+  await open(`/match/${match.id}`);
+
+  await expect(page.getByRole("heading", { name: "Premier League · Ukraine" })).toBeVisible();
+  for (const name of ["Gladbach", "Chornomorets"]) {
+    const label = page.getByTestId("match-header").getByText(name, { exact: true });
+    await expect(label).toHaveCSS("height", "20px");
+  }
+  await page.getByRole("button", { name: /^Matchday 7/ }).click();
+  await page.getByRole("tab", { name: "Fixtures" }).click();
+  await expect(page).toHaveURL(/fixtures/);
+  await page.reload();
+  await expect(page.getByTestId(`match-row-${match.id}`)).toBeVisible();
+});
+
+test("a toast leaves by itself", async ({ page, server, open }) => {
+  const match = server.standIn.match();
+  await server.runJobs();
+  await page.clock.install();
+  await open(`/match/${match.id}`);
+  await page.getByRole("main").getByLabel("Alerts for this match").click();
+  const toast = page.getByText("Alerts on for this match");
+  await expect(toast).toBeVisible();
+  await page.clock.runFor(5 * SECOND);
+  await expect(toast).toBeHidden();
+});
+
+test("the reader's home league is listed first", async ({ page, server, open }) => {
+  const kickoff = server.clock.now() + HOUR;
+  server.standIn.match({ competition: 39, kickoff });
+  const brazilian = server.standIn.match({ competition: 71, kickoff });
+  await server.runJobs();
+  await open("/matches", { language: "pt" });
+  const rows = page.getByTestId(/^match-row/);
+  await expect(rows).toHaveCount(2);
+  await expect(rows.first()).toHaveAttribute("data-testid", `match-row-${brazilian.id}`);
 });
 
 test("competitions show their tables, or say why there is none", async ({ page, server, open }) => {

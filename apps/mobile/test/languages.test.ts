@@ -59,7 +59,7 @@ test("an evening kickoff stays in the evening, on either clock", async () => {
 });
 
 test("days and ages read as people say them", async () => {
-  const { day, timeAgo } = await formatIn("es");
+  const { day, shortDate, timeAgo } = await formatIn("es");
   expect([9, 10, 11, 13].map((date) => day(new Date(2026, 5, date, 23)))).toEqual([
     "Ayer",
     "Hoy",
@@ -67,6 +67,10 @@ test("days and ages read as people say them", async () => {
     "sáb 13 jun",
   ]);
   expect(day(new Date(2024, 2, 3))).toBe("3 mar 2024");
+  expect([2026, 2025].map((year) => shortDate(new Date(year, 2, 3)))).toEqual([
+    "3 mar",
+    "3 mar 2025",
+  ]);
   expect([NOW + 5000, NOW - 300_000].map((time) => timeAgo(time))).toEqual([
     "ahora mismo",
     "hace 5 minutos",

@@ -153,13 +153,17 @@ it("leads from a table to a team, its squad and a player", async () => {
         competitionIds: ["94"],
         squad: [{ ...player, number: 9 }],
       },
-      "GET /teams/:id/matches": { upcoming: [match()], results: [] },
+      "GET /teams/:id/matches": {
+        upcoming: [match(), match({ id: "2", status: "scheduled" })],
+        results: [],
+      },
       "GET /players/:id": player,
     },
   });
   fireEvent.press(await screen.findByText("Primeira Liga"));
   fireEvent.press(await screen.findByRole("button", { name: /^1\. FC Porto, played 3/ }));
   expect(await screen.findByText("Playing now")).toBeOnTheScreen();
+  expect(screen.getByText("Next match")).toBeOnTheScreen();
   fireEvent.press(screen.getByRole("tab", { name: "Squad" }));
   fireEvent.press(await screen.findByText("Rui Lago"));
   expect(await screen.findByText("Forward · Spain")).toBeOnTheScreen();

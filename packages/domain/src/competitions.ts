@@ -1,3 +1,5 @@
+import type { Locale } from "./languages";
+
 export interface SupportedCompetition {
   /** The provider's id. */
   id: string;
@@ -6,7 +8,7 @@ export interface SupportedCompetition {
   type: "league" | "cup";
 }
 
-/** In the order that lists show them. */
+/** In the order that lists show them, after the reader's home league. */
 export const supportedCompetitions = [
   { id: "2", name: "UEFA Champions League", country: "Europe", type: "cup" },
   { id: "39", name: "Premier League", country: "England", type: "league" },
@@ -31,3 +33,18 @@ export const supportedCompetitions = [
 ] as const satisfies readonly SupportedCompetition[];
 
 export type CompetitionId = (typeof supportedCompetitions)[number]["id"];
+
+/** The league that a reader most likely came for. */
+export const homeLeagues: Record<Locale, CompetitionId> = {
+  en: "39",
+  es: "140",
+  "es-419": "128",
+  pt: "71",
+  "pt-PT": "94",
+  fr: "61",
+};
+
+export function competitionsFor(locale: Locale): SupportedCompetition[] {
+  const isHome = ({ id }: SupportedCompetition): number => Number(id === homeLeagues[locale]);
+  return [...supportedCompetitions].sort((a, b) => isHome(b) - isHome(a));
+}

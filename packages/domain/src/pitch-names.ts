@@ -29,6 +29,11 @@ function ems(text: string): number {
   }, 0);
 }
 
+/** The largest font size at which a name wraps between its words and never inside one. */
+export function sizeForWholeWords(name: string, width: number): number {
+  return Math.floor(width / Math.max(...name.split(/[ -]/).map(ems)));
+}
+
 /** A name on one line or two, at the largest size that fits the width. It may still be too long. */
 export function fitName(name: string, width: number): { lines: string[]; fontSize: number } {
   const usual = width < 100 ? LARGEST_SIZE - 1 : LARGEST_SIZE;

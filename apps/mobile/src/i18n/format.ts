@@ -14,7 +14,7 @@ export interface Format {
   time: (instant: Instant) => string;
   /** Sat */
   weekday: (instant: Instant) => string;
-  /** 12 Jun */
+  /** 12 Jun; with the year once that is not obvious. */
   shortDate: (instant: Instant) => string;
   /** 12 June 2026 */
   date: (instant: Instant) => string;
@@ -53,19 +53,21 @@ export function createFormat({ locale, timeZone, uses24hourClock, now }: FormatS
   const time: Format["time"] = (instant) =>
     format(timeZone ? toZonedTime(instant, timeZone) : instant, clock, options);
 
+  const withYearIfFar = (instant: Instant, pattern: string): string => {
+    const far = Math.abs(differenceInCalendarDays(instant, now())) > HALF_A_YEAR_IN_DAYS;
+    return format(instant, far ? t("datePattern.dayWithYear") : pattern, options);
+  };
+
   const day: Format["day"] = (instant) => {
-    const distance = differenceInCalendarDays(instant, now());
-    const near = nearDays[distance + 1];
-    if (near) return t(near);
-    const far = Math.abs(distance) > HALF_A_YEAR_IN_DAYS;
-    return format(instant, t(far ? "datePattern.dayWithYear" : "datePattern.day"), options);
+    const near = nearDays[differenceInCalendarDays(instant, now()) + 1];
+    return near ? t(near) : withYearIfFar(instant, t("datePattern.day"));
   };
 
   return {
     time,
     day,
     weekday: (instant) => format(instant, t("datePattern.weekday"), options),
-    shortDate: (instant) => format(instant, "d MMM", options),
+    shortDate: (instant) => withYearIfFar(instant, "d MMM"),
     date: (instant) => format(instant, t("datePattern.long"), options),
     dayAndTime: (instant) => `${day(instant)}, ${time(instant)}`,
     timeAgo: (instant) =>

@@ -7,6 +7,8 @@ import type { TFunction } from "i18next";
 export interface Names {
   competition: (competitionId: string) => string;
   competitionCountry: (competitionId: string) => string;
+  /** For where the country has no place of its own: three countries have a Premier League. */
+  distinctCompetition: (competitionId: string) => string;
   country: (name: string) => string;
   /** A national team in the reader's language, a club as it is. */
   team: (team: { name: string; national: boolean }) => string;
@@ -29,9 +31,15 @@ const numberedStages = [
 export function createNames(t: TFunction<"names">): Names {
   const lookUp = (key: string, fallback: string): string => t(key, { defaultValue: fallback });
   const supported = (id: string): { name: string; country: string } | undefined =>
-    supportedCompetitions.find((competition) => competition.id === id);
+    supportedCompetitions.find((each) => each.id === id);
 
   const country: Names["country"] = (name) => lookUp(`country.${countryKey(name)}`, name);
+
+  const competition = (id: string): string =>
+    lookUp(`competition.${id}`, supported(id)?.name ?? "");
+  const competitionCountry = (id: string): string => country(supported(id)?.country ?? "World");
+  const hasNamesake = (id: string): boolean =>
+    supportedCompetitions.some((other) => other.id !== id && other.name === supported(id)?.name);
 
   function stage(name: string): string {
     for (const [pattern, key] of numberedStages) {
@@ -43,8 +51,10 @@ export function createNames(t: TFunction<"names">): Names {
 
   return {
     country,
-    competition: (id) => lookUp(`competition.${id}`, supported(id)?.name ?? ""),
-    competitionCountry: (id) => country(supported(id)?.country ?? "World"),
+    competition,
+    competitionCountry,
+    distinctCompetition: (id) =>
+      hasNamesake(id) ? `${competition(id)} · ${competitionCountry(id)}` : competition(id),
     team: ({ name, national }) => (national ? country(name) : name),
     shortTeam: ({ name, shortName, national }) => (national ? country(name) : shortName),
     round: (round) =>

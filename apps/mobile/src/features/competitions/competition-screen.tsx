@@ -5,12 +5,13 @@ import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
 import { NotFoundScreen } from "../../navigation/not-found-screen";
 import { useBack } from "../../navigation/use-back";
+import { useTabParam } from "../../navigation/use-tab-param";
 import { Fixtures } from "./fixtures";
 import { Standings } from "./standings";
 
@@ -22,7 +23,7 @@ function CompetitionPage({
   competition: Competition;
 }): ReactNode {
   const { t } = useTranslation("competitions");
-  const [tab, setTab] = useState<(typeof tabs)[number]>("standings");
+  const [tab, setTab] = useTabParam(tabs, "standings");
   if (!hasStandings) return <Fixtures competitionId={id} />;
   return (
     <>

@@ -1,10 +1,11 @@
-import { supportedCompetitions } from "@football/domain/competitions";
+import { competitionsFor } from "@football/domain/competitions";
 import { Card } from "@football/ui/card";
 import { ListRow } from "@football/ui/list-row";
 import { Screen, ScrollBody } from "@football/ui/screen";
 import { SectionTitle } from "@football/ui/section-title";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useLocale } from "../../i18n/use-locale";
 import { useNames } from "../../i18n/use-names";
 import { SearchButton } from "../search/search-button";
 import { CompetitionBadge } from "./competition-badge";
@@ -16,6 +17,7 @@ const types = ["league", "cup"] as const;
 export function CompetitionsScreen(): ReactNode {
   const { t } = useTranslation(["competitions", "common"]);
   const names = useNames();
+  const competitions = competitionsFor(useLocale());
   return (
     <Screen title={t("common:tabs.competitions")} action={<SearchButton />}>
       <ScrollBody>
@@ -23,7 +25,7 @@ export function CompetitionsScreen(): ReactNode {
           <Fragment key={type}>
             <SectionTitle title={t(`type.${type}`)} />
             <Card flush>
-              {supportedCompetitions
+              {competitions
                 .filter((competition) => competition.type === type)
                 .map(({ id }, index) => (
                   <ListRow

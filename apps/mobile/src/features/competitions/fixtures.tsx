@@ -24,24 +24,29 @@ function Rounds({ matches }: { matches: Match[] }): ReactNode {
   const rounds = roundsOf(matches);
   const previous = rounds[rounds.indexOf(round) - 1];
   const next = rounds[rounds.indexOf(round) + 1];
+  const several = rounds.length > 1;
   return (
     <>
       <Row paddingHorizontal="$sm" paddingTop="$xs">
-        <IconButton
-          icon={ChevronLeft}
-          label={t("previousRound")}
-          disabled={!previous}
-          onPress={() => setRound(previous)}
-        />
+        {several && (
+          <IconButton
+            icon={ChevronLeft}
+            label={t("previousRound")}
+            disabled={!previous}
+            onPress={() => setRound(previous)}
+          />
+        )}
         <Text role="heading" aria-level={2} variant="title" centered flex={1}>
           {names.round(round)}
         </Text>
-        <IconButton
-          icon={ChevronRight}
-          label={t("nextRound")}
-          disabled={!next}
-          onPress={() => setRound(next)}
-        />
+        {several && (
+          <IconButton
+            icon={ChevronRight}
+            label={t("nextRound")}
+            disabled={!next}
+            onPress={() => setRound(next)}
+          />
+        )}
       </Row>
       <ScrollBody key={round}>
         <MatchListCard matches={matches.filter((match) => match.round === round)} />

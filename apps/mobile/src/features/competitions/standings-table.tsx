@@ -12,7 +12,7 @@ import { useNames } from "../../i18n/use-names";
 import { useFollowedIds } from "../follows/use-follows";
 import { openTeam } from "../teams/open-team";
 
-const POSITION_WIDTH = 26;
+const POSITION_WIDTH = 30;
 const NARROW_WINDOW = 360;
 
 function goalDifference({ goalsFor, goalsAgainst }: Standing): string {

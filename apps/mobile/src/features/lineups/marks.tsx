@@ -1,8 +1,9 @@
+import { Ball } from "@football/ui/ball";
 import { Row, type StackProps } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Ball, Boot, Cards, markColors, Star, SwapArrow } from "./glyphs";
+import { Boot, Cards, markColors, Star, SwapArrow } from "./glyphs";
 import type { ShownPlayer } from "./sides";
 import { useRatingText } from "./use-player-words";
 

@@ -1,37 +1,34 @@
 import type { MatchDetail, MatchEvent } from "@football/domain/api/matches";
 import { writeMinute } from "@football/domain/match-clock";
 import { TeamBadge } from "@football/ui/avatar";
+import { Ball } from "@football/ui/ball";
 import { Card } from "@football/ui/card";
 import { EmptyState } from "@football/ui/empty-state";
-import { Icon, type IconShape } from "@football/ui/icon";
+import { Icon } from "@football/ui/icon";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import type { ColorName } from "@football/ui/theme";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import RectangleVertical from "lucide-react-native/icons/rectangle-vertical";
-import Volleyball from "lucide-react-native/icons/volleyball";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { isGoal } from "./goals";
 
-interface Mark {
-  icon: IconShape;
-  color: ColorName;
-  disc: ColorName;
-  filled?: boolean;
-}
+const MARK_SIZE = 18;
 
-const goalMark: Mark = { icon: Volleyball, color: "success", disc: "successFill" };
-const marks: Record<MatchEvent["type"], Mark> = {
-  goal: goalMark,
-  penalty_goal: goalMark,
-  own_goal: { icon: Volleyball, color: "danger", disc: "dangerFill" },
-  yellow: { icon: RectangleVertical, color: "yellowCard", disc: "track", filled: true },
-  red: { icon: RectangleVertical, color: "redCard", disc: "track", filled: true },
-  sub: { icon: ArrowUpDown, color: "info", disc: "infoFill" },
-  commentary: { icon: Megaphone, color: "muted", disc: "track" },
-};
+function EventMark({ type }: Pick<MatchEvent, "type">): ReactNode {
+  switch (type) {
+    case "yellow":
+    case "red":
+      return <Icon icon={RectangleVertical} size={MARK_SIZE} color={`${type}Card`} filled />;
+    case "sub":
+      return <Icon icon={ArrowUpDown} size={MARK_SIZE} color="info" />;
+    case "commentary":
+      return <Icon icon={Megaphone} size={MARK_SIZE} color="muted" />;
+    default:
+      return <Ball size={MARK_SIZE} ownGoal={type === "own_goal"} />;
+  }
+}
 
 function Line({
   event,
@@ -42,23 +39,26 @@ function Line({
   match: MatchDetail;
   divided: boolean;
 }): ReactNode {
-  const { disc, ...icon } = marks[event.type];
+  const minute = writeMinute(event);
   const team = [match.homeTeam, match.awayTeam].find(({ id }) => id === event.teamId);
   return (
     <Row
       role="listitem"
-      gap={10}
+      gap="$sm"
       paddingVertical={10}
+      paddingLeft="$xs"
       paddingRight="$md"
       borderTopWidth={divided ? 1 : 0}
       borderColor="$divider"
       backgroundColor={isGoal(event) ? "$highlight" : undefined}
     >
-      <Text variant="caption" weight="semibold" muted tabular textAlign="right" minWidth={44}>
-        {writeMinute(event)}
-      </Text>
-      <Column padding="$sm" borderRadius="$round" backgroundColor={`$${disc}`}>
-        <Icon {...icon} size={16} />
+      <Column minWidth={46} alignItems="center" gap="$xxs">
+        <EventMark type={event.type} />
+        {minute ? (
+          <Text variant="caption" weight="semibold" muted tabular>
+            {minute}
+          </Text>
+        ) : null}
       </Column>
       <Text variant="small" weight={isGoal(event) ? "semibold" : "regular"} flex={1}>
         {event.text}

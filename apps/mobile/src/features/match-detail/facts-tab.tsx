@@ -70,9 +70,12 @@ export function FactsTab({ match }: { match: MatchDetail }): ReactNode {
   const { probabilities, facts } = match;
   return (
     <>
-      {probabilities && (
+      {probabilities && match.status !== "cancelled" && (
         <>
-          <SectionTitle title={t("facts.probabilities")} paddingTop={0} />
+          <SectionTitle
+            title={t(match.playSeen ? "facts.probabilitiesBefore" : "facts.probabilities")}
+            paddingTop={0}
+          />
           <Card gap="$md">
             <OutcomeShares match={match} shares={probabilities} />
             <Text variant="caption" muted>

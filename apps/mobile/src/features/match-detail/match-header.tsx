@@ -1,28 +1,49 @@
 import type { TeamSummary } from "@football/domain/api/catalog";
 import type { MatchDetail, MatchEvent } from "@football/domain/api/matches";
 import { writeMinute } from "@football/domain/match-clock";
-import { TeamBadge } from "@football/ui/avatar";
+import { isInPlay } from "@football/domain/match-polling";
 import { Badge } from "@football/ui/badge";
+import { Ball } from "@football/ui/ball";
 import { Icon } from "@football/ui/icon";
 import { Pressable } from "@football/ui/pressable";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import Volleyball from "lucide-react-native/icons/volleyball";
+import { space } from "@football/ui/theme";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
+import { openCompetition } from "../competitions/open-competition";
+import { NavyTeam } from "../matches/navy-team";
 import { useMatchWords } from "../matches/use-match-words";
 import { openTeam } from "../teams/open-team";
 import { isGoal } from "./goals";
 
-function Team({ team, name }: { team: TeamSummary; name: string }): ReactNode {
+function Team({ team }: { team: TeamSummary }): ReactNode {
   return (
-    <Pressable flex={1} alignItems="center" gap="$sm" onPress={() => openTeam(team.id)}>
-      <TeamBadge name={name} imageUrl={team.badgeUrl} size={56} />
-      <Text variant="label" color="$onNavy" centered maxWidth="100%">
-        {name}
+    <Pressable flex={1} alignItems="stretch" onPress={() => openTeam(team.id)}>
+      <NavyTeam team={team} size={56} />
+    </Pressable>
+  );
+}
+
+/** The round, day and ground. It leads to the competition's table and fixtures. */
+function Setting({ match, dated }: { match: MatchDetail; dated: boolean }): ReactNode {
+  const format = useFormat();
+  const parts = [useNames().round(match.round), dated && format.day(match.kickoff), match.venue];
+  return (
+    <Pressable
+      flexDirection="row"
+      alignItems="center"
+      gap="$xxs"
+      marginBottom={-space.md}
+      onPress={() => openCompetition(match.competitionId)}
+    >
+      <Text variant="caption" color="$onNavyMuted" centered flexShrink={1}>
+        {parts.filter(Boolean).join(" · ")}
       </Text>
+      <Icon icon={ChevronRight} size={14} color="onNavyMuted" />
     </Pressable>
   );
 }
@@ -54,12 +75,9 @@ function Scorers({ goals, align }: { goals: MatchEvent[]; align: "left" | "right
 export function MatchHeader({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation("matches");
   const format = useFormat();
-  const names = useNames();
-  const { home, away, score, shortStatus, status, tone } = useMatchWords(match);
+  const { score, shortStatus, status, tone } = useMatchWords(match);
   const goals = match.events.filter(isGoal);
   const timed = match.status === "scheduled" && match.detail !== "time_to_be_confirmed";
-  const dated = match.status === "finished" || (match.status === "scheduled" && !timed);
-  const setting = [names.round(match.round), dated && format.day(match.kickoff), match.venue];
 
   return (
     <Column
@@ -69,11 +87,9 @@ export function MatchHeader({ match }: { match: MatchDetail }): ReactNode {
       paddingBottom="$lg"
       backgroundColor="$navy"
     >
-      <Text variant="caption" color="$onNavyMuted" centered>
-        {setting.filter(Boolean).join(" · ")}
-      </Text>
+      <Setting match={match} dated={!timed && !isInPlay(match)} />
       <Row alignItems="flex-start" gap="$xs">
-        <Team team={match.homeTeam} name={home} />
+        <Team team={match.homeTeam} />
         <Column aria-live="polite" alignItems="center" gap="$xs" maxWidth="42%">
           <Text variant="hero" fontSize={score ? 38 : 28} lineHeight={50} color="$onNavy" tabular>
             {score ?? (timed ? shortStatus : "–")}
@@ -89,7 +105,7 @@ export function MatchHeader({ match }: { match: MatchDetail }): ReactNode {
             </Text>
           )}
         </Column>
-        <Team team={match.awayTeam} name={away} />
+        <Team team={match.awayTeam} />
       </Row>
       {goals.length > 0 && (
         <Row alignItems="flex-start" gap="$md">
@@ -97,8 +113,8 @@ export function MatchHeader({ match }: { match: MatchDetail }): ReactNode {
             goals={goals.filter(({ teamId }) => teamId === match.homeTeamId)}
             align="right"
           />
-          <Column paddingTop="$xxs">
-            <Icon icon={Volleyball} size={13} color="onNavyMuted" />
+          <Column aria-hidden paddingTop="$xxs">
+            <Ball />
           </Column>
           <Scorers goals={goals.filter(({ teamId }) => teamId === match.awayTeamId)} align="left" />
         </Row>

@@ -3,7 +3,7 @@ import type { MatchDetail } from "@football/domain/api/matches";
 import { Screen } from "@football/ui/screen";
 import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column } from "@football/ui/stack";
-import { router, useIsFocused, useLocalSearchParams } from "expo-router";
+import { useIsFocused, useLocalSearchParams } from "expo-router";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
@@ -11,6 +11,7 @@ import { QueryView } from "../../components/query-view";
 import { useLocale } from "../../i18n/use-locale";
 import { useNames } from "../../i18n/use-names";
 import { useBack } from "../../navigation/use-back";
+import { useTabParam } from "../../navigation/use-tab-param";
 import { MatchBell } from "../alerts/match-bell";
 import { LineupsTab } from "../lineups/lineups-tab";
 import { PredictTab } from "../predictions/match/predict-tab";
@@ -35,11 +36,11 @@ function likeliestTab(match: MatchDetail): Tab {
   return match.lineupsOut ? "lineups" : "facts";
 }
 
-function MatchPage({ match, askedTab }: { match: MatchDetail; askedTab?: string }): ReactNode {
+function MatchPage({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation("matches");
   // Chosen once, so that kickoff does not change the tab under the reader.
   const [firstTab] = useState(() => likeliestTab(match));
-  const tab = tabs.find((each) => each === askedTab) ?? firstTab;
+  const [tab, setTab] = useTabParam(tabs, firstTab);
   const Body = tabBodies[tab];
   return (
     <ScrollView stickyHeaderIndices={[1]} tabIndex={0}>
@@ -49,7 +50,7 @@ function MatchPage({ match, askedTab }: { match: MatchDetail; askedTab?: string 
           label={t("tabs.label")}
           options={tabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
           value={tab}
-          onChange={(chosen) => router.setParams({ tab: chosen })}
+          onChange={setTab}
         />
       </Column>
       <Column gap="$md" paddingHorizontal="$lg" paddingTop="$sm" paddingBottom="$xl">
@@ -60,7 +61,7 @@ function MatchPage({ match, askedTab }: { match: MatchDetail; askedTab?: string 
 }
 
 export function MatchScreen(): ReactNode {
-  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation("matches");
   const names = useNames();
   const query = useMatch(id, useLocale(), useIsFocused());
@@ -69,13 +70,11 @@ export function MatchScreen(): ReactNode {
   return (
     <Screen
       navy
-      title={match ? names.competition(match.competitionId) : t("match")}
+      title={match ? names.distinctCompetition(match.competitionId) : t("match")}
       back={useBack()}
       action={toCome && <MatchBell match={match} />}
     >
-      <QueryView query={query}>
-        {(data) => <MatchPage key={id} match={data} askedTab={tab} />}
-      </QueryView>
+      <QueryView query={query}>{(data) => <MatchPage key={id} match={data} />}</QueryView>
     </Screen>
   );
 }

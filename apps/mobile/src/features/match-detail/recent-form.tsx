@@ -21,7 +21,10 @@ function Result({ teamId, match }: { teamId: string; match: Match }): ReactNode 
   const { t } = useTranslation("matches");
   const { spoken } = useMatchWords(match);
   const result = resultFor(teamId, match);
-  const opponent = teamId === match.homeTeamId ? match.awayTeam : match.homeTeam;
+  const [opponent, scored, conceded] =
+    teamId === match.homeTeamId
+      ? [match.awayTeam, match.homeScore, match.awayScore]
+      : [match.homeTeam, match.awayScore, match.homeScore];
   return (
     <Pressable
       {...spokenAs(`${t(`result.${result}`)}: ${spoken}`)}
@@ -31,7 +34,7 @@ function Result({ teamId, match }: { teamId: string; match: Match }): ReactNode 
       onPress={() => openMatch(match.id)}
     >
       <TeamBadge name={opponent.name} imageUrl={opponent.badgeUrl} size={26} />
-      <Text variant="caption" tabular>{`${match.homeScore}–${match.awayScore}`}</Text>
+      <Text variant="caption" tabular>{`${scored}–${conceded}`}</Text>
       <Badge
         label={t(`resultLetter.${result}`)}
         tone={tones[result]}
@@ -42,7 +45,7 @@ function Result({ teamId, match }: { teamId: string; match: Match }): ReactNode 
   );
 }
 
-/** A team's last results, the newest at the left, each under the opponent's badge. */
+/** A team's last results, the newest at the left, each with the team's score first. */
 export function RecentForm({ team, matches }: { team: TeamSummary; matches: Match[] }): ReactNode {
   const { t } = useTranslation("matches");
   const name = useNames().team(team);

@@ -1,5 +1,4 @@
 import type { Match } from "@football/domain/api/matches";
-import { TeamBadge } from "@football/ui/avatar";
 import { Badge } from "@football/ui/badge";
 import { PressableCard } from "@football/ui/card";
 import { spokenAs } from "@football/ui/spoken";
@@ -10,25 +9,15 @@ import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
 import { usePickMark } from "../predictions/use-pick-mark";
 import { MatchMarks } from "./match-marks";
+import { NavyTeam } from "./navy-team";
 import { openMatch } from "./open-match";
 import { useMatchWords } from "./use-match-words";
-
-function Team({ name, badgeUrl }: { name: string; badgeUrl: string | null }): ReactNode {
-  return (
-    <Column flex={1} alignItems="center" gap="$xs">
-      <TeamBadge name={name} imageUrl={badgeUrl} size={40} />
-      <Text variant="small" weight="semibold" color="$onNavy" centered maxWidth="100%">
-        {name}
-      </Text>
-    </Column>
-  );
-}
 
 /** A match that matters to the user, on navy. */
 export const MatchCard = memo(function MatchCard({ match }: { match: Match }): ReactNode {
   const names = useNames();
   const format = useFormat();
-  const { home, away, score, shortStatus, status, tone, spoken } = useMatchWords(match);
+  const { score, shortStatus, status, tone, spoken } = useMatchWords(match);
   const pick = usePickMark(match);
   const scheduled = match.status === "scheduled";
   return (
@@ -42,7 +31,7 @@ export const MatchCard = memo(function MatchCard({ match }: { match: Match }): R
     >
       <Row gap="$sm">
         <Text variant="caption" color="$onNavyMuted" flex={1}>
-          {names.competition(match.competitionId)}
+          {names.distinctCompetition(match.competitionId)}
         </Text>
         <Badge
           label={scheduled ? format.day(match.kickoff) : status}
@@ -51,11 +40,15 @@ export const MatchCard = memo(function MatchCard({ match }: { match: Match }): R
         />
       </Row>
       <Row alignItems="flex-start" gap="$xs">
-        <Team name={home} badgeUrl={match.homeTeam.badgeUrl} />
+        <Column flex={1}>
+          <NavyTeam team={match.homeTeam} size={40} />
+        </Column>
         <Text variant={score ? "hero" : "heading"} lineHeight={40} color="$onNavy" tabular>
           {score ?? (scheduled ? shortStatus : "–")}
         </Text>
-        <Team name={away} badgeUrl={match.awayTeam.badgeUrl} />
+        <Column flex={1}>
+          <NavyTeam team={match.awayTeam} size={40} />
+        </Column>
       </Row>
       <MatchMarks match={match} pick={pick} onNavy />
     </PressableCard>

@@ -1,5 +1,6 @@
 import type { Match } from "@football/domain/api/matches";
-import { supportedCompetitions } from "@football/domain/competitions";
+import { competitionsFor } from "@football/domain/competitions";
+import type { Locale } from "@football/domain/languages";
 import { isInPlay } from "@football/domain/match-polling";
 
 export type MatchDayItem =
@@ -7,11 +8,16 @@ export type MatchDayItem =
   | { kind: "heading"; key: string; competitionId: string }
   | { kind: "row"; key: string; match: Match; last: boolean };
 
+interface Reader {
+  followedTeamIds: string[];
+  onlyFollowed: boolean;
+  locale: Locale;
+}
+
 /** Followed teams' matches first, those in play on top. Then the rest, by competition. */
 export function arrangeMatchDay(
   matches: Match[],
-  followedTeamIds: string[],
-  onlyFollowed: boolean,
+  { followedTeamIds, onlyFollowed, locale }: Reader,
 ): MatchDayItem[] {
   const followed = new Set(followedTeamIds);
   const isFollowed = (match: Match): boolean =>
@@ -22,7 +28,7 @@ export function arrangeMatchDay(
     .map((match): MatchDayItem => ({ kind: "pinned", key: match.id, match }));
   if (onlyFollowed) return pinned;
 
-  const groups = supportedCompetitions.flatMap(({ id }): MatchDayItem[] => {
+  const groups = competitionsFor(locale).flatMap(({ id }): MatchDayItem[] => {
     const rows = matches
       .filter((match) => match.competitionId === id && !isFollowed(match))
       .map((match, index, all): MatchDayItem => ({

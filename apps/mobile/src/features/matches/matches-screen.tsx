@@ -12,6 +12,7 @@ import Star from "lucide-react-native/icons/star";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
+import { useLocale } from "../../i18n/use-locale";
 import { useFollowedIds } from "../follows/use-follows";
 import { SearchButton } from "../search/search-button";
 import { DateStrip } from "./date-strip";
@@ -44,7 +45,8 @@ export function MatchesScreen(): ReactNode {
   const { t } = useTranslation(["matches", "common"]);
   const [offset, setOffset] = useState(0);
   const [scope, setScope] = useState<Scope>("all");
-  const teamIds = useFollowedIds("team");
+  const followedTeamIds = useFollowedIds("team");
+  const locale = useLocale();
   // The device's calendar day, which a clock change makes 23 or 25 hours long.
   const today = startOfDay(useServerNow(MINUTE)).getTime();
   const range = {
@@ -68,8 +70,12 @@ export function MatchesScreen(): ReactNode {
       <QueryView key={`${offset} ${scope}`} query={matches}>
         {({ items }) => (
           <MatchDayList
-            items={arrangeMatchDay(items, teamIds, scope === "mine")}
-            empty={<EmptyDay scope={scope} followsTeams={teamIds.length > 0} />}
+            items={arrangeMatchDay(items, {
+              followedTeamIds,
+              onlyFollowed: scope === "mine",
+              locale,
+            })}
+            empty={<EmptyDay scope={scope} followsTeams={followedTeamIds.length > 0} />}
             refetch={matches.refetch}
           />
         )}

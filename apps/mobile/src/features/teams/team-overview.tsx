@@ -1,4 +1,5 @@
 import { useTeamMatches } from "@football/client/matches";
+import type { RouteOutput } from "@football/domain/api";
 import type { Team } from "@football/domain/api/catalog";
 import { isInPlay } from "@football/domain/match-polling";
 import { Card } from "@football/ui/card";
@@ -6,7 +7,7 @@ import { ListRow } from "@football/ui/list-row";
 import { SectionTitle } from "@football/ui/section-title";
 import { useIsFocused } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
@@ -16,35 +17,26 @@ import { LastXi } from "../lineups/last-xi";
 import { MatchListCard } from "../matches/match-list-card";
 import { NoMatchData } from "../matches/no-match-data";
 
-function TeamMatches({ teamId }: { teamId: string }): ReactNode {
+function Schedule({ upcoming, results }: RouteOutput<"GET /teams/:id/matches">): ReactNode {
   const { t } = useTranslation("teams");
-  return (
-    <QueryView query={useTeamMatches(teamId, useIsFocused())}>
-      {({ upcoming: [next], results }) => (
-        <>
-          {next && (
-            <>
-              <SectionTitle title={t(isInPlay(next) ? "playingNow" : "nextMatch")} />
-              <MatchListCard matches={[next]} />
-            </>
-          )}
-          {results.length > 0 && (
-            <>
-              <SectionTitle title={t("lastResults")} />
-              <MatchListCard matches={results} />
-            </>
-          )}
-          {!next && results.length === 0 && (
-            <NoMatchData
-              icon={CalendarOff}
-              title={t("noMatches.title")}
-              hint={t("noMatches.hint")}
-            />
-          )}
-        </>
-      )}
-    </QueryView>
-  );
+  if (upcoming.length + results.length === 0) {
+    return (
+      <NoMatchData icon={CalendarOff} title={t("noMatches.title")} hint={t("noMatches.hint")} />
+    );
+  }
+  const sections = [
+    ["playingNow", upcoming.filter(isInPlay)],
+    ["nextMatch", upcoming.filter((match) => !isInPlay(match)).slice(0, 1)],
+    ["lastResults", results],
+  ] as const;
+  return sections
+    .filter(([, matches]) => matches.length > 0)
+    .map(([name, matches]) => (
+      <Fragment key={name}>
+        <SectionTitle title={t(name)} />
+        <MatchListCard matches={matches} />
+      </Fragment>
+    ));
 }
 
 export function TeamOverview({ team }: { team: Team }): ReactNode {
@@ -52,7 +44,9 @@ export function TeamOverview({ team }: { team: Team }): ReactNode {
   const names = useNames();
   return (
     <>
-      <TeamMatches teamId={team.id} />
+      <QueryView query={useTeamMatches(team.id, useIsFocused())}>
+        {(matches) => <Schedule {...matches} />}
+      </QueryView>
       <LastXi team={team} />
       {team.competitionIds.length > 0 && (
         <>
@@ -62,6 +56,7 @@ export function TeamOverview({ team }: { team: Team }): ReactNode {
               <ListRow
                 key={id}
                 title={names.competition(id)}
+                subtitle={names.competitionCountry(id)}
                 leading={<CompetitionBadge id={id} size={28} />}
                 divided={index > 0}
                 onPress={() => openCompetition(id)}

@@ -4,11 +4,12 @@ import { TeamBadge } from "@football/ui/avatar";
 import { Screen, ScrollBody } from "@football/ui/screen";
 import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
 import { useBack } from "../../navigation/use-back";
+import { useTabParam } from "../../navigation/use-tab-param";
 import { RelatedNews } from "../feed/related-news";
 import { teamTarget } from "../follows/use-follows";
 import { TeamTransfers } from "../rumors/team-transfers";
@@ -21,9 +22,9 @@ const tabs = ["overview", "news", "squad", "transfers"] as const;
 function TeamPage({ team }: { team: RouteOutput<"GET /teams/:id"> }): ReactNode {
   const { t } = useTranslation("teams");
   const names = useNames();
-  const [tab, setTab] = useState<(typeof tabs)[number]>("overview");
   const name = names.team(team);
   const shownTabs = tabs.filter((each) => each !== "transfers" || !team.national);
+  const [tab, setTab] = useTabParam(shownTabs, "overview");
   return (
     <ScrollBody>
       <SubjectCard
