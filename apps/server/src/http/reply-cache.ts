@@ -6,7 +6,7 @@ import { ApiError } from "./api-error";
 import { withinDeadline } from "./deadline";
 import type { Reply } from "./reply";
 
-const MAX_KEPT_BYTES = 32 * 1024 * 1024;
+const MAX_KEPT_BYTES = 24 * 1024 * 1024;
 /** About what an entry takes besides its text. */
 const ENTRY_BYTES = 1024;
 

@@ -1,6 +1,7 @@
 import { FEED_WINDOW } from "@football/domain/feed-ranking";
 import { DAY } from "@football/domain/time";
 import { setImmediate } from "node:timers/promises";
+import { LRUCache } from "lru-cache";
 import type { DataContext } from "../../context";
 import type { Database } from "../../database/schema";
 import { splitIds } from "../articles";
@@ -14,20 +15,27 @@ const ROWS_PER_READ = 1000;
 export type IndexedArticle = Indexable &
   Pick<ArticleRow, "url" | "sourceName" | "title" | "summary" | "imageUrl">;
 
+// Each row brings its own copy of every text, where thousands of articles can share one.
+const texts = new LRUCache<string, string>({ max: 50_000, memoMethod: (text) => text });
+
+function shared<Text extends string>(text: Text): Text {
+  return texts.memo(text) as Text;
+}
+
 export function toIndexed(row: ArticleRow): IndexedArticle {
   return {
     id: row.id,
-    language: row.language,
+    language: shared(row.language),
     publishedAt: row.publishedAt,
-    category: row.category,
-    teamIds: splitIds(row.teamIds),
-    playerIds: splitIds(row.playerIds),
+    category: shared(row.category),
+    teamIds: splitIds(row.teamIds).map(shared),
+    playerIds: splitIds(row.playerIds).map(shared),
     storyId: row.storyId,
-    publisher: row.publisher,
+    publisher: shared(row.publisher),
     shownIn: row.shownIn,
     hiddenIn: row.hiddenIn,
     url: row.url,
-    sourceName: row.sourceName,
+    sourceName: shared(row.sourceName),
     title: row.title,
     summary: row.summary,
     imageUrl: row.imageUrl,
