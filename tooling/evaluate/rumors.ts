@@ -1,4 +1,4 @@
-import { groupBy } from "@football/server/rumors/group-by";
+import { groupBy } from "@football/domain/groups";
 import { peakHeatOf } from "@football/server/rumors/heat";
 import { isClear, type Report } from "@football/server/rumors/move";
 import { subjectOf } from "@football/server/rumors/names";
@@ -30,7 +30,7 @@ function listHottest(folder: string, { count }: { count: number }): void {
 }
 
 export async function run(args: string[]): Promise<void> {
-  await new Command("npm run evaluate -- rumors")
+  await new Command("npm run -s evaluate -- rumors")
     .description("Prints the hottest rumors in a set of articles, with their sources, for reading")
     .argument("<folder>", "holds articles/ and labelled/")
     .option("--count <number>", "how many", Number, 50)

@@ -19,3 +19,7 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replace(/[øıłđðßæœþ]/g, (letter) => plainLetters[letter] ?? letter);
 }
+
+export function foldedWords(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}

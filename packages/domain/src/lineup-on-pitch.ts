@@ -1,6 +1,6 @@
 import type { Lineup, LineupPlayer, PlayerRef } from "./api/lineups";
 
-export function isSamePlayer(a: PlayerRef, b: PlayerRef): boolean {
+function isSamePlayer(a: PlayerRef, b: PlayerRef): boolean {
   return a.playerId === b.playerId && (a.playerId !== null || a.name === b.name);
 }
 

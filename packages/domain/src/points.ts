@@ -1,4 +1,5 @@
 import type { Match, Score } from "./api/matches";
+import { isInPlay } from "./match-polling";
 
 export const tiers = ["exact", "difference", "outcome", "miss"] as const;
 export type Tier = (typeof tiers)[number];
@@ -6,6 +7,11 @@ export type Tier = (typeof tiers)[number];
 export const tierPoints: Record<Tier, number> = { exact: 5, difference: 3, outcome: 2, miss: 0 };
 
 export const MAX_PICK_GOALS = 20;
+
+export interface PickedGoals {
+  homeGoals: number;
+  awayGoals: number;
+}
 
 /** The best tier that a pick reaches. Goal difference is signed, so any two draws share it. */
 export function tierOf(pick: Score, result: Score): Tier {
@@ -24,14 +30,18 @@ export function isSameScore(one: Score, other: Score): boolean {
   return one.home === other.home && one.away === other.away;
 }
 
-export function scoreOfPick(pick: { homeGoals: number; awayGoals: number }): Score {
+export function isSamePick(one: PickedGoals, other: PickedGoals | undefined): boolean {
+  return one.homeGoals === other?.homeGoals && one.awayGoals === other.awayGoals;
+}
+
+export function scoreOfPick(pick: PickedGoals): Score {
   return { home: pick.homeGoals, away: pick.awayGoals };
 }
 
 /** The score that a pick is held against so far. Goals in extra time do not move it. */
 export function countingScore(match: Match): Score | null {
   const { status, detail, regularScore, homeScore, awayScore } = match;
-  if (status !== "live" && status !== "halftime" && status !== "finished") return null;
+  if (!isInPlay(match) && status !== "finished") return null;
   if (status === "finished" || detail === "extra_time" || detail === "shoot_out")
     return regularScore;
   return homeScore === null || awayScore === null ? null : { home: homeScore, away: awayScore };

@@ -1,3 +1,4 @@
+import { groupBy } from "./groups";
 import { DAY } from "./time";
 
 interface InRound {
@@ -6,14 +7,15 @@ interface InRound {
   status: string;
 }
 
-/** When each round is played: its middle kickoff, which a postponed match does not move. */
+/** A postponed match does not move it. */
+function middleKickoff(matches: readonly InRound[]): number {
+  const times = matches.map(({ kickoff }) => Date.parse(kickoff)).sort((a, b) => a - b);
+  return times[times.length >> 1] ?? 0;
+}
+
 function roundTimes(matches: readonly InRound[]): { round: string; time: number }[] {
-  const kickoffs = new Map<string, number[]>();
-  for (const { round, kickoff } of matches) {
-    kickoffs.set(round, [...(kickoffs.get(round) ?? []), Date.parse(kickoff)]);
-  }
-  return [...kickoffs]
-    .map(([round, times]) => ({ round, time: times.sort((a, b) => a - b)[times.length >> 1] ?? 0 }))
+  return [...groupBy(matches, ({ round }) => round)]
+    .map(([round, ofRound]) => ({ round, time: middleKickoff(ofRound) }))
     .sort((a, b) => a.time - b.time);
 }
 

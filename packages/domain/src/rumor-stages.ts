@@ -2,6 +2,11 @@
 export const progressStages = ["interest", "talks", "bid", "agreed", "official"] as const;
 export type ProgressStage = (typeof progressStages)[number];
 
+/** How far along the road a stage is, or -1 before the first. */
+export function progressRank(stage: ProgressStage | null): number {
+  return stage ? progressStages.indexOf(stage) : -1;
+}
+
 export const rumorStages = [...progressStages, "denied"] as const;
 export type RumorStage = (typeof rumorStages)[number];
 

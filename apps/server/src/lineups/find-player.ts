@@ -1,7 +1,5 @@
-import { foldText } from "@football/domain/fold-text";
+import { foldedWords } from "@football/domain/fold-text";
 import { isSamePerson, type Person } from "../matches/events/people";
-
-const wordsOf = (name: string): string[] => foldText(name).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** "M. Moore" is like "Mikey Moore", and "Blesa Alex" like "Alex Blesa". */
 function areAlike(a: string[], b: string[]): boolean {
@@ -20,9 +18,10 @@ export function findPlayer<Player extends Person>(
 ): Player | undefined {
   const same = players.filter((player) => isSamePerson(player, wanted));
   if (same.length > 0 || wanted.name === null) return same.length === 1 ? same[0] : undefined;
-  const words = wordsOf(wanted.name);
+  const words = foldedWords(wanted.name);
   const alike = players.filter(
-    ({ id, name }) => (id === null || wanted.id === null) && areAlike(wordsOf(name ?? ""), words),
+    ({ id, name }) =>
+      (id === null || wanted.id === null) && areAlike(foldedWords(name ?? ""), words),
   );
   return alike.length === 1 ? alike[0] : undefined;
 }

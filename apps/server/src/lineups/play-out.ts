@@ -9,7 +9,7 @@ const HALF = 45;
 const FULL_TIME = 90;
 const END_OF_EXTRA_TIME = 120;
 
-export interface MatchClock {
+export interface StateOfPlay {
   status: MatchStatus;
   detail: StatusDetail | null;
   minute: number | null;
@@ -61,7 +61,7 @@ function participant(player: LineupPlayerReport, started: boolean): Participant 
 }
 
 /** Null before kickoff. */
-function minutesElapsed(clock: MatchClock, events: EventReport[]): number | null {
+function minutesElapsed(clock: StateOfPlay, events: EventReport[]): number | null {
   const latest = Math.max(0, ...events.map((e) => (isShootOutKick(e) ? 0 : (e.minute ?? 0))));
   if (clock.status === "scheduled") return null;
   if (clock.status !== "finished" && clock.detail !== "shoot_out") {
@@ -118,8 +118,8 @@ function apply(team: Participant[], event: EventReport): void {
   // A card for the coaching staff finds nobody.
   const player = findIn(team, event, playerOf(event));
   if (event.kind === "goal") {
-    const helper = findIn(team, event, otherPlayerOf(event));
-    if (helper && helper !== player) helper.marks.assists++;
+    const assister = findIn(team, event, otherPlayerOf(event));
+    if (assister && assister !== player) assister.marks.assists++;
   }
   if (!player) return;
   if (event.kind === "goal" || event.kind === "penalty_goal") player.marks.goals++;
@@ -142,7 +142,7 @@ function minutesOf({ state, marks }: Participant, elapsed: number): number | nul
 export function playOut(
   sheet: LineupReport,
   events: EventReport[],
-  clock: MatchClock,
+  clock: StateOfPlay,
 ): Participant[] {
   const team = [
     ...sheet.starters.map((player) => participant(player, true)),

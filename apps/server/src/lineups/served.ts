@@ -4,12 +4,12 @@ import type { Database } from "../database/schema";
 import type { EventReport, LineupReport, PlayerFiguresReport } from "../provider/reports";
 import { findPlayer } from "./find-player";
 import { kitOf } from "./kit";
-import { type MatchClock, type Participant, playOut, refOf } from "./play-out";
+import { type StateOfPlay, type Participant, playOut, refOf } from "./play-out";
 import { type Photos, previousSheet, readPhotos } from "./queries";
 import { isComplete } from "./sheet";
 import { parseFigures, parseSheet } from "./store";
 
-interface MatchFacts extends MatchClock {
+interface MatchFacts extends StateOfPlay {
   id: string;
   homeTeamId: string;
   awayTeamId: string;

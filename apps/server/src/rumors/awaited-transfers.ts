@@ -1,11 +1,7 @@
-import { progressStages } from "@football/domain/rumor-stages";
+import { progressRank } from "@football/domain/rumor-stages";
 import type { DataContext } from "../context";
 import { ledgerOf } from "./ledger";
-import { type Saga, STALE_AFTER } from "./saga";
-
-function nearness({ reached }: Saga): number {
-  return reached ? progressStages.indexOf(reached) : 0;
-}
+import { STALE_AFTER } from "./saga";
 
 /** The clubs whose transfer records could settle a live rumor, the likeliest first. */
 export async function teamsAwaitingTransfers(context: DataContext): Promise<string[]> {
@@ -17,7 +13,9 @@ export async function teamsAwaitingTransfers(context: DataContext): Promise<stri
         player.id && !record && stage !== "denied" && lastReportedAt > since,
     )
     .sort(
-      (one, other) => nearness(other) - nearness(one) || other.lastReportedAt - one.lastReportedAt,
+      (one, other) =>
+        progressRank(other.reached) - progressRank(one.reached) ||
+        other.lastReportedAt - one.lastReportedAt,
     )
     .flatMap(({ from, to }) => to.id ?? from?.id ?? []);
   return [...new Set(teamIds)];

@@ -1,6 +1,6 @@
+import { addTo } from "@football/domain/groups";
 import type { RumorSort } from "@football/domain/rumor-stages";
 import type { Catalog } from "../catalog/catalog";
-import { addTo } from "../tagging/multimap";
 import { feeValue } from "./fees";
 import { heatOf } from "./heat";
 import { sellerOf } from "./present";

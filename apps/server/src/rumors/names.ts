@@ -1,4 +1,4 @@
-import { foldText } from "@football/domain/fold-text";
+import { foldedWords } from "@football/domain/fold-text";
 import type { Named } from "./move";
 
 const clubForms = new Set([
@@ -17,18 +17,14 @@ const clubForms = new Set([
   "us",
 ]);
 
-export function nameWords(name: string): string[] {
-  return foldText(name).match(/[\p{L}\p{N}]+/gu) ?? [];
-}
-
 /** "Kluivert" is short for "Ruben Kluivert", and any name for itself. */
 export function isShortFor(short: string, full: string): boolean {
-  const words = nameWords(full);
-  return nameWords(short).every((word) => words.includes(word));
+  const words = foldedWords(full);
+  return foldedWords(short).every((word) => words.includes(word));
 }
 
 function plainClubName(name: string): string {
-  return nameWords(name)
+  return foldedWords(name)
     .filter((word) => !clubForms.has(word))
     .join(" ");
 }
@@ -49,5 +45,5 @@ export function isSameClub(one: Named, other: Named): boolean {
  * since headlines often give no more.
  */
 export function subjectOf({ id, name }: Named): string {
-  return id ?? `name:${nameWords(name).at(-1) ?? ""}`;
+  return id ?? `name:${foldedWords(name).at(-1) ?? ""}`;
 }

@@ -1,5 +1,5 @@
+import { groupBy } from "@football/domain/groups";
 import { DAY } from "@football/domain/time";
-import { groupBy } from "./group-by";
 import type { Report, TransferRecord } from "./move";
 import { clubKey, isSameClub } from "./names";
 

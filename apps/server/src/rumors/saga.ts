@@ -1,11 +1,12 @@
 import { createHash } from "node:crypto";
 import type { MoveKind, Rumor } from "@football/domain/api/rumors";
+import { foldedWords } from "@football/domain/fold-text";
+import { groupBy } from "@football/domain/groups";
 import { rumorStages } from "@football/domain/rumor-stages";
 import { DAY } from "@football/domain/time";
 import { feeRange } from "./fees";
-import { groupBy } from "./group-by";
 import type { Named, Report, TransferRecord } from "./move";
-import { clubKey, isSameClub, isShortFor, nameWords, subjectOf } from "./names";
+import { clubKey, isSameClub, isShortFor, subjectOf } from "./names";
 import { mendReversals } from "./reversals";
 import { type Progress, progressOf } from "./stage";
 
@@ -141,7 +142,7 @@ export function sagasOf(reports: readonly Report[], records: readonly TransferRe
     const nameOf = ({ player }: Report): string => names.get(player.name) ?? player.name;
     const byPlayer = groupBy(
       clubReports,
-      (report) => report.player.id ?? nameWords(nameOf(report)).join(" "),
+      (report) => report.player.id ?? foldedWords(nameOf(report)).join(" "),
     );
     return [...byPlayer].flatMap(([fullName, playerReports], namesake) =>
       splitAtSilences(playerReports).map((run, index, runs) => {

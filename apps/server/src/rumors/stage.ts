@@ -1,4 +1,4 @@
-import { type ProgressStage, progressStages, type RumorStage } from "@football/domain/rumor-stages";
+import { type ProgressStage, progressRank, type RumorStage } from "@football/domain/rumor-stages";
 import { DAY } from "@football/domain/time";
 import type { Report } from "./move";
 
@@ -9,10 +9,6 @@ export interface Progress {
   stage: RumorStage;
   /** The furthest stage reported, whether or not it was denied since. */
   reached: ProgressStage | null;
-}
-
-function rankOf(stage: ProgressStage | null): number {
-  return stage ? progressStages.indexOf(stage) : -1;
 }
 
 /** Where a move stands after its reports, which come oldest first. */
@@ -28,10 +24,13 @@ export function progressOf(reports: readonly Report[]): Progress {
       continue;
     }
     if (stage === "official") announcers.add(publisher);
-    const goesFurther = rankOf(stage) > rankOf(reached);
+    const goesFurther = progressRank(stage) > progressRank(reached);
     const startsAfresh = deniedAt !== null && publishedAt - deniedAt >= ECHO_PERIOD;
     if (goesFurther || startsAfresh) reached = stage;
-    if (stage === reached && (goesFurther || startsAfresh || rankOf(stage) >= rankOf("agreed"))) {
+    if (
+      stage === reached &&
+      (goesFurther || startsAfresh || progressRank(stage) >= progressRank("agreed"))
+    ) {
       deniedAt = null;
     }
   }

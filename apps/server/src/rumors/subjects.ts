@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { groupBy } from "@football/domain/groups";
 import { inBatches } from "../database/batches";
 import type { Database } from "../database/schema";
-import { groupBy } from "./group-by";
 import type { ClearMove, Report, TransferRecord } from "./move";
 import { type Saga, sagasOf } from "./saga";
 

@@ -4,7 +4,7 @@ import { doneSchema, languageSchema, localeSchema, type RouteTable, timeSchema }
 
 const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
-export const profileSchema = z.object({
+const profileSchema = z.object({
   id: z.uuid(),
   displayName: z.string(),
   language: languageSchema,

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { teamSummarySchema } from "./catalog";
 import { doneSchema, idSchema, languageSchema, type RouteTable, timeSchema } from "./common";
 
-export const alertSchema = z.object({
+const alertSchema = z.object({
   /** Unique within its match. */
   eventId: z.string(),
   matchId: idSchema,
@@ -22,7 +22,7 @@ export const alertSchema = z.object({
 });
 export type Alert = z.infer<typeof alertSchema>;
 
-export const notificationPrefsSchema = z.object({
+const notificationPrefsSchema = z.object({
   goal: z.boolean(),
   redCard: z.boolean(),
   kickoff: z.boolean(),

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { MAX_SEARCH_LENGTH } from "../limits";
 import { idParams, idSchema, listOf, type RouteTable } from "./common";
 
-export const competitionSchema = z.object({
+const competitionSchema = z.object({
   id: idSchema,
   name: z.string(),
   country: z.string(),
@@ -25,7 +25,7 @@ export const teamSummarySchema = z.object({
 });
 export type TeamSummary = z.infer<typeof teamSummarySchema>;
 
-export const teamSchema = teamSummarySchema.extend({
+const teamSchema = teamSummarySchema.extend({
   country: z.string().nullable(),
   competitionIds: z.array(idSchema),
 });
@@ -34,7 +34,7 @@ export type Team = z.infer<typeof teamSchema>;
 export const positionSchema = z.enum(["goalkeeper", "defender", "midfielder", "forward"]);
 export type Position = z.infer<typeof positionSchema>;
 
-export const playerSchema = z.object({
+const playerSchema = z.object({
   id: idSchema,
   name: z.string(),
   teamId: idSchema.nullable(),
@@ -48,7 +48,7 @@ export type Player = z.infer<typeof playerSchema>;
 const squadMemberSchema = playerSchema.extend({ number: z.int().nullable() });
 export type SquadMember = z.infer<typeof squadMemberSchema>;
 
-export const standingSchema = z.object({
+const standingSchema = z.object({
   competitionId: idSchema,
   group: z.string().nullable(),
   teamId: idSchema,

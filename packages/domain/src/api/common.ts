@@ -21,6 +21,7 @@ export const idSchema = z.string().regex(/^[\w-]{1,64}$/, "must be an id");
 export const idParams = z.object({ id: idSchema });
 export const timeSchema = z.iso.datetime({ offset: true });
 export const languageSchema = z.enum(languages);
+export const languageQuery = z.object({ language: languageSchema.default("en") });
 export const localeSchema = z.enum(locales);
 export const doneSchema = z.object({ ok: z.literal(true) });
 export const errorSchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });

@@ -22,7 +22,6 @@ export const placeSchema = z.object({
 export type Place = z.infer<typeof placeSchema>;
 
 const leaderSchema = placeSchema.extend({ rank: z.int(), displayName: z.string() });
-export type Leader = z.infer<typeof leaderSchema>;
 
 const leaderboardSchema = z.object({
   /** The top 100. */

@@ -5,7 +5,7 @@ import { teamSummarySchema } from "./catalog";
 import { idParams, idSchema, listOf, localeSchema, type RouteTable, timeSchema } from "./common";
 import { lineupSchema } from "./lineups";
 
-export const matchStatusSchema = z.enum([
+const matchStatusSchema = z.enum([
   "scheduled",
   "live",
   "halftime",
@@ -29,7 +29,7 @@ export const scoreSchema = z.object({ home: z.int(), away: z.int() });
 export type Score = z.infer<typeof scoreSchema>;
 
 /** Shares of 1. */
-export const probabilitiesSchema = z.object({
+const probabilitiesSchema = z.object({
   home: z.number(),
   draw: z.number(),
   away: z.number(),
@@ -65,7 +65,7 @@ export const matchSchema = z.object({
 });
 export type Match = z.infer<typeof matchSchema>;
 
-export const matchEventSchema = z.object({
+const matchEventSchema = z.object({
   id: z.string(),
   matchId: idSchema,
   type: z.enum(["goal", "own_goal", "penalty_goal", "yellow", "red", "sub", "commentary"]),
@@ -108,7 +108,7 @@ const matchFactsSchema = z.object({
 });
 export type MatchFacts = z.infer<typeof matchFactsSchema>;
 
-export const matchDetailSchema = matchSchema.extend({
+const matchDetailSchema = matchSchema.extend({
   venue: z.string().nullable(),
   /** Oldest first. */
   events: z.array(matchEventSchema),

@@ -5,6 +5,7 @@ import {
   idListSchema,
   idParams,
   idSchema,
+  languageQuery,
   languageSchema,
   listOf,
   type RouteTable,
@@ -17,9 +18,8 @@ const playerTagSchema = z.object({
   name: z.string(),
   photoUrl: z.string().nullable(),
 });
-export type PlayerTag = z.infer<typeof playerTagSchema>;
 
-export const articleSchema = z.object({
+const articleSchema = z.object({
   id: z.uuid(),
   url: z.string(),
   sourceName: z.string(),
@@ -51,8 +51,6 @@ const articlePageSchema = articleSchema.extend({
   coverage: z.array(articleSchema),
 });
 export type ArticlePage = z.infer<typeof articlePageSchema>;
-
-const languageQuery = z.object({ language: languageSchema.default("en") });
 
 const pageQuery = languageQuery.extend({
   cursor: z

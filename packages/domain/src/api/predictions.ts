@@ -6,7 +6,7 @@ import { matchSchema, scoreSchema } from "./matches";
 const goalsSchema = z.int().min(0).max(MAX_PICK_GOALS);
 const matchParams = z.object({ matchId: idSchema });
 
-export const predictionSchema = z.object({
+const predictionSchema = z.object({
   id: z.uuid(),
   userId: z.uuid(),
   matchId: idSchema,

@@ -4,6 +4,7 @@ import {
   idListSchema,
   idParams,
   idSchema,
+  languageQuery,
   languageSchema,
   listOf,
   type RouteTable,
@@ -90,8 +91,6 @@ const rumorPageSchema = rumorSchema.extend({
   rivals: z.array(rumorSchema),
 });
 export type RumorPage = z.infer<typeof rumorPageSchema>;
-
-const languageQuery = z.object({ language: languageSchema.default("en") });
 
 export const rumorRoutes = {
   "GET /rumors": {

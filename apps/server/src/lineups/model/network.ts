@@ -1,10 +1,12 @@
+import { sigmoid } from "../../tagging/linear-model";
+
 /** One hidden layer of rectified units. Each list of weights ends with its bias. */
 export interface Network {
   hidden: number[][];
   output: number[];
 }
 
-export function weightedSum(weights: readonly number[], inputs: readonly number[]): number {
+function weightedSum(weights: readonly number[], inputs: readonly number[]): number {
   let sum = weights[inputs.length] ?? 0;
   for (let index = 0; index < inputs.length; index++) sum += weights[index]! * inputs[index]!;
   return sum;
@@ -15,5 +17,5 @@ export function activations(network: Network, inputs: readonly number[]): number
 }
 
 export function probability(network: Network, hidden: readonly number[]): number {
-  return 1 / (1 + Math.exp(-weightedSum(network.output, hidden)));
+  return sigmoid(weightedSum(network.output, hidden));
 }
