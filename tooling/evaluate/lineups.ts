@@ -44,7 +44,7 @@ function evaluate(files: string[], options: { score?: boolean }): void {
 }
 
 export async function run(args: string[]): Promise<void> {
-  await new Command("evaluate lineups")
+  await new Command("npm run -s evaluate -- lineups")
     .description("Prints each row's probable starters, from earlier rows only")
     .argument("<jsonl...>", "one row for each team and match, oldest first")
     .option("--score", "print the mean number of correct starters instead")

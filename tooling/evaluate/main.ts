@@ -6,6 +6,8 @@ await runNamedScript(
 
   tagging CATALOG ARTICLES   teams, players, category, summary and move of each article
   stories CATALOG ARTICLES   which articles cover one story
+  moves FOLDER               the move reader's measures on the held-out labels
+  rumors FOLDER              the hottest rumors, with their sources
   forecast CSV…              win, draw and win probabilities of each match
   lineups JSONL…             the probable XI of each team and match`,
 );

@@ -1,4 +1,3 @@
-import { readFileSync } from "node:fs";
 import type { Position } from "@football/domain/api/catalog";
 import { HOUR } from "@football/domain/time";
 import {
@@ -9,6 +8,7 @@ import {
   type PastMatch,
 } from "@football/server/lineups/model/history";
 import { z } from "zod";
+import { readJsonLines } from "../json-lines";
 
 /** A file holds one competition. */
 const LEAGUE = "league";
@@ -52,15 +52,6 @@ export interface LineupCase {
   fixture: Fixture;
   history: History;
   starters: string[];
-}
-
-function parseRow(line: string, place: string): Row {
-  try {
-    return rowSchema.parse(JSON.parse(line));
-  } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-    throw new Error(`${place} is not a lineup row: ${reason}`, { cause: error });
-  }
 }
 
 function fixtureOf({ date, home, availability }: Row): Fixture {
@@ -108,17 +99,13 @@ function pastMatchOf(row: Row, fixture: Fixture): PastMatch {
 /** A file's rows in order, each with only its team's earlier rows as history. */
 export function readCases(path: string): LineupCase[] {
   const histories = new Map<string, History>();
-  return readFileSync(path, "utf8")
-    .split("\n")
-    .flatMap((line, index) => {
-      if (line.trim() === "") return [];
-      const row = parseRow(line.trim(), `${path}, line ${index + 1},`);
-      const fixture = fixtureOf(row);
-      const history = histories.get(row.team) ?? [];
-      const starters = (row.starters ?? []).map((player) => player.id);
-      if (starters.length > 0) {
-        histories.set(row.team, [pastMatchOf(row, fixture), ...history].slice(0, HISTORY_LENGTH));
-      }
-      return { team: row.team, fixture, history, starters };
-    });
+  return readJsonLines(path, rowSchema).map((row) => {
+    const fixture = fixtureOf(row);
+    const history = histories.get(row.team) ?? [];
+    const starters = (row.starters ?? []).map((player) => player.id);
+    if (starters.length > 0) {
+      histories.set(row.team, [pastMatchOf(row, fixture), ...history].slice(0, HISTORY_LENGTH));
+    }
+    return { team: row.team, fixture, history, starters };
+  });
 }

@@ -1,6 +1,6 @@
 import { writeFileSync } from "node:fs";
-import { parseArgs } from "node:util";
 import type { Tuning } from "@football/server/forecast/ratings";
+import { Command } from "commander";
 import shipped from "../../apps/server/src/forecast/ratings.weights.json" with { type: "json" };
 import { inSeasons, measure, readResults, walkForward } from "../evaluate/forecast";
 
@@ -9,15 +9,10 @@ const STEPS = [1.6, 1.6, 1.25, 1.1, 1.04];
 // A smaller gain is noise, and chasing it only fits these seasons.
 const SMALLEST_GAIN = 0.000_005;
 
-/**
- * Tunes one setting at a time. With `--hold-out` it leaves the last two seasons unseen, and prints
- * their score in place of writing the weights.
- */
-export async function run(args: string[]): Promise<void> {
-  const options = { "hold-out": { type: "boolean" } } as const;
-  const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
-  const leagues = positionals.map(readResults);
-  const end = values["hold-out"] ? -2 : undefined;
+/** Tunes one setting at a time. */
+function train(files: string[], { holdOut }: { holdOut?: boolean }): void {
+  const leagues = files.map(readResults);
+  const end = holdOut ? -2 : undefined;
   const loss = (tuning: Tuning): number =>
     measure(leagues.flatMap((rows) => walkForward(rows, inSeasons(rows, 1, end), tuning))).logLoss;
 
@@ -33,10 +28,19 @@ export async function run(args: string[]): Promise<void> {
     }
     console.error(`log loss ${bestLoss.toFixed(5)}`);
   }
-  if (values["hold-out"]) {
+  if (holdOut) {
     const unseen = leagues.flatMap((rows) => walkForward(rows, inSeasons(rows, -2), best));
     console.log(JSON.stringify(measure(unseen)));
   } else {
     writeFileSync(weightsFile, `${JSON.stringify(best, null, 2)}\n`);
   }
+}
+
+export async function run(args: string[]): Promise<void> {
+  await new Command("npm run train -- forecast")
+    .description("Tunes the ratings and rewrites their weights")
+    .argument("<csv...>", "a league each, as for `evaluate -- forecast`")
+    .option("--hold-out", "leave the last two seasons unseen, print their score and write nothing")
+    .action(train)
+    .parseAsync(args, { from: "user" });
 }

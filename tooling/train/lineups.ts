@@ -1,15 +1,10 @@
-import { writeFileSync } from "node:fs";
 import { candidatesFor } from "@football/server/lineups/model/candidates";
 import { featuresOf } from "@football/server/lineups/model/features";
 import { Command } from "commander";
 import { type LineupCase, readCases } from "../lineups/cases";
 import { type Example, fitNetwork } from "../lineups/fit-network";
 import { foldOf, FOLDS } from "../lineups/folds";
-
-const weightsFile = new URL(
-  "../../apps/server/src/lineups/model/starters.weights.json",
-  import.meta.url,
-);
+import { saveWeights } from "../tagging/save-weights";
 
 function examplesOf({ fixture, history, starters }: LineupCase): Example[] {
   const candidates = candidatesFor(fixture, history);
@@ -17,6 +12,10 @@ function examplesOf({ fixture, history, starters }: LineupCase): Example[] {
     inputs,
     label: Number(starters.includes(candidates[index]!.id)),
   }));
+}
+
+function rounded(weights: number[]): number[] {
+  return weights.map((weight) => Number(weight.toFixed(3)));
 }
 
 function train(files: string[]): void {
@@ -30,14 +29,17 @@ function train(files: string[]): void {
     console.log(`Network ${heldOut + 1} of ${FOLDS}: ${examples.length} examples`);
     return fitNetwork(examples, heldOut);
   });
-  const rounded = JSON.stringify(networks, (_, value: unknown) =>
-    typeof value === "number" ? Number(value.toFixed(3)) : value,
+  saveWeights(
+    "lineups/model/starters",
+    networks.map(({ hidden, output }) => ({
+      hidden: hidden.map(rounded),
+      output: rounded(output),
+    })),
   );
-  writeFileSync(weightsFile, `${rounded}\n`);
 }
 
 export async function run(args: string[]): Promise<void> {
-  await new Command("train lineups")
+  await new Command("npm run train -- lineups")
     .description("Fits the probable-XI model and rewrites its weights")
     .argument("<jsonl...>", "one file for each league season")
     .action(train)
