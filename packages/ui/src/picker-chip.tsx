@@ -1,31 +1,26 @@
-import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactNode, useState } from "react";
-import type { ChoiceProps } from "./choice";
 import { Icon } from "./icon";
+import { type OptionListProps, OptionSheet } from "./option-sheet";
 import { Pressable } from "./pressable";
-import { Sheet } from "./sheet";
-import { Column, Row } from "./stack";
+import { Row } from "./stack";
 import { Text } from "./text";
 
-interface PickerChipProps<Value extends string> extends ChoiceProps<Value> {
+interface PickerChipProps<Value extends string> extends OptionListProps<Value> {
   /** The choice that filters nothing. While it holds, the chip shows the filter's name. */
   anyValue?: Value;
-  closeLabel: string;
 }
 
 /** A chip that opens its choices in a sheet. */
-export function PickerChip<Value extends string>(props: PickerChipProps<Value>): ReactNode {
-  const { label, options, value, anyValue, closeLabel, onChange } = props;
+export function PickerChip<Value extends string>({
+  anyValue,
+  ...list
+}: PickerChipProps<Value>): ReactNode {
+  const { label, options, value } = list;
   const [open, setOpen] = useState(false);
   const chosenLabel = options.find((option) => option.value === value)?.label ?? "";
   const filtering = anyValue !== undefined && value !== anyValue;
   const color = filtering ? "onAction" : "color";
-
-  function choose(choice: Value): void {
-    setOpen(false);
-    onChange(choice);
-  }
 
   return (
     <>
@@ -48,26 +43,7 @@ export function PickerChip<Value extends string>(props: PickerChipProps<Value>):
           <Icon icon={ChevronDown} size={15} color={color} />
         </Row>
       </Pressable>
-      <Sheet open={open} title={label} closeLabel={closeLabel} onClose={() => setOpen(false)}>
-        <Column role="radiogroup" aria-label={label}>
-          {options.map((option) => (
-            <Pressable
-              key={option.value}
-              role="radio"
-              aria-checked={option.value === value}
-              flexDirection="row"
-              alignItems="center"
-              gap="$md"
-              onPress={() => choose(option.value)}
-            >
-              <Text flex={1} weight={option.value === value ? "semibold" : "regular"}>
-                {option.label}
-              </Text>
-              {option.value === value && <Icon icon={Check} color="link" />}
-            </Pressable>
-          ))}
-        </Column>
-      </Sheet>
+      <OptionSheet {...list} open={open} onClose={() => setOpen(false)} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { supportedCompetitions } from "@football/domain/competitions";
-import type { SelectOption } from "@football/ui/select";
+import type { Option } from "@football/ui/option-sheet";
 import { useNames } from "../../i18n/use-names";
 
-export function useCompetitionOptions(): SelectOption[] {
+export function useCompetitionOptions(): Option[] {
   const names = useNames();
   return supportedCompetitions.map(({ id }) => ({
     value: id,
