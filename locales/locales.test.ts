@@ -46,6 +46,13 @@ describe.each(locales)("%s", (locale) => {
     expect(keysWhere((key, text) => text.trim() === "" || !counterpart(key))).toEqual([]);
   });
 
+  it("loads each of its files", () => {
+    const files = readdirSync(join(here, locale)).filter((file) => file.endsWith(".json"));
+    const read = (file: string) => readFileSync(join(here, locale, file), "utf8");
+    const imports = read("app.ts") + read("server.ts");
+    expect(files.filter((file) => !imports.includes(`"./${file}"`))).toEqual([]);
+  });
+
   it("has the same placeholders as English", () => {
     expect(
       keysWhere(

@@ -1,9 +1,7 @@
-import accounts from "./accounts.json";
 import alerts from "./alerts.json";
 import common from "./common.json";
 import competitions from "./competitions.json";
 import feed from "./feed.json";
-import leaderboard from "./leaderboard.json";
 import leagues from "./leagues.json";
 import lineups from "./lineups.json";
 import matches from "./matches.json";
@@ -15,12 +13,11 @@ import rumors from "./rumors.json";
 import teams from "./teams.json";
 
 export default {
-  accounts,
   alerts,
   common,
   competitions,
   feed,
-  leaderboard,
+
   leagues,
   lineups,
   matches,
