@@ -1,8 +1,6 @@
-import { useSearch, useTeam } from "@football/client/catalog";
+import { useTeam } from "@football/client/catalog";
 import { Chips } from "@football/ui/chips";
 import { EmptyState } from "@football/ui/empty-state";
-import { Column } from "@football/ui/stack";
-import SearchX from "lucide-react-native/icons/search-x";
 import UserSearch from "lucide-react-native/icons/user-search";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,8 +8,7 @@ import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
 import { playerTarget, useFollows } from "../follows/use-follows";
 import { FollowGrid } from "../follows/follow-grid";
-import { SearchField } from "../follows/search-field";
-import { StepHeading } from "./step-heading";
+import { FollowStep } from "./follow-step";
 
 // Fans mostly follow those who score.
 const positionOrder = ["forward", "midfielder", "defender", "goalkeeper", null];
@@ -53,34 +50,21 @@ function FollowedSquads(): ReactNode {
   );
 }
 
-function FoundPlayers({ text }: { text: string }): ReactNode {
+export function PlayersStep(): ReactNode {
   const { t } = useTranslation("onboarding");
   const names = useNames();
   return (
-    <QueryView query={useSearch(text)}>
-      {({ players }) => (
-        <FollowGrid
-          candidates={players.map((player) => ({
-            target: playerTarget(player),
-            note: player.team ? names.team(player.team) : undefined,
-          }))}
-          empty={{ icon: SearchX, title: t("notFound", { text }), hint: t("notFoundHint") }}
-        />
-      )}
-    </QueryView>
-  );
-}
-
-export function PlayersStep(): ReactNode {
-  const { t } = useTranslation("onboarding");
-  const [text, setText] = useState("");
-  return (
-    <Column flex={1} gap="$sm">
-      <Column gap="$md" paddingHorizontal="$lg">
-        <StepHeading title={t("players.title")} text={t("players.text")} />
-        <SearchField label={t("players.search")} value={text} onChange={setText} />
-      </Column>
-      {text.trim() ? <FoundPlayers text={text.trim()} /> : <FollowedSquads />}
-    </Column>
+    <FollowStep
+      title={t("players.title")}
+      text={t("players.text")}
+      searchLabel={t("players.search")}
+      candidatesIn={({ players }) =>
+        players.map((player) => ({
+          target: playerTarget(player),
+          note: player.team ? names.team(player.team) : undefined,
+        }))
+      }
+      suggestions={<FollowedSquads />}
+    />
   );
 }
