@@ -14,6 +14,7 @@ import {
 import { useMemo } from "react";
 import { call } from "./call";
 import { freshness } from "./freshness";
+import { itemsOfPages } from "./pages";
 import { routeQuery } from "./route-query";
 
 type Page = RouteOutput<"GET /feed">;
@@ -61,7 +62,7 @@ function useArticleList(queryKey: QueryKey, fetchPage: FetchPage): ArticleList {
   const firstPage = first.data;
   const laterPages = later.data?.pages;
   const data = useMemo(
-    () => firstPage && withoutRepeats([firstPage, ...(laterPages ?? [])]),
+    () => firstPage && itemsOfPages([firstPage, ...(laterPages ?? [])]),
     [firstPage, laterPages],
   );
   const hasMore = (laterPages?.at(-1) ?? firstPage)?.next !== undefined;
@@ -74,12 +75,6 @@ function useArticleList(queryKey: QueryKey, fetchPage: FetchPage): ArticleList {
       if (hasMore) void later.fetchNextPage({ cancelRefetch: false });
     },
   };
-}
-
-/** An article that is tagged again between two pages can appear on both. */
-function withoutRepeats(pages: Page[]): Article[] {
-  const articles = pages.flatMap(({ items }) => items);
-  return [...new Map(articles.map((article) => [article.id, article])).values()];
 }
 
 export interface FeedChoice {

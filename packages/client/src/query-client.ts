@@ -6,7 +6,7 @@ import { freshness } from "./freshness";
 const RETRIES = 2;
 
 /** Doubles with each failure. The random part keeps a crowd of phones from returning together. */
-export function backoff(failures: number): number {
+function backoff(failures: number): number {
   return Math.min(SECOND * 2 ** failures, 30 * SECOND) * (0.75 + Math.random() / 2);
 }
 

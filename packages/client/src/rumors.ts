@@ -12,10 +12,10 @@ import { call } from "./call";
 import { freshness } from "./freshness";
 import { routeQuery } from "./route-query";
 
-export type BoardQuery = Omit<RouteInput<"GET /rumors">["query"], "cursor">;
-export type BoardPage = RouteOutput<"GET /rumors">;
+export type RumorQuery = Omit<RouteInput<"GET /rumors">["query"], "cursor">;
+type BoardPage = RouteOutput<"GET /rumors">;
 
-export function useRumorBoard(query: BoardQuery): UseInfiniteQueryResult<InfiniteData<BoardPage>> {
+export function useRumorBoard(query: RumorQuery): UseInfiniteQueryResult<InfiniteData<BoardPage>> {
   return useInfiniteQuery({
     queryKey: ["GET /rumors", query],
     queryFn: ({ pageParam, signal }) =>

@@ -1,5 +1,6 @@
 import type { RouteOutput } from "@football/domain/api";
 import type { Prediction } from "@football/domain/api/predictions";
+import { isSamePick } from "@football/domain/points";
 import type { QueryClient } from "@tanstack/react-query";
 import { ApiError, errorStatus, isOutage } from "./api-error";
 import { call } from "./call";
@@ -24,7 +25,7 @@ async function readBack(pick: PickToSave, failure: unknown): Promise<Prediction>
     if (errorStatus(error) === 404) throw failure;
     throw new ApiError(UNCONFIRMED, "The pick could not be read back", 0);
   });
-  if (stored.homeGoals !== pick.homeGoals || stored.awayGoals !== pick.awayGoals) throw failure;
+  if (!isSamePick(pick, stored)) throw failure;
   return stored;
 }
 

@@ -1,8 +1,10 @@
 import type { Alert } from "@football/domain/api/alerts";
 import { writeMinute } from "@football/domain/match-clock";
+import { scoreText } from "@football/domain/score-text";
 import type { DeviceNotification } from "../../device/notification";
 import { i18n } from "../../i18n/i18n";
 import { createNames } from "../../i18n/names";
+import { matchPath } from "../../navigation/links";
 
 const symbols: Record<Alert["type"], string> = {
   goal: "⚽",
@@ -20,7 +22,7 @@ export function describeAlert(alert: Alert, pickLine: string | null): DeviceNoti
   const { type, homeTeam, awayTeam, homeScore, awayScore, teamId, playerName, matchId } = alert;
 
   const beforePlay = type === "lineups" || type === "kickoff";
-  const middle = beforePlay ? "–" : `${homeScore}–${awayScore}`;
+  const middle = beforePlay ? "–" : scoreText({ home: homeScore, away: awayScore });
   const timed = (type === "goal" || type === "red_card") && alert.minute !== null;
   const minute = timed ? ` (${writeMinute(alert)})` : "";
   const title = `${symbols[type]} ${names.team(homeTeam)} ${middle} ${names.team(awayTeam)}${minute}`;
@@ -30,6 +32,6 @@ export function describeAlert(alert: Alert, pickLine: string | null): DeviceNoti
   const who = playerName && teamName ? `${playerName} (${teamName})` : (playerName ?? teamName);
   const parts = [t(`event.${type}`), who, pickLine];
 
-  const path = `/match/${matchId}${type === "lineups" ? "?tab=lineups" : ""}`;
+  const path = matchPath(matchId, type === "lineups" ? type : undefined);
   return { title, body: parts.filter(Boolean).join(" · "), path };
 }

@@ -7,9 +7,9 @@ import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useLocale } from "../../i18n/use-locale";
 import { useNames } from "../../i18n/use-names";
+import { openCompetition } from "../../navigation/links";
 import { SearchButton } from "../search/search-button";
 import { CompetitionBadge } from "./competition-badge";
-import { openCompetition } from "./open-competition";
 
 const types = ["league", "cup"] as const;
 

@@ -9,8 +9,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useNames } from "../../i18n/use-names";
+import { openTeam } from "../../navigation/links";
 import { useFollowedIds } from "../follows/use-follows";
-import { openTeam } from "../teams/open-team";
 
 const POSITION_WIDTH = 30;
 const NARROW_WINDOW = 360;

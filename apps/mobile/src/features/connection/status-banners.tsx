@@ -1,5 +1,5 @@
 import { useOnline } from "@football/client/connection";
-import { healthQuery, useHealth } from "@football/client/health";
+import { healthQuery, useHealth, useIsDemo } from "@football/client/health";
 import { Banner } from "@football/ui/banner";
 import { Text } from "@football/ui/text";
 import { useQueryClient } from "@tanstack/react-query";
@@ -55,7 +55,7 @@ function ConnectionBanner(): ReactNode {
 /** Stands above every screen. */
 export function StatusBanners(): ReactNode {
   const { t } = useTranslation();
-  const demo = useHealth()?.mode === "demo";
+  const demo = useIsDemo();
   return (
     <>
       {demo && (

@@ -6,9 +6,9 @@ import { SectionTitle } from "@football/ui/section-title";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../i18n/use-names";
+import { openSubject } from "../../navigation/links";
 import { FollowButton } from "../follows/follow-button";
 import { playerTarget, teamTarget } from "../follows/use-follows";
-import { openPlayer, openTeam } from "../teams/open-team";
 
 /** The teams and players that an article is tagged with, each to open or follow. */
 export function ArticleSubjects({ article }: { article: Article }): ReactNode {
@@ -21,7 +21,6 @@ export function ArticleSubjects({ article }: { article: Article }): ReactNode {
       <SectionTitle title={t("article.subjects")} />
       <Card flush>
         {targets.map((target, index) => {
-          const open = target.targetType === "team" ? openTeam : openPlayer;
           const Picture = target.targetType === "team" ? TeamBadge : Avatar;
           const name = names.team(target);
           return (
@@ -31,7 +30,7 @@ export function ArticleSubjects({ article }: { article: Article }): ReactNode {
               leading={<Picture name={name} imageUrl={target.imageUrl} size={32} />}
               action={<FollowButton compact target={target} />}
               divided={index > 0}
-              onPress={() => open(target.targetId)}
+              onPress={() => openSubject(target.targetType, target.targetId)}
             />
           );
         })}

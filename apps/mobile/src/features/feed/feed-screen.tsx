@@ -13,12 +13,14 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { QueryView } from "../../components/query-view";
+import { useRefresh } from "../../components/use-refresh";
 import { useLanguage } from "../../i18n/use-locale";
+import { openSearch } from "../../navigation/links";
 import { useFollowedIds } from "../follows/use-follows";
 import { RumorBoardEntry } from "../rumors/rumor-board-entry";
 import { SearchButton } from "../search/search-button";
 import { FeedSkeleton } from "./feed-skeleton";
-import { openSearch, PickTeams } from "./pick-teams";
+import { PickTeams } from "./pick-teams";
 import { StoryList } from "./story-list";
 
 function EmptyFeed({
@@ -46,7 +48,6 @@ function EmptyFeed({
 export function FeedScreen(): ReactNode {
   const { t } = useTranslation(["feed", "common"]);
   const [chip, setChip] = useState<FeedFilter>("all");
-  const [refreshing, setRefreshing] = useState(false);
   const [refreshes, setRefreshes] = useState(0);
   const language = useLanguage();
   const teams = useFollowedIds("team");
@@ -55,13 +56,11 @@ export function FeedScreen(): ReactNode {
   const invites = followsNothing && chip === "all";
   const feed = useFeed({ language, filter: invites ? "trending" : chip, teams, players });
 
-  async function refresh(): Promise<void> {
-    setRefreshing(true);
+  const { refreshing, onRefresh } = useRefresh(async () => {
     const { isError } = await feed.refetch();
-    setRefreshing(false);
     if (isError) showToast(t("refreshFailed"), { tone: "warning" });
     else setRefreshes((count) => count + 1);
-  }
+  });
 
   const actions = (
     <Row>
@@ -71,7 +70,7 @@ export function FeedScreen(): ReactNode {
           icon={RotateCw}
           label={t("refresh")}
           disabled={refreshing}
-          onPress={() => void refresh()}
+          onPress={onRefresh}
         />
       )}
       <SearchButton />
@@ -106,7 +105,7 @@ export function FeedScreen(): ReactNode {
             more={feed.more}
             loadMore={feed.loadMore}
             refreshing={refreshing}
-            onRefresh={() => void refresh()}
+            onRefresh={onRefresh}
           />
         )}
       </QueryView>

@@ -1,13 +1,9 @@
 import { Button } from "@football/ui/button";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-
-export function openSearch(): void {
-  router.push("/search");
-}
+import { openSearch } from "../../navigation/links";
 
 /** Stands above the trending news of a reader who follows nothing yet. */
 export function PickTeams(): ReactNode {

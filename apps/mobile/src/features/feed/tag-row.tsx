@@ -5,7 +5,7 @@ import { Text } from "@football/ui/text";
 import { COLUMN_WIDTH, space } from "@football/ui/theme";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { openPlayer, openTeam } from "../teams/open-team";
+import { openSubject } from "../../navigation/links";
 import type { Tag } from "./use-tags";
 
 // Estimated, since measuring would lay out every card twice. If it is wrong, the row wraps.
@@ -22,9 +22,8 @@ function leadingTagsThatFit(tags: Tag[], width: number, fontScale: number): Tag[
 
 function TagChip({ kind, id, name, imageUrl, followed }: Tag): ReactNode {
   const Picture = kind === "team" ? TeamBadge : Avatar;
-  const open = kind === "team" ? openTeam : openPlayer;
   return (
-    <Pressable role="link" maxWidth="100%" onPress={() => open(id)}>
+    <Pressable role="link" maxWidth="100%" onPress={() => openSubject(kind, id)}>
       <Row
         gap={5}
         minHeight={28}

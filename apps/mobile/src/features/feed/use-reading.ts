@@ -1,8 +1,8 @@
 import { primeArticle } from "@football/client/news";
 import type { Article } from "@football/domain/api/news";
 import { useQueryClient } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useLanguage } from "../../i18n/use-locale";
+import { openArticle } from "../../navigation/links";
 import { useAppSelector } from "../../store/hooks";
 
 /** Whether the reader has opened an article before, and how to open it. */
@@ -13,7 +13,7 @@ export function useReading(article: Article): { read: boolean; open: () => void 
 
   function open(): void {
     primeArticle(queryClient, article, language);
-    router.push(`/article/${article.id}`);
+    openArticle(article.id);
   }
 
   return { read, open };

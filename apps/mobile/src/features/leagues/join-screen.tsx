@@ -12,11 +12,12 @@ import Unlink from "lucide-react-native/icons/unlink";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
+import { leaguePath } from "../../navigation/links";
 import { useBack } from "../../navigation/use-back";
 import { SignInGate } from "../accounts/sign-in-gate";
 import { useLeagueError, useLeagueLine } from "./league-words";
 
-const openLeague = (id: string): void => router.replace(`/league/${id}`);
+const enterLeague = (id: string): void => router.replace(leaguePath(id));
 
 function DeadInvite(): ReactNode {
   const { t } = useTranslation("leagues");
@@ -60,12 +61,12 @@ function Invitation({ code }: { code: string }): ReactNode {
             </Text>
           )}
           {joinedLeagueId ? (
-            <Button label={t("join.open")} onPress={() => openLeague(joinedLeagueId)} />
+            <Button label={t("join.open")} onPress={() => enterLeague(joinedLeagueId)} />
           ) : (
             <Button
               label={t("join.submit")}
               busy={join.isPending}
-              onPress={() => join.mutate(code, { onSuccess: ({ id }) => openLeague(id) })}
+              onPress={() => join.mutate(code, { onSuccess: ({ id }) => enterLeague(id) })}
             />
           )}
         </ScrollBody>

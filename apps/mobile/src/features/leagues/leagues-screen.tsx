@@ -15,6 +15,7 @@ import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
+import { openLeague } from "../../navigation/links";
 import { useBack } from "../../navigation/use-back";
 import { SignInGate } from "../accounts/sign-in-gate";
 import { CreateLeagueSheet, JoinLeagueSheet } from "./league-forms";
@@ -39,7 +40,7 @@ function LeagueList({ leagues }: { leagues: LeagueSummary[] }): ReactNode {
             )
           }
           divided={index > 0}
-          onPress={() => router.push(`/league/${league.id}`)}
+          onPress={() => openLeague(league.id)}
         />
       ))}
     </Card>
@@ -54,7 +55,7 @@ function Leagues(): ReactNode {
 
   function onDone(league: League): void {
     onClose();
-    router.push(`/league/${league.id}`);
+    openLeague(league.id);
   }
 
   return (

@@ -5,11 +5,11 @@ import { Button } from "@football/ui/button";
 import { SectionTitle } from "@football/ui/section-title";
 import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
+import { openMatch } from "../../navigation/links";
 import { Elevens } from "./elevens";
 import { usePlayerSheet } from "./player-sheet";
 import type { Side } from "./sides";
@@ -36,7 +36,7 @@ export function LastEleven({ team, last }: { team: TeamSummary; last: LastLineup
         variant="outline"
         role="link"
         label={t("last.open")}
-        onPress={() => router.push(`/match/${lineup.matchId}?tab=lineups`)}
+        onPress={() => openMatch(lineup.matchId, "lineups")}
       />
       {sheet}
     </Column>

@@ -8,9 +8,9 @@ import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../i18n/use-names";
+import { openPlayer } from "../../navigation/links";
 import { MatchListCard } from "../matches/match-list-card";
 import { OutcomeShares } from "../matches/outcome-shares";
-import { openPlayer } from "../teams/open-team";
 import { RecentForm } from "./recent-form";
 
 const MEETINGS_SHOWN = 5;

@@ -14,10 +14,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
-import { openCompetition } from "../competitions/open-competition";
+import { openCompetition, openTeam } from "../../navigation/links";
 import { NavyTeam } from "../matches/navy-team";
 import { useMatchWords } from "../matches/use-match-words";
-import { openTeam } from "../teams/open-team";
 import { isGoal } from "./goals";
 
 function Team({ team }: { team: TeamSummary }): ReactNode {

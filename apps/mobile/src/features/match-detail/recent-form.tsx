@@ -11,7 +11,7 @@ import type { Tone } from "@football/ui/theme";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../i18n/use-names";
-import { openMatch } from "../matches/open-match";
+import { openMatch } from "../../navigation/links";
 import { useMatchWords } from "../matches/use-match-words";
 
 const FORM_LENGTH = 5;

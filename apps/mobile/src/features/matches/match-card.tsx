@@ -7,10 +7,10 @@ import { Text } from "@football/ui/text";
 import { memo, type ReactNode } from "react";
 import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
+import { openMatch } from "../../navigation/links";
 import { usePickMark } from "../predictions/use-pick-mark";
 import { MatchMarks } from "./match-marks";
 import { NavyTeam } from "./navy-team";
-import { openMatch } from "./open-match";
 import { useMatchWords } from "./use-match-words";
 
 /** A match that matters to the user, on navy. */

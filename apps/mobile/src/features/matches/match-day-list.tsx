@@ -5,10 +5,11 @@ import { Text } from "@football/ui/text";
 import { space } from "@football/ui/theme";
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { useRefresh } from "../../components/use-refresh";
 import { useNames } from "../../i18n/use-names";
+import { openCompetition } from "../../navigation/links";
 import { CompetitionBadge } from "../competitions/competition-badge";
-import { openCompetition } from "../competitions/open-competition";
 import { MatchCard } from "./match-card";
 import type { MatchDayItem } from "./match-day";
 import { MatchRow } from "./match-row";
@@ -71,11 +72,7 @@ interface MatchDayListProps {
 }
 
 export function MatchDayList({ items, empty, refetch }: MatchDayListProps): ReactNode {
-  const [refreshing, setRefreshing] = useState(false);
-  function refresh(): void {
-    setRefreshing(true);
-    void refetch().finally(() => setRefreshing(false));
-  }
+  const refresh = useRefresh(refetch);
   return (
     <FlashList
       data={items}
@@ -83,8 +80,7 @@ export function MatchDayList({ items, empty, refetch }: MatchDayListProps): Reac
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       ListEmptyComponent={empty}
-      refreshing={refreshing}
-      onRefresh={refresh}
+      {...refresh}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}
     />

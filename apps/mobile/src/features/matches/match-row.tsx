@@ -9,9 +9,9 @@ import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { memo, type ReactNode } from "react";
 import { useFormat } from "../../i18n/use-format";
+import { openMatch } from "../../navigation/links";
 import { usePickMark } from "../predictions/use-pick-mark";
 import { MatchMarks } from "./match-marks";
-import { openMatch } from "./open-match";
 import { useMatchWords } from "./use-match-words";
 
 function TeamLine({ match, side, name }: { match: Match; side: Side; name: string }): ReactNode {

@@ -6,13 +6,14 @@ import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column } from "@football/ui/stack";
 import { addDays } from "date-fns/addDays";
 import { startOfDay } from "date-fns/startOfDay";
-import { router, useIsFocused } from "expo-router";
+import { useIsFocused } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Star from "lucide-react-native/icons/star";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useLocale } from "../../i18n/use-locale";
+import { openSearch } from "../../navigation/links";
 import { useFollowedIds } from "../follows/use-follows";
 import { SearchButton } from "../search/search-button";
 import { DateStrip } from "./date-strip";
@@ -26,7 +27,7 @@ const scopes: Scope[] = ["all", "mine"];
 function EmptyDay({ scope, followsTeams }: { scope: Scope; followsTeams: boolean }): ReactNode {
   const { t } = useTranslation("matches");
   if (scope === "mine" && !followsTeams) {
-    const action = { label: t("noTeams.action"), onPress: () => router.push("/search") };
+    const action = { label: t("noTeams.action"), onPress: openSearch };
     return (
       <NoMatchData
         icon={Star}

@@ -4,12 +4,11 @@ import { TeamBadge } from "@football/ui/avatar";
 import { Pressable } from "@football/ui/pressable";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
+import { openMatch } from "../../navigation/links";
 import { useMatchWords } from "../matches/use-match-words";
-import { predictPath } from "./match-window";
 
 /** When the match is, or how far along. */
 export function MatchMoment({ match }: { match: Match }): ReactNode {
@@ -50,7 +49,7 @@ export function MatchSummary({
       gap="$sm"
       padding="$md"
       paddingRight="$xs"
-      onPress={() => router.push(predictPath(match.id))}
+      onPress={() => openMatch(match.id, "predict")}
     >
       <Column flex={1} gap="$xs">
         <MatchMoment match={match} />

@@ -9,7 +9,3 @@ export function lockFactsOf({ status, detail, kickoff, playSeen }: Match): LockF
 export function windowOf(match: Match, now: number, hasPick: boolean): PickWindow {
   return pickWindow(lockFactsOf(match), now, hasPick);
 }
-
-export function predictPath(matchId: string): string {
-  return `/match/${matchId}?tab=predict`;
-}

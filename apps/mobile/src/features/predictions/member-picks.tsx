@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { useProfile } from "../accounts/use-profile";
 import { standingOf } from "./pick-standing";
 import { PointsBadge } from "./points-badge";
-import { pickText } from "./score-text";
+import { pickText } from "./pick-text";
 
 interface MemberPicksProps {
   picks: MemberPick[];

@@ -1,4 +1,6 @@
 import type { Score } from "@football/domain/api/matches";
+import { isSamePick } from "@football/domain/points";
+import { scoreText } from "@football/domain/score-text";
 import { Pressable } from "@football/ui/pressable";
 import { spokenAs } from "@football/ui/spoken";
 import { Row } from "@football/ui/stack";
@@ -6,7 +8,6 @@ import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { DraftPick } from "../../store/drafts";
-import { isSamePick, scoreText } from "./score-text";
 
 interface ScoreChipProps {
   score: Score;

@@ -1,8 +1,8 @@
 import type { Prediction } from "@football/domain/api/predictions";
+import { isSamePick } from "@football/domain/points";
 import { feelTick } from "../../device/haptics";
 import { draftChanged, draftCleared, type DraftPick } from "../../store/drafts";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { isSamePick } from "./score-text";
 
 interface PickDraft {
   /** What the steppers show: the draft while picks are open, else the saved pick. */

@@ -4,7 +4,7 @@ import { countingScore, pointsFor, scoreOfPick } from "@football/domain/points";
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useSignedIn } from "../accounts/use-profile";
-import { pickText } from "./score-text";
+import { pickText } from "./pick-text";
 
 /** A line for an alert, such as "Your pick 2–1 · 3 points". Null without a pick, or on failure. */
 export function usePickLine(): (matchId: string) => Promise<string | null> {

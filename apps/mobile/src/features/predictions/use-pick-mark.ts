@@ -4,7 +4,7 @@ import type { Tone } from "@football/ui/theme";
 import { useTranslation } from "react-i18next";
 import { useSignedIn } from "../accounts/use-profile";
 import { standingLabel, standingOf, toneOf } from "./pick-standing";
-import { pickText } from "./score-text";
+import { pickText } from "./pick-text";
 
 export interface PickMark {
   label: string;

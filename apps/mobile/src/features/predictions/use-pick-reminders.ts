@@ -10,10 +10,11 @@ import type { Reminder } from "../../device/notification";
 import { scheduleReminders } from "../../device/notifications";
 import type { Names } from "../../i18n/names";
 import { useNames } from "../../i18n/use-names";
+import { matchPath } from "../../navigation/links";
 import { useAppSelector } from "../../store/hooks";
 import { useSignedIn } from "../accounts/use-profile";
 import { useFollowedIds } from "../follows/use-follows";
-import { lockFactsOf, predictPath } from "./match-window";
+import { lockFactsOf } from "./match-window";
 
 // About when lineups come out.
 const LEAD_TIME = HOUR;
@@ -29,7 +30,7 @@ function remindersFor(
     const locksAt = lockTime(lockFactsOf(match));
     if (locksAt === null || match.playSeen || picked.has(match.id)) return [];
     const title = `${names.team(match.homeTeam)} – ${names.team(match.awayTeam)}`;
-    return { title, body, at: locksAt - LEAD_TIME, path: predictPath(match.id) };
+    return { title, body, at: locksAt - LEAD_TIME, path: matchPath(match.id, "predict") };
   });
 }
 

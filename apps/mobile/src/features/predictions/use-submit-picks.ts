@@ -1,5 +1,6 @@
 import { errorCode, isOutage } from "@football/client/api-error";
 import { type PickToSave, savePick, UNCONFIRMED } from "@football/client/save-pick";
+import { isSamePick } from "@football/domain/points";
 import { showToast } from "@football/ui/toast";
 import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
@@ -8,7 +9,7 @@ import { useErrorMessage } from "../../components/use-error-message";
 import { feelSuccess } from "../../device/haptics";
 import { draftCleared } from "../../store/drafts";
 import { useAppStore } from "../../store/hooks";
-import { isSamePick, pickText } from "./score-text";
+import { pickText } from "./pick-text";
 
 const closedCodes = new Set<string | undefined>(["locked", "awaiting_date", "match_cancelled"]);
 

@@ -7,12 +7,12 @@ import { SectionTitle } from "@football/ui/section-title";
 import { SwipeRow } from "@football/ui/swipe-row";
 import { Text } from "@football/ui/text";
 import { showToast } from "@football/ui/toast";
-import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../i18n/use-names";
+import { openSearch, openSubject } from "../../navigation/links";
 import { type Followed, followed, unfollowed } from "../../store/follows";
 import { useAppDispatch } from "../../store/hooks";
 import { useFollows } from "../follows/use-follows";
@@ -50,7 +50,7 @@ function FollowRow({ target, divided }: { target: Followed; divided: boolean }):
             onPress={remove}
           />
         }
-        onPress={() => router.push(`/${target.targetType}/${target.targetId}`)}
+        onPress={() => openSubject(target.targetType, target.targetId)}
       />
     </SwipeRow>
   );
@@ -67,7 +67,7 @@ export function FollowList(): ReactNode {
       variant="ghost"
       icon={Plus}
       paddingRight={0}
-      onPress={() => router.push("/search")}
+      onPress={openSearch}
     />
   );
   return (

@@ -6,8 +6,8 @@ import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
+import { openRumor } from "../../navigation/links";
 import { MoveRoute } from "./move-route";
-import { openRumor } from "./open-rumor";
 import { StageBadge } from "./stage-badge";
 import { joinFacts, useMoveWords } from "./use-move-words";
 

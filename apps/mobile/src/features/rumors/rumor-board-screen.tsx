@@ -1,10 +1,10 @@
 import { EmptyState } from "@football/ui/empty-state";
 import { Screen } from "@football/ui/screen";
-import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Star from "lucide-react-native/icons/star";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { openSearch } from "../../navigation/links";
 import { useBack } from "../../navigation/use-back";
 import { useFollowedIds } from "../follows/use-follows";
 import { ANY, BoardFilters, noFilters } from "./board-filters";
@@ -44,7 +44,7 @@ export function RumorBoardScreen(): ReactNode {
           icon={Star}
           title={t("noFollows.title")}
           hint={t("noFollows.hint")}
-          action={{ label: t("noFollows.action"), onPress: () => router.push("/search") }}
+          action={{ label: t("noFollows.action"), onPress: openSearch }}
         />
       ) : (
         <RumorList query={query} empty={empty} />

@@ -8,8 +8,8 @@ import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format";
+import { openRumor } from "../../navigation/links";
 import { MoveRoute } from "./move-route";
-import { openRumor } from "./open-rumor";
 import { StageBadge } from "./stage-badge";
 import { joinFacts, useMoveWords } from "./use-move-words";
 

@@ -5,10 +5,10 @@ import { Icon } from "@football/ui/icon";
 import { Pressable } from "@football/ui/pressable";
 import { Column, Row, type StackProps } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import { router } from "expo-router";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { openSubject } from "../../navigation/links";
 import { FollowButton } from "../follows/follow-button";
 import { playerTarget } from "../follows/use-follows";
 import { joinFacts, useMoveWords } from "./use-move-words";
@@ -22,7 +22,7 @@ function PartyLink({
   return id === null ? (
     <Column {...frame} />
   ) : (
-    <Pressable {...frame} onPress={() => router.push(`/${kind}/${id}`)} />
+    <Pressable {...frame} onPress={() => openSubject(kind, id)} />
   );
 }
 

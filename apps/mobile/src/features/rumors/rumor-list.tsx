@@ -1,17 +1,20 @@
-import { type BoardQuery, useRumorBoard } from "@football/client/rumors";
+import { itemsOfPages } from "@football/client/pages";
+import { type RumorQuery, useRumorBoard } from "@football/client/rumors";
 import { Column } from "@football/ui/stack";
 import { space } from "@football/ui/theme";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { QueryView } from "../../components/query-view";
+import { useRefresh } from "../../components/use-refresh";
 import { RumorCard, RumorCardSkeletons } from "./rumor-card";
 
 function Gap(): ReactNode {
   return <Column height={space.md} />;
 }
 
-export function RumorList({ query, empty }: { query: BoardQuery; empty: ReactElement }): ReactNode {
+export function RumorList({ query, empty }: { query: RumorQuery; empty: ReactElement }): ReactNode {
   const board = useRumorBoard(query);
+  const refresh = useRefresh(board.refetch);
   const skeleton = (
     <Column paddingHorizontal="$lg" paddingTop="$xs">
       <RumorCardSkeletons count={5} />
@@ -23,10 +26,7 @@ export function RumorList({ query, empty }: { query: BoardQuery; empty: ReactEle
         <FlashList
           // A new filter starts from the top.
           key={JSON.stringify(query)}
-          // A rumor can move down a page between two requests.
-          data={[
-            ...new Map(pages.flatMap(({ items }) => items.map((item) => [item.id, item]))).values(),
-          ]}
+          data={itemsOfPages(pages)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <RumorCard rumor={item} />}
           ItemSeparatorComponent={Gap}
@@ -40,8 +40,7 @@ export function RumorList({ query, empty }: { query: BoardQuery; empty: ReactEle
           }
           contentContainerStyle={{ padding: space.lg, paddingTop: space.xs }}
           maintainVisibleContentPosition={{ disabled: true }}
-          refreshing={board.isRefetching}
-          onRefresh={() => void board.refetch()}
+          {...refresh}
           onEndReached={() => {
             if (board.hasNextPage && !board.isFetching) void board.fetchNextPage();
           }}

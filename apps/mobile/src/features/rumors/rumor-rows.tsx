@@ -8,7 +8,7 @@ import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { openRumor } from "./open-rumor";
+import { openRumor } from "../../navigation/links";
 import { StageBadge } from "./stage-badge";
 import { joinFacts, useMoveWords } from "./use-move-words";
 

@@ -12,7 +12,7 @@ import Signpost from "lucide-react-native/icons/signpost";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { type Standing, type Status, statusOf } from "./status";
+import { type MoveState, type Status, statusOf } from "./status";
 
 export const statusLooks: Record<Status, { tone: Tone; icon: IconShape }> = {
   interest: { tone: "info", icon: Eye },
@@ -26,7 +26,7 @@ export const statusLooks: Record<Status, { tone: Tone; icon: IconShape }> = {
   stale: { tone: "neutral", icon: Moon },
 };
 
-export function StageBadge({ move }: { move: Standing }): ReactNode {
+export function StageBadge({ move }: { move: MoveState }): ReactNode {
   const { t } = useTranslation("rumors");
   const status = statusOf(move);
   return <Badge label={t(`status.${status}`)} flexShrink={1} {...statusLooks[status]} />;

@@ -1,5 +1,5 @@
 import type { RumorPage } from "@football/domain/api/rumors";
-import { progressStages } from "@football/domain/rumor-stages";
+import { progressRank, progressStages } from "@football/domain/rumor-stages";
 import { Icon } from "@football/ui/icon";
 import { Notice } from "@football/ui/notice";
 import { Column, Row } from "@football/ui/stack";
@@ -14,7 +14,7 @@ const DISC_SIZE = 34;
 
 function Steps({ rumor }: { rumor: RumorPage }): ReactNode {
   const { t } = useTranslation("rumors");
-  const reached = rumor.reached ? progressStages.indexOf(rumor.reached) : -1;
+  const reached = progressRank(rumor.reached);
   const halted = rumor.stage === "denied" || rumor.stale;
   const fill = halted ? "$muted" : rumor.confirmed ? "$live" : "$action";
   return (

@@ -1,12 +1,12 @@
 import type { Rumor } from "@football/domain/api/rumors";
 import type { RumorStage } from "@football/domain/rumor-stages";
 
-export type Standing = Pick<Rumor, "stage" | "confirmed"> &
+export type MoveState = Pick<Rumor, "stage" | "confirmed"> &
   Partial<Pick<Rumor, "closed" | "stale">>;
 export type Status = RumorStage | "confirmed" | "closed" | "stale";
 
 /** The one word for where a move stands. */
-export function statusOf({ stage, confirmed, closed, stale }: Standing): Status {
+export function statusOf({ stage, confirmed, closed, stale }: MoveState): Status {
   if (confirmed) return "confirmed";
   if (closed) return "closed";
   return stale ? "stale" : stage;

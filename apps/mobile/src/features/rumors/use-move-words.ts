@@ -1,7 +1,7 @@
 import type { Fee, Rumor } from "@football/domain/api/rumors";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format";
-import { type Standing, statusOf } from "./status";
+import { type MoveState, statusOf } from "./status";
 
 type Parties = Pick<Rumor, "player" | "from" | "to">;
 
@@ -12,7 +12,7 @@ interface MoveWords {
   /** "Loan" or "Free transfer". A permanent move goes without saying. */
   kind: (kind: Rumor["kind"]) => string | undefined;
   /** The whole move in one sentence, for sharing and for screen readers. */
-  sentence: (move: Parties & Standing) => string;
+  sentence: (move: Parties & MoveState) => string;
 }
 
 export function joinFacts(...facts: (string | undefined)[]): string {

@@ -12,12 +12,12 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
+import { openPlayer, openTeam } from "../../navigation/links";
 import { useBack } from "../../navigation/use-back";
 import { FollowButton } from "../follows/follow-button";
 import { TeamsByCompetition } from "../follows/teams-by-competition";
 import { playerTarget, teamTarget } from "../follows/use-follows";
 import { SearchField } from "../follows/search-field";
-import { openPlayer, openTeam } from "../teams/open-team";
 
 function Results({ found: { teams, players } }: { found: RouteOutput<"GET /search"> }): ReactNode {
   const { t } = useTranslation("teams");

@@ -9,11 +9,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
+import { openTeam } from "../../navigation/links";
 import { useBack } from "../../navigation/use-back";
 import { RelatedNews } from "../feed/related-news";
 import { playerTarget } from "../follows/use-follows";
 import { PlayerRumors } from "../rumors/player-rumors";
-import { openTeam } from "./open-team";
 import { SubjectCard } from "./subject-card";
 
 function PlayerPage({ player }: { player: Player }): ReactNode {

@@ -8,10 +8,10 @@ import Users from "lucide-react-native/icons/users";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../i18n/use-names";
+import { openPlayer } from "../../navigation/links";
 import { FollowButton } from "../follows/follow-button";
 import { playerTarget } from "../follows/use-follows";
 import { NoMatchData } from "../matches/no-match-data";
-import { openPlayer } from "./open-team";
 
 const positions: (Position | null)[] = ["goalkeeper", "defender", "midfielder", "forward", null];
 

@@ -1,5 +1,6 @@
 import { useCrowd, useFriendsPicks } from "@football/client/predictions";
 import type { Match } from "@football/domain/api/matches";
+import { scoreText } from "@football/domain/score-text";
 import { AnimatedBar } from "@football/ui/animated-bar";
 import { Card } from "@football/ui/card";
 import { SectionTitle } from "@football/ui/section-title";
@@ -11,7 +12,6 @@ import { useFormat } from "../../../i18n/use-format";
 import { useSignedIn } from "../../accounts/use-profile";
 import { OutcomeShares } from "../../matches/outcome-shares";
 import { MemberPicks } from "../member-picks";
-import { scoreText } from "../score-text";
 
 export function CrowdCard({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation("predictions");

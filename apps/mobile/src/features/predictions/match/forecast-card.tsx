@@ -1,6 +1,7 @@
 import { useForecast } from "@football/client/forecast";
 import type { Match } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
+import { scoreText } from "@football/domain/score-text";
 import { Card } from "@football/ui/card";
 import { SectionTitle } from "@football/ui/section-title";
 import { Column, Row } from "@football/ui/stack";
@@ -10,7 +11,6 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/use-format";
 import { OutcomeShares } from "../../matches/outcome-shares";
 import { ScoreChip } from "../score-chip";
-import { scoreText } from "../score-text";
 import { usePickDraft } from "../use-pick-draft";
 
 const SCORES_SHOWN = 3;

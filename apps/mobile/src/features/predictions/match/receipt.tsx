@@ -1,5 +1,6 @@
 import type { Match } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
+import { scoreText } from "@football/domain/score-text";
 import { Card } from "@football/ui/card";
 import { Notice } from "@football/ui/notice";
 import { Column, Row } from "@football/ui/stack";
@@ -11,7 +12,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/use-format";
 import { type PickStanding, standingOf, toneOf } from "../pick-standing";
-import { pickText, scoreText } from "../score-text";
+import { pickText } from "../pick-text";
 import { ShareButton } from "../share/share-button";
 
 function headlineOf(t: TFunction<"predictions">, standing: PickStanding): string {

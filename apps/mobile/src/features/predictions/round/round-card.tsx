@@ -1,5 +1,6 @@
 import type { Match, Probabilities, Score } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
+import { scoreText } from "@football/domain/score-text";
 import { wholePercents } from "@football/domain/whole-percents";
 import { TeamBadge } from "@football/ui/avatar";
 import { Card } from "@football/ui/card";
@@ -7,17 +8,15 @@ import { Icon } from "@football/ui/icon";
 import { Pressable } from "@football/ui/pressable";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/use-format";
 import { useNames } from "../../../i18n/use-names";
+import { openMatch } from "../../../navigation/links";
 import { GoalStepper } from "../goal-stepper";
 import { MatchMoment } from "../match-summary";
-import { predictPath } from "../match-window";
 import { ScoreChip } from "../score-chip";
-import { scoreText } from "../score-text";
 import { usePickDraft } from "../use-pick-draft";
 
 const CLEAR_FAVOURITE = 0.6;
@@ -69,7 +68,7 @@ export function RoundCard({
     { team: match.homeTeam, goals: "homeGoals", chance: chances?.home },
     { team: match.awayTeam, goals: "awayGoals", chance: chances?.away },
   ] as const;
-  const openMatch = (): void => router.push(predictPath(match.id));
+  const open = (): void => openMatch(match.id, "predict");
   return (
     <Card
       role="group"
@@ -89,7 +88,7 @@ export function RoundCard({
       </Row>
       {sides.map(({ team, goals, chance }) => (
         <Row key={goals}>
-          <Pressable flex={1} flexDirection="row" alignItems="center" gap="$sm" onPress={openMatch}>
+          <Pressable flex={1} flexDirection="row" alignItems="center" gap="$sm" onPress={open}>
             <TeamBadge name={names.team(team)} imageUrl={team.badgeUrl} size={28} />
             <Column flex={1}>
               <Text variant="label" numberOfLines={1}>

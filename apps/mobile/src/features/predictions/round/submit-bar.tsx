@@ -1,11 +1,11 @@
 import { useOnline } from "@football/client/connection";
+import { isSamePick } from "@football/domain/points";
 import { Button } from "@football/ui/button";
 import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppSelector } from "../../../store/hooks";
-import { isSamePick } from "../score-text";
 import { useSubmitPicks } from "../use-submit-picks";
 import type { RoundEntry } from "./use-round-entries";
 

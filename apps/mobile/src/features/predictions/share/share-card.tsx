@@ -1,6 +1,7 @@
 import { useIsDemo } from "@football/client/health";
 import type { Match } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
+import { scoreText } from "@football/domain/score-text";
 import { initials } from "@football/ui/avatar";
 import { Text, type TextProps } from "@football/ui/text";
 import { themes } from "@football/ui/theme";
@@ -10,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { PixelRatio, View } from "react-native";
 import { useFormat } from "../../../i18n/use-format";
 import { useNames } from "../../../i18n/use-names";
-import { pickText, scoreText } from "../score-text";
+import { pickText } from "../pick-text";
 
 export const CARD_PIXELS = 1080;
 
