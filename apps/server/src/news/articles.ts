@@ -7,6 +7,9 @@ import type { ArticleRow } from "./tables";
 /** Longer than the feeds show them, so that a rumor's older reports still open. */
 export const ARTICLE_LIFETIME = 30 * DAY;
 
+/** An article with no date of its own would come back as new from a feed that still lists it. */
+const UNDATED_LIFETIME = 365 * DAY;
+
 export function splitIds(joined: string): string[] {
   return joined === "" ? [] : joined.split(",");
 }
@@ -46,6 +49,13 @@ export async function pruneArticles({ db, now }: DataContext): Promise<void> {
   await db
     .deleteFrom("articles")
     .where("publishedAt", "<", now() - ARTICLE_LIFETIME)
+    .where((eb) =>
+      eb("publishedAt", "!=", eb.ref("firstSeenAt")).or(
+        "firstSeenAt",
+        "<",
+        now() - UNDATED_LIFETIME,
+      ),
+    )
     .where("hiddenIn", "is", null)
     .execute();
 }

@@ -41,6 +41,23 @@ describeOnEachDatabase("taking in articles", (start) => {
     expect((await feed()).map(({ publishedAt }) => publishedAt)).toEqual([firstSeen, firstSeen]);
   });
 
+  it("does not take an undated article for new when its feed still lists it a month on", async () => {
+    const server = await start();
+    const { poll, publisher, titles } = newsroom(server);
+    const listing = (title: string) =>
+      `<rss><item><title>${title}</title><link>https://u.example/1</link></item></rss>`;
+    const undated = publisher("Undated");
+    undated.serve(listing(DERBY));
+    await poll();
+    expect(await titles()).toEqual([DERBY]);
+
+    await poll(31 * DAY);
+    await server.runJobs("prune-articles");
+    undated.serve(listing(`${DERBY} win`));
+    await poll();
+    expect(await titles()).toEqual([]);
+  });
+
   it("tags recent articles again when the squads arrive after the feeds", async () => {
     const server = await start();
     const { feed, poll, publisher } = newsroom(server);
