@@ -2,7 +2,8 @@ import { writeFileSync } from "node:fs";
 import type { Tuning } from "@football/server/forecast/ratings";
 import { Command } from "commander";
 import shipped from "../../apps/server/src/forecast/ratings.weights.json" with { type: "json" };
-import { inSeasons, measure, readResults, walkForward } from "../evaluate/forecast";
+import { readResults } from "../forecast/results";
+import { inSeasons, measure, walkForward } from "../forecast/walk-forward";
 
 const weightsFile = new URL("../../apps/server/src/forecast/ratings.weights.json", import.meta.url);
 const STEPS = [1.6, 1.6, 1.25, 1.1, 1.04];

@@ -1,0 +1,36 @@
+import { readFileSync } from "node:fs";
+import { parse } from "csv-parse/sync";
+import { z } from "zod";
+
+// A row may lack its result: it is still forecast, and teaches nothing.
+const goalsSchema = z
+  .string()
+  .regex(/^\d*$/, "must be a whole number or empty")
+  .optional()
+  .transform((text) => (text ? Number(text) : undefined));
+
+const rowSchema = z.object({
+  date: z.iso.date("must be written as 2024-08-31").transform((date) => Date.parse(date)),
+  season: z.string(),
+  home: z.string().min(1),
+  away: z.string().min(1),
+  homeGoals: goalsSchema,
+  awayGoals: goalsSchema,
+});
+
+export type ResultRow = z.infer<typeof rowSchema>;
+
+export function readResults(path: string): ResultRow[] {
+  const rows: unknown[] = parse(readFileSync(path), {
+    bom: true,
+    columns: true,
+    trim: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+  });
+  return rows.map((row, index) => {
+    const { data, error } = rowSchema.safeParse(row);
+    if (!data) throw new Error(`${path}, row ${index + 1}:\n${z.prettifyError(error)}`);
+    return data;
+  });
+}
