@@ -52,7 +52,7 @@ test("Share hands the share sheet a picture of the teams and the score, even wit
   await pick(user, first.id, "2-1");
   await pick(user, second.id, "0-3");
   await finishMatch(server, String(second.id), "0-3");
-  await server.runJobs("settle picks");
+  await server.runJobs("settle-picks");
   await page.route(/\.(png|svg)$/, (route) => route.abort());
 
   await open(`/match/${first.id}?tab=predict`, { user });

@@ -21,7 +21,7 @@ test("players on 12, 10, 10 and 7 points rank 1, 2, 2, 4, in the table and on th
     fans.push(fan);
   }
   for (const id of ids) await finishMatch(server, id, "2-1");
-  await server.runJobs("settle picks");
+  await server.runJobs("settle-picks");
 
   const { items, me } = await (await server.signIn()).call("GET /leaderboard");
   expect(items).toEqual([
@@ -42,7 +42,7 @@ test("weeks and seasons have boards of their own, and old weeks are dropped", as
   await pick(fan, england, "2-1");
   await pick(fan, spain, "1-0");
   for (const id of [england, spain]) await finishMatch(server, id, "2-1");
-  await server.runJobs("settle picks");
+  await server.runJobs("settle-picks");
   const points = async (
     period: "overall" | "week" | "last_week" | "season",
     competitionId?: string,
@@ -55,10 +55,10 @@ test("weeks and seasons have boards of their own, and old weeks are dropped", as
   ]).toEqual([8, 5, 3]);
   await expect(points("season")).rejects.toMatchObject({ status: 400 });
   server.clock.advance(WEEK);
-  await server.runJobs("prune weeks");
+  await server.runJobs("prune-weeks");
   expect([await points("week"), await points("last_week")]).toEqual([0, 8]);
   server.clock.advance(WEEK);
-  await server.runJobs("prune weeks");
+  await server.runJobs("prune-weeks");
   expect(await points("overall")).toBe(8);
   expect(await server.db.selectFrom("totals").selectAll().execute()).toHaveLength(3);
 });
@@ -93,7 +93,7 @@ describeOnEachDatabase("a large leaderboard", (start, engine) => {
       const { rows } = await sql`select * from ${sql.table(name)}`.execute(server.db);
       expect(JSON.stringify(rows), name).not.toContain(leaver.id);
     }
-    await server.runJobs("settle picks");
+    await server.runJobs("settle-picks");
     const after = await beyond.call("GET /leaderboard");
     expect(after).toMatchObject({ players: 104, me: { rank: 103 } });
     expect(after.items).toHaveLength(100);

@@ -193,7 +193,7 @@ async function play(server: TestServer, matchIds: string[], steps: Step[]) {
   }
 
   await server.restart();
-  await server.runJobs("settle picks");
+  await server.runJobs("settle-picks");
   for (const query of boards) {
     const shown = await Promise.all(
       fans.map(async ({ call }) => (await call("GET /leaderboard", { query })).me),

@@ -12,7 +12,7 @@ import { createLeague, joinLeague, removeMember, renewCode, unknownInvite } from
 import { createInviteFinder, createLeagueReader, type LeagueReader } from "./read-leagues";
 
 // Plenty for typing mistakes, and hopeless for guessing a code.
-const codeTries: RateLimit = { name: "invite codes", count: 120, period: HOUR };
+const codeTries: RateLimit = { name: "invite-codes", count: 120, period: HOUR };
 
 function serveReads(router: Router, context: Context, leagues: LeagueReader): void {
   const { db, settings } = context;

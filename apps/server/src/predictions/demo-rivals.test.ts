@@ -12,7 +12,7 @@ describeOnEachDatabase("the demo's rivals", (start) => {
     await playDemoRivals(server.context);
     const picks = await allPicks();
     await playDemoRivals(server.context);
-    await server.runJobs("settle picks");
+    await server.runJobs("settle-picks");
 
     const fan = await server.signIn();
     expect(await allPicks()).toEqual(picks);

@@ -87,11 +87,11 @@ test("when a match began early, the last revision before the real kickoff counts
   await pick(early, matchId, "3-0");
   await pick(late, matchId, "3-0");
   await finishMatch(server, matchId, "3-0");
-  await server.runJobs("settle picks");
+  await server.runJobs("settle-picks");
   expect(await placeOf(late)).toMatchObject({ points: 5 });
 
   await changeMatch(server, matchId, { startedAt: server.clock.now() - 5 * MINUTE });
-  await server.runJobs("settle picks");
+  await server.runJobs("settle-picks");
 
   expect(await pickOf(early, matchId)).toMatchObject({
     homeGoals: 1,
@@ -127,7 +127,7 @@ describeOnEachDatabase("a user's record", (start) => {
       await finishMatch(server, ids[index] ?? "", result);
       await changeMatch(server, ids[index] ?? "", { kickoff });
     }
-    await server.runJobs("settle picks");
+    await server.runJobs("settle-picks");
 
     const stats = await fan.call("GET /game/stats");
     expect(stats).toMatchObject({
