@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import type { Team } from "@football/domain/api/catalog";
-import type { DataContext } from "../context";
+import { derivedOnce } from "../database/derived-once";
 import { byKey } from "../database/rows";
 import type { Database } from "../database/schema";
 import type { CatalogTables } from "./tables";
@@ -25,11 +25,5 @@ async function loadCatalog(db: Database): Promise<Catalog> {
   return catalog;
 }
 
-const catalogs = new WeakMap<DataContext["changes"], () => Promise<Catalog>>();
-
 /** Every team and player, held once in each process. It is the same object until they change. */
-export function catalogOf({ db, changes }: DataContext): Promise<Catalog> {
-  const current = catalogs.get(changes) ?? changes.derive(["catalog"], () => loadCatalog(db));
-  catalogs.set(changes, current);
-  return current();
-}
+export const catalogOf = derivedOnce<Catalog>(["catalog"], loadCatalog);

@@ -1,4 +1,5 @@
 import { foldText } from "@football/domain/fold-text";
+import { addTo } from "@football/domain/groups";
 
 export interface Named<Item> {
   item: Item;
@@ -39,9 +40,7 @@ export class NameIndex<Item> {
     const entry = { item, obscurity, names: folded, words: ` ${folded.join(" ")} ` };
     const words = entry.words.trim().split(" ");
     for (const key of new Set(words.flatMap((word) => [word.slice(0, 1), word.slice(0, 2)]))) {
-      const entries = this.#entries.get(key);
-      if (entries) entries.push(entry);
-      else this.#entries.set(key, [entry]);
+      addTo(this.#entries, key, entry);
     }
   }
 

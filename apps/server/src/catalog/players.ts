@@ -1,7 +1,7 @@
 import type { Player, Position, SquadMember, TeamSummary } from "@football/domain/api/catalog";
 import type { Database } from "../database/schema";
 import type { CatalogTables } from "./tables";
-import { readTeamSummaries } from "./teams";
+import { readTeamSummaries, summaryOf } from "./teams";
 
 export type PlayerRow = CatalogTables["players"];
 
@@ -12,10 +12,6 @@ const positionOrder: (Position | null)[] = [
   "forward",
   null,
 ];
-
-function summaryOf({ id, name, shortName, badgeUrl, national }: TeamSummary): TeamSummary {
-  return { id, name, shortName, badgeUrl, national };
-}
 
 export function toPlayer(row: PlayerRow, teams: Map<string, TeamSummary>): Player {
   const { id, name, teamId, position, nationality, photoUrl } = row;

@@ -3,9 +3,7 @@ import { byKey, differs } from "../database/rows";
 import type { Database } from "../database/schema";
 import type { PlayerProfileReport, SquadMemberReport } from "../provider/reports";
 import { displayName, fullName } from "./names";
-import type { CatalogTables } from "./tables";
-
-type PlayerRow = CatalogTables["players"];
+import type { PlayerRow } from "./players";
 
 const youthTeamName = / U\d\d$/;
 

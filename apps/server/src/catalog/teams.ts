@@ -5,7 +5,12 @@ import type { CatalogTables } from "./tables";
 
 type TeamRow = CatalogTables["teams"];
 
-export function summariseTeam({ id, name, shortName, badgeUrl, national }: TeamRow): TeamSummary {
+/** Leaves out what a whole `Team` has besides. */
+export function summaryOf({ id, name, shortName, badgeUrl, national }: TeamSummary): TeamSummary {
+  return { id, name, shortName, badgeUrl, national };
+}
+
+function fromRow({ id, name, shortName, badgeUrl, national }: TeamRow): TeamSummary {
   return { id, name, shortName, badgeUrl, national: national === 1 };
 }
 
@@ -21,7 +26,7 @@ export async function readTeamSummaries(
   db: Database,
   ids: Iterable<string>,
 ): Promise<Map<string, TeamSummary>> {
-  return new Map((await readRows(db, ids)).map((row) => [row.id, summariseTeam(row)]));
+  return new Map((await readRows(db, ids)).map((row) => [row.id, fromRow(row)]));
 }
 
 /** By name; all teams if no ids are given. */
@@ -33,7 +38,7 @@ export async function readTeams(db: Database, ids?: string[]): Promise<Team[]> {
   const entered = new Set(entries.map(({ teamId, competitionId }) => `${teamId} ${competitionId}`));
   return rows
     .map((row) => ({
-      ...summariseTeam(row),
+      ...fromRow(row),
       country: row.country,
       competitionIds: supportedCompetitions
         .map(({ id }) => id)

@@ -13,13 +13,3 @@ export function listsDiffer<Row extends object>(rows: Row[], stored: Row[]): boo
 export function byKey<Row, Key extends keyof Row>(rows: Row[], key: Key): Map<Row[Key], Row> {
   return new Map(rows.map((row) => [row[key], row]));
 }
-
-export function groupBy<Row, Key extends keyof Row>(rows: Row[], key: Key): Map<Row[Key], Row[]> {
-  const groups = new Map<Row[Key], Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row[key]);
-    if (group) group.push(row);
-    else groups.set(row[key], [row]);
-  }
-  return groups;
-}

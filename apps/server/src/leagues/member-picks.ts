@@ -1,12 +1,13 @@
 import type { LeagueMatch } from "@football/domain/api/leagues";
 import type { Match } from "@football/domain/api/matches";
 import type { MemberPick } from "@football/domain/api/predictions";
+import { groupBy } from "@football/domain/groups";
 import { pointsFor, scoreOfPick } from "@football/domain/points";
 import { DAY } from "@football/domain/time";
 import { type Compilable, sql } from "kysely";
 import type { DataContext } from "../context";
 import { prepared } from "../database/prepared";
-import { byKey, groupBy } from "../database/rows";
+import { byKey } from "../database/rows";
 import type { Database } from "../database/schema";
 import { notFound } from "../http/api-error";
 import { isCountedRevision } from "../predictions/counted-revision";
@@ -153,7 +154,7 @@ export function createLeaguePicksReader(
     const named = (await leaguePicks(scope)).map((pick) =>
       Object.assign(pick, { displayName: members.get(pick.userId)?.displayName ?? "" }),
     );
-    const byMatch = groupBy(named, "matchId");
+    const byMatch = groupBy(named, ({ matchId }) => matchId);
     const matchOf = await lookUpMatches([...byMatch.keys()]);
     return [...byMatch]
       .flatMap(([matchId, picks]) => {

@@ -1,4 +1,5 @@
-import type { Match, MatchFacts } from "@football/domain/api/matches";
+import type { MatchFacts } from "@football/domain/api/matches";
+import { resultFor, type TeamResult } from "@football/domain/match-result";
 import type { Database } from "../database/schema";
 import { type CalendarEntry, resultsOf, teamCalendar } from "./queries";
 import { loadFirst } from "./served";
@@ -6,12 +7,6 @@ import { loadFirst } from "./served";
 const FORM_LENGTH = 5;
 const MEETINGS = 10;
 const SCORERS_PER_TEAM = 3;
-
-/** Goals after extra time decide. A match that went to a shoot-out counts as a draw. */
-function winnerOf({ homeTeamId, awayTeamId, homeScore, awayScore }: Match): string | null {
-  if (homeScore === awayScore) return null;
-  return (homeScore ?? 0) > (awayScore ?? 0) ? homeTeamId : awayTeamId;
-}
 
 async function readScorers(
   db: Database,
@@ -59,13 +54,14 @@ export async function readFacts(db: Database, match: CalendarEntry): Promise<Mat
     MEETINGS,
     home.filter((entry) => entry.homeTeamId === awayTeamId || entry.awayTeamId === awayTeamId),
   );
-  const winsOf = (teamId: string | null): number =>
-    meetings.filter((meeting) => winnerOf(meeting) === teamId).length;
+  const homeResults = meetings.map((meeting) => resultFor(homeTeamId, meeting));
+  const count = (result: TeamResult): number =>
+    homeResults.filter((each) => each === result).length;
   return {
     headToHead: {
-      homeWins: winsOf(homeTeamId),
-      draws: winsOf(null),
-      awayWins: winsOf(awayTeamId),
+      homeWins: count("win"),
+      draws: count("draw"),
+      awayWins: count("loss"),
       matches: meetings,
     },
     homeForm: await loadFirst(db, FORM_LENGTH, home),

@@ -4,11 +4,11 @@ import type { Context, Feature } from "../context";
 import { notFound } from "../http/api-error";
 import { createMatchDetailReader } from "./match-detail";
 import { matchesBetween, resultsOf, seasonMatches, teamCalendar, upcomingOf } from "./queries";
-import { loadFirst, serveMatches } from "./served";
+import { loadFirst, matchTopics, serveMatches } from "./served";
 
 const TEAM_LIST_LENGTH = 5;
 
-const matchData = { topics: ["matches", "catalog", "forecasts"] } as const;
+const matchData = { topics: matchTopics };
 
 export function matchesFeature(context: Context): Feature {
   const { db, now } = context;

@@ -8,6 +8,9 @@ import { scoreOf } from "./match-state";
 import { readMatches } from "./queries";
 import type { MatchRow } from "./tables";
 
+/** What a served match is made from. */
+export const matchTopics = ["matches", "catalog", "forecasts"] as const;
+
 function toMatch(
   row: MatchRow,
   homeTeam: TeamSummary,

@@ -5,10 +5,10 @@ import type { Context, Feature } from "../context";
 import { prepared } from "../database/prepared";
 import { notFound } from "../http/api-error";
 import type { Router } from "../http/router";
+import { matchTopics } from "../matches/served";
 import { createCrowdReader } from "./crowd";
 import { playDemoRivals } from "./demo-rivals";
 import { createHistoryReader } from "./history";
-import { matchTopics } from "./match-cache";
 import { openPrediction, selectPicks, toPrediction } from "./read-picks";
 import { createTeamMatchesReader, readRound } from "./rounds";
 import { createPickSaver } from "./save-picks";
@@ -67,7 +67,7 @@ function serveOverviews(router: Router, context: Context): void {
 
 export function predictionsFeature(context: Context): Feature {
   const demoRivals = {
-    name: "demo rivals",
+    name: "demo-rivals",
     interval: 2 * SECOND,
     run: () => playDemoRivals(context),
   };

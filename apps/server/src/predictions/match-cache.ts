@@ -1,9 +1,7 @@
 import type { Match } from "@football/domain/api/matches";
 import { LRUCache } from "lru-cache";
 import type { DataContext } from "../context";
-import { loadMatches } from "../matches/served";
-
-export const matchTopics = ["matches", "catalog", "forecasts"] as const;
+import { loadMatches, matchTopics } from "../matches/served";
 
 export type MatchLookup = (ids: string[]) => Promise<(id: string) => Match | undefined>;
 

@@ -1,4 +1,5 @@
 import { type LockFacts, type PickWindow, pickWindow } from "@football/domain/pick-lock";
+import { isSamePick } from "@football/domain/points";
 import { ApiError } from "../http/api-error";
 import type { PickRow } from "./tables";
 
@@ -30,7 +31,7 @@ export function nextRevision(
 
   const revision = latest?.revision ?? 0;
   if (baseRevision !== undefined && (baseRevision ?? 0) !== revision) {
-    if (latest?.homeGoals === pick.homeGoals && latest.awayGoals === pick.awayGoals) return latest;
+    if (latest && isSamePick(pick, latest)) return latest;
     return new ApiError(409, "stale_revision", `The pick is at revision ${revision} now.`);
   }
   if (revision >= MAX_REVISIONS) {

@@ -8,8 +8,7 @@ import { LRUCache } from "lru-cache";
 import { supportedId } from "../catalog/seasons";
 import type { DataContext } from "../context";
 import { matchesBetween, seasonMatches } from "../matches/queries";
-import { serveMatches } from "../matches/served";
-import { matchTopics } from "./match-cache";
+import { matchTopics, serveMatches } from "../matches/served";
 
 const PLAYS_SOON = 7 * DAY;
 const TEAMS_LOOK_BACK = DAY;

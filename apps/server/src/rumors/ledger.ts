@@ -1,5 +1,5 @@
-import type { DataContext } from "../context";
 import { inBatches } from "../database/batches";
+import { derivedOnce } from "../database/derived-once";
 import type { Database } from "../database/schema";
 import type { Saga } from "./saga";
 import { loadSagas } from "./subjects";
@@ -62,14 +62,5 @@ async function loadLedger(db: Database, previous?: Ledger): Promise<Ledger> {
   return ledger;
 }
 
-const ledgers = new WeakMap<DataContext["changes"], () => Promise<Ledger>>();
-
 /** The process's one ledger, which the feed, the provider's poller and the routes share. */
-export function ledgerOf({ db, changes }: DataContext): Promise<Ledger> {
-  let current = ledgers.get(changes);
-  if (!current) {
-    current = changes.derive<Ledger>(["rumors"], (previous) => loadLedger(db, previous));
-    ledgers.set(changes, current);
-  }
-  return current();
-}
+export const ledgerOf = derivedOnce<Ledger>(["rumors"], loadLedger);

@@ -1,4 +1,5 @@
 import type { Score } from "@football/domain/api/matches";
+import { scoreText } from "@football/domain/score-text";
 import type { CardReason, VarDecision } from "../../provider/reports";
 import { isGoal } from "../events/event-order";
 import type { TrackedEvent } from "../events/identity";
@@ -106,9 +107,8 @@ export function eventLine(voice: Voice, moment: Moment, scoreIsKnown: boolean): 
     case "shoot_out_goal":
     case "shoot_out_miss": {
       const scored = soFar.filter(({ kind }) => kind === "shoot_out_goal");
-      const { home, away } = tally(voice, scored);
       const outcome = event.kind === "shoot_out_goal" ? "scored" : "missed";
-      return t(`shootOut.${outcome}`, { who, score: `${home}–${away}` });
+      return t(`shootOut.${outcome}`, { who, score: scoreText(tally(voice, scored)) });
     }
   }
 }

@@ -2,6 +2,7 @@ import type { TeamSummary } from "@football/domain/api/catalog";
 import type { Score } from "@football/domain/api/matches";
 import { countryKey } from "@football/domain/country-key";
 import type { Locale } from "@football/domain/languages";
+import { scoreText } from "@football/domain/score-text";
 import type { TFunction } from "i18next";
 import { translator } from "../../translate";
 import type { MatchRow } from "../tables";
@@ -36,6 +37,6 @@ export function createVoice(match: DescribedMatch, locale: Locale): Voice {
       // In brackets, a club needs no article, which differs from club to club in most languages.
       return player && team ? `${player} (${team})` : (player ?? team ?? `${home}–${away}`);
     },
-    scoreline: (score) => `${home} ${score.home}–${score.away} ${away}`,
+    scoreline: (score) => `${home} ${scoreText(score)} ${away}`,
   };
 }

@@ -1,4 +1,4 @@
-import { groupBy } from "../../database/rows";
+import { groupBy } from "@football/domain/groups";
 import type { Database } from "../../database/schema";
 import type { TrackedEvent } from "./identity";
 
@@ -15,7 +15,7 @@ export async function readTrackedEvents(
     .orderBy("position")
     .execute();
   return new Map(
-    [...groupBy(rows, "matchId")].map(([matchId, events]) => [
+    [...groupBy(rows, ({ matchId }) => matchId)].map(([matchId, events]) => [
       matchId,
       events.map(({ matchId: _match, position: _position, ...event }) => ({
         ...event,

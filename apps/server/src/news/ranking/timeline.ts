@@ -1,3 +1,4 @@
+import { addTo } from "@football/domain/groups";
 import type { Category } from "../../tagging/types";
 
 /** What ranking needs to know of an article. */
@@ -23,9 +24,7 @@ export interface Follows {
 /** Lists by key, each changed only at its end. */
 export class Stacks<Value> extends Map<string, Value[]> {
   push(key: string, value: Value): void {
-    const stack = this.get(key);
-    if (stack) stack.push(value);
-    else this.set(key, [value]);
+    addTo(this, key, value);
   }
 
   pop(key: string): void {

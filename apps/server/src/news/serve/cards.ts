@@ -2,6 +2,7 @@ import type { Article } from "@football/domain/api/news";
 import type { ArticleMove } from "@football/domain/api/rumors";
 import { isoTime } from "@football/domain/time";
 import type { Catalog } from "../../catalog/catalog";
+import { summaryOf } from "../../catalog/teams";
 import type { ArticleIndex } from "../ranking/article-index";
 import type { IndexedArticle } from "./indexed-articles";
 
@@ -28,13 +29,7 @@ export function toCard(article: IndexedArticle, trendScore: number, sources: Car
     category,
     teamIds: teams.map((team) => team.id),
     playerIds: players.map((player) => player.id),
-    teams: teams.map(({ id, name, shortName, badgeUrl, national }) => ({
-      id,
-      name,
-      shortName,
-      badgeUrl,
-      national,
-    })),
+    teams: teams.map(summaryOf),
     players: players.map(({ id, name, photoUrl }) => ({ id, name, photoUrl })),
     storyId,
     publisherCount: publishers.size,

@@ -1,9 +1,9 @@
 // What there is to refresh, the most wanted first.
 import { supportedCompetitions } from "@football/domain/competitions";
+import { groupBy } from "@football/domain/groups";
 import { DAY } from "@football/domain/time";
 import { readSeasons } from "../../catalog/seasons";
 import type { DataContext } from "../../context";
-import { groupBy } from "../../database/rows";
 import { inPlayStatuses } from "../../matches/match-state";
 import type { MatchRow } from "../../matches/tables";
 import type { Season } from "../reports";
@@ -35,7 +35,10 @@ export async function earlierSeasons({ db }: DataContext): Promise<Season[]> {
 
 /** Each team once, with the season of its league if it has one. */
 export async function currentTeams({ db }: DataContext): Promise<Map<string, Season>> {
-  const entrants = groupBy(await db.selectFrom("entrants").selectAll().execute(), "competitionId");
+  const entrants = groupBy(
+    await db.selectFrom("entrants").selectAll().execute(),
+    ({ competitionId }) => competitionId,
+  );
   const seasons = await readSeasons(db);
   const leaguesFirst = seasons.toSorted((a, b) => Number(isCup(a)) - Number(isCup(b)));
   const teams = new Map<string, Season>();
