@@ -1,6 +1,7 @@
 import { SECOND } from "@football/domain/time";
 import { decodeBuffer } from "encoding-sniffer";
 import { Agent, fetch, type Response } from "undici";
+import { readAtMost, withTimeout } from "../../bounded";
 import { lookupPublicAddress, namesPrivateAddress, privateAddressError } from "./addresses";
 import { FeedError } from "./feed-error";
 import { FETCH_TIMEOUT, MAX_FEED_BYTES, MAX_REDIRECTS } from "./limits";
@@ -55,12 +56,11 @@ export function createFeedFetcher(now: () => number, timeout = FETCH_TIMEOUT): F
 
   return {
     async fetch(url, validators, signal) {
-      const deadline = AbortSignal.timeout(timeout);
       try {
-        const ended = AbortSignal.any(signal ? [signal, deadline] : [deadline]);
-        return await readReply(await follow(new URL(url), validators, ended), now());
+        return await withTimeout(timeout, signal, async (ended) =>
+          readReply(await follow(new URL(url), validators, ended), now()),
+        );
       } catch (error) {
-        if (deadline.aborted) throw new FeedError(`no full reply within ${timeout / SECOND} s`);
         throw asFeedError(error);
       }
     },
@@ -102,15 +102,10 @@ export function decodeFeed(bytes: Buffer, contentType: string | null): string {
 }
 
 async function readBody(response: Response): Promise<Buffer> {
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
-    size += chunk.length;
-    if (size > MAX_FEED_BYTES) throw new FeedError(`larger than ${MAX_FEED_BYTES / 2 ** 20} MB`);
-    chunks.push(chunk);
-  }
-  if (size === 0) throw new FeedError(`an empty reply (HTTP ${response.status})`);
-  return Buffer.concat(chunks);
+  const bytes = await readAtMost(response.body, MAX_FEED_BYTES);
+  if (!bytes) throw new FeedError(`larger than ${MAX_FEED_BYTES / 2 ** 20} MB`);
+  if (bytes.length === 0) throw new FeedError(`an empty reply (HTTP ${response.status})`);
+  return bytes;
 }
 
 /** The header holds either seconds or a date. */
