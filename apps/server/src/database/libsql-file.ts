@@ -57,7 +57,7 @@ export class LibsqlFile implements SqliteDatabase {
     const file = new Libsql(path, { timeout: LOCK_WAIT });
     // FULL syncs every commit, so an acknowledged pick survives a power cut.
     file.exec("pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on");
-    file.exec("pragma cache_size = -24000; pragma journal_size_limit = 67108864");
+    file.exec("pragma cache_size = -16000; pragma journal_size_limit = 67108864");
     this.#file = file;
   }
 
