@@ -81,6 +81,10 @@ const commands = {
     build();
     runTool("bench/main.ts");
   },
+  "keep-release"() {
+    build();
+    runTool("keep-release.ts");
+  },
 };
 
 // pnpm runs `prepare` on every install, including the one below.

@@ -1,0 +1,98 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { Kysely, Migrator } from "kysely";
+import Libsql from "libsql";
+import { describe, expect, it, onTestFinished } from "vitest";
+import { copyDatabase } from "../../src/database/copy-database";
+import { libsqlDialect } from "../../src/database/libsql";
+import { migrations } from "../../src/database/migrations";
+import { postgresDialect } from "../../src/database/postgres";
+import type { Engine, Tables } from "../../src/database/schema";
+import { createCaller } from "../api-caller";
+import { finishMatch, pick } from "../game-world";
+import { describeOnEachDatabase, startTestServer } from "../harness";
+import { createScratchDatabase } from "../scratch-database";
+import { schemaOf } from "../sql-dump";
+
+const releases = readdirSync(import.meta.dirname).filter((name) => /^\d/.test(name));
+
+/** The database as the release left it, with none of the later migrations. */
+async function unpack(release: string, engine: Engine) {
+  const read = (name: string) => readFileSync(join(import.meta.dirname, release, name), "utf8");
+  const { url, folder, remove } = await createScratchDatabase(engine);
+  onTestFinished(remove);
+  const path = engine === "libsql" ? url : join(folder, "released.db");
+  const file = new Libsql(path);
+  file.exec(read("database.sql"));
+  const [lastMigration] = file.prepare("select max(name) from kysely_migration").pluck().all();
+  file.close();
+
+  if (engine === "postgres") {
+    const source = new Kysely<Tables>({ dialect: libsqlDialect(path) });
+    const db = new Kysely<Tables>({ dialect: postgresDialect(url) });
+    const provider = { getMigrations: async () => migrations };
+    await new Migrator({ db, provider }).migrateTo(lastMigration as string);
+    await copyDatabase({ db: source, engine: "libsql" }, { db, engine });
+    await Promise.all([source.destroy(), db.destroy()]);
+  }
+  const { time, token } = JSON.parse(read("session.json")) as { time: string; token: string };
+  return { time, token, environment: { DATABASE_URL: url } };
+}
+
+describe.each(releases)("the database of release %s", (release) => {
+  it("migrates to the schema of a new one, as it does unless a released migration was edited", async () => {
+    const migrated = await startTestServer(await unpack(release, "libsql"));
+    const { db } = await startTestServer();
+    expect(await schemaOf(migrated.db)).toEqual(await schemaOf(db));
+  });
+
+  describeOnEachDatabase("opened", (start, engine) => {
+    it("holds everything, and the game goes on", async () => {
+      const { token, ...options } = await unpack(release, engine);
+      const server = await start(options);
+      const call = createCaller(() => server.url, token);
+      const profile = await call("GET /account");
+      expect(profile).toMatchObject({ email: "ana@example.com", displayName: "Ana Simões" });
+      expect((await call("GET /follows")).items).toMatchObject([
+        { name: "Tiago Valadim" },
+        { name: "Arsenal" },
+      ]);
+      expect((await call("GET /leagues")).items).toMatchObject([
+        { memberCount: 2 },
+        { memberCount: 2 },
+      ]);
+      expect((await call("GET /leaderboard", { query: {} })).items).toMatchObject([
+        { displayName: "Ana Simões", points: 5 },
+        { displayName: "Bruno", points: 3 },
+      ]);
+      expect(
+        (await call("GET /feed", { query: { filter: "transfers" } })).items[0]?.title,
+      ).toContain("Valadim");
+      expect((await call("GET /rumors", { query: {} })).items).toContainEqual(
+        expect.objectContaining({ fromTeamId: "212", toTeamId: "42" }),
+      );
+      expect((await call("GET /alerts", { query: { after: "0" } })).items).not.toEqual([]);
+      expect(
+        (await call("GET /competitions/:id/standings", { params: { id: "39" } })).items,
+      ).toHaveLength(2);
+
+      const historyOf = async (part: "settled" | "pending") =>
+        (await call("GET /game/history", { query: { part } })).items;
+      const [[played], [, coming]] = [await historyOf("settled"), await historyOf("pending")];
+      const detail = await call("GET /matches/:id", {
+        params: { id: played?.match.id ?? "" },
+        query: {},
+      });
+      expect(detail).toMatchObject({ status: "finished", homeScore: 2, awayScore: 1 });
+      expect(detail.events.map(({ type }) => type)).toContain("goal");
+      expect(detail.lineups[0]?.starters).toHaveLength(11);
+
+      const id = coming?.match.id ?? "";
+      expect(await pick({ ...profile, token, call }, id, "4-0", 1)).toMatchObject({ revision: 2 });
+      await finishMatch(server, id, "4-0");
+      server.standIn.fail(503);
+      await server.runJobs();
+      expect(await call("GET /leaderboard", { query: {} })).toMatchObject({ me: { points: 10 } });
+    });
+  });
+});
