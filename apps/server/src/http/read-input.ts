@@ -4,6 +4,7 @@ import type { RouteDefinition } from "@football/domain/api/common";
 import { MAX_BODY_BYTES } from "@football/domain/limits";
 import type { Context as HonoContext } from "hono";
 import type { z } from "zod";
+import { readAtMost } from "../bounded";
 import { ApiError, invalidRequest } from "./api-error";
 
 export type Exchange = HonoContext<{ Bindings: HttpBindings }>;
@@ -13,16 +14,9 @@ const NUL_IN_URL = "%00";
 const NUL_IN_JSON = "\\u0000";
 
 async function readJson(request: IncomingMessage): Promise<unknown> {
-  const chunks: Buffer[] = [];
-  let size = 0;
-  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
-    size += chunk.length;
-    if (size > MAX_BODY_BYTES) {
-      throw new ApiError(413, "body_too_large", `A body may hold ${MAX_BODY_BYTES} bytes.`);
-    }
-    chunks.push(chunk);
-  }
-  const text = new TextDecoder().decode(Buffer.concat(chunks));
+  const bytes = await readAtMost(request.iterator({ destroyOnReturn: false }), MAX_BODY_BYTES);
+  if (!bytes) throw new ApiError(413, "body_too_large", `A body may hold ${MAX_BODY_BYTES} bytes.`);
+  const text = new TextDecoder().decode(bytes);
   if (text.includes(NUL_IN_JSON)) throw invalidRequest("Text may not hold a NUL character.");
   try {
     return JSON.parse(text);
