@@ -43,7 +43,7 @@ it("tells a match from its data, in the language asked for", async () => {
   expect(await linesOf(server, match)).toMatchInlineSnapshot(`
     [
       "The lineups are in.",
-      "Kick-off! Germany v Spain is under way at Germany Stadium.",
+      "Kickoff! Germany v Spain is under way at Germany Stadium.",
       "Goal! Nine (Germany) breaks the deadlock. Ten set it up. Germany 1–0 Spain.",
       "Yellow card for Four (Spain) after a foul.",
       "Penalty missed by Ten (Germany).",
