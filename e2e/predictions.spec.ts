@@ -127,6 +127,20 @@ test("a save whose reply is lost is read back, and nothing can be submitted offl
   expect(await pickOf(user, match.id)).toMatchObject({ homeGoals: 1, revision: 1 });
 });
 
+test("the Round opens on the competition last chosen", async ({ page, server, open }) => {
+  const { user } = await derby(server);
+  server.standIn.match({ home: server.standIn.team({ name: "Ajax" }), competition: 88 });
+  await server.runJobs();
+  await open("/predict", { user });
+  await page.getByRole("button", { name: /Premier League/ }).click();
+  await page.getByText("Eredivisie").click();
+  await expect(more(page, "Ajax")).toBeVisible();
+  await expect.poll(() => page.evaluate("localStorage['persist:preferences']")).toContain("88");
+
+  await open("/predict");
+  await expect(more(page, "Ajax")).toBeVisible();
+});
+
 test("in a round of 60, each row keeps its own draft while scrolling, and one tap submits all", async ({
   page,
   server,

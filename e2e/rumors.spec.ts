@@ -29,8 +29,8 @@ test("reports in three languages become one rumor, which the provider confirms",
   await report("en", "Arsenal agree €60m fee with Porto for Tiago Valadim");
   await reloadLater();
   await expect(toArsenal).toContainText("Agreed");
-  await expect(toArsenal).toContainText("3 publishers");
-  await expect(toArsenal).toContainText("€50m–€60m");
+  await expect(toArsenal).toContainText("3 sources");
+  await expect(toArsenal).toContainText("€50–60m");
   await expect(cards).toHaveCount(2);
 
   await toArsenal.click();

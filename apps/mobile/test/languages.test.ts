@@ -8,7 +8,7 @@ import { createNames } from "../src/i18n/names";
 const NOW = new Date(2026, 5, 10, 12).getTime();
 const plain = (text: string) => text.replace(/\s/g, " ");
 
-async function formatIn(locale: Locale, timeZone = "UTC", uses24hourClock: boolean | null = null) {
+async function formatIn(locale: Locale, timeZone = "UTC", uses24hourClock = true) {
   await switchLocale(locale);
   return createFormat({ locale, timeZone, uses24hourClock, now: () => NOW });
 }
@@ -58,6 +58,10 @@ test("an evening kickoff stays in the evening, on either clock", async () => {
   expect((await formatIn("fr", "Europe/Paris", true)).time(kickoff)).toBe("00:30");
 });
 
+test("Saturday keeps its accent in Brazil", async () => {
+  expect((await formatIn("pt")).weekday(new Date(2026, 5, 13))).toBe("sáb");
+});
+
 test("days and ages read as people say them", async () => {
   const { day, shortDate, timeAgo } = await formatIn("es");
   expect([9, 10, 11, 13].map((date) => day(new Date(2026, 5, date, 23)))).toEqual([
@@ -85,6 +89,14 @@ test.each([
   ["fr", "62,5 M €"],
 ] as const)("a fee in %s is %s", async (locale, expected) => {
   expect(plain((await formatIn(locale)).fee(62_500_000, "EUR"))).toBe(expected);
+});
+
+test("a range of fees names its unit once", async () => {
+  const { fee } = await formatIn("fr");
+  expect([30e6, 27.01e6].map((upTo) => plain(fee(27e6, "EUR", upTo)))).toEqual([
+    "27–30 M €",
+    "27 M €",
+  ]);
 });
 
 test("the provider's English names are translated, and unknown ones kept", async () => {

@@ -20,6 +20,7 @@ const looks = {
   danger: { text: "onDanger", fill: "danger" },
   dangerOutline: { text: "danger", edge: "danger" },
   onNavy: { text: "navyDeep", fill: "onNavy" },
+  outlineOnNavy: { text: "onNavy", edge: "onNavyMuted" },
 } satisfies Record<string, Look>;
 
 interface ButtonProps extends Omit<PressableProps, "children"> {

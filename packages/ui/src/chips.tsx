@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import type { ChoiceProps } from "./choice";
 import { Pressable } from "./pressable";
 import { Row } from "./stack";
 import { Text } from "./text";
+import { useCentring } from "./use-centring";
 
 /** One choice from a row that scrolls sideways. It brings the page's side padding with it. */
 export function Chips<Value extends string>({
@@ -12,8 +13,10 @@ export function Chips<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
+  const { row, item, centre } = useCentring<Value>();
   return (
     <ScrollView
+      {...row}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -23,23 +26,27 @@ export function Chips<Value extends string>({
         {options.map((option) => {
           const chosen = option.value === value;
           return (
-            <Pressable
-              key={option.value}
-              role="tab"
-              aria-selected={chosen}
-              onPress={() => onChange(option.value)}
-            >
-              <Row
-                minHeight={34}
-                paddingHorizontal="$md"
-                borderRadius="$pill"
-                backgroundColor={chosen ? "$action" : "$track"}
+            <View key={option.value} {...item(option.value)}>
+              <Pressable
+                role="tab"
+                aria-selected={chosen}
+                onPress={() => {
+                  centre(option.value);
+                  onChange(option.value);
+                }}
               >
-                <Text variant="small" weight="semibold" color={chosen ? "$onAction" : "$color"}>
-                  {option.label}
-                </Text>
-              </Row>
-            </Pressable>
+                <Row
+                  minHeight={34}
+                  paddingHorizontal="$md"
+                  borderRadius="$pill"
+                  backgroundColor={chosen ? "$action" : "$track"}
+                >
+                  <Text variant="small" weight="semibold" color={chosen ? "$onAction" : "$color"}>
+                    {option.label}
+                  </Text>
+                </Row>
+              </Pressable>
+            </View>
           );
         })}
       </Row>

@@ -27,14 +27,14 @@ export interface Format {
   number: (value: number) => string;
   /** 45% for 0.45 */
   percent: (share: number) => string;
-  /** €62.5m for 62500000 and EUR */
-  fee: (amount: number, currency: string) => string;
+  /** €62.5m for 62500000 and EUR, or €62.5–70m with an upper end. */
+  fee: (amount: number, currency: string, upTo?: number) => string;
 }
 
 interface FormatSettings {
   locale: Locale;
   timeZone: string | null;
-  uses24hourClock: boolean | null;
+  uses24hourClock: boolean;
   now: () => number;
 }
 
@@ -47,7 +47,7 @@ export function createFormat({ locale, timeZone, uses24hourClock, now }: FormatS
   const options = { locale: dateLocaleOf(locale) };
   const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
   const percents = new Intl.NumberFormat(locale, { style: "percent" });
-  const clock = (uses24hourClock ?? locale !== "es-419") ? "HH:mm" : "h:mm\u00a0a";
+  const clock = uses24hourClock ? "HH:mm" : "h:mm\u00a0a";
 
   // `formatInTimeZone` does the same, but imports all of date-fns.
   const time: Format["time"] = (instant) =>
@@ -81,11 +81,12 @@ export function createFormat({ locale, timeZone, uses24hourClock, now }: FormatS
     number: (value) => numbers.format(value),
     percent: (share) => percents.format(share),
     // Written out by hand, since Hermes on iOS has no compact notation.
-    fee: (amount, currency) => {
+    fee: (amount, currency, upTo = amount) => {
       const symbol = currencySymbols[currency] ?? currency;
-      return amount >= 1e6
-        ? t("fee.millions", { symbol, amount: numbers.format(amount / 1e6) })
-        : t("fee.thousands", { symbol, amount: numbers.format(amount / 1e3) });
+      const [key, unit] =
+        upTo >= 1e6 ? (["fee.millions", 1e6] as const) : (["fee.thousands", 1e3] as const);
+      const figures = new Set([amount, upTo].map((each) => numbers.format(each / unit)));
+      return t(key, { symbol, amount: [...figures].join("–") });
     },
   };
 }

@@ -6,11 +6,22 @@ import { useLocale } from "./use-locale";
 
 const FormatContext = createContext<Format | null>(null);
 
+/** A browser has no clock setting, so its language and region decide. */
+function browserUses24Hours(): boolean {
+  return !new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions().hour12;
+}
+
 export function FormatProvider({ children }: { children: ReactNode }): ReactNode {
   const locale = useLocale();
   const [{ timeZone, uses24hourClock }] = useCalendars();
   const format = useMemo(
-    () => createFormat({ locale, timeZone, uses24hourClock, now: serverNow }),
+    () =>
+      createFormat({
+        locale,
+        timeZone,
+        uses24hourClock: uses24hourClock ?? browserUses24Hours(),
+        now: serverNow,
+      }),
     [locale, timeZone, uses24hourClock],
   );
   return <FormatContext value={format}>{children}</FormatContext>;

@@ -10,6 +10,8 @@ export interface Preferences {
   alerts: NotificationPrefs;
   /** Remind before a followed team's match that has no pick yet. */
   reminders: boolean;
+  /** The competition, or the followed teams, last chosen for picking a round. */
+  roundScope: string | null;
 }
 
 const initialState: Preferences = {
@@ -18,6 +20,7 @@ const initialState: Preferences = {
   onboarded: false,
   alerts: { goal: true, redCard: true, kickoff: true, fullTime: true, lineups: true },
   reminders: true,
+  roundScope: null,
 };
 
 export const preferencesSlice = createSlice({

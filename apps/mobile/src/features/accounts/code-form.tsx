@@ -22,16 +22,19 @@ export function CodeForm({ email, verification, onChangeAddress }: CodeFormProps
   const errorMessage = useErrorMessage();
   const mail = useMailRequest();
   const [code, setCode] = useState("");
-  const { mutate, reset, isPending, error } = verification;
+  const { mutate, reset, isPending, isSuccess, error } = verification;
   const problem = errorCode(error) === "invalid_code" ? t("code.wrong") : errorMessage(error);
 
   function type(text: string): void {
-    setCode(text.replace(/\D/g, "").slice(0, CODE_LENGTH));
+    const digits = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
+    if (digits === code) return;
+    setCode(digits);
     if (error) reset();
+    submit(digits);
   }
 
-  function submit(): void {
-    if (!isPending && code.length === CODE_LENGTH) mutate({ email, code });
+  function submit(digits: string): void {
+    if (!isPending && !isSuccess && digits.length === CODE_LENGTH) mutate({ email, code: digits });
   }
 
   function sendAgain(): void {
@@ -53,13 +56,13 @@ export function CodeForm({ email, verification, onChangeAddress }: CodeFormProps
         autoComplete="one-time-code"
         enterKeyHint="done"
         onChangeText={type}
-        onSubmitEditing={submit}
+        onSubmitEditing={() => submit(code)}
       />
       <Button
         label={t("signIn")}
         busy={isPending}
         disabled={code.length < CODE_LENGTH}
-        onPress={submit}
+        onPress={() => submit(code)}
       />
       <Button
         label={t("code.sendAgain")}

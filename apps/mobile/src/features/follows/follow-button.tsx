@@ -29,13 +29,15 @@ export function FollowButton({ target, compact, onNavy }: FollowButtonProps): Re
       <IconButton icon={Star} label={label} filled={following} color={color} onPress={toggle} />
     );
   }
-  const onPage = following ? "outline" : "primary";
+  const [quiet, loud] = onNavy
+    ? (["outlineOnNavy", "onNavy"] as const)
+    : (["outline", "primary"] as const);
   return (
     <Button
       label={t(following ? "follow.following" : "follow.follow")}
       aria-label={label}
       icon={following ? Check : Plus}
-      variant={onNavy ? "onNavy" : onPage}
+      variant={following ? quiet : loud}
       onPress={toggle}
     />
   );

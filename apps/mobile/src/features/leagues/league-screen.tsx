@@ -2,10 +2,11 @@ import { useLeague } from "@football/client/leagues";
 import { Screen, ScrollBody } from "@football/ui/screen";
 import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useBack } from "../../navigation/use-back";
+import { useTabParam } from "../../navigation/use-tab-param";
 import { SignInGate } from "../accounts/sign-in-gate";
 import { useSignedIn } from "../accounts/use-profile";
 import { InviteCard } from "./invite-card";
@@ -20,7 +21,7 @@ export function LeagueScreen(): ReactNode {
   const { t } = useTranslation("leagues");
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useLeague(id, useSignedIn());
-  const [name, setName] = useState<keyof typeof tabs>("table");
+  const [name, setName] = useTabParam(tabNames, "table");
   const Tab = tabs[name];
   return (
     <Screen title={query.data?.name ?? t("title")} back={useBack()}>

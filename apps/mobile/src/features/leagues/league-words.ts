@@ -29,7 +29,7 @@ export function useLeagueLine(): (league: Pick<League, "competitionId" | "member
   const { t } = useTranslation("leagues");
   const names = useNames();
   return ({ competitionId, memberCount }) => {
-    const scope = competitionId ? names.competition(competitionId) : t("allMatches");
+    const scope = competitionId ? names.distinctCompetition(competitionId) : t("allMatches");
     return `${scope} · ${t("members", { count: memberCount })}`;
   };
 }

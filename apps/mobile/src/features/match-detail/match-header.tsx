@@ -76,6 +76,7 @@ export function MatchHeader({ match }: { match: MatchDetail }): ReactNode {
   const format = useFormat();
   const { score, shortStatus, status, tone } = useMatchWords(match);
   const goals = match.events.filter(isGoal);
+  const timeSize = shortStatus.length > "20:45".length ? 22 : 28;
   const timed = match.status === "scheduled" && match.detail !== "time_to_be_confirmed";
 
   return (
@@ -90,7 +91,13 @@ export function MatchHeader({ match }: { match: MatchDetail }): ReactNode {
       <Row alignItems="flex-start" gap="$xs">
         <Team team={match.homeTeam} />
         <Column aria-live="polite" alignItems="center" gap="$xs" maxWidth="42%">
-          <Text variant="hero" fontSize={score ? 38 : 28} lineHeight={50} color="$onNavy" tabular>
+          <Text
+            variant="hero"
+            fontSize={score ? 38 : timeSize}
+            lineHeight={50}
+            color="$onNavy"
+            tabular
+          >
             {score ?? (timed ? shortStatus : "–")}
           </Text>
           <Badge

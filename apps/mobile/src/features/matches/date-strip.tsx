@@ -3,10 +3,11 @@ import { spokenAs } from "@football/ui/spoken";
 import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { space } from "@football/ui/theme";
+import { useCentring } from "@football/ui/use-centring";
 import { addDays } from "date-fns/addDays";
 import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useFormat } from "../../i18n/use-format";
 
 const DAYS_EACH_WAY = 7;
@@ -25,18 +26,18 @@ interface DateStripProps {
 export function DateStrip({ today, offset, onChange }: DateStripProps): ReactNode {
   const { t } = useTranslation("matches");
   const format = useFormat();
-  const strip = useRef<ScrollView>(null);
+  const { row, item, centre } = useCentring<number>();
   const placed = useRef(false);
 
   function placeToday(width: number): void {
     if (placed.current || width === 0) return;
     placed.current = true;
-    strip.current?.scrollTo({ x: START, animated: false });
+    row.ref.current?.scrollTo({ x: START, animated: false });
   }
 
   return (
     <ScrollView
-      ref={strip}
+      {...row}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0 }}
@@ -48,26 +49,33 @@ export function DateStrip({ today, offset, onChange }: DateStripProps): ReactNod
           const chosen = each === offset;
           const resting = each === 0 ? "$link" : "$color";
           return (
-            <Pressable
-              key={each}
-              role="tab"
-              aria-selected={chosen}
-              {...spokenAs(format.day(date))}
-              minWidth={DAY_WIDTH}
-              alignItems="center"
-              paddingVertical="$sm"
-              paddingHorizontal={each === 0 ? "$sm" : 0}
-              borderRadius="$tile"
-              backgroundColor={chosen ? "$action" : each === 0 ? "$highlight" : "transparent"}
-              onPress={() => onChange(each)}
-            >
-              <Text variant="micro" color={chosen ? "$onAction" : each === 0 ? "$link" : "$muted"}>
-                {each === 0 ? format.day(date) : format.weekday(date)}
-              </Text>
-              <Text variant="title" tabular color={chosen ? "$onAction" : resting}>
-                {date.getDate()}
-              </Text>
-            </Pressable>
+            <View key={each} {...item(each)}>
+              <Pressable
+                role="tab"
+                aria-selected={chosen}
+                {...spokenAs(format.day(date))}
+                minWidth={DAY_WIDTH}
+                alignItems="center"
+                paddingVertical="$sm"
+                paddingHorizontal={each === 0 ? "$sm" : 0}
+                borderRadius="$tile"
+                backgroundColor={chosen ? "$action" : each === 0 ? "$highlight" : "transparent"}
+                onPress={() => {
+                  centre(each);
+                  onChange(each);
+                }}
+              >
+                <Text
+                  variant="micro"
+                  color={chosen ? "$onAction" : each === 0 ? "$link" : "$muted"}
+                >
+                  {each === 0 ? format.day(date) : format.weekday(date)}
+                </Text>
+                <Text variant="title" tabular color={chosen ? "$onAction" : resting}>
+                  {date.getDate()}
+                </Text>
+              </Pressable>
+            </View>
           );
         })}
       </Row>

@@ -83,7 +83,8 @@ export const MatchRow = memo(function MatchRow({
             centered
             muted={match.status === "finished"}
           >
-            {shortStatus}
+            {/* AM or PM goes under the time. */}
+            {shortStatus.replace("\u00a0", "\n")}
           </Text>
         ) : (
           <Badge label={shortStatus} tone={tone} paddingHorizontal={5} />

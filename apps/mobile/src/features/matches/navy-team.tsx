@@ -1,10 +1,10 @@
 import type { TeamSummary } from "@football/domain/api/catalog";
 import { sizeForWholeWords } from "@football/domain/pitch-names";
 import { TeamBadge } from "@football/ui/avatar";
-import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
+import { space } from "@football/ui/theme";
 import { type ReactNode, useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useNames } from "../../i18n/use-names";
 
 const USUAL_SIZE = 14;
@@ -18,9 +18,8 @@ export function NavyTeam({ team, size }: { team: TeamSummary; size: number }): R
   const fitting = (name: string): number => sizeForWholeWords(name, width / fontScale);
   const name = fitting(names.team(team)) >= USUAL_SIZE ? names.team(team) : names.shortTeam(team);
   return (
-    <Column
-      alignItems="center"
-      gap="$xs"
+    <View
+      style={{ alignItems: "center", gap: space.xs }}
       onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || Infinity)}
     >
       <TeamBadge name={name} imageUrl={team.badgeUrl} size={size} />
@@ -33,6 +32,6 @@ export function NavyTeam({ team, size }: { team: TeamSummary; size: number }): R
       >
         {name}
       </Text>
-    </Column>
+    </View>
   );
 }

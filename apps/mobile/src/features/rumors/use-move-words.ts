@@ -7,7 +7,7 @@ type Parties = Pick<Rumor, "player" | "from" | "to">;
 
 interface MoveWords {
   fee: (fee: Fee) => string;
-  /** €55m–€60m, or one figure where the reports agree. */
+  /** €55–60m, or one figure where the reports agree. */
   fees: (fees: Rumor["fees"]) => string | undefined;
   /** "Loan" or "Free transfer". A permanent move goes without saying. */
   kind: (kind: Rumor["kind"]) => string | undefined;
@@ -23,9 +23,14 @@ export function useMoveWords(): MoveWords {
   const { t } = useTranslation("rumors");
   const format = useFormat();
   const fee = ({ amount, currency }: Fee): string => format.fee(amount, currency);
+  // Reports may name different currencies.
+  const range = (low: Fee, high: Fee): string =>
+    low.currency === high.currency
+      ? format.fee(low.amount, low.currency, high.amount)
+      : `${fee(low)}–${fee(high)}`;
   return {
     fee,
-    fees: (fees) => (fees ? [...new Set([fee(fees.low), fee(fees.high)])].join("–") : undefined),
+    fees: (fees) => (fees ? range(fees.low, fees.high) : undefined),
     kind: (kind) => (kind && kind !== "permanent" ? t(`kind.${kind}`) : undefined),
     sentence: (move) =>
       t(move.from ? "sentence.fromTo" : "sentence.to", {

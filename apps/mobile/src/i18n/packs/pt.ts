@@ -4,7 +4,10 @@ import { pt } from "date-fns/locale/pt";
 import { ptBR } from "date-fns/locale/pt-BR";
 import type { LanguagePack } from "../language-pack";
 
+// date-fns leaves the accent off Brazil's "sáb". The names of the days are the same in Portugal.
+const brazilian = { ...ptBR, localize: { ...ptBR.localize, day: pt.localize.day } };
+
 export const pack: LanguagePack = {
-  pt: { texts, dates: ptBR },
+  pt: { texts, dates: brazilian },
   "pt-PT": { texts: overlay, dates: pt },
 };

@@ -7,6 +7,8 @@ import CalendarOff from "lucide-react-native/icons/calendar-off";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../../components/query-view";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { preferencesChanged } from "../../../store/preferences";
 import { useFollowedIds } from "../../follows/use-follows";
 import { GameList } from "../game-list";
 import { PickSummaryCard } from "../pick-summary-card";
@@ -33,12 +35,15 @@ function renderEntry({ item: { match, saved, open } }: { item: RoundEntry }): Re
 export function RoundSection({ header }: { header: ReactNode }): ReactNode {
   const { t } = useTranslation(["predictions", "common"]);
   const params = useLocalSearchParams<{ scope?: string; round?: string }>();
+  const dispatch = useAppDispatch();
+  const lastScope = useAppSelector((state) => state.preferences.roundScope);
   const competitions = useCompetitionOptions();
   const teamIds = useFollowedIds("team");
   const visible = useIsFocused();
   const followsTeams = teamIds.length > 0;
 
-  const chosenId = competitions.find(({ value }) => value === params.scope)?.value;
+  const asked = params.scope ?? lastScope;
+  const chosenId = competitions.find(({ value }) => value === asked)?.value;
   const teamMatches = useMatchesToPick(teamIds, {
     enabled: visible && followsTeams && !chosenId,
     live: true,
@@ -55,6 +60,11 @@ export function RoundSection({ header }: { header: ReactNode }): ReactNode {
   const round = showsTeams ? undefined : roundQuery.data;
   const entries = useRoundEntries(showsTeams ? teamMatches : roundQuery);
   const scope = showsTeams ? MY_TEAMS : (chosenId ?? round?.competitionId);
+
+  function chooseScope(roundScope: string): void {
+    dispatch(preferencesChanged({ roundScope }));
+    router.setParams({ scope: roundScope, round: "" });
+  }
 
   return (
     <>
@@ -75,7 +85,7 @@ export function RoundSection({ header }: { header: ReactNode }): ReactNode {
                   : competitions
               }
               value={scope}
-              onChange={(value) => router.setParams({ scope: value, round: "" })}
+              onChange={chooseScope}
             />
             {entries.data?.length ? (
               <RoundHeading

@@ -133,7 +133,7 @@ export function ShareCard({
           {t("share.title")}
         </Line>
         <Line size={34} weight="regular" color={colors.onNavyMuted}>
-          {`${names.competition(match.competitionId)} · ${format.date(match.kickoff)}`}
+          {`${names.distinctCompetition(match.competitionId)} · ${format.date(match.kickoff)}`}
         </Line>
       </View>
       <View style={{ flexDirection: "row", paddingTop: px(50) }}>
