@@ -1,6 +1,7 @@
 import { setTimeout } from "node:timers/promises";
 import { SECOND } from "@football/domain/time";
 import type { Response } from "undici";
+import { readAtMost, withTimeout } from "../bounded";
 import type { Context } from "../context";
 import type { Pace } from "./pace";
 import { openEnvelope, type Page, ProviderError } from "./wire/envelope";
@@ -17,14 +18,9 @@ function numberIn(response: Response, header: string): number | null {
 }
 
 async function readJson(response: Response): Promise<unknown> {
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
-    size += chunk.length;
-    if (size > MAX_REPLY_BYTES) throw new Error("the reply is too large");
-    chunks.push(chunk);
-  }
-  return JSON.parse(new TextDecoder().decode(Buffer.concat(chunks)));
+  const bytes = await readAtMost(response.body, MAX_REPLY_BYTES);
+  if (!bytes) throw new Error("the reply is too large");
+  return JSON.parse(new TextDecoder().decode(bytes));
 }
 
 /** Requests leave in the order they were asked for, spaced to the minute's limit. */
@@ -56,20 +52,12 @@ export function connect({ settings, fetch }: Pick<Context, "settings" | "fetch">
   return async (path, signal) => {
     signal.throwIfAborted();
     await waitForSlot(signal);
-    // `AbortSignal.any` would keep every request reachable from the job's long-lived signal.
-    const request = new AbortController();
-    const abort = (): void => request.abort();
-    const timer = globalThis.setTimeout(abort, TIMEOUT);
-    signal.addEventListener("abort", abort);
     try {
-      return openEnvelope(await download(path, request.signal));
+      return openEnvelope(await withTimeout(TIMEOUT, signal, (ended) => download(path, ended)));
     } catch (cause) {
       signal.throwIfAborted();
       if (cause instanceof ProviderError) throw cause;
       throw new ProviderError("outage", `The provider did not answer ${path}`, { cause });
-    } finally {
-      clearTimeout(timer);
-      signal.removeEventListener("abort", abort);
     }
   };
 }

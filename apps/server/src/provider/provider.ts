@@ -1,7 +1,7 @@
-import { setImmediate } from "node:timers/promises";
 import { supportedCompetitions } from "@football/domain/competitions";
 import { z } from "zod";
 import type { Log } from "../log";
+import { createBreather } from "../turns";
 import type { Get } from "./connection";
 import type {
   AbsenceReport,
@@ -134,16 +134,13 @@ export class Provider {
   ): Promise<Report[]> {
     const reports: Report[] = [];
     const problems: string[] = [];
-    let pausedAt = performance.now();
+    const breathe = createBreather(LONGEST_PARSE_WITHOUT_PAUSE);
     for (const [index, item] of items.entries()) {
       const parsed = schema.safeParse(item);
       if (parsed.success) reports.push(parsed.data);
       else if (problems.length < 5)
         problems.push(`item ${index}: ${z.prettifyError(parsed.error)}`);
-      if (performance.now() - pausedAt > LONGEST_PARSE_WITHOUT_PAUSE) {
-        await setImmediate();
-        pausedAt = performance.now();
-      }
+      await breathe(this.signal);
     }
     const skipped = items.length - reports.length;
     if (skipped > 0) this.log.warn({ path, skipped, problems }, "skipped unreadable provider data");

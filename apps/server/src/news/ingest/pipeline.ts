@@ -2,6 +2,7 @@ import { DAY } from "@football/domain/time";
 import type { Context } from "../../context";
 import { inBatches } from "../../database/batches";
 import { createStoryIndex, STORY_WINDOW, type StoryIndex } from "../../stories/story-index";
+import { createBreather, createQueue } from "../../turns";
 import { splitIds } from "../articles";
 import type { FeedItem } from "../feeds/parse-feed";
 import type { Source } from "../sources/sources";
@@ -9,12 +10,13 @@ import type { ArticleRow } from "../tables";
 import { type Draft, draftArticles } from "./drafts";
 import { loadReader, type Reader } from "./reader";
 import { type FinishedArticle, storeArticles } from "./store";
-import { createBreather, createQueue } from "./turns";
 
 /** Articles first seen within this time are tagged again when the catalogue changes. */
 const RETAG_WINDOW = STORY_WINDOW + DAY;
 /** One transaction each. Sources take turns by the batch, so a long feed holds up no other. */
 const BATCH_SIZE = 25;
+/** In milliseconds: about the longest that a request should wait behind tagging. */
+const TIME_SLICE = 10;
 
 export interface Pipeline {
   /** Takes a feed's new and edited items through tag → story → rumor → store. */
@@ -36,7 +38,7 @@ export function createPipeline(context: Context): Pipeline {
   const { db, changes, now } = context;
   // In turn, so that no article is stored with an old catalogue's tags just after a retagging.
   const inTurn = createQueue();
-  const breathe = createBreather();
+  const breathe = createBreather(TIME_SLICE);
   let current: Desk | undefined;
 
   async function publish(

@@ -3,6 +3,7 @@ import { inBatches } from "../../database/batches";
 import type { Topic } from "../../database/changes";
 import type { Database } from "../../database/schema";
 import { type Origin, reconcileMatches } from "../../matches/reconcile";
+import { createQueue } from "../../turns";
 import type { MatchReport } from "../reports";
 import { makeDue, seasonSubject } from "../schedule";
 
@@ -12,7 +13,7 @@ const POLLED_PER_TRANSACTION = 10;
 
 /** Requests run side by side, but the transactions that store their replies take turns. */
 export class Writer {
-  #lastTurn: Promise<unknown> = Promise.resolve();
+  readonly #queue = createQueue();
 
   constructor(private readonly context: DataContext) {}
 
@@ -40,8 +41,6 @@ export class Writer {
   }
 
   #inTurn<Result>(work: (trx: Database) => Promise<Result>): Promise<Result> {
-    const turn = this.#lastTurn.then(() => this.context.db.transaction().execute(work));
-    this.#lastTurn = turn.catch(() => {});
-    return turn;
+    return this.#queue("last", () => this.context.db.transaction().execute(work));
   }
 }

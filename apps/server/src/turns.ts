@@ -1,8 +1,5 @@
 import { setImmediate } from "node:timers/promises";
 
-/** In milliseconds: about the longest that a request should wait behind tagging. */
-const TIME_SLICE = 10;
-
 type Queue = <Result>(place: "first" | "last", task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time. */
@@ -21,12 +18,12 @@ export function createQueue(): Queue {
   };
 }
 
-/** Awaited between the steps of long work, it lets the rest of the server run now and then. */
-export function createBreather(): (signal: AbortSignal) => Promise<void> {
+/** Awaited between the steps of long work, it lets the rest of the server run after each slice of time. */
+export function createBreather(timeSlice: number): (signal: AbortSignal) => Promise<void> {
   let sliceStart = performance.now();
   return async (signal) => {
     signal.throwIfAborted();
-    if (performance.now() - sliceStart < TIME_SLICE) return;
+    if (performance.now() - sliceStart < timeSlice) return;
     await setImmediate();
     sliceStart = performance.now();
   };
