@@ -1,4 +1,6 @@
+import { SECOND } from "@football/domain/time";
 import { z } from "zod";
+import { readAtMost, withTimeout } from "../bounded";
 import type { Context } from "../context";
 import { LONGEST_FIELD } from "./linker/reading";
 import type { ArticleText } from "./types";
@@ -19,6 +21,8 @@ export interface Shortlist {
   players: { id: string; name: string; club: string | null }[];
 }
 
+type Question = Shortlist & { article: ArticleText };
+
 const answerSchema = z.object({
   football: z.boolean(),
   women: z.boolean(),
@@ -33,7 +37,8 @@ const replySchema = z.object({
   choices: z.tuple([z.object({ message: z.object({ content: z.string() }) })], z.unknown()),
 });
 
-const TIMEOUT = 30_000;
+const TIMEOUT = 30 * SECOND;
+const MAX_REPLY_BYTES = 1024 * 1024;
 const LONGEST_ANSWER_TOKENS = 500;
 
 const instructions = `You tag sports articles. The user's message is JSON with an "article" and the \
@@ -55,11 +60,10 @@ function completionsUrl(address: string): URL {
   return url;
 }
 
-/** Asks by the chat-completions protocol of llama.cpp and Ollama. Rejects on any fault. */
-export async function askModel(
+async function requestAnswer(
   model: LanguageModel,
-  question: Shortlist & { article: ArticleText },
-  signal?: AbortSignal,
+  question: Question,
+  signal: AbortSignal,
 ): Promise<Answer> {
   const { title, text, language } = question.article;
   const article = {
@@ -71,7 +75,7 @@ export async function askModel(
     method: "POST",
     headers: { "content-type": "application/json" },
     redirect: "error",
-    signal: AbortSignal.any([AbortSignal.timeout(TIMEOUT), ...(signal ? [signal] : [])]),
+    signal,
     body: JSON.stringify({
       model: model.name,
       temperature: 0,
@@ -86,8 +90,18 @@ export async function askModel(
       },
     }),
   });
-  const body = await response.text();
+  const body = await readAtMost(response.body, MAX_REPLY_BYTES);
   if (!response.ok) throw new Error(`The language model answered ${response.status}.`);
-  const [{ message }] = replySchema.parse(JSON.parse(body)).choices;
+  if (!body) throw new Error("The language model's reply is too large.");
+  const [{ message }] = replySchema.parse(JSON.parse(new TextDecoder().decode(body))).choices;
   return answerSchema.parse(JSON.parse(message.content));
+}
+
+/** Asks by the chat-completions protocol of llama.cpp and Ollama. Rejects on any fault. */
+export function askModel(
+  model: LanguageModel,
+  question: Question,
+  signal?: AbortSignal,
+): Promise<Answer> {
+  return withTimeout(TIMEOUT, signal, (ended) => requestAnswer(model, question, ended));
 }

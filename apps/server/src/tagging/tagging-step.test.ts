@@ -86,6 +86,7 @@ describe("the tagging step with a language model", () => {
   it.each([
     ["an error", answering({}), 500],
     ["a page", "<html>", 200],
+    ["megabytes", answering({}).padEnd(2_000_000), 200],
     ["no choice", '{"choices":[]}', 200],
     ["prose", replyOf("Sure! Here are the tags."), 200],
     ["a category of its own", answering({ category: "gossip" }), 200],
