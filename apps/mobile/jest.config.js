@@ -21,5 +21,9 @@ const project = (platform) => ({
   ],
 });
 
-// The first test of a run compiles the whole app.
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 180_000 };
+module.exports = {
+  projects: [project("ios"), project("android")],
+  // The first test of a run compiles the whole app, and further workers would each do it again.
+  maxWorkers: 1,
+  testTimeout: 300_000,
+};
