@@ -2,6 +2,7 @@ import { join } from "node:path";
 import { languages } from "@football/domain/languages";
 import type { TaggingCatalog } from "@football/server/tagging/types";
 import { nameKey } from "@football/server/tagging/words";
+import { readFeedArticles } from "./feed-articles";
 import { readArticles, readCatalog, readLabels, type ArticleRow, type Labels } from "./material";
 
 export const labelsFolder = new URL("../labels/", import.meta.url);
@@ -24,7 +25,7 @@ function sportFromSection({ otherSport, section }: ArticleRow): Partial<Labels> 
   return football ? { football } : {};
 }
 
-/** Reads a folder that holds `articles/<language>.jsonl` and `labelled/{catalog.json,dev.jsonl}`. */
+/** Reads a folder that holds `articles/<language>.jsonl`, `feeds` and `labelled/{catalog.json,dev.jsonl}`. */
 export function readCorpus(folder: string): Corpus {
   const ours = readLabels(new URL("tagging-train.tsv", labelsFolder));
   const heldOut = readLabels(new URL("tagging-test.tsv", labelsFolder));
@@ -32,6 +33,7 @@ export function readCorpus(folder: string): Corpus {
   const givenIds = new Set(given.map(({ id }) => id));
   const others = languages
     .flatMap((language) => readArticles(join(folder, `articles/${language}.jsonl`)))
+    .concat(readFeedArticles(join(folder, "feeds")))
     .filter(({ id }) => !givenIds.has(id))
     .map((row) => ({ ...row, ...sportFromSection(row), ...ours.get(row.id) }));
   const all = [...given, ...others];

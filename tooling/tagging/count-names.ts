@@ -6,16 +6,11 @@ import { addTo } from "@football/server/tagging/multimap";
 import { createReader } from "@football/server/tagging/tagger";
 import type { ArticleText } from "@football/server/tagging/types";
 import { continuesName, wordsOf } from "@football/server/tagging/words";
+import { tally } from "./tally";
 
 const LEAST_USES = 2;
 const MOST_CLUBS = 3;
 const LEAST_CLUB_SHARE = 0.25;
-
-function tally(items: Iterable<string>): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const item of items) counts.set(item, (counts.get(item) ?? 0) + 1);
-  return counts;
-}
 
 function commonWordsOf(articles: readonly ArticleText[], language: Language): string {
   const words = articles

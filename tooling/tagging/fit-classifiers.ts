@@ -1,22 +1,41 @@
-import { createModel, type Model, type Weights } from "@football/server/tagging/linear-model";
+import { createModel, type Model } from "@football/server/tagging/linear-model";
 import { link, linkTeams } from "@football/server/tagging/linker/link";
 import type { NameUsage } from "@football/server/tagging/linker/name-usage";
 import { playerCandidates } from "@football/server/tagging/linker/player-evidence";
 import type { Reading } from "@football/server/tagging/linker/reading";
 import { teamCandidates } from "@football/server/tagging/linker/team-evidence";
-import { createReader, type ClassifierName, type Learned } from "@football/server/tagging/tagger";
+import { createReader, type Learned } from "@football/server/tagging/tagger";
 import { LOOSE_PAIR, NAME_PREFIX, topicFeatures } from "@football/server/tagging/topic";
 import type { TaggingCatalog } from "@football/server/tagging/types";
 import { fitLogistic, type Example, type Fitting } from "./fit-logistic";
 import { abbreviated, textOf, type ArticleRow } from "./material";
 import { priors } from "./priors";
+import { tally } from "./tally";
 
 const linkFitting: Fitting = { leastUses: 3, penaltyOf: () => 2 };
 const topicFitting: Fitting = {
   leastUses: 3,
+  steps: 800,
   // Words are many and each is rare, so they are trusted less than the "#" signs that sum them up.
   penaltyOf: (name) => (name.includes(LOOSE_PAIR) ? 8 : name.startsWith("#") ? 2 : 5),
 };
+
+/**
+ * Eases the penalty on a feature that is far commoner on one side, as naive Bayes would measure it,
+ * and stiffens it on one that is not. It keeps small words from outvoting the telling ones.
+ */
+function penaltyByContrast(examples: readonly Example[]): Fitting["penaltyOf"] {
+  const sharesAmong = (side: boolean): ((feature: string) => number) => {
+    const uses = examples.flatMap(({ features, positive }) => (positive === side ? features : []));
+    const counts = tally(uses);
+    return (feature) => ((counts.get(feature) ?? 0) + 1) / uses.length;
+  };
+  const [inFavour, against] = [sharesAmong(true), sharesAmong(false)];
+  return (feature) => {
+    const contrast = Math.abs(Math.log(inFavour(feature) / against(feature)));
+    return topicFitting.penaltyOf(feature) / ((1 + contrast) / 2) ** 2;
+  };
+}
 
 function teamExamples(reading: Reading, { teams = [] }: ArticleRow): Example[] {
   return [...teamCandidates(reading).values()].flatMap(({ team, features }) =>
@@ -66,27 +85,28 @@ export function fitClassifiers(
     const reading = read(textOf(row));
     return { row, features: topicFeatures(reading, link(reading, models)) };
   });
-  const fitTopic = (
-    name: ClassifierName,
-    labelOf: (row: ArticleRow) => boolean | undefined,
-  ): Weights =>
-    fitLogistic(
-      topics.flatMap(({ row, features }) => {
-        const positive = labelOf(row);
-        const usable = features.filter(
-          (each) => name !== "transfer" || !each.startsWith(NAME_PREFIX),
-        );
-        return positive === undefined ? [] : { features: usable, positive };
-      }),
-      { ...topicFitting, priors: priors[name] },
-    );
+  const examplesOf = (labelOf: (row: ArticleRow) => boolean | undefined): Example[] =>
+    topics.flatMap(({ row, features }) => {
+      const positive = labelOf(row);
+      return positive === undefined ? [] : { features, positive };
+    });
+  const sports = examplesOf(({ football }) => football);
+  const sides = examplesOf(({ football, women }) => (football ? women : undefined));
+  const categories = examplesOf(({ football, category }) =>
+    football === false || !category ? undefined : category === "transfer",
+  ).map(({ features, positive }) => ({
+    features: features.filter((each) => !each.startsWith(NAME_PREFIX)),
+    positive,
+  }));
   return {
     team,
     player,
-    football: fitTopic("football", ({ football }) => football),
-    women: fitTopic("women", ({ football, women }) => (football ? women : undefined)),
-    transfer: fitTopic("transfer", ({ football, category }) =>
-      football === false || !category ? undefined : category === "transfer",
-    ),
+    football: fitLogistic(sports, { ...topicFitting, priors: priors.football }),
+    women: fitLogistic(sides, { ...topicFitting, priors: priors.women }),
+    transfer: fitLogistic(categories, {
+      ...topicFitting,
+      penaltyOf: penaltyByContrast(categories),
+      priors: priors.transfer,
+    }),
   };
 }

@@ -1,4 +1,5 @@
 import { BIAS, sigmoid, type Features, type Weights } from "@football/server/tagging/linear-model";
+import { tally } from "./tally";
 
 export interface Example {
   features: Features;
@@ -24,10 +25,7 @@ const SMALLEST_WEIGHT = 0.03;
 
 /** L2-regularised logistic regression by full-batch AdaGrad, so the result is repeatable. */
 export function fitLogistic(examples: readonly Example[], fitting: Fitting): Weights {
-  const uses = new Map<string, number>();
-  for (const { features } of examples) {
-    for (const feature of features) uses.set(feature, (uses.get(feature) ?? 0) + 1);
-  }
+  const uses = tally(examples.flatMap(({ features }) => features));
   const priorOf = new Map(Object.entries(fitting.priors ?? {}));
   const frequent = [...uses]
     .filter(([, count]) => count >= fitting.leastUses)

@@ -22,6 +22,8 @@ export interface ArticleRow extends Partial<Labels> {
   firstSeen?: string;
   section?: string | null;
   otherSport?: boolean;
+  /** The recorded feed that it comes from, if any. */
+  feed?: string;
 }
 
 interface CatalogFile {
@@ -86,7 +88,7 @@ export function readLabels(file: string | URL): Map<string, Partial<Labels>> {
     readTable<"id" | "category" | "sport" | "teams" | "players">(file).map((row) => [
       row.id,
       {
-        category: row.category === "transfer" ? "transfer" : "news",
+        ...(row.category && { category: row.category === "transfer" ? "transfer" : "news" }),
         ...(row.sport && { football: row.sport !== "other", women: row.sport === "women" }),
         teams: idsOf(row.teams),
         players: idsOf(row.players),

@@ -57,7 +57,8 @@ export const priors: Record<ClassifierName, Weights> = {
     -4: anothersName, venue`),
   football: weightsOf(`
     1.5: #football>0, #player>0, #team>0, #coach>0
-    -2: #otherSport>0, #otherSport>1, #title otherSport, #otherAthlete>0`),
+    -2: #otherSport>0, #otherSport>1, #title otherSport, #otherAthlete>0
+    -1: #onlyOtherSport, #offPitch>0, #offPitch>1, #noSportCue`),
   women: weightsOf(`
     3: #women>0
     1.5: #title women, #women>1, #womansName>0, #title womansName

@@ -47,7 +47,7 @@ function train({ catalog, training }: Corpus): void {
 export async function run(args: string[]): Promise<void> {
   await new Command("npm run train -- tagging")
     .description("Retrains the tagger and the story index")
-    .argument("<folder>", "holds articles/ and labelled/")
+    .argument("<folder>", "holds articles/, feeds/ and labelled/")
     .option("--cross-validate", "print the tagger's measures and write nothing")
     .action((folder: string, options: { crossValidate?: boolean }) => {
       const corpus = readCorpus(folder);

@@ -1,5 +1,5 @@
 import { DAY } from "@football/domain/time";
-import { channels, type Channel, type Profile, type Terms } from "./profile";
+import { channels, IN_HEADLINE, type Channel, type Profile, type Terms } from "./profile";
 import type { Story } from "./story";
 import { distanceTo } from "./story-shelf";
 
@@ -9,6 +9,8 @@ export type Rarity = (channel: Channel, term: string) => number;
 export type Likeness = Record<string, number>;
 
 const LATEST_MEMBERS = 8;
+/** Further articles give a story no more pull, or the largest would swallow its neighbours. */
+const ESTABLISHED = 4;
 const subjectChannels: readonly Channel[] = ["team", "player", "name"];
 
 /** In a large story, a term that fewer of its articles have changes no measure. */
@@ -94,7 +96,7 @@ function generalMeasures(profile: Profile, story: Story): Likeness {
   );
   const [home = 0, away = 0] = teamShares;
   return {
-    size: Math.log(size),
+    size: Math.log(Math.min(size, ESTABLISHED)),
     days: Math.sqrt(distanceTo(story, profile) / DAY),
     sameLanguage: latest.filter((other) => other.language === language).length / latest.length,
     bothTransfers: category === "transfer" ? sameCategory : 0,
@@ -158,4 +160,25 @@ export function isAnotherMatch({ article }: Profile, { members, terms }: Story):
     (member) => Math.abs(member.article.publishedAt - article.publishedAt) < AFTERMATH,
   );
   return near.length < members.size / 2;
+}
+
+/** A transfer article that names this many players is about none of them. */
+const ROUND_UP_PLAYERS = 3;
+
+function angleOf({ article, terms }: Profile): "round-up" | "successor" | "event" {
+  if (article.category !== "transfer") return "event";
+  if (article.playerIds.length >= ROUND_UP_PLAYERS || terms.cue.get("roundUp") === IN_HEADLINE) {
+    return "round-up";
+  }
+  return terms.cue.get("successor") === IN_HEADLINE ? "successor" : "event";
+}
+
+/**
+ * A round-up, and a club's search for someone to replace the player, name the same player and
+ * clubs as his move. Once inside its story they would draw their other subjects in as well.
+ */
+export function hasAnotherAngle(profile: Profile, story: Story): boolean {
+  const angle = angleOf(profile);
+  const latest = latestOf(story);
+  return latest.filter((member) => angleOf(member) === angle).length < latest.length / 2;
 }

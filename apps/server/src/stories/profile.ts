@@ -33,6 +33,7 @@ export interface Profile {
 
 const STEM_LENGTH = 6;
 const SHORTEST_WORD = 4;
+export const IN_HEADLINE = 1;
 const IN_SUMMARY = 0.5;
 // Competitions and the like head many stories, so they count as plain words.
 const genericNames = wordSet(`
@@ -68,7 +69,7 @@ export function profileOf(article: StoryArticle): Profile {
 
   let previous = "";
   reading.words.forEach((word, index) => {
-    const prominence = word.field === "title" ? 1 : IN_SUMMARY;
+    const prominence = word.field === "title" ? IN_HEADLINE : IN_SUMMARY;
     for (const cue of reading.cues[index] ?? []) note("cue", cue, prominence);
     // Women's and youth articles carry no tags, so their clubs are known by name alone.
     const club =

@@ -41,6 +41,16 @@ describe("the story index", () => {
     expect(index.takeMerges()).toEqual([]);
   });
 
+  it.each([
+    "Transfer gossip: Barcelona bid for Arsenal captain Odegaard",
+    "Barcelona bid for Arsenal captain Odegaard, Neuer and Lautaro",
+    "Arsenal seek Odegaard replacement as Barcelona make £60m bid",
+  ])("keeps a round-up or the search for a successor out of a move: %s", (title) => {
+    const index = createStoryIndex();
+    for (const article of [bid, offer]) index.assign(article);
+    expect(index.assign(articleOf("other", "en", title))).toBe("other");
+  });
+
   it("keeps a club's next match apart from its last", () => {
     const stock = "Odegaard starts, confirmed lineups, kick-off time and TV channel";
     const index = createStoryIndex();

@@ -1,5 +1,5 @@
 import { BIAS, sigmoid, type Weights } from "../tagging/linear-model";
-import { isAnotherMatch, likenessOf } from "./likeness";
+import { hasAnotherAngle, isAnotherMatch, likenessOf } from "./likeness";
 import committedWeights from "./likeness.weights.json" with { type: "json" };
 import { profileOf, type Profile, type StoryArticle } from "./profile";
 import type { Story } from "./story";
@@ -25,7 +25,9 @@ export interface StoryIndex {
 }
 
 /** Chosen by leaving out each labelled day in turn. */
-const LEAST_LIKENESS = 0.42;
+const LEAST_LIKENESS = 0.4;
+/** A wrong merge spoils two stories at once, so it needs more. */
+const LEAST_TO_MERGE = 0.55;
 /** An article this near to a second story is a reason to compare the two stories. */
 const LEAST_BRIDGE = 0.15;
 const MEMBERS_ASKED = 8;
@@ -35,7 +37,7 @@ export function createStoryIndex(weights: Weights = committedWeights): StoryInde
   const merges: StoryMerge[] = [];
 
   function chanceOf(profile: Profile, story: Story): number {
-    if (isAnotherMatch(profile, story)) return 0;
+    if (isAnotherMatch(profile, story) || hasAnotherAngle(profile, story)) return 0;
     const measures = Object.entries(likenessOf(profile, story, shelf.rarity));
     return sigmoid(
       measures.reduce(
@@ -49,7 +51,7 @@ export function createStoryIndex(weights: Weights = committedWeights): StoryInde
   function mergeIfOne(story: Story, other: Story): Story {
     const asked = [...other.members].slice(-MEMBERS_ASKED);
     const total = asked.reduce((sum, member) => sum + chanceOf(member, story), 0);
-    if (total / asked.length < LEAST_LIKENESS) return story;
+    if (total / asked.length < LEAST_TO_MERGE) return story;
     const [smaller, larger] =
       other.members.size > story.members.size ? [story, other] : [other, story];
     for (const member of Array.from(smaller.members)) shelf.put(member, larger.id);

@@ -7,6 +7,7 @@ export type Model = (features: Features) => number;
 
 export const BIAS = "bias";
 export const LIKELY = 0.5;
+export const SURE = 0.9;
 
 export function sigmoid(score: number): number {
   return 1 / (1 + Math.exp(-score));

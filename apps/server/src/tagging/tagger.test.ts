@@ -78,6 +78,22 @@ describe("topic", () => {
     expect(tags).toMatchObject({ football: false, teamIds: [] });
   });
 
+  it.each<[Language, string]>([
+    ["en", "Singer announces a new album and a world tour"],
+    ["es", "El Gobierno sube los impuestos a la vivienda"],
+    ["pt", "Bolsa fecha em queda com receio da inflação"],
+    ["fr", "Un musée rouvre ses portes après deux ans de travaux"],
+  ])("takes general news for no football in %s: %s", (language, title) => {
+    expect(tag(language, title).football).toBe(false);
+  });
+
+  it.each<[Language, string]>([
+    ["en", "Striker scores twice in the derby as the manager eases the pressure"],
+    ["pt", "Avançado marca dois golos no regresso ao onze"],
+  ])("keeps football that names nobody in %s: %s", (language, title) => {
+    expect(tag(language, title).football).toBe(true);
+  });
+
   it("keeps women's football off the men's teams", () => {
     const tags = tag("en", "Arsenal Women go top of the WSL");
     expect(tags).toMatchObject({ football: true, women: true, teamIds: [] });

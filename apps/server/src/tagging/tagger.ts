@@ -8,7 +8,7 @@ import { indexTeams } from "./linker/team-names";
 import classifierWeights from "./classifiers.weights.json" with { type: "json" };
 
 import { summarise } from "./summary";
-import { topicFeatures } from "./topic";
+import { isFootball, topicFeatures } from "./topic";
 import type { ArticleText, Mention, OtherName, Tagger, TaggingCatalog } from "./types";
 
 export type ClassifierName = "team" | "player" | "football" | "women" | "transfer";
@@ -18,6 +18,9 @@ export interface Learned {
   usage: NameUsage;
   classifiers: Record<ClassifierName, Weights>;
 }
+
+/** Few articles are on women's football, so its model leans towards the men's. */
+const LEAST_FOR_WOMEN = 0.4;
 
 const committed: Learned = { usage: committedUsage, classifiers: classifierWeights };
 
@@ -53,11 +56,10 @@ export function createTagger(catalog: TaggingCatalog, learned = committed): Tagg
     tag(article) {
       const reading = readArticle(article);
       const links = link(reading, linkModels);
-      const [football = true, aboutWomen = false, transfer = false] = topicChances(
-        topicFeatures(reading, links),
-      ).map((chance) => chance >= LIKELY);
-
-      const women = football && aboutWomen;
+      const features = topicFeatures(reading, links);
+      const [ofFootball = 0, ofWomen = 0, ofTransfer = 0] = topicChances(features);
+      const football = isFootball(ofFootball, features);
+      const women = football && ofWomen >= LEAST_FOR_WOMEN;
 
       const isTag = (each: Link): each is Link & Pick<Mention, "kind" | "id"> =>
         each.id !== null && !women;
@@ -76,7 +78,7 @@ export function createTagger(catalog: TaggingCatalog, learned = committed): Tagg
       return {
         teamIds: idsOf(mentions, "team"),
         playerIds: idsOf(mentions, "player"),
-        category: football && transfer ? "transfer" : "news",
+        category: football && ofTransfer >= LIKELY ? "transfer" : "news",
         football,
         women,
         summary: summarise(article.title, article.text),

@@ -1,5 +1,5 @@
 import type { Cue } from "./lexicon/cues";
-import { present, steps, type Features } from "./linear-model";
+import { LIKELY, present, SURE, steps, type Features } from "./linear-model";
 import type { Link } from "./linker/link";
 import type { Reading } from "./linker/reading";
 import type { Word } from "./words";
@@ -16,6 +16,7 @@ const moveCues: readonly Cue[] = [
   "exit",
   "future",
 ];
+const pitchCues: readonly Cue[] = ["football", "role", "match", "goal", "market", "newcomer"];
 /** Marks the words of unknown names, which tell the sport but not the category. */
 export const NAME_PREFIX = "@";
 /** Joins two cues that may be far apart, which is weak evidence. */
@@ -95,10 +96,16 @@ function addOutline(features: Gathered, terms: readonly Term[]): void {
   });
 }
 
-function shapeFeatures({ words, title }: Reading, links: readonly Link[]): Features {
+function shapeFeatures({ words, title, cueCounts }: Reading, links: readonly Link[]): Features {
   const teams = links.flatMap(({ kind, club }) => (kind === "team" && club) || []);
   const players = links.filter(({ kind }) => kind === "player");
+  const surePlayer = players.some(({ probability }) => probability > SURE);
   return present({
+    "#club": teams.length > 0,
+    "#clubs": new Set(teams).size > 1,
+    "#surePlayer": surePlayer,
+    "#onlyOtherSport": cueCounts.has("otherSport") && !cueCounts.has("football") && !surePlayer,
+    "#noSportCue": !pitchCues.some((cue) => cueCounts.has(cue)),
     "#quote": /[:.] *["“«'‘]|^["“«'‘]/.test(title),
     "#score": /\d ?[-x–] ?\d/.test(title),
     "#question": title.includes("?"),
@@ -107,6 +114,16 @@ function shapeFeatures({ words, title }: Reading, links: readonly Link[]): Featu
     "#ownClub": players.some(({ club }) => club && teams.includes(club)),
     "#otherClub": players.some(({ club }) => club && teams.some((team) => team !== club)),
   });
+}
+
+const anchors: ReadonlySet<string> = new Set(["#club", "#surePlayer", "#coach>0", "#football>0"]);
+/** Chosen by cross-validation: a higher bar hides more football than it keeps out other news. */
+const WITHOUT_ANCHOR = 0.7;
+
+/** With no club, player, coach or football word, an article is football only on good evidence. */
+export function isFootball(chance: number, features: Features): boolean {
+  if (chance >= WITHOUT_ANCHOR) return true;
+  return chance >= LIKELY && features.some((feature) => anchors.has(feature));
 }
 
 /**
