@@ -4,6 +4,8 @@ import { languages } from "@football/domain/languages";
 import type { RumorStage } from "@football/domain/rumor-stages";
 import type { Category, TaggingCatalog } from "@football/server/tagging/types";
 import { nameKey } from "@football/server/tagging/words";
+import { z } from "zod";
+import { readJsonLines } from "../json-lines";
 import { labelsFolder } from "../tagging/corpus";
 import { type ArticleRow, readArticles, readCatalog } from "../tagging/material";
 
@@ -40,8 +42,9 @@ export function readMaterial(set: "working" | "held-out", folder: string): Mater
     readArticles(join(folder, `articles/${language}.jsonl`)),
   );
   const byId = new Map(rows.map((row) => [row.id, row]));
-  const labels = readArticles<LabelledArticle>(
+  const labels = readJsonLines(
     fileURLToPath(new URL(`moves-${set}.jsonl`, labelsFolder)),
+    z.custom<Label>(),
   );
   const articles = labels.map((label) => {
     const row = byId.get(label.id);

@@ -1,7 +1,9 @@
 import { readFileSync } from "node:fs";
-import type { Language } from "@football/domain/languages";
+import { languages, type Language } from "@football/domain/languages";
 import type { ArticleText, Category, TaggingCatalog } from "@football/server/tagging/types";
 import { parse } from "csv-parse/sync";
+import { z } from "zod";
+import { readJsonLines } from "../json-lines";
 
 export interface Labels {
   teams: string[];
@@ -26,44 +28,43 @@ export interface ArticleRow extends Partial<Labels> {
   feed?: string;
 }
 
-interface CatalogFile {
-  teams: { id: string; name: string; country?: string | null; national?: boolean }[];
-  players: {
-    id: string;
-    name: string;
-    fullName?: string;
-    teamId?: string | null;
-    nationality?: string | null;
-  }[];
-}
+const named = z.object({ id: z.string(), name: z.string() });
+const optionalText = z.string().nullable().default(null);
+const catalogSchema = z.object({
+  teams: z.array(named.extend({ country: optionalText, national: z.boolean().nullish() })),
+  players: z.array(
+    named.extend({ fullName: optionalText, teamId: optionalText, nationality: optionalText }),
+  ),
+});
 
-/** `TextDecoder` drops a byte-order mark. */
-function readText(file: string): string {
-  return new TextDecoder().decode(readFileSync(file));
-}
+const articleSchema = z.looseObject({
+  id: z.string(),
+  lang: z.enum(languages),
+  title: z.string(),
+  text: z.string().nullish(),
+});
 
 export function readCatalog(file: string): TaggingCatalog {
-  const { teams, players }: CatalogFile = JSON.parse(readText(file));
-  return {
-    teams: teams.map((team) => ({
-      country: null,
-      national: team.id.startsWith("n-"),
-      ...team,
-    })),
-    players: players.map((player) => ({ teamId: null, nationality: null, ...player })),
-  };
+  // Trimming also drops a byte-order mark.
+  const json = readFileSync(file, "utf8").trim();
+  try {
+    const { teams, players } = catalogSchema.parse(JSON.parse(json));
+    return {
+      teams: teams.map((team) => ({
+        ...team,
+        national: team.national ?? team.id.startsWith("n-"),
+      })),
+      players,
+    };
+  } catch (cause) {
+    const reason = cause instanceof z.ZodError ? z.prettifyError(cause) : String(cause);
+    throw new Error(`${file} is not a catalogue: ${reason}`, { cause });
+  }
 }
 
+/** What the tagger reads is checked. Labels and the like are taken on trust. */
 export function readArticles<Row extends ArticleRow = ArticleRow>(file: string): Row[] {
-  return readText(file)
-    .split("\n")
-    .flatMap((line, index): Row[] => {
-      try {
-        return line.trim() ? [JSON.parse(line)] : [];
-      } catch (cause) {
-        throw new Error(`Line ${index + 1} of ${file} is not JSON.`, { cause });
-      }
-    });
+  return readJsonLines(file, articleSchema) as Row[];
 }
 
 export function textOf({ title, text, lang }: ArticleRow): ArticleText {

@@ -16,7 +16,7 @@ function isLabelled({ category, football }: ArticleRow): boolean {
 }
 
 /** Tags each labelled article with classifiers that did not see it: the figures to tune on. */
-export function crossValidate({ catalog, training }: Corpus): Outcome[] {
+function crossValidate({ catalog, training }: Corpus): Outcome[] {
   const usage = readNameUsage(countNames(training.map(textOf)));
   const rows = training.filter(isLabelled);
   return Array.from({ length: FOLDS }).flatMap((_, fold) => {

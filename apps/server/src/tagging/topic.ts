@@ -122,8 +122,8 @@ const WITHOUT_ANCHOR = 0.7;
 
 /** With no club, player, coach or football word, an article is football only on good evidence. */
 export function isFootball(chance: number, features: Features): boolean {
-  if (chance >= WITHOUT_ANCHOR) return true;
-  return chance >= LIKELY && features.some((feature) => anchors.has(feature));
+  if (features.some((feature) => anchors.has(feature))) return chance >= LIKELY;
+  return chance >= (features.includes("#offPitch>0") ? SURE : WITHOUT_ANCHOR);
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Language } from "@football/domain/languages";
-import { addTo } from "../multimap";
+import { addTo } from "@football/domain/groups";
 import { wordSet, type Word } from "../words";
 import { marketCues } from "./market-cues";
 import type { CueWords } from "./notation";

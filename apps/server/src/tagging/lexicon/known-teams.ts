@@ -1,5 +1,5 @@
 import { languageOf, type Language, type Locale } from "@football/domain/languages";
-import { addTo } from "../multimap";
+import { addTo } from "@football/domain/groups";
 import type { CatalogTeam } from "../types";
 import { keysOf, nameKey, wordSet } from "../words";
 import { americanClubs } from "./clubs-americas";

@@ -38,7 +38,7 @@ export function linkTeams(reading: Reading, model: Model): (Link & { team: Team 
 }
 
 /** The runs of capitalised words that nothing else claimed. */
-export function unknownNames(reading: Reading, claimed: readonly boolean[]): Range[] {
+function unknownNames(reading: Reading, claimed: readonly boolean[]): Range[] {
   const { words, usage } = reading;
   const ranges: Range[] = [];
   let open: Range | undefined;

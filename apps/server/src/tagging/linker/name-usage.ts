@@ -1,5 +1,5 @@
 import { languages, type Language } from "@football/domain/languages";
-import { addTo } from "../multimap";
+import { addTo } from "@football/domain/groups";
 import committedCounts from "../names.weights.json" with { type: "json" };
 import { wordSet } from "../words";
 

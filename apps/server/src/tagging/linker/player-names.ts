@@ -1,7 +1,7 @@
 import { countryKey } from "../lexicon/known-teams";
 import { itemsOf, rowsOf } from "../lexicon/notation";
 import { playerNicknames } from "../lexicon/people";
-import { addTo } from "../multimap";
+import { addTo } from "@football/domain/groups";
 import type { CatalogPlayer } from "../types";
 import { keysOf, nameKey, wordSet } from "../words";
 import type { NameUsage, NameUse } from "./name-usage";

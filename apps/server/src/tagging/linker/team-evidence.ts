@@ -1,3 +1,4 @@
+import { addTo } from "@football/domain/groups";
 import { clubAffixes, speaks } from "../lexicon/known-teams";
 import { present, steps, type Features } from "../linear-model";
 import { wordSet } from "../words";
@@ -32,7 +33,7 @@ function settingOf({ spans, cueCounts, titleCues, usage }: Reading): Setting {
   for (const span of spans) {
     const [name, rival] = span.teams.filter(({ doubtful }) => !doubtful);
     if (name && name.form !== "shortened" && !rival) {
-      plainlyNamed.set(name.team, [...(plainlyNamed.get(name.team) ?? []), span]);
+      addTo(plainlyNamed, name.team, span);
     }
     if (span.teams.length > 0) continue;
     for (const club of usage.alone(span.key).clubs) playersClubs.add(club);

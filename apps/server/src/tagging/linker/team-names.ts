@@ -6,7 +6,7 @@ import {
   type KnownTeam,
 } from "../lexicon/known-teams";
 import type { Alias } from "../lexicon/notation";
-import { addTo } from "../multimap";
+import { addTo } from "@football/domain/groups";
 import type { CatalogTeam, TaggingCatalog } from "../types";
 import { keysOf, nameKey, wordSet } from "../words";
 
