@@ -27,7 +27,7 @@ withSharedData("accuracy on the held-out labels", (path) => {
     );
     expect(all?.teams?.f1).toBeGreaterThan(0.95);
     expect(all?.players?.f1).toBeGreaterThan(0.95);
-    expect(all?.transfer?.f1).toBeGreaterThan(0.86);
+    expect(all?.transfer?.f1).toBeGreaterThan(0.89);
   });
 
   it("holds for a day's stories", { timeout: 60_000 }, () => {
