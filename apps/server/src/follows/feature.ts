@@ -1,16 +1,17 @@
 import type { Context, Feature } from "../context";
-import { addFollows, listFollows, removeFollow } from "./follows";
+import { addFollows, createFollowsReader, removeFollow } from "./follows";
 
 export function followsFeature(context: Context): Feature {
   const { db } = context;
+  const listFollows = createFollowsReader(db);
   return {
     routes({ route }) {
       route("GET /follows", async ({ session }) => ({
-        items: await listFollows(db, session.userId),
+        items: await listFollows(session.userId),
       }));
       route("POST /follows/merge", async ({ session, body }) => {
         await addFollows(context, session.userId, body.follows);
-        return { items: await listFollows(db, session.userId) };
+        return { items: await listFollows(session.userId) };
       });
       route("PUT /follows/:targetType/:targetId", async ({ session, params }) => {
         await addFollows(context, session.userId, [params]);

@@ -3,33 +3,36 @@ import type { Follow, FollowTarget } from "@football/domain/api/follows";
 import { MAX_FOLLOWS } from "@football/domain/limits";
 import { isoTime } from "@football/domain/time";
 import type { DataContext } from "../context";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/schema";
 import { ApiError } from "../http/api-error";
 
-export async function listFollows(db: Database, userId: string): Promise<Follow[]> {
-  const rows = await db
-    .selectFrom("follows")
-    .leftJoin("teams", (join) =>
-      join.onRef("teams.id", "=", "targetId").on("targetType", "=", "team"),
-    )
-    .leftJoin("players", (join) =>
-      join.onRef("players.id", "=", "targetId").on("targetType", "=", "player"),
-    )
-    .selectAll("follows")
-    .select(({ fn }) => [
-      fn.coalesce("teams.name", "players.name").as("name"),
-      fn.coalesce("teams.badgeUrl", "players.photoUrl").as("imageUrl"),
-      "teams.national",
-    ])
-    .where("userId", "=", userId)
-    .orderBy("createdAt")
-    .orderBy("targetId")
-    .execute();
-  return rows.map((row) => ({
-    ...row,
-    national: row.national === 1,
-    createdAt: isoTime(row.createdAt),
-  }));
+export function createFollowsReader(db: Database): (userId: string) => Promise<Follow[]> {
+  const followsOf = prepared(db, ({ userId }: { userId: string }) =>
+    db
+      .selectFrom("follows")
+      .leftJoin("teams", (join) =>
+        join.onRef("teams.id", "=", "targetId").on("targetType", "=", "team"),
+      )
+      .leftJoin("players", (join) =>
+        join.onRef("players.id", "=", "targetId").on("targetType", "=", "player"),
+      )
+      .selectAll("follows")
+      .select(({ fn }) => [
+        fn.coalesce("teams.name", "players.name").as("name"),
+        fn.coalesce("teams.badgeUrl", "players.photoUrl").as("imageUrl"),
+        "teams.national",
+      ])
+      .where("userId", "=", userId)
+      .orderBy("createdAt")
+      .orderBy("targetId"),
+  );
+  return async (userId) =>
+    (await followsOf({ userId })).map((row) => ({
+      ...row,
+      national: row.national === 1,
+      createdAt: isoTime(row.createdAt),
+    }));
 }
 
 /** Adds all of the targets, or none if the account would pass its limit. */

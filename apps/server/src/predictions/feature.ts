@@ -22,6 +22,9 @@ function servePicks(router: Router, context: Context): void {
       eb("matches.kickoff", ">=", since).or("status", "=", "postponed"),
     ),
   );
+  const onePick = prepared(db, ({ userId, matchId }: Record<"userId" | "matchId", string>) =>
+    selectPicks(db, userId).where("picks.matchId", "=", matchId),
+  );
 
   async function readPredictions(userId: string, matchIds: string[]): Promise<Prediction[]> {
     const picks = await (matchIds.length > 0
@@ -34,10 +37,10 @@ function servePicks(router: Router, context: Context): void {
     openPrediction(userId, await savePick({ ...body, matchId: params.matchId, userId })),
   );
 
-  router.route("GET /predictions/:matchId", async ({ params, session }) => {
-    const [prediction] = await readPredictions(session.userId, [params.matchId]);
-    if (!prediction) throw notFound("prediction");
-    return prediction;
+  router.route("GET /predictions/:matchId", async ({ params, session: { userId } }) => {
+    const [pick] = await onePick({ userId, matchId: params.matchId });
+    if (!pick) throw notFound("prediction");
+    return toPrediction(userId, pick, now());
   });
 
   router.route("GET /predictions", async ({ query, session }) => ({

@@ -21,8 +21,6 @@ export interface TeamReport {
 }
 
 export interface TeamProfileReport extends TeamReport {
-  /** Three letters, which two teams may share. */
-  code: string | null;
   country: string | null;
   national: boolean;
 }

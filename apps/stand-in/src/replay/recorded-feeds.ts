@@ -33,7 +33,7 @@ const readDate = (text: string): number =>
   );
 
 /** Moves all dates alike, so that the newest item's is `newest`. */
-export function shiftDates(xml: string, newest: number): string {
+function shiftDates(xml: string, newest: number): string {
   const items = xml.slice(xml.search(/<(item|entry)[\s>]/));
   const dates = [...items.matchAll(DATE_ELEMENT)].map(([, , , text = ""]) => readDate(text));
   const shift = newest - Math.max(...dates.filter(Number.isFinite));

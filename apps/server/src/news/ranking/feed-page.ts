@@ -6,7 +6,7 @@ import { type Selection, selectArticles } from "./select";
 import type { Follows, RankingFacts } from "./timeline";
 import type { Trends } from "./trends";
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 export interface PageRequest extends Follows {
   language: Language;

@@ -38,7 +38,6 @@ export const wireTeamProfile = z
       id,
       name: text,
       logo: imageUrl,
-      code: optional(text),
       country: optional(text),
       national: z.boolean().catch(false),
     }),

@@ -4,7 +4,7 @@ import type { Genesis } from "../dice";
 import { range } from "../lookup";
 import type { Footballer, People } from "./people";
 
-export const AILMENTS = ["Hamstring", "Knee", "Ankle", "Calf", "Groin", "Shoulder"] as const;
+const AILMENTS = ["Hamstring", "Knee", "Ankle", "Calf", "Groin", "Shoulder"] as const;
 
 export interface Injury {
   player: Footballer;

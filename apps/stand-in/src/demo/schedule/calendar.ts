@@ -10,7 +10,7 @@ import { isSouthAmerican } from "../clubs/leagues";
  */
 export const OPENING_STEP = 11;
 export const FIRST_CYCLE_STEP = OPENING_STEP - 2;
-export const CYCLE = 4 * DAY;
+const CYCLE = 4 * DAY;
 
 const SATURDAY = 6;
 const JUNE = 5;
