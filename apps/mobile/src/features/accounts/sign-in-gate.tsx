@@ -22,7 +22,7 @@ interface SignInPromptProps {
   hint?: string;
 }
 
-export function SignInPrompt({ hint }: SignInPromptProps): ReactNode {
+function SignInPrompt({ hint }: SignInPromptProps): ReactNode {
   const { t } = useTranslation("accounts");
   const openSignIn = useOpenSignIn();
   return (

@@ -14,6 +14,7 @@ import Share2 from "lucide-react-native/icons/share-2";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
+import { useShareTitle } from "../../components/use-share-title";
 import { openLink, shareLink } from "../../device/links";
 import { useFormat } from "../../i18n/use-format";
 import { useLanguage } from "../../i18n/use-locale";
@@ -30,8 +31,9 @@ import { keepPunctuationAttached } from "./typography";
 
 function ShareButton({ article }: { article: Article }): ReactNode {
   const { t } = useTranslation("feed");
+  const title = useShareTitle(article.title);
   const share = (): void =>
-    void shareLink(article.title, article.url).then(
+    void shareLink(title, article.url).then(
       (outcome) => outcome === "copied" && showToast(t("article.linkCopied")),
       () => showToast(t("article.shareFailed"), { tone: "danger" }),
     );

@@ -6,7 +6,7 @@ import Svg, { Path, Rect } from "react-native-svg";
 export const markColors = themes.light;
 const { color: ink, background: paper, redCard, yellowCard } = markColors;
 
-export const GLYPH_SIZE = 13;
+const GLYPH_SIZE = 13;
 const frame = { width: GLYPH_SIZE, height: GLYPH_SIZE, viewBox: "0 0 24 24" };
 
 export function Boot(): ReactNode {

@@ -71,7 +71,7 @@ export const MatchRow = memo(function MatchRow({
     >
       <Column width={62} alignItems="center" gap="$xxs">
         {dated && !isInPlay(match) && (
-          <Text variant="micro" muted centered>
+          <Text variant="micro" muted centered paddingHorizontal="$xs">
             {format.shortDate(match.kickoff)}
           </Text>
         )}

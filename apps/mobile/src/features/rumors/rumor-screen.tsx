@@ -6,12 +6,12 @@ import { SectionTitle } from "@football/ui/section-title";
 import { Skeleton, SkeletonRows } from "@football/ui/skeleton";
 import { Text } from "@football/ui/text";
 import { showToast } from "@football/ui/toast";
-import { useIsDemo } from "@football/client/health";
 import { useLocalSearchParams } from "expo-router";
 import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
+import { useShareTitle } from "../../components/use-share-title";
 import { shareLink } from "../../device/links";
 import { serverUrl } from "../../device/server-url";
 import { useLanguage } from "../../i18n/use-locale";
@@ -21,15 +21,13 @@ import { ReportTimeline } from "./report-timeline";
 import { RumorHero } from "./rumor-hero";
 import { RumorRows } from "./rumor-rows";
 import { StageTracker } from "./stage-tracker";
-import { joinFacts, useMoveWords } from "./use-move-words";
+import { useMoveWords } from "./use-move-words";
 
 function ShareButton({ rumor }: { rumor: RumorPage }): ReactNode {
   const { t } = useTranslation(["rumors", "common"]);
-  const words = useMoveWords();
-  const demo = useIsDemo();
+  const title = useShareTitle(useMoveWords().sentence(rumor));
 
   function share(): void {
-    const title = joinFacts(words.sentence(rumor), demo ? t("common:demoData") : undefined);
     shareLink(title, serverUrl + rumorPath(rumor.id)).then(
       (outcome) => outcome === "copied" && showToast(t("page.linkCopied")),
       () => showToast(t("common:error.unexpected"), { tone: "danger" }),

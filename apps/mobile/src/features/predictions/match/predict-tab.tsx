@@ -24,12 +24,12 @@ function PickView({ match, saved }: PickViewProps): ReactNode {
   const window = windowOf(match, useLockClock([match]), saved !== undefined);
   return (
     <Column gap="$md">
+      {saved && window !== "open" && <Receipt match={match} pick={saved} />}
       <PickCard match={match} saved={saved} window={window} />
       {window === "open" && (
         <LineupsNotice match={match} onPress={() => router.setParams({ tab: "lineups" })} />
       )}
       {window === "open" && <ForecastCard match={match} saved={saved} />}
-      {saved && window !== "open" && <Receipt match={match} pick={saved} />}
       {match.playSeen && <FriendsCard match={match} />}
       {match.playSeen && <CrowdCard match={match} />}
     </Column>
