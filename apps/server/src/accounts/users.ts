@@ -22,6 +22,15 @@ export async function readProfile(db: Database, userId: string): Promise<UserPro
   return { ...user, createdAt: isoTime(user.createdAt) };
 }
 
+/** Makes one user's transactions take turns, so that two cannot pass a limit together. */
+export async function lockUser(transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .updateTable("users")
+    .set((eb) => ({ language: eb.ref("language") }))
+    .where("id", "=", userId)
+    .execute();
+}
+
 /** A new account gets a neutral name: one taken from the address would show on leaderboards. */
 export async function findOrCreateUser(
   db: Database,

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Follow, FollowTarget } from "@football/domain/api/follows";
 import { MAX_FOLLOWS } from "@football/domain/limits";
 import { isoTime } from "@football/domain/time";
+import { lockUser } from "../accounts/users";
 import type { DataContext } from "../context";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/schema";
@@ -43,12 +44,7 @@ export async function addFollows(
 ): Promise<void> {
   if (targets.length === 0) return;
   await db.transaction().execute(async (transaction) => {
-    // Writing the user's row makes two devices take turns, so they cannot pass the limit together.
-    await transaction
-      .updateTable("users")
-      .set((eb) => ({ language: eb.ref("language") }))
-      .where("id", "=", userId)
-      .execute();
+    await lockUser(transaction, userId);
     await transaction
       .insertInto("follows")
       .values(targets.map((target) => ({ ...target, id: randomUUID(), userId, createdAt: now() })))

@@ -141,14 +141,17 @@ test("renewing the code, or removing a member, ends the old invite", async () =>
   });
 });
 
-test("a league past the user's limit is refused whole", async () => {
-  const server = await startTestServer();
-  const fan = await server.signIn();
-  const create = () => fan.call("POST /leagues", { body: { name: "Another" } });
-  await Promise.all(Array.from({ length: MAX_LEAGUES_PER_USER }, create));
+describeOnEachDatabase("a league past the user's limit", (start) => {
+  test("is refused whole, even among requests sent at once", async () => {
+    const server = await start();
+    const fan = await server.signIn();
+    const create = () => fan.call("POST /leagues", { body: { name: "Another" } });
+    await Promise.all(Array.from({ length: MAX_LEAGUES_PER_USER - 1 }, create));
+    await Promise.allSettled(Array.from({ length: 8 }, create));
 
-  await expect(create()).rejects.toMatchObject({ status: 409, code: "too_many_leagues" });
-  expect(await server.db.selectFrom("leagues").select("id").execute()).toHaveLength(
-    MAX_LEAGUES_PER_USER,
-  );
+    await expect(create()).rejects.toMatchObject({ status: 409, code: "too_many_leagues" });
+    expect(await server.db.selectFrom("leagues").select("id").execute()).toHaveLength(
+      MAX_LEAGUES_PER_USER,
+    );
+  });
 });

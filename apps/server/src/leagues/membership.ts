@@ -5,6 +5,7 @@ import {
   MAX_LEAGUE_MEMBERS,
   MAX_LEAGUES_PER_USER,
 } from "@football/domain/league-rules";
+import { lockUser } from "../accounts/users";
 import type { Database } from "../database/schema";
 import { ApiError, notFound } from "../http/api-error";
 import type { StoredLeague } from "./tables";
@@ -71,6 +72,7 @@ async function addMember(
   userId: string,
   now: number,
 ): Promise<void> {
+  await lockUser(db, userId);
   if ((await leagueIdsOf(db, userId)).length >= MAX_LEAGUES_PER_USER) {
     const message = `A user can be in ${MAX_LEAGUES_PER_USER} leagues.`;
     throw new ApiError(409, "too_many_leagues", message);
