@@ -18,7 +18,7 @@ function evaluate(folder: string, options: { articles?: boolean }): void {
 }
 
 export async function run(args: string[]): Promise<void> {
-  await new Command("npm run evaluate -- moves")
+  await new Command("npm run -s evaluate -- moves")
     .description("Scores the tagger and the reader of transfer articles on the held-out labels")
     .argument("<folder>", "holds articles/ and labelled/")
     .option("--articles", "print the labelled articles, as input for `evaluate -- tagging`")

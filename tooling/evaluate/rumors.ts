@@ -1,6 +1,6 @@
 import { groupBy } from "@football/domain/groups";
 import { peakHeatOf } from "@football/server/rumors/heat";
-import { isClear, type Report } from "@football/server/rumors/move";
+import { isClear, type Report, reportsOf } from "@football/server/rumors/move";
 import { subjectOf } from "@football/server/rumors/names";
 import { readMove } from "@football/server/rumors/reading/read-move";
 import { sagasOf } from "@football/server/rumors/saga";
@@ -16,7 +16,7 @@ function listHottest(folder: string, { count }: { count: number }): void {
     const move = readMove(textOf(row), tagger.tag(textOf(row)));
     const publishedAt = Date.parse(row.date ?? row.firstSeen ?? "");
     if (!isClear(move) || Number.isNaN(publishedAt)) return [];
-    return [{ ...move, articleId: row.id, publisher: row.source ?? "", publishedAt }];
+    return reportsOf(move, { articleId: row.id, publisher: row.source ?? "", publishedAt });
   });
   const titles = new Map(all.map(({ id, title }) => [id, title]));
   const sagas = [...groupBy(reports, ({ player }) => subjectOf(player)).values()]

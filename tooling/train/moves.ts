@@ -12,20 +12,20 @@ import { saveWeights } from "../tagging/save-weights";
 const FOLDS = 5;
 
 /** Every other article is tagged with a catalogue that lists everyone, so both kinds are learned. */
-export function workingCases(folder: string): Case[] {
+function workingCases(folder: string): Case[] {
   const material = readMaterial("working", folder);
   const listed = casesOf(withFullCatalog(material));
   return casesOf(material).map((plain, index) => (index % 2 ? plain : listed[index]!));
 }
 
-export function learn(cases: Case[]): Weights {
+function learn(cases: Case[]): Weights {
   return fitWeights(
     [...cases, ...patternCases()].flatMap(({ article, tags }) => lessonsOf(article, tags)),
   );
 }
 
 /** All reports on one player share a fold, so that no saga is tested on what it taught. */
-export function foldOf({ article }: Case): number {
+function foldOf({ article }: Case): number {
   return hash("sha1", article.names?.player ?? article.id, "buffer").readUInt32BE() % FOLDS;
 }
 

@@ -1,6 +1,7 @@
 import { inBatches } from "../database/batches";
 import { derivedOnce } from "../database/derived-once";
 import type { Database } from "../database/schema";
+import { leadArticleIds } from "./move";
 import type { Saga } from "./saga";
 import { loadSagas } from "./subjects";
 import type { TrackRecords } from "./track-records";
@@ -9,6 +10,7 @@ import type { TrackRecords } from "./track-records";
 export interface Ledger {
   subjects: Map<string, { revision: string; sagas: Saga[] }>;
   sagas: Map<string, Saga>;
+  /** The rumor of each article's lead move. */
   sagasByArticle: Map<string, Saga>;
   prunedTrackRecords: TrackRecords;
 }
@@ -29,7 +31,8 @@ function remember(ledger: Ledger, subject: string, revision: string, sagas: Saga
   ledger.subjects.set(subject, { revision, sagas });
   for (const saga of sagas) {
     ledger.sagas.set(saga.id, saga);
-    for (const { articleId } of saga.reports) ledger.sagasByArticle.set(articleId, saga);
+    for (const articleId of leadArticleIds(saga.reports))
+      ledger.sagasByArticle.set(articleId, saga);
   }
 }
 

@@ -15,6 +15,8 @@ export interface Move {
   stage: RumorStage | null;
   kind: MoveKind | null;
   fee: Fee | null;
+  /** Further clubs that the article says want the same player. */
+  otherSuitors?: Named[];
 }
 
 /** A move that is clear enough to draw an arrow for. */
@@ -28,11 +30,28 @@ export function isClear(move: Move | null): move is ClearMove {
   return Boolean(move?.player && move.to && move.stage);
 }
 
-export interface Report extends ClearMove {
+export interface Report extends Omit<ClearMove, "otherSuitors"> {
   articleId: string;
   /** The same for all of one publisher's feeds. */
   publisher: string;
   publishedAt: number;
+  /** The article leads with another club, and only lists this one among the suitors. */
+  inPassing?: boolean;
+}
+
+/** An article's report of its lead move, and one of interest for each further suitor. */
+export function reportsOf(
+  { otherSuitors = [], ...move }: ClearMove,
+  source: Pick<Report, "articleId" | "publisher" | "publishedAt">,
+): Report[] {
+  const lead = { ...move, ...source };
+  const interest = { stage: "interest", kind: null, fee: null, inPassing: true } as const;
+  return [lead, ...otherSuitors.map((to) => ({ ...lead, ...interest, to }))];
+}
+
+/** The articles whose lead move is among these reports. */
+export function leadArticleIds(reports: readonly Report[]): string[] {
+  return reports.flatMap(({ articleId, inPassing }) => (inPassing ? [] : articleId));
 }
 
 /** A completed move in the provider's records. */

@@ -4,7 +4,9 @@ import type { DataContext } from "../context";
 import { inBatches } from "../database/batches";
 import type { Database } from "../database/schema";
 import { ledgerOf } from "./ledger";
+import { leadArticleIds } from "./move";
 import { withdrawMoves } from "./reports";
+import type { Saga } from "./saga";
 import { loadSagas } from "./subjects";
 import { tallyTrackRecords } from "./track-records";
 
@@ -12,9 +14,14 @@ import { tallyTrackRecords } from "./track-records";
 const KEEP_RUMORS = 210 * DAY;
 const KEEP_TRANSFERS = 800 * DAY;
 
+/** An article goes with the rumor that it leads with, and takes its further suitors along. */
+function isDue({ lastReportedAt, reports }: Saga, now: number): boolean {
+  return now - lastReportedAt > KEEP_RUMORS && leadArticleIds(reports).length > 0;
+}
+
 async function pruneSubjects(db: Database, subjects: string[], now: number): Promise<void> {
   const sagas = [...(await loadSagas(db, subjects)).values()].flat();
-  const old = sagas.filter(({ lastReportedAt }) => now - lastReportedAt > KEEP_RUMORS);
+  const old = sagas.filter((saga) => isDue(saga, now));
   for (const [publisher, { cameTrue, settled }] of tallyTrackRecords(old, now)) {
     await db
       .insertInto("prunedTrackRecords")
@@ -29,7 +36,7 @@ async function pruneSubjects(db: Database, subjects: string[], now: number): Pro
   }
   await withdrawMoves(
     db,
-    old.flatMap(({ reports }) => reports.map(({ articleId }) => articleId)),
+    old.flatMap(({ reports }) => leadArticleIds(reports)),
   );
   await db
     .deleteFrom("rumorSubjects")
@@ -48,9 +55,7 @@ export async function pruneRumors(context: DataContext): Promise<void> {
   const now = context.now();
   const { subjects } = await ledgerOf(context);
   const due = [...subjects].flatMap(([subject, { sagas }]) =>
-    sagas.length === 0 || sagas.some(({ lastReportedAt }) => now - lastReportedAt > KEEP_RUMORS)
-      ? subject
-      : [],
+    sagas.length === 0 || sagas.some((saga) => isDue(saga, now)) ? subject : [],
   );
   await inBatches(due, 200, async (batch) => {
     await db.transaction().execute((transaction) => pruneSubjects(transaction, batch, now));

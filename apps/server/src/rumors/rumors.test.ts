@@ -8,6 +8,7 @@ import { newsroom } from "../../test/newsroom";
 import type { TestServer } from "../../test/test-server";
 import { transferMarket } from "../../test/transfer-market";
 import { hideArticle, unhideArticle } from "../news/editor";
+import { articleMoves } from "./article-moves";
 import { ledgerOf } from "./ledger";
 import type { ClearMove } from "./move";
 import { type MoveEntry, saveMoves } from "./reports";
@@ -106,6 +107,22 @@ describeOnEachDatabase("rumors", (start) => {
     expect(await stages(server)).toEqual([]);
     await unhideArticle(server.context, second);
     expect(await stages(server)).toEqual(["Arsenal official"]);
+  });
+
+  it("show each suitor that one article lists as a rival, and prune them together", async () => {
+    const server = await start();
+    const { report } = await transferMarket(server);
+    await report("en", "Arsenal and Juventus keen to sign Porto winger Tiago Valadim");
+
+    expect((await stages(server)).sort()).toEqual(["Arsenal interest", "Juventus interest"]);
+    const { reports, rivals } = await hottestPage(server);
+    expect([reports.length, rivals.length]).toEqual([1, 1]);
+    const stripOf = await articleMoves(server.context);
+    expect(stripOf(reports[0]?.articleId ?? "")?.to.name).toBe("Arsenal");
+
+    server.clock.advance(220 * DAY);
+    await server.runJobs("prune-rumors");
+    expect((await ledgerOf(server.context)).sagas.size).toBe(0);
   });
 
   it("keep a publisher's track record after its old rumors are pruned", async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { groupBy } from "@football/domain/groups";
 import { inBatches } from "../database/batches";
 import type { Database } from "../database/schema";
-import type { ClearMove, Report, TransferRecord } from "./move";
+import { type ClearMove, reportsOf, type TransferRecord } from "./move";
 import { type Saga, sagasOf } from "./saga";
 
 /** Marks the subjects as changed. Call it in the transaction that changes them. */
@@ -38,13 +38,9 @@ export async function loadSagas(
 
   return new Map(
     subjects.map((subject) => {
-      const reports = (reportsBySubject.get(subject) ?? []).map(
-        ({ articleId, move, publisher, publishedAt }): Report => ({
-          ...(JSON.parse(move) as ClearMove),
-          articleId,
-          publisher,
-          publishedAt,
-        }),
+      const reports = (reportsBySubject.get(subject) ?? []).flatMap(
+        ({ articleId, move, publisher, publishedAt }) =>
+          reportsOf(JSON.parse(move) as ClearMove, { articleId, publisher, publishedAt }),
       );
       const records = (transfersByPlayer.get(subject) ?? []).map((row): TransferRecord => ({
         date: row.date,

@@ -27,9 +27,10 @@ export function tallyTrackRecords(
   for (const saga of sagas) {
     const happened = outcomeOf(saga, now);
     if (happened === null) continue;
-    // Passing on a club's announcement foretold nothing, and neither did a denial.
+    // Passing on a club's announcement foretold nothing, and neither did a denial or a list of suitors.
     const claims = saga.reports.filter(
-      ({ stage }) => stage !== "denied" && !(happened && stage === "official"),
+      ({ stage, inPassing }) =>
+        !inPassing && stage !== "denied" && !(happened && stage === "official"),
     );
     for (const publisher of new Set(claims.map((report) => report.publisher))) {
       const { cameTrue, settled } = records.get(publisher) ?? { cameTrue: 0, settled: 0 };

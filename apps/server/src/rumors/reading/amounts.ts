@@ -7,18 +7,29 @@ export interface Amount {
   end: number;
 }
 
-const spelledNumbers = [
-  "one|un|um",
-  "two|dos|dois|deux",
-  "three|tres|três|trois",
-  "four|cuatro|quatro|quatre",
-  "five|cinco|cinq",
-  "six|seis",
-  "seven|siete|sete|sept",
-  "eight|ocho|oito|huit",
-  "nine|nueve|nove|neuf",
-  "ten|diez|dez|dix",
-];
+const spellings = {
+  1: "one|un|um",
+  2: "two|dos|dois|deux",
+  3: "three|tres|três|trois",
+  4: "four|cuatro|quatro|quatre",
+  5: "five|cinco|cinq",
+  6: "six|seis",
+  7: "seven|siete|sete|sept",
+  8: "eight|ocho|oito|huit",
+  9: "nine|nueve|nove|neuf",
+  10: "ten|diez|dez|dix|dizaine de",
+  15: "fifteen|quince|quinze|quinzaine de",
+  20: "twenty|veinte|vinte|vingt|vingtaine de",
+  30: "thirty|treinta|trinta|trente|trentaine de",
+  40: "forty|cuarenta|quarenta|quarante|quarantaine de",
+  50: "fifty|cincuenta|cinquenta|cinquante|cinquantaine de",
+  100: "cien|cem|centaine de",
+};
+const spelledNumbers = new Map(
+  Object.entries(spellings).flatMap(([value, words]) =>
+    words.split("|").map((word) => [word, Number(value)]),
+  ),
+);
 
 const multipliers: [RegExp, number][] = [
   [/^(bn|billion|bilh|milliard|mil mil)/, 1e9],
@@ -37,14 +48,15 @@ const currencies: [RegExp, Currency | null][] = [
 const SIGN = String.raw`r\$|us\$|u\$s|usd|[€£$]`;
 const GROUPED = String.raw`\d{1,3}(?:[., \u00a0\u202f]\d{3})+(?!\d)`;
 const DECIMAL = String.raw`\d, \d(?!\d)|\d{1,9}(?:[.,]\d{1,2}(?!\d))?`;
+const SPELLED = Object.values(spellings).join("|");
 // "22+7 millones" is a fee and its add-ons; "entre 30 y 40 millones" starts at the first figure.
-const SECOND_FIGURE = String.raw`(?: ?\+ ?| (?:y|e|et|ou|and) )\d{1,3}(?= ?m)`;
+const SECOND_FIGURE = String.raw`(?: ?\+ ?|[-–]| (?:y|e|et|ou|and) )(?:\d{1,3}|${SPELLED})(?= ?m)`;
 const UNIT = String.raw`mil mil[lh]\p{L}+|mil[lh]\p{L}+|bilh\p{L}+|billion|bn|kilos|mil|mi|me|m|k`;
 const CURRENCY = String.raw`[€£$]|euros?|eur|pounds|libras|livres|d[oó]l+ar\p{L}*|usd|reais|pesos`;
 
 const amountPattern = new RegExp(
   String.raw`(?:(?<sign>${SIGN})\s?|(?<![\p{L}\d.,]))` +
-    String.raw`(?<figure>${GROUPED}|${DECIMAL}|${spelledNumbers.join("|")})(?:${SECOND_FIGURE})?` +
+    String.raw`(?<figure>${GROUPED}|${DECIMAL}|(?:${SPELLED})(?!\p{L}))(?:${SECOND_FIGURE})?` +
     String.raw`(?:[\s-]?(?<unit>${UNIT})(?!\p{L}))?` +
     String.raw`(?:\s?(?:de |d['’])?(?<currency>${CURRENCY})(?!\p{L}))?`,
   "giu",
@@ -54,7 +66,7 @@ const grouped = new RegExp(`^${GROUPED}$`);
 function valueOf(figure: string): number {
   if (grouped.test(figure)) return Number(figure.replace(/\D/g, ""));
   if (/^\d/.test(figure)) return Number(figure.replace(/, ?/, "."));
-  return spelledNumbers.findIndex((words) => words.split("|").includes(figure)) + 1;
+  return spelledNumbers.get(figure) ?? 0;
 }
 
 function feeOf(parts: Partial<Record<string, string>>, language: Language): Fee | null {

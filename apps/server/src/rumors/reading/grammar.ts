@@ -8,7 +8,8 @@ const BY = "(?:by|from|FROM|por|pelo|pela|par)";
 const FEW = String.raw`(?:(?:[\p{Ll}\d']\S*|MAYBE|NOT|POSITION|LOAN|MOVE|<money>|<coach>|<name>) ){0,3}`;
 const ADJECTIVES = String.raw`(?:[\p{Ll}\d]\S{3,} ){0,2}`;
 const SOON = "(?:(?:MAYBE|IMMINENT|CLOSE|AGREED|ANNOUNCES|OFFICIAL|TALKS|DENIES) )";
-const OTHERS = "(?:<team> (?:,|and|y|e|et|ou) ){0,3}";
+const WITH = "(?:with|con|com|avec)";
+const OTHERS = `(?:<team> (?:,|and|y|e|et|ou(?: encore)?) (?:${OF} )?){0,3}`;
 
 const patterns = {
   seller: [
@@ -30,7 +31,17 @@ const patterns = {
     `(?:^|MOVE (?:- )?)CLUB : .*(?:TOLEAVE|LEAVES|STAYS|RENEWS)`,
     `REJECTS CLUB`,
     `CLUB (?:receives?|recibe|recebe|reçoit|a reçu) ${FEW}BID`,
-    `(?:AGREED|TALKS) ${FEW}(?:with|con|com|avec) ${FEW}CLUB (?:for|over|por|pour|TOSIGN)`,
+    `(?:AGREED|TALKS) ${FEW}${WITH} ${FEW}CLUB (?:for|over|por|pour|para|TOSIGN)`,
+    `<team> [^<]*(?:AGREED|TALKS) ${FEW}${WITH} CLUB`,
+    `POSITION ${FEW}${OF} ${ADJECTIVES}${OF} CLUB`,
+    `${OF} CLUB (?:${TO}|pour|TOJOIN) <team>`,
+    `BID (?:${OF} <money> |por PLAYER |\\p{Ll}{4,} )*(?:al|ao|aos|à|au|to) CLUB`,
+    `CLUB ${FEW}BID PLAYER ${TO} `,
+    `REJECTS ${BY} CLUB`,
+    `SIGNS ${BY} <team> (?:ao|aos|à) CLUB`,
+    `(?:FUTURE|TOLEAVE) (?:${OF} PLAYER )?(?:${TO}|${OF}|at) CLUB`,
+    `CLUB (?:\\S+ ){0,6}(?:STAYS|RENEWS|TOLEAVE) (?:POSITION |${OF} )?PLAYER`,
+    `TOSIGN PLAYER (?:${OF}|from) CLUB`,
   ],
   buyer: [
     `(?:JOINS|TOJOIN|NEWCOMER) ${FEW}CLUB`,
@@ -42,13 +53,23 @@ const patterns = {
     `CLUB (?:MOVE|MEDICAL|LOAN)`,
     `(?:^|MOVE (?:- )?)CLUB : .*(?:TOSIGN|WANTS|WANTED|REPLACES|NEWCOMER)`,
     `(?:TALKS|AGREED) (?:${OF}) CLUB`,
-    `PLAYER ${FEW}(?:TALKS|AGREED) (?:with|con|com|avec) CLUB`,
+    `PLAYER ${FEW}(?:TALKS|AGREED) ${WITH} CLUB`,
     `(?:SELLS|TOLEAVE|LOAN|MOVE|LEAVES) [^,:]*PLAYER (?:\\( <team> \\) )?${TO} ${FEW}CLUB`,
     `TOSIGN PLAYER (?:por|pelo|pela|à|au) CLUB`,
     `(?:^|: |, )PLAYER (?:\\( <team> \\) )?${TO} CLUB`,
     `(?:LEAVES|TOLEAVE) (?:${OF} )?<team> (?:for|pour|pelo|pela|por) CLUB`,
-    `CLUB ${SOON}+${FEW}(?:(?:with|con|com|avec) <team> )?(?:for|over|por|pour|on) `,
+    `CLUB ${SOON}+${FEW}(?:${WITH} <team> )?(?:for|over|por|pour|on) `,
     `CLUB (?:ANNOUNCES|OFFICIAL) ${FEW}(?:POSITION|PLAYER|NEWCOMER)`,
+    `CLUB [^<]*(?:AGREED|TALKS) ${FEW}${WITH} (?:<team>|PLAYER)`,
+    `${OF} <team> (?:${TO}|pour) CLUB`,
+    `(?:MOVE|TOLEAVE|LOAN|TOSIGN) (?:\\p{Ll}{4,} |PERMANENT )?(?:${OF} )?PLAYER (?:\\( [^)]*\\) )?(?:${TO}|pour) CLUB`,
+    `BID PLAYER ${TO} CLUB`,
+    `SIGNS ${BY} CLUB`,
+    `CLUB ${FEW}(?:NEEDS|REPLACES)`,
+    `(?:NEEDS|REPLACES) (?:${OF} )?(?:<player> )?(?:${OF}|${TO}) CLUB`,
+    `(?:prochain|future?|nouveau|novo|nuevo|new) (?:POSITION|NEEDS) ${ADJECTIVES}${OF} CLUB`,
+    `(?:ANNOUNCES|OFFICIAL|NEWCOMER) (?:${TO}|pelo|pela) CLUB`,
+    `CLUB ${FEW}(?:sur|por|pour) PLAYER`,
   ],
 };
 

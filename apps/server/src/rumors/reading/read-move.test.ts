@@ -59,6 +59,7 @@ it.each<[Language, string, string, number?]>([
     60e6,
   ],
   ["en", "Arsenal sign Tiago Valadim on a free transfer", "free"],
+  ["en", "Arsenal sign Tiago Valadim permanently on a free transfer", "free"],
   ["es", "Oficial: Tiago Valadim, cedido al Arsenal", "loan"],
   ["pt", "Porto empresta Tiago Valadim ao Arsenal", "loan"],
   [
@@ -70,6 +71,27 @@ it.each<[Language, string, string, number?]>([
 ])("reads the terms in %s: %s", (language, written, kind, amount) => {
   const move = read(language, written);
   expect([move?.kind ?? "none", move?.fee?.amount]).toEqual([kind, amount]);
+});
+
+it.each<[Language, string, ...string[]]>([
+  ["en", "Arsenal and Juventus keen to sign Porto winger Tiago Valadim", "Arsenal", "Juventus"],
+  [
+    "fr",
+    "Mercato : Tiago Valadim (Porto) dans le viseur d'Arsenal et de la Juventus",
+    "Arsenal",
+    "Juventus",
+  ],
+  ["pt", "Mercado: Tiago Valadim, do Porto, na mira de Arsenal e Juventus", "Arsenal", "Juventus"],
+  [
+    "en",
+    "Arsenal and Porto in transfer talks as Arsenal push to sign Porto's Tiago Valadim",
+    "Arsenal",
+  ],
+  ["en", "Arsenal want to sign Tiago Valadim and Juventus eye Nuno Quaresmo", "Arsenal"],
+])("finds every suitor in %s: %s", (language, written, ...suitors) => {
+  const move = read(language, written);
+  const found = [move?.to, ...(move?.otherSuitors ?? [])];
+  expect(new Set(found.map((each) => each?.id))).toEqual(new Set(suitors));
 });
 
 it("keeps the names of those outside the catalogue", () => {

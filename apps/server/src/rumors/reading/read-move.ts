@@ -7,6 +7,7 @@ import { type Direction, directionOptions } from "./direction";
 import { likeliest, weigh, type Weights } from "./model";
 import learnedWeights from "./moves.weights.json" with { type: "json" };
 import { feeOptions, playerOptions, stageOptions } from "./questions";
+import { listedSuitors } from "./suitors";
 import { type Party, tokenize } from "./tokens";
 import type { Cue } from "./wording/wording";
 
@@ -14,7 +15,8 @@ import type { Cue } from "./wording/wording";
 const floors = {
   player: 0.25,
   to: 0.3,
-  from: 0.75,
+  from: 0.8,
+  anyClub: 0.5,
   unknownClub: 0.75,
   stage: 0.12,
   agreed: 0.45,
@@ -22,21 +24,27 @@ const floors = {
   fee: 0.3,
 };
 /** A club more likely than this to be on the other side of the deal is left out. */
-const MAX_REVERSAL_RISK = 0.22;
+const MAX_REVERSAL_RISK = 0.15;
 
 // Loan verbs count as selling or joining, so their stems tell a loan and not their cues.
 const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|prêt/;
 
 const shippedWeights: Weights = new Map(Object.entries(learnedWeights));
 
-function readDirection(scene: Scene, weights: Weights): Direction {
+interface Clubs extends Direction {
+  otherSuitors: Party[];
+  /** Some club buys or sells, even if its side is too uncertain to print. */
+  involved: boolean;
+}
+
+function readClubs(scene: Scene, weights: Weights): Clubs {
   const beliefs = weigh(directionOptions(scene), weights);
+  const chanceAs = (side: keyof Direction, club: Party): number =>
+    beliefs.reduce(
+      (sum, { answer, probability }) => sum + (answer[side] === club ? probability : 0),
+      0,
+    );
   const likeliestAs = (role: keyof Direction, opposite: keyof Direction): Party | null => {
-    const chanceAs = (side: keyof Direction, club: Party): number =>
-      beliefs.reduce(
-        (sum, { answer, probability }) => sum + (answer[side] === club ? probability : 0),
-        0,
-      );
     const club = likeliest(
       beliefs.map(({ answer, probability }) => ({ answer: answer[role], probability })),
       floors[role],
@@ -45,7 +53,17 @@ function readDirection(scene: Scene, weights: Weights): Direction {
     // A name that no list knows is as often a coach's as a club's.
     return club.kind === "name" && chanceAs(role, club) < floors.unknownClub ? null : club;
   };
-  return { from: likeliestAs("from", "to"), to: likeliestAs("to", "from") };
+  const to = likeliestAs("to", "from");
+  const otherSuitors = listedSuitors({ ...scene, to }).filter(
+    (club) => chanceAs("from", club) <= MAX_REVERSAL_RISK,
+  );
+  const noClub = beliefs.find(({ answer }) => !answer.from && !answer.to)?.probability ?? 0;
+  return {
+    from: likeliestAs("from", "to"),
+    to,
+    otherSuitors,
+    involved: 1 - noClub >= floors.anyClub,
+  };
 }
 
 /** A rumor never goes back, so its last two stages need a word that says so, and more belief. */
@@ -72,9 +90,9 @@ function readKind({ tokens }: Scene, fee: Fee | "free" | null): MoveKind | null 
     ({ cue, word, sentence }) =>
       sentence < 2 && (cue === "permanent" || (cue && loanStem.test(word))),
   );
-  if (stated) return stated.cue === "permanent" ? "permanent" : "loan";
+  if (stated && stated.cue !== "permanent") return "loan";
   if (fee === "free") return "free";
-  return fee && "permanent";
+  return (stated ?? fee) ? "permanent" : null;
 }
 
 /** Goals are "signed" and "offered" too, so beside a scoreline only the market's own words count. */
@@ -96,15 +114,19 @@ export function readMove(article: ArticleText, tags: Tags, weights = shippedWeig
   const scene: Scene = { tokens: tokenize(article, tags), language: article.language };
   if (isMatchReport(scene)) return null;
   const player = likeliest(weigh(playerOptions(scene), weights), floors.player);
-  const { from, to } = readDirection({ ...scene, player }, weights);
-  if (!player && !from && !to) return null;
+  const { from, to, otherSuitors, involved } = readClubs({ ...scene, player }, weights);
+  if (!player && !to && !involved) return null;
   const fee = likeliest(weigh(feeOptions({ ...scene, player }), weights), floors.fee);
+  const stage = readStage({ ...scene, player, to }, weights);
+  // Once a deal is settled or off, the other clubs are those that once wanted him.
+  const isRace = stage === "interest" || stage === "talks" || stage === "bid";
   return {
     player: named(player),
     from: named(from),
     to: named(to),
-    stage: readStage({ ...scene, player, to }, weights),
+    stage,
     kind: readKind(scene, fee),
     fee: fee === "free" ? null : fee,
+    otherSuitors: isRace ? otherSuitors.map(({ id, name }) => ({ id, name })) : [],
   };
 }

@@ -17,7 +17,7 @@ export const english: Wording = {
       /sells?|sold|loans|loaned|sends?|sent|offload(s|ed)?|transfers(?= <| \S+ <)/,
       /release[sd]/,
     ],
-    leaves: [/leaves|left(?! (back|wing))|departs?|departed|quits/],
+    leaves: [/leaves|left(?! (back|wing))|departs?|departed|quits/, /part(s|ed)? (company|ways)/],
     announces: [/announc(e|es|ed)|confirm(s|ed)?/],
     official: [/official(ly)?|done deal/],
     newcomer: [/new (signing|boy|recruit|arrival)|(summer|record) signing|presented/],
@@ -47,7 +47,7 @@ export const english: Wording = {
     ],
     wanted: [
       /linked( with| to)?|links|wanted by|attract\S*|radar|shortlist|sought after|rumou?r\S*/,
-      /gossip|suitors?/,
+      /gossip/,
     ],
     stalls: [/stall\S*|doubt|at risk|on hold|setback|blow|complicated|deadlock/],
     denies: [
@@ -69,6 +69,9 @@ export const english: Wording = {
       /(move|switch|transfer|return|loan) to/,
     ],
     toLeave: [/leave|leaving|exit|departure|(to )?(sell|send)|selling|sale|away from|cash in/],
+    needs: [/reinforcements?|strengthen|bolster|in (search|need) of/],
+    future: [/future/],
+    unnamedClubs: [/(several|other|many|two|three) (\S+ )?clubs|suitors?/],
     move: [/moves?|transfer|deal|switch|fee/],
     asks: [/asking price|price tag|price|valu(e|es|ed|ation)|demand\S*/],
     loan: [/(on )?loan|season-long|loanee/],

@@ -18,7 +18,10 @@ export const portuguese: Wording = {
       /vend(e|eu)|emprest(a|ou)|ced(e|eu)|transfer(e|iu)|liber[t]?a/,
       /(cedido|emprestado|vendido) pel[oa]s?/,
     ],
-    leaves: [/deix(a|ou)|abandon(a|ou)|troc(a|ou)|rescind\S*|despede-se|se despede|sai/],
+    leaves: [
+      /deix(a|ou)|abandon(a|ou)|troc(a|ou)|rescind\S*|despede-se|se despede|sai/,
+      /despediu(-se)?|diz adeus|despedida/,
+    ],
     announces: [/anunci(a|ou|ado|aram)|confirm(a|ou|ado|ada)|informou/],
     official: [/(é )?oficial(mente)?|oficializ(a|ou|ado|ada)/],
     newcomer: [
@@ -50,10 +53,12 @@ export const portuguese: Wording = {
       /monitora|procura|busca|pretende|pondera|de olho|atrás de|pensa em|insist\S*/,
       /não desist\S*|prepara (\S+ )?(proposta|oferta|investida|raide)|prioridade|alvo|desejo/,
       /disposto a|atacam?/,
+      /cobiça|aperta( cerco)?|observ\S*|entra (na corrida|em cena)|dá tudo por|coloc\S+ (\S+ )?na (mira|lista)/,
     ],
     wanted: [
       /na mira( d[oa]s?)?|interessa( ao| à| a)?|apontad\S*|cobiçad\S*|radar|na lista/,
-      /desperta\S*|associad\S*|referenciad\S*|rumor\S*|agrada\S*|pretendente/,
+      /desperta\S*|associad\S*|referenciad\S*|rumor\S*|agrada\S*/,
+      /na (agenda|rota)( d[oa]s?)?|(é )?alvo d[oa]s?|pretendido/,
     ],
     stalls: [/impasse|congela\S*|revés|trava\S*|complic\S*|emperr\S*|esfria/],
     denies: [
@@ -62,21 +67,36 @@ export const portuguese: Wording = {
       /não (vai|sai|sairá|será|está à venda|quer)|ponto final|inegociável|cancel\S*/,
       /fim da negociação/,
     ],
-    stays: [/fica(r|rá)?( n[oa])?|permanec\S*|continuidade|segura/],
+    stays: [
+      /fica(r|rá)?( n[oa])?|permanec\S*|continuidade|segura/,
+      /mant(er|ém)|prende|banca|conta com/,
+    ],
     renews: [/renov\S*|prolong\S*|blinda/],
-    toSign: [/contrata(r|ção)( d[eoa]| por)?|chegadas? de|aquisição de|comprar?/],
+    toSign: [
+      /contrata(r|ção)( d[eoa]| por)?|chegadas? de|aquisição de|comprar?/,
+      /levar|tirar|repatriar|contratá-lo/,
+    ],
     toJoin: [
       /(para |pode )?(reforçar|rumar( ao| à)?|jogar n[oa]s?|representar)/,
       /assinar (pel[oa]|com)/,
       /(transferência|empréstimo|mudança|saída|sair|ida|venda) (para|ao)|voltar ao|rumo (ao|à)|transferir-se para|destino/,
+      /segue para|seguir para|mudar-se para|(se )?juntar(-se)? (ao|à|a)|retorno ao/,
     ],
     toLeave: [
       /(de )?saídas?|dispens\S*|sair|deixar|vend(a|as|er)|trocar|rescisão|perder|emprestar/,
+      /abrir mão|libertar|encaixe|(só|não) sai/,
     ],
-    move: [/transferências?|negócio|mercado|reforços?/],
+    needs: [/reforços?|reforçar (ataque|defesa|plantel|elenco)/],
+    future: [/futuro|solução/],
+    unnamedClubs: [
+      /(vários|outros?|novo) (clubes?|emblemas?|interessados)|pretendentes|assédio|clube (da <name>|\S+(ês|ano|ol|ão|ita|co))/,
+    ],
+    move: [/transferências?|negócio|mercado/],
     asks: [/ped(e|iu|ir)|preço|exig\S*|estipula|avaliad\S*|cust(ou|ado)|a troco de/],
     loan: [/(por |a título de )?empréstimo|emprestad[oa]|cedid[oa]/],
-    free: [/custo zero|(chega|estava|jogador|fica) livre|livre no mercado|sem custos|de graça/],
+    free: [
+      /custo zero|(chega|estava|jogador|fica) livre|livre no mercado|sem custos|de graça|agente livre/,
+    ],
     permanent: [/(em|a título) definitivo|definitiva/],
     clause: [
       /cláusula( de re[s]?cisão)?|multa( rescisória)?|opção de compra|blindado|bónus|bônus/,
@@ -89,6 +109,7 @@ export const portuguese: Wording = {
       /(proveniente|oriundo|vindo|procedente|chega|vem) d[oae]s?|junto ao/,
       /pertenc\S* (ao|aos|à)|(jogava|alinhava|estava|atuava|alinha) n[oa]s?|representava/,
       /ligado ao|ao serviço d[oa]/,
+      /(joga|atua) n[oa]s?|por (empréstimo|cedência) d[oa]s?|que (defende|defendeu)/,
     ],
     former: [/ex|antigo|formado n[oa]|passou pel[oa]|passage\S* (por|pel[oa])/],
     rival: [/rival|também|concorrência|igualmente|frente ao|contra/],
