@@ -28,6 +28,7 @@ export function readResults(path: string): ResultRow[] {
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
   });
+  if (rows.length === 0) throw new Error(`${path} holds no matches under a header row.`);
   return rows.map((row, index) => {
     const { data, error } = rowSchema.safeParse(row);
     if (!data) throw new Error(`${path}, row ${index + 1}:\n${z.prettifyError(error)}`);
