@@ -31,23 +31,28 @@ test("following a recorded club pins its real match, with commentary, and lifts 
     await patiently
       .poll(async () => (await api("/matches/1208140")).events?.length)
       .toBeGreaterThan(0);
-    await patiently
-      .poll(async () => (await api("/feed?language=en&filter=following&teams=47")).items.length)
-      .toBeGreaterThan(0);
+    const articlesOn = async (team: number) =>
+      (await api(`/feed?language=en&filter=following&teams=${team}`)).items.length;
+    await patiently.poll(() => articlesOn(47)).toBeGreaterThan(3);
+    // Liverpool's news is as recent, and stands among Tottenham's until the club is followed.
+    await patiently.poll(() => articlesOn(40)).toBeGreaterThan(2);
 
     await prepareDevice(context);
     await page.goto(server.url);
-    const lead = page.getByTestId(/^feed-article-/).first();
-    await expect(lead).toBeVisible();
-    await expect(lead).not.toContainText(/Spurs|Tottenham/);
+    const aboutSpursInTopThree = async () => {
+      const cards = await page.getByRole("article").allTextContents();
+      return cards.slice(0, 3).filter((card) => /Spurs|Tottenham/.test(card)).length;
+    };
+    await expect(page.getByRole("article").nth(2)).toBeVisible();
+    expect(await aboutSpursInTopThree()).toBeLessThan(3);
 
     await page.goto(`${server.url}/team/47`);
     await page.getByRole("button", { name: /^Follow/ }).click();
     await expect(page.getByText("Following")).toBeVisible();
 
     await page.goto(server.url);
-    await expect(lead).toContainText("Because you follow Tottenham");
-    await expect(lead).toContainText(/Spurs|Tottenham.*Tottenham/);
+    await expect(page.getByRole("article").first()).toContainText("Because you follow Tottenham");
+    await expect.poll(aboutSpursInTopThree).toBe(3);
 
     await page.getByRole("tab", { name: "Matches" }).click();
     const pinned = page.getByTestId("match-card-1208140");
