@@ -1,6 +1,7 @@
 import type { Match, MatchDetail } from "@football/domain/api/matches";
 import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import * as matchWords from "../src/features/matches/use-match-words";
 import { renderApp } from "./support/render-app";
 
 const team = (id: string, name: string) => ({
@@ -167,4 +168,21 @@ it("leads from a table to a team, its squad and a player", async () => {
   fireEvent.press(screen.getByRole("tab", { name: "Squad" }));
   fireEvent.press(await screen.findByText("Rui Lago"));
   expect(await screen.findByText("Forward · Spain")).toBeOnTheScreen();
+});
+
+it("redraws only the row whose score changed", async () => {
+  const drawn = jest.spyOn(matchWords, "useMatchWords");
+  const rows = ["1", "2", "3"].map((id) => match({ id }));
+  let homeScore = 1;
+  const items = () => rows.map((row) => ({ ...row, homeScore: row.id === "2" ? homeScore : 1 }));
+  await renderApp("/matches", { api: { "GET /matches": () => ({ items: items() }) } });
+  await screen.findAllByRole("button", { name: /FC Porto 1/ });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  drawn.mockClear();
+  homeScore = 2;
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  expect(await screen.findByRole("button", { name: /FC Porto 2/ })).toBeOnTheScreen();
+  expect(new Set(drawn.mock.calls.map(([{ id }]) => id))).toEqual(new Set(["2"]));
+  drawn.mockRestore();
 });
