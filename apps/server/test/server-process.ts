@@ -4,6 +4,7 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { rm } from "node:fs/promises";
 import { createInterface } from "node:readline";
+import type { Readable } from "node:stream";
 import { text } from "node:stream/consumers";
 import { fileURLToPath } from "node:url";
 import { bundleCommandLine } from "../bundle";
@@ -12,6 +13,19 @@ import { createCaller } from "./api-caller";
 
 export type ServerProcess = Awaited<ReturnType<CommandLine["serve"]>>;
 export type CommandLine = Awaited<ReturnType<typeof buildCommandLine>>;
+
+/** The address that a starting server prints, unless it ends first. `onLine` gets its other lines. */
+export function printedAddress(output: Readable, onLine: (line: string) => void) {
+  return new Promise<string | undefined>((resolve) => {
+    createInterface(output)
+      .on("close", () => resolve(undefined))
+      .on("line", (line) => {
+        const address = / is at (\S+)$/.exec(line)?.[1];
+        if (address) resolve(address);
+        else onLine(line);
+      });
+  });
+}
 
 /** The program as it is released. `remove` also ends the processes that are still running. */
 export async function buildCommandLine() {
@@ -35,14 +49,8 @@ export async function buildCommandLine() {
     async serve(environment: Environment) {
       const { child, status, errors } = start(["serve"], environment);
       const lines: string[] = [];
-      const url = await new Promise<string>((resolve, reject) => {
-        createInterface(child.stdout).on("line", (line) => {
-          lines.push(line);
-          const address = / is at (\S+)$/.exec(line)?.[1];
-          if (address) resolve(address);
-        });
-        void errors.then((reason) => reject(new Error(`The server did not start. ${reason}`)));
-      });
+      const url = await printedAddress(child.stdout, (line) => lines.push(line));
+      if (!url) throw new Error(`The server did not start. ${await errors}`);
       return {
         url,
         lines,
