@@ -2,14 +2,16 @@ import { Socket } from "node:net";
 import { SECOND } from "@football/domain/time";
 import type { PostgresPool, PostgresPoolClient } from "kysely";
 import pg from "pg";
+import { preparedName } from "./prepared";
 import { DatabaseUnavailable } from "./unavailable";
 
 // Together shorter than a request's deadline, so a silent database is named as the cause.
 const SUSPECT_AFTER = 1.5 * SECOND;
 const PROBE_TIMEOUT = 4 * SECOND;
 
-// Lost connections, deadlocks, a lack of resources, shutdowns, disk errors, and read-only standbys.
-const PASSING_TROUBLE = /^(08|40|53|57|58|25006|25P03)/;
+// Lost connections, deadlocks, a lack of resources, shutdowns, disk errors, read-only standbys, and a
+// kept plan that another server's migration has outdated.
+const PASSING_TROUBLE = /^(08|40|53|57|58|25006|25P03|0A000)/;
 
 function isPostgresReply(error: unknown): error is pg.DatabaseError & { code: string } {
   return error instanceof pg.DatabaseError && error.code !== undefined;
@@ -32,7 +34,9 @@ export class WatchfulPool implements PostgresPool {
     this.#pool = new pg.Pool({
       ...this.#config,
       connectionTimeoutMillis: 5 * SECOND,
-      query_timeout: 60 * SECOND,
+      // The database's own limit ends the work. Ours is for when its answer does not arrive.
+      statement_timeout: 60 * SECOND,
+      query_timeout: 65 * SECOND,
       idle_in_transaction_session_timeout: 60 * SECOND,
     });
     // Without listeners a dropped connection would end the process. Its query fails by itself.
@@ -60,7 +64,9 @@ export class WatchfulPool implements PostgresPool {
 
   async #query(client: pg.PoolClient, sql: string, values: unknown[]): Promise<pg.QueryResult> {
     try {
-      const result = await this.#watch(client.query(sql, values));
+      const result = await this.#watch(
+        client.query({ name: preparedName(sql), text: sql, values }),
+      );
       this.#answers += 1;
       return result;
     } catch (error) {
