@@ -6,8 +6,9 @@ import type { Database } from "../database/schema";
 import { type RateLimit, refuseIfSpent, spend } from "../http/rate-limit";
 import type { Router } from "../http/router";
 import { DEMO_LEAGUE_CODE } from "../predictions/demo-rivals";
+import { createFriendsReader } from "./friends-picks";
+import { createLeaguePicksReader } from "./league-picks";
 import { createTableReader } from "./league-table";
-import { createFriendsReader, createLeaguePicksReader } from "./member-picks";
 import { createLeague, joinLeague, removeMember, renewCode, unknownInvite } from "./membership";
 import { createInviteFinder, createLeagueReader, type LeagueReader } from "./read-leagues";
 
@@ -45,9 +46,9 @@ function serveReads(router: Router, context: Context, leagues: LeagueReader): vo
     items: await readTable(params.id, query, session.userId),
   }));
 
-  router.route("GET /leagues/:id/picks", async ({ params, session }) => ({
-    items: await readLeaguePicks(params.id, session.userId),
-  }));
+  router.route("GET /leagues/:id/picks", ({ params, session }) =>
+    readLeaguePicks(params.id, session.userId),
+  );
 
   router.route("GET /predictions/:matchId/friends", async ({ params, session }) => ({
     items: await readFriendsPicks(params.matchId, session.userId),

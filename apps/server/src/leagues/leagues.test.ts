@@ -59,6 +59,65 @@ describeOnEachDatabase("private leagues", (start) => {
     ]);
   });
 
+  test("list the last ten begun matches that a member picked, then the next three", async () => {
+    const server = await start();
+    // Two at a time, so that ties have to be broken.
+    const matches = Array.from({ length: 18 }, (_, n) =>
+      server.standIn.match({ kickoff: server.clock.now() + HOUR + Math.floor(n / 2) * MINUTE }),
+    );
+    await server.runJobs();
+    const { ana, ben, params } = await foundLeague(server);
+    const stranger = await server.signIn();
+    for (const [n, { id }] of matches.entries()) {
+      await pick(n === 10 || n === 13 ? stranger : ben, id, "1-0");
+    }
+    server.clock.advance(HOUR + 10 * MINUTE);
+    for (const match of matches.slice(0, 12)) match.kickOff();
+    await server.runJobs();
+
+    const { items } = await ana.call("GET /leagues/:id/picks", { params });
+    const places = items.map(({ match }) => matches.findIndex(({ id }) => String(id) === match.id));
+    expect(places).toEqual([11, 9, 8, 7, 6, 5, 4, 3, 2, 1, 12, 14, 15]);
+    expect(items.at(-1)).toMatchObject({ picks: [], pickCount: 1 });
+
+    const elsewhere = await ben.call("POST /leagues", {
+      body: { name: "Liga", competitionId: "140" },
+    });
+    const ofElsewhere = { params: { id: elsewhere.id } };
+    expect(await ben.call("GET /leagues/:id/picks", ofElsewhere)).toEqual({ items: [] });
+  });
+
+  test("show a begun match's picks by today's members, names and result", async () => {
+    const server = await start();
+    const match = server.standIn.match({ kickoff: server.clock.now() + HOUR });
+    await server.runJobs();
+    const { ana, ben, league, params } = await foundLeague(server);
+    const dan = await server.signIn({ displayName: "Dan" });
+    await pick(ben, match.id, "0-3");
+    await pick(dan, match.id, "1-1");
+    server.clock.advance(HOUR);
+    match.kickOff();
+    await server.runJobs();
+    const shown = async () => {
+      const { items } = await ana.call("GET /leagues/:id/picks", { params });
+      return items[0]?.picks.map(({ displayName, points }) => `${displayName} ${points}`).sort();
+    };
+
+    expect(await shown()).toEqual(["Ben null"]);
+    await dan.call("POST /leagues/join", { body: { code: league.code } });
+    expect(await shown()).toEqual(["Ben null", "Dan null"]);
+    await ben.call("PATCH /account", { body: { displayName: "Benoît" } });
+    expect(await shown()).toEqual(["Benoît null", "Dan null"]);
+    await dan.call("DELETE /leagues/:id/members/:userId", {
+      params: { ...params, userId: dan.id },
+    });
+    expect(await shown()).toEqual(["Benoît null"]);
+    await expect(dan.call("GET /leagues/:id/picks", { params })).rejects.toThrow("404");
+    match.finish({ home: 0, away: 3 });
+    await server.runJobs();
+    expect(await shown()).toEqual(["Benoît 5"]);
+  });
+
   test("pass to the longest-standing member, and end with the last", async () => {
     const server = await start();
     const { ana, ben, cleo, params } = await foundLeague(server);

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import type { DataContext } from "../context";
 import { prepared } from "../database/prepared";
 import type { Database } from "../database/schema";
-import { createMatchLookup } from "./match-cache";
+import { lookUpMatches } from "./match-cache";
 import { selectPicks, type StoredPick, toPrediction } from "./read-picks";
 
 const PAGE_SIZE = 30;
@@ -37,16 +37,16 @@ export function createHistoryReader(
   context: DataContext,
 ): (userId: string, query: Query) => Promise<RouteOutput<"GET /game/history">> {
   const { db, now } = context;
-  const lookUpMatches = createMatchLookup(context);
   const pages = { pending: preparePage(db, "pending"), settled: preparePage(db, "settled") };
 
   return async (userId, { part, after = parts[part].start }) => {
     const [kickoff, matchId = ""] = after.split(":");
     const rows = await pages[part]({ userId, kickoff: Number(kickoff), matchId });
     const page = rows.slice(0, PAGE_SIZE);
-    const matchOf = await lookUpMatches(page.map((pick) => pick.matchId));
+    const matchIds = page.map((pick) => pick.matchId);
+    const matches = await lookUpMatches(context, matchIds);
     const items = page.flatMap((pick) => {
-      const match = matchOf(pick.matchId);
+      const match = matches.get(pick.matchId);
       return match ? { prediction: toPrediction(userId, pick, now()), match } : [];
     });
     const last = rows.length > PAGE_SIZE ? page.at(-1) : undefined;

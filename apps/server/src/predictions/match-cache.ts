@@ -1,20 +1,27 @@
 import type { Match } from "@football/domain/api/matches";
 import { LRUCache } from "lru-cache";
 import type { DataContext } from "../context";
+import { derivedOnce } from "../database/derived-once";
+import { byKey } from "../database/rows";
 import { loadMatches, matchTopics } from "../matches/served";
 
-export type MatchLookup = (ids: string[]) => Promise<(id: string) => Match | undefined>;
+type Batch = Promise<Map<string, Match>>;
+
+// By the batch that loads it, so that requests which come just after a goal share one read.
+const cacheOf = derivedOnce(matchTopics, async () => new LRUCache<string, Batch>({ max: 5000 }));
 
 /** Players' lists differ, but they are made of the same matches, so those are read once. */
-export function createMatchLookup({ db, changes }: DataContext): MatchLookup {
-  const currentCache = changes.derive(
-    matchTopics,
-    async () => new LRUCache<string, Match>({ max: 5000 }),
-  );
-  return async (ids) => {
-    const cache = await currentCache();
-    const missing = ids.filter((id) => !cache.get(id));
-    for (const match of await loadMatches(db, missing)) cache.set(match.id, match);
-    return (id) => cache.get(id);
-  };
+export async function lookUpMatches(
+  context: DataContext,
+  ids: string[],
+): Promise<Map<string, Match | undefined>> {
+  const cache = await cacheOf(context);
+  const missing = ids.filter((id) => !cache.get(id));
+  if (missing.length > 0) {
+    const batch = loadMatches(context.db, missing).then((matches) => byKey(matches, "id"));
+    for (const id of missing) cache.set(id, batch);
+    batch.catch(() => missing.forEach((id) => cache.delete(id)));
+  }
+  const found = ids.map(async (id) => [id, (await cache.get(id))?.get(id)] as const);
+  return new Map(await Promise.all(found));
 }

@@ -101,8 +101,8 @@ async function createMatches(db: Kysely<unknown>): Promise<void> {
     .addColumn("updatedAt", "bigint", required)
     .execute();
   const indexes = {
-    matchesByKickoff: ["kickoff"],
-    matchesByStatus: ["status", "kickoff"],
+    matchesByKickoff: ["kickoff", "id"],
+    matchesByStatus: ["status", "kickoff", "id"],
     matchesBySeason: ["competitionId", "season", "kickoff"],
     matchesByHomeTeam: ["homeTeamId", "kickoff"],
     matchesByAwayTeam: ["awayTeamId", "kickoff"],
