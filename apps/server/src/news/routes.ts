@@ -1,12 +1,13 @@
 import { catalogOf } from "../catalog/catalog";
 import type { DataContext } from "../context";
 import { notFound } from "../http/api-error";
-import { JsonText } from "../http/reply";
+import type { JsonText } from "../http/reply";
 import type { Router } from "../http/router";
 import { articleMoves } from "../rumors/article-moves";
 import { findArticle } from "./articles";
 import type { ArticleIndex } from "./ranking/article-index";
 import type { PageRequest } from "./ranking/feed-page";
+import { createCardTags } from "./serve/cards";
 import { createEdition } from "./serve/edition";
 import { type IndexedArticle, updateArticleIndex, toIndexed } from "./serve/indexed-articles";
 
@@ -17,13 +18,15 @@ export function addNewsRoutes(router: Router, context: DataContext): void {
   const articleIndex = changes.derive<ArticleIndex<IndexedArticle>>(["articles"], (previous) =>
     updateArticleIndex(context, previous),
   );
+  const cardTags = changes.derive(["catalog"], async () =>
+    createCardTags(await catalogOf(context)),
+  );
   const edition = changes.derive(topics, async () => {
-    const { teams, players } = await catalogOf(context);
+    const tags = await cardTags();
     const moveOf = await articleMoves(context);
-    return createEdition({ index: await articleIndex(), teams, players, moveOf }, now);
+    return createEdition({ index: await articleIndex(), ...tags, moveOf }, now);
   });
-  const page = async (request: PageRequest): Promise<JsonText> =>
-    new JsonText((await edition()).page(request));
+  const page = async (request: PageRequest): Promise<JsonText> => (await edition()).page(request);
 
   // Never a cached route: its keys are addresses, and these hold a guest's follows.
   router.route("GET /feed", ({ query }) => page(query));

@@ -1,6 +1,8 @@
+import { groupBy } from "@football/domain/groups";
 import type { Language } from "@football/domain/languages";
 import { LRUCache } from "lru-cache";
 import type { Moment } from "./moment";
+import { versionsOf } from "./retagging";
 import { type RankingFacts, Stacks, Timeline } from "./timeline";
 import { computeTrends, type Trends } from "./trends";
 
@@ -15,7 +17,7 @@ const MOMENTS_KEPT = 200;
 export class ArticleIndex<Article extends Indexable> {
   /** The last stored change that it holds. */
   revision = 0;
-  /** Oldest first, hidden ones included. */
+  /** Oldest first, hidden ones and replaced versions included. */
   readonly #all: Article[] = [];
   readonly #stories = new Stacks<Article>();
   readonly #trends = new LRUCache<string, Trends>({ max: MOMENTS_KEPT });
@@ -53,7 +55,15 @@ export class ArticleIndex<Article extends Indexable> {
     const touched = [...changed, ...removed];
     const ids = new Set(touched.map(({ id }) => id));
     const since = touched.reduce((time, { publishedAt }) => Math.min(time, publishedAt), Infinity);
-    this.#pushAll([...this.#popSince(since).filter(({ id }) => !ids.has(id)), ...changed]);
+    const popped = this.#popSince(since);
+    const held = groupBy(
+      popped.filter(({ id }) => ids.has(id)),
+      ({ id }) => id,
+    );
+    this.#pushAll([
+      ...popped.filter(({ id }) => !ids.has(id)),
+      ...changed.flatMap((article) => versionsOf(article, held.get(article.id))),
+    ]);
     this.#trends.clear();
     this.revision = revision;
   }
@@ -65,10 +75,10 @@ export class ArticleIndex<Article extends Indexable> {
 
   #popSince(time: number): Article[] {
     const popped = this.#all.splice(this.#all.findLastIndex((a) => a.publishedAt < time) + 1);
-    for (const { hiddenIn, language, storyId } of popped) {
+    for (const { hiddenIn, language, storyId, replacedBy } of popped) {
       if (hiddenIn !== null) continue;
       this.#timelines[language].pop();
-      this.#stories.pop(storyId);
+      if (!replacedBy) this.#stories.pop(storyId);
     }
     return popped;
   }
@@ -78,7 +88,7 @@ export class ArticleIndex<Article extends Indexable> {
       this.#all.push(article);
       if (article.hiddenIn !== null) continue;
       this.#timelines[article.language].push(article);
-      this.#stories.push(article.storyId, article);
+      if (!article.replacedBy) this.#stories.push(article.storyId, article);
     }
   }
 }

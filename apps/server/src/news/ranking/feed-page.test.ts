@@ -19,6 +19,7 @@ function article(id: string, overrides: Partial<Indexable> = {}): Indexable {
     publisher: id,
     shownIn: 1,
     hiddenIn: null,
+    revision: 1,
     ...overrides,
   };
 }
@@ -28,6 +29,16 @@ function indexOf(articles: Indexable[]) {
   index.update(1, articles);
   return index;
 }
+
+const inRevision = (revision: number, articles: Indexable[]) =>
+  articles.map((each) => ({ ...each, revision }));
+
+/** The same articles, with the tags and stories of others. */
+const retag = (articles: Indexable[], others: Indexable[]) =>
+  articles.map((each, n) => {
+    const { teamIds, playerIds, category, storyId } = others[n] ?? each;
+    return { ...each, teamIds, playerIds, category, storyId };
+  });
 
 const someIds = fc.subarray(["1", "2", "3", "4", "5"], { maxLength: 3 });
 // Whole hours make exact ties common.
@@ -87,11 +98,11 @@ function expectedOrder(articles: Indexable[], request: PageRequest): string[] {
 }
 
 /** Reads the first page, and the rest a day later, after some articles have changed. */
-function readAll(atFirst: Indexable[], changed: Indexable[], request: PageRequest): string[] {
+function readAll(atFirst: Indexable[], changes: Indexable[][], request: PageRequest): string[] {
   const index = indexOf(atFirst);
   let page = feedPage(index, request, NOW);
   const served = [...page.articles];
-  index.update(2, changed);
+  for (const [n, changed] of changes.entries()) index.update(n + 2, inRevision(n + 2, changed));
   while (page.next) {
     page = feedPage(index, { ...request, cursor: page.next }, NOW + DAY);
     served.push(...page.articles);
@@ -107,7 +118,7 @@ describe("the served order", () => {
         someArticles("b", 2),
         someRequest,
         (old, added, request) => {
-          expect(readAll(old, added, request)).toEqual(expectedOrder(old, request));
+          expect(readAll(old, [added], request)).toEqual(expectedOrder(old, request));
         },
       ),
       { seed: 5, numRuns: 200 },
@@ -124,18 +135,30 @@ describe("the served order", () => {
         const expected = expectedOrder(articles, request).filter(
           (id, position) => position < 20 || id !== hiddenId,
         );
-        expect(readAll(articles, later, request)).toEqual(expected);
+        expect(readAll(articles, [later], request)).toEqual(expected);
       }),
       { seed: 6, numRuns: 100 },
+    );
+  });
+
+  it("holds while articles are tagged again and then edited, and loses those then hidden", () => {
+    fc.assert(
+      fc.property(someArticles("a", 1), someArticles("b", 2), someRequest, (old, tags, request) => {
+        const retagged = retag(old, tags);
+        const hidden = retagged.slice(0, 5).map((a) => ({ ...a, hiddenIn: 4 }));
+        const expected = expectedOrder(old, request).filter(
+          (id, position) => position < 20 || !hidden.some((a) => a.id === id),
+        );
+        expect(readAll(old, [retagged, retagged, hidden], request)).toEqual(expected);
+      }),
+      { seed: 8, numRuns: 100 },
     );
   });
 
   it("equals the formula after articles are retagged, removed and forgotten", () => {
     fc.assert(
       fc.property(someArticles("a", 1), someArticles("b", 2), someRequest, (old, tags, request) => {
-        const retagged = old
-          .slice(5, 15)
-          .map((a, n) => ({ ...a, ...tags[n], id: a.id, publishedAt: a.publishedAt }));
+        const retagged = inRevision(2, retag(old.slice(5, 15), tags));
         const index = indexOf(old);
         index.update(2, retagged, old.slice(0, 5));
         index.forgetBefore(NOW - 14 * DAY);

@@ -2,6 +2,7 @@ import { type FeedFilter, MIN_FEED_LENGTH } from "@football/domain/feed-ranking"
 import type { Language } from "@football/domain/languages";
 import type { ArticleIndex, Indexable } from "./article-index";
 import { readCursor, writeCursor } from "./moment";
+import { currentVersion } from "./retagging";
 import { type Selection, selectArticles } from "./select";
 import type { Follows, RankingFacts } from "./timeline";
 import type { Trends } from "./trends";
@@ -56,7 +57,7 @@ export function feedPage<Article extends Indexable>(
   };
 
   const found = selectArticles(index.timeline(request.language), selection);
-  const articles = found.slice(0, PAGE_SIZE).map(({ article }) => article);
+  const articles = found.slice(0, PAGE_SIZE).map(({ article }) => currentVersion(article));
   if (!cursor && request.language !== "en" && articles.length < MIN_FEED_LENGTH) {
     articles.push(...englishFill(index, selection, articles));
   }

@@ -1,5 +1,6 @@
 import { compareRanked, FEED_WINDOW, feedLift, type Ranked } from "@football/domain/feed-ranking";
 import type { Moment } from "./moment";
+import { isRankedAt } from "./retagging";
 import type { Follows, RankingFacts, Timeline } from "./timeline";
 import type { Trends } from "./trends";
 
@@ -46,7 +47,7 @@ export function selectArticles<Article extends RankingFacts>(
   let floor = -Infinity;
 
   function consider(article: Article, matched: number): void {
-    if (article.shownIn > moment.revision || !accepts(article)) return;
+    if (!isRankedAt(article, moment) || !accepts(article)) return;
     const { id, publishedAt, storyId } = article;
     const rank = timeWeight * publishedAt + lift(matched, trends.get(storyId) ?? 0);
     const candidate = { rank, publishedAt, id, article };

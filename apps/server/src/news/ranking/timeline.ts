@@ -14,6 +14,10 @@ export interface RankingFacts {
   shownIn: number;
   /** The revision at which the editor hid it, if it is hidden. */
   hiddenIn: number | null;
+  /** The revision at which it last changed. */
+  revision: number;
+  /** Set on a version from before the article was tagged again. */
+  replacedBy?: RankingFacts;
 }
 
 export interface Follows {

@@ -1,13 +1,14 @@
 import { TREND_WINDOW, trendScore } from "@football/domain/feed-ranking";
 import type { Moment } from "./moment";
+import { isRankedAt } from "./retagging";
 import type { RankingFacts } from "./timeline";
 
 /** Each trending story's score. A story that is absent scores 0. */
 export type Trends = ReadonlyMap<string, number>;
 
 /** An article hidden since the moment still counts, or hiding it would reorder pages being read. */
-function countedAt({ shownIn, hiddenIn }: RankingFacts, { revision }: Moment): boolean {
-  return shownIn <= revision && (hiddenIn === null || hiddenIn > revision);
+function countedAt(article: RankingFacts, moment: Moment): boolean {
+  return isRankedAt(article, moment) && (article.hiddenIn ?? Infinity) > moment.revision;
 }
 
 export function computeTrends(oldestFirst: readonly RankingFacts[], moment: Moment): Trends {

@@ -1,48 +1,42 @@
-import type { ArticlePage } from "@football/domain/api/news";
 import type { Language } from "@football/domain/languages";
 import { SECOND } from "@football/domain/time";
 import { LRUCache } from "lru-cache";
+import type { JsonText } from "../../http/reply";
 import { feedPage, type PageRequest } from "../ranking/feed-page";
-import { type CardSources, toCard } from "./cards";
+import { cardFields, type CardSources } from "./cards";
 import type { IndexedArticle } from "./indexed-articles";
+import { type Piece, pieceOf, replyOf } from "./pieces";
 
 /** Readers who open a feed within this time share its trend scores, and so its ETag. */
 const MOMENT_LENGTH = 10 * SECOND;
 const MAX_COVERAGE = 20;
 const CARDS_KEPT = 10_000;
-const PAGE_START = Buffer.from('{"items":[');
 
 /** The news as it stands until articles, names or rumors next change. */
 export interface Edition {
-  /** As JSON, joined from cards that are each serialised once. */
-  page(request: PageRequest): Buffer<ArrayBuffer>;
-  articlePage(article: IndexedArticle, language: Language): ArticlePage;
+  page(request: PageRequest): JsonText;
+  articlePage(article: IndexedArticle, language: Language): JsonText;
 }
 
 export function createEdition(sources: CardSources, now: () => number): Edition {
   const { index } = sources;
-  const cards = new Map<IndexedArticle, { trendScore: number; bytes: Buffer }>();
-  const sharedPages = new LRUCache<string, Buffer<ArrayBuffer>>({ max: 200 });
+  const cards = new Map<IndexedArticle, { trendScore: number; card: Piece }>();
+  const sharedPages = new LRUCache<string, JsonText>({ max: 200 });
   const momentTime = (): number => now() - (now() % MOMENT_LENGTH);
 
-  /** With a comma before it, ready to follow another card. */
-  function cardBytes(article: IndexedArticle, trendScore: number): Buffer {
+  function cardOf(article: IndexedArticle, trendScore: number): Piece {
     const known = cards.get(article);
-    if (known?.trendScore === trendScore) return known.bytes;
+    if (known?.trendScore === trendScore) return known.card;
     if (cards.size >= CARDS_KEPT) cards.clear();
-    const bytes = Buffer.from(`,${JSON.stringify(toCard(article, trendScore, sources))}`);
-    cards.set(article, { trendScore, bytes });
-    return bytes;
+    const card = `{${cardFields(article, trendScore, sources)}}`;
+    cards.set(article, { trendScore, card });
+    return card;
   }
 
-  function buildPage(request: PageRequest): Buffer<ArrayBuffer> {
+  function buildPage(request: PageRequest): JsonText {
     const { articles, trends, next } = feedPage(index, request, momentTime());
-    const items = articles.map((article, position) => {
-      const bytes = cardBytes(article, trends.get(article.storyId) ?? 0);
-      return position === 0 ? bytes.subarray(1) : bytes;
-    });
-    const end = next ? `],"next":${JSON.stringify(next)}}` : "]}";
-    return Buffer.concat([PAGE_START, ...items, Buffer.from(end)]);
+    const items = articles.map((article) => cardOf(article, trends.get(article.storyId) ?? 0));
+    return replyOf(`{"items":[${items.join()}]${next ? `,"next":${pieceOf(next)}` : ""}}`);
   }
 
   return {
@@ -62,8 +56,9 @@ export function createEdition(sources: CardSources, now: () => number): Edition 
         .filter((other) => other.language === language && other.id !== article.id)
         .slice(-MAX_COVERAGE)
         .toReversed()
-        .map((other) => toCard(other, trendScore, sources));
-      return { ...toCard(article, trendScore, sources), coverage };
+        .map((other) => cardOf(other, trendScore));
+      const own = cardFields(article, trendScore, sources);
+      return replyOf(`{${own},"coverage":[${coverage.join()}]}`);
     },
   };
 }

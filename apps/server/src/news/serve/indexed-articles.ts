@@ -1,5 +1,5 @@
 import { FEED_WINDOW } from "@football/domain/feed-ranking";
-import { DAY } from "@football/domain/time";
+import { DAY, isoTime } from "@football/domain/time";
 import { setImmediate } from "node:timers/promises";
 import { LRUCache } from "lru-cache";
 import type { DataContext } from "../../context";
@@ -7,13 +7,16 @@ import type { Database } from "../../database/schema";
 import { splitIds } from "../articles";
 import { ArticleIndex, type Indexable } from "../ranking/article-index";
 import type { ArticleRow } from "../tables";
+import { fieldsPiece, type Piece } from "./pieces";
 
 /** A little longer than the feed shows, for readers who opened it a while ago. */
 const INDEX_WINDOW = FEED_WINDOW + DAY;
 const ROWS_PER_READ = 1000;
 
-export type IndexedArticle = Indexable &
-  Pick<ArticleRow, "url" | "sourceName" | "title" | "summary" | "imageUrl">;
+export type IndexedArticle = Indexable & {
+  /** The fields that only its card needs. */
+  text: Piece;
+};
 
 // Each row brings its own copy of every text, where thousands of articles can share one.
 const texts = new LRUCache<string, string>({ max: 50_000, memoMethod: (text) => text });
@@ -23,6 +26,8 @@ function shared<Text extends string>(text: Text): Text {
 }
 
 export function toIndexed(row: ArticleRow): IndexedArticle {
+  const { url, sourceName, title, summary, imageUrl } = row;
+  const publishedAt = isoTime(row.publishedAt);
   return {
     id: row.id,
     language: shared(row.language),
@@ -34,11 +39,8 @@ export function toIndexed(row: ArticleRow): IndexedArticle {
     publisher: shared(row.publisher),
     shownIn: row.shownIn,
     hiddenIn: row.hiddenIn,
-    url: row.url,
-    sourceName: shared(row.sourceName),
-    title: row.title,
-    summary: row.summary,
-    imageUrl: row.imageUrl,
+    revision: row.revision,
+    text: fieldsPiece({ url, sourceName, title, summary, imageUrl, publishedAt }),
   };
 }
 
