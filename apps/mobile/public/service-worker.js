@@ -4,7 +4,7 @@ const PAGE_TIMEOUT = 4000;
 
 // The page names its scripts, and each script names the chunks and fonts that it may load. Their
 // names hold a hash of their content, so a stored copy is never out of date.
-const FILE = /\/(?:_expo\/static|assets)\/[^"'\s]+\.(?:js|css|ttf)/g;
+const FILE = /\/(?:_expo\/static|assets)\/[^"'\s]+\.(?:js|css|woff2)/g;
 
 async function storeApp() {
   const cache = await caches.open(CACHE);

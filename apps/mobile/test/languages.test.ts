@@ -10,7 +10,11 @@ const plain = (text: string) => text.replace(/\s/g, " ");
 
 async function formatIn(locale: Locale, timeZone = "UTC", uses24hourClock = true) {
   await switchLocale(locale);
-  return createFormat({ locale, timeZone, uses24hourClock, now: () => NOW });
+  return createFormat({
+    locale,
+    clock: { timeZone, has24Hours: () => uses24hourClock },
+    now: () => NOW,
+  });
 }
 
 async function namesIn(locale: Locale) {

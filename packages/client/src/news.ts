@@ -20,6 +20,11 @@ import { routeQuery } from "./route-query";
 type Page = RouteOutput<"GET /feed">;
 type FetchPage = (cursor: string | undefined, signal: AbortSignal) => Promise<Page>;
 
+interface Source {
+  queryKey: QueryKey;
+  fetchPage: FetchPage;
+}
+
 export interface ArticleList {
   data: Article[] | undefined;
   error: unknown;
@@ -38,7 +43,7 @@ const RETRY_WHILE_EMPTY = 5 * SECOND;
  * The first page is a query of its own, and the later ones hang from its cursor. So a refresh is
  * one request however far the reader has scrolled, and only the first page is stored for offline.
  */
-function useArticleList(queryKey: QueryKey, fetchPage: FetchPage): ArticleList {
+function useArticleList({ queryKey, fetchPage }: Source): ArticleList {
   const queryClient = useQueryClient();
   const laterKey = (first: Page | undefined): QueryKey => [...queryKey, "after", first?.next];
 
@@ -84,13 +89,26 @@ export interface FeedChoice {
   players: string[];
 }
 
-export function useFeed({ language, filter, teams, players }: FeedChoice): ArticleList {
+function feedSource({ language, filter, teams, players }: FeedChoice): Source {
   // Trending is the same for everyone, so follows stay on the device.
   const follows = filter === "trending" ? {} : { teams: teams.join(), players: players.join() };
   const query = { language, filter, ...follows };
-  return useArticleList(["GET /feed", { query }], (cursor, signal) =>
-    call("GET /feed", { query: { ...query, cursor } }, signal),
-  );
+  return {
+    queryKey: ["GET /feed", { query }],
+    fetchPage: (cursor, signal) => call("GET /feed", { query: { ...query, cursor } }, signal),
+  };
+}
+
+export function useFeed(choice: FeedChoice): ArticleList {
+  return useArticleList(feedSource(choice));
+}
+
+export function prefetchFeed(queryClient: QueryClient, choice: FeedChoice): void {
+  const { queryKey, fetchPage } = feedSource(choice);
+  void queryClient.prefetchQuery({
+    queryKey,
+    queryFn: ({ signal }) => fetchPage(undefined, signal),
+  });
 }
 
 export function useRelatedNews(
@@ -99,9 +117,11 @@ export function useRelatedNews(
   language: Language,
 ): ArticleList {
   const route = subject === "team" ? "GET /teams/:id/news" : "GET /players/:id/news";
-  return useArticleList([route, { params: { id }, query: { language } }], (cursor, signal) =>
-    call(route, { params: { id }, query: { language, cursor } }, signal),
-  );
+  return useArticleList({
+    queryKey: [route, { params: { id }, query: { language } }],
+    fetchPage: (cursor, signal) =>
+      call(route, { params: { id }, query: { language, cursor } }, signal),
+  });
 }
 
 function articleQuery(

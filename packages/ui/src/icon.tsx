@@ -1,6 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { Column } from "./stack";
 import type { ColorName } from "./theme";
 import { useColors } from "./theme-provider";
 
@@ -13,12 +12,11 @@ interface IconProps {
   filled?: boolean;
 }
 
+const rigid = { flexShrink: 0 };
+
 /** Decoration only: what it stands for belongs in a text or label beside it. */
 export function Icon({ icon: Shape, size = 20, color = "color", filled }: IconProps): ReactNode {
   const value = useColors()[color];
-  return (
-    <Column aria-hidden>
-      <Shape size={size} color={value} fill={filled ? value : "none"} />
-    </Column>
-  );
+  const fill = filled ? value : "none";
+  return <Shape aria-hidden size={size} color={value} fill={fill} style={rigid} />;
 }

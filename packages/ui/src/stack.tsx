@@ -1,7 +1,8 @@
 import { type GetProps, styled, View } from "@tamagui/core";
 import type {} from "./tamagui-config";
 
-export const Column = styled(View, { position: "relative" });
+/** Unlike in React Native, the parent of an absolute child needs `position="relative"`. */
+export const Column = styled(View, {});
 
 export const Row = styled(Column, { flexDirection: "row", alignItems: "center" });
 

@@ -1,11 +1,10 @@
 import { errorStatus } from "@football/client/api-error";
 import { EmptyState } from "@football/ui/empty-state";
 import { ErrorState } from "@football/ui/error-state";
-import { SkeletonRows } from "@football/ui/skeleton";
-import { Column } from "@football/ui/stack";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Loading } from "./loading";
 import { useErrorMessage } from "./use-error-message";
 
 interface QueryViewProps<Data> {
@@ -34,9 +33,5 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
       />
     );
   }
-  return (
-    <Column role="progressbar" aria-label={t("loading")} flexShrink={1} overflow="hidden">
-      {skeleton ?? <SkeletonRows />}
-    </Column>
-  );
+  return <Loading skeleton={skeleton} />;
 }

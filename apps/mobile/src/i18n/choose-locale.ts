@@ -1,6 +1,6 @@
 import { type Language, languages, type Locale } from "@football/domain/languages";
 
-interface DeviceLocale {
+export interface DeviceLocale {
   languageCode: string | null;
   regionCode: string | null;
 }

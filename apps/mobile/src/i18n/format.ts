@@ -31,10 +31,14 @@ export interface Format {
   fee: (amount: number, currency: string, upTo?: number) => string;
 }
 
+export interface Clock {
+  timeZone: string | null;
+  has24Hours: () => boolean;
+}
+
 interface FormatSettings {
   locale: Locale;
-  timeZone: string | null;
-  uses24hourClock: boolean;
+  clock: Clock;
   now: () => number;
 }
 
@@ -42,16 +46,22 @@ const currencySymbols: Record<string, string> = { EUR: "€", GBP: "£", USD: "U
 const nearDays = ["day.yesterday", "day.today", "day.tomorrow"] as const;
 const HALF_A_YEAR_IN_DAYS = 183;
 
-export function createFormat({ locale, timeZone, uses24hourClock, now }: FormatSettings): Format {
+export function createFormat({ locale, clock, now }: FormatSettings): Format {
   const t = i18n.getFixedT(locale, "common");
   const options = { locale: dateLocaleOf(locale) };
-  const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-  const percents = new Intl.NumberFormat(locale, { style: "percent" });
-  const clock = uses24hourClock ? "HH:mm" : "h:mm\u00a0a";
+  // Made at their first use, which the first screen is spared.
+  let numbers: Intl.NumberFormat | undefined;
+  let percents: Intl.NumberFormat | undefined;
+  const number: Format["number"] = (value) =>
+    (numbers ??= new Intl.NumberFormat(locale, { maximumFractionDigits: 1 })).format(value);
 
   // `formatInTimeZone` does the same, but imports all of date-fns.
   const time: Format["time"] = (instant) =>
-    format(timeZone ? toZonedTime(instant, timeZone) : instant, clock, options);
+    format(
+      clock.timeZone ? toZonedTime(instant, clock.timeZone) : instant,
+      clock.has24Hours() ? "HH:mm" : "h:mm\u00a0a",
+      options,
+    );
 
   const withYearIfFar = (instant: Instant, pattern: string): string => {
     const far = Math.abs(differenceInCalendarDays(instant, now())) > HALF_A_YEAR_IN_DAYS;
@@ -78,14 +88,15 @@ export function createFormat({ locale, timeZone, uses24hourClock, now }: FormatS
             addSuffix: true,
             roundingMethod: "floor",
           }),
-    number: (value) => numbers.format(value),
-    percent: (share) => percents.format(share),
+    number,
+    percent: (share) =>
+      (percents ??= new Intl.NumberFormat(locale, { style: "percent" })).format(share),
     // Written out by hand, since Hermes on iOS has no compact notation.
     fee: (amount, currency, upTo = amount) => {
       const symbol = currencySymbols[currency] ?? currency;
       const [key, unit] =
         upTo >= 1e6 ? (["fee.millions", 1e6] as const) : (["fee.thousands", 1e3] as const);
-      const figures = new Set([amount, upTo].map((each) => numbers.format(each / unit)));
+      const figures = new Set([amount, upTo].map((each) => number(each / unit)));
       return t(key, { symbol, amount: [...figures].join("–") });
     },
   };

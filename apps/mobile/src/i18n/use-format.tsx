@@ -1,29 +1,15 @@
 import { serverNow } from "@football/client/server-clock";
-import { useCalendars } from "expo-localization";
 import { createContext, type ReactNode, use, useMemo } from "react";
+import { useClock } from "../device/region";
 import { createFormat, type Format } from "./format";
 import { useLocale } from "./use-locale";
 
 const FormatContext = createContext<Format | null>(null);
 
-/** A browser has no clock setting, so its language and region decide. */
-function browserUses24Hours(): boolean {
-  return !new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions().hour12;
-}
-
 export function FormatProvider({ children }: { children: ReactNode }): ReactNode {
   const locale = useLocale();
-  const [{ timeZone, uses24hourClock }] = useCalendars();
-  const format = useMemo(
-    () =>
-      createFormat({
-        locale,
-        timeZone,
-        uses24hourClock: uses24hourClock ?? browserUses24Hours(),
-        now: serverNow,
-      }),
-    [locale, timeZone, uses24hourClock],
-  );
+  const clock = useClock();
+  const format = useMemo(() => createFormat({ locale, clock, now: serverNow }), [locale, clock]);
   return <FormatContext value={format}>{children}</FormatContext>;
 }
 

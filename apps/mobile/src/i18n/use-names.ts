@@ -1,7 +1,9 @@
-import { useTranslation } from "react-i18next";
+import { i18n } from "./i18n";
 import { createNames, type Names } from "./names";
+import { useLocale } from "./use-locale";
 
 /** Competitions, countries, national teams, rounds, groups and positions in the reader's language. */
 export function useNames(): Names {
-  return createNames(useTranslation("names").t);
+  // Every row of every list comes here, and `useTranslation` copies i18next for each.
+  return createNames(i18n.getFixedT(useLocale(), "names"));
 }

@@ -1,13 +1,13 @@
 import { ThemeProvider } from "@football/ui/theme-provider";
 import { ToastHost } from "@football/ui/toast";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { Provider } from "react-redux";
 import { describePage } from "../device/page";
+import { useDeviceLocales } from "../device/region";
 import type { AppData } from "../features/accounts/session";
 import { chooseLocale } from "../i18n/choose-locale";
 import { switchLocale } from "../i18n/i18n";
@@ -20,7 +20,7 @@ function Preferred({ children }: { children: ReactNode }): ReactNode {
   const chosenTheme = useAppSelector((state) => state.preferences.theme);
   const theme = chosenTheme === "system" ? systemTheme : chosenTheme;
   const language = useAppSelector((state) => state.preferences.language);
-  const locale = chooseLocale(language, useLocales());
+  const locale = chooseLocale(language, useDeviceLocales());
 
   useEffect(() => void switchLocale(locale), [locale]);
   useEffect(() => describePage(locale, theme), [locale, theme]);

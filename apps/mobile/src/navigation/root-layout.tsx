@@ -1,8 +1,7 @@
 import { Column } from "@football/ui/stack";
 import { COLUMN_WIDTH } from "@football/ui/theme";
-import { useColors } from "@football/ui/theme-provider";
-import { SplashScreen, Stack } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { SplashScreen, usePathname } from "expo-router";
+import { type ReactNode, startTransition, useEffect, useState } from "react";
 import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { loadFonts } from "../device/fonts";
@@ -11,13 +10,13 @@ import { StatusBanners } from "../features/connection/status-banners";
 import { type RunningApp, startApp } from "../start-app";
 import { AppProviders } from "./app-providers";
 import { BackgroundWork } from "./background-work";
+import { StackNavigator } from "./navigators";
 
 void SplashScreen.preventAutoHideAsync();
 setUpPage();
 
 function Frame(): ReactNode {
   const { top } = useSafeAreaInsets();
-  const colors = useColors();
   return (
     <Column flex={1} paddingTop={top} backgroundColor="$background">
       <StatusBanners />
@@ -26,12 +25,7 @@ function Frame(): ReactNode {
         behavior="padding"
         style={{ flex: 1, alignSelf: "center", width: "100%", maxWidth: COLUMN_WIDTH }}
       >
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            contentStyle: { backgroundColor: colors.background },
-          }}
-        />
+        <StackNavigator />
       </KeyboardAvoidingView>
     </Column>
   );
@@ -39,15 +33,16 @@ function Frame(): ReactNode {
 
 export function RootLayout(): ReactNode {
   const [app, setApp] = useState<RunningApp>();
+  const [firstPath] = useState(usePathname());
   const [failure, setFailure] = useState<unknown>();
 
   useEffect(() => {
-    const starting = startApp();
+    const starting = startApp(firstPath);
     void Promise.all([starting, loadFonts()])
-      .then(([started]) => setApp(started), setFailure)
+      .then(([started]) => startTransition(() => setApp(started)), setFailure)
       .finally(SplashScreen.hideAsync);
     return () => void starting.then(({ stop }) => stop());
-  }, []);
+  }, [firstPath]);
 
   if (failure) throw failure;
   if (!app) return null;

@@ -2,7 +2,6 @@ import { Icon } from "@football/ui/icon";
 import { Pressable } from "@football/ui/pressable";
 import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import type { BottomTabBarProps } from "expo-router/js-tabs";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleUser from "lucide-react-native/icons/circle-user";
 import Newspaper from "lucide-react-native/icons/newspaper";
@@ -10,6 +9,7 @@ import Target from "lucide-react-native/icons/target";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const tabs = [
   { name: "index", label: "tabs.forYou", icon: Newspaper },
@@ -19,8 +19,17 @@ const tabs = [
   { name: "profile", label: "tabs.profile", icon: CircleUser },
 ] as const;
 
+interface TabBarProps {
+  state: { index: number; routes: { key: string; name: string }[] };
+  navigation: {
+    emit(event: { type: "tabPress"; target?: string; canPreventDefault: true }): unknown;
+    navigate(name: string): void;
+  };
+}
+
 /** Tabs are as wide as their labels need, where the stock bar would cut "Competiciones" short. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation }: TabBarProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
 
   function open(name: string): void {

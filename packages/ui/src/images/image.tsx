@@ -1,6 +1,5 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import type { RemoteImageProps } from "./props";
 
 export function RemoteImage({ url, fit, onError }: RemoteImageProps): ReactNode {
@@ -10,7 +9,7 @@ export function RemoteImage({ url, fit, onError }: RemoteImageProps): ReactNode 
       recyclingKey={url}
       accessibilityLabel=""
       contentFit={fit}
-      style={StyleSheet.absoluteFill}
+      style={{ width: "100%", height: "100%" }}
       onError={onError}
     />
   );

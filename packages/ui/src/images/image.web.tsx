@@ -12,7 +12,7 @@ export function RemoteImage({ url, fit, onError }: RemoteImageProps): ReactNode 
       decoding="async"
       loading="lazy"
       draggable={false}
-      style={{ position: "absolute", inset: 0, width: "100%", height: "100%", objectFit: fit }}
+      style={{ width: "100%", height: "100%", objectFit: fit }}
       onError={onError}
     />
   );

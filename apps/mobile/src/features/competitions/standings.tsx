@@ -3,7 +3,7 @@ import type { Standing } from "@football/domain/api/catalog";
 import { SectionTitle } from "@football/ui/section-title";
 import { Column } from "@football/ui/stack";
 import { space } from "@football/ui/theme";
-import { FlashList } from "@shopify/flash-list";
+import { LongList } from "@football/ui/long-list";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,23 +17,24 @@ function Tables({ standings }: { standings: Standing[] }): ReactNode {
   const names = useNames();
   const groups = [...new Set(standings.map(({ group }) => group))];
   return (
-    <FlashList
-      data={groups}
-      keyExtractor={(group) => group ?? ""}
-      renderItem={({ item: group }) => (
+    <LongList
+      items={groups}
+      keyOf={(group) => group ?? ""}
+      renderItem={(group) => (
         <Column gap="$sm" paddingTop="$sm" paddingBottom="$xs">
           {group !== null && groups.length > 1 && <SectionTitle title={names.group(group)} />}
           <StandingsTable rows={standings.filter((row) => row.group === group)} />
         </Column>
       )}
-      ListEmptyComponent={
+      rowHeight={260}
+      empty={
         <NoMatchData
           icon={CalendarClock}
           title={t("notStarted.title")}
           hint={t("notStarted.hint")}
         />
       }
-      contentContainerStyle={{ paddingHorizontal: space.md, paddingBottom: space.lg }}
+      inset={{ paddingHorizontal: space.md, paddingBottom: space.lg }}
     />
   );
 }

@@ -16,9 +16,10 @@ import { QueryView } from "../../components/query-view";
 import { useRefresh } from "../../components/use-refresh";
 import { useLanguage } from "../../i18n/use-locale";
 import { openSearch } from "../../navigation/links";
-import { useFollowedIds } from "../follows/use-follows";
+import { useAppSelector } from "../../store/hooks";
 import { RumorBoardEntry } from "../rumors/rumor-board-entry";
 import { SearchButton } from "../search/search-button";
+import { chooseFeed } from "./feed-choice";
 import { FeedSkeleton } from "./feed-skeleton";
 import { PickTeams } from "./pick-teams";
 import { StoryList } from "./story-list";
@@ -50,11 +51,10 @@ export function FeedScreen(): ReactNode {
   const [chip, setChip] = useState<FeedFilter>("all");
   const [refreshes, setRefreshes] = useState(0);
   const language = useLanguage();
-  const teams = useFollowedIds("team");
-  const players = useFollowedIds("player");
-  const followsNothing = teams.length + players.length === 0;
+  const follows = useAppSelector((state) => state.follows);
+  const followsNothing = follows.items.length === 0;
   const invites = followsNothing && chip === "all";
-  const feed = useFeed({ language, filter: invites ? "trending" : chip, teams, players });
+  const feed = useFeed(chooseFeed(chip, language, follows));
 
   const { refreshing, onRefresh } = useRefresh(async () => {
     const { isError } = await feed.refetch();

@@ -43,7 +43,7 @@ export function LeadHeadline({
         locations={[0, 0.6, 1]}
         style={{ height: FADE_HEIGHT, marginTop: 1 - FADE_HEIGHT }}
       />
-      <Column gap="$sm" padding="$md" paddingTop={0} marginTop={-10}>
+      <Column position="relative" gap="$sm" padding="$md" paddingTop={0} marginTop={-10}>
         {kicker}
         <Text
           variant="heading"

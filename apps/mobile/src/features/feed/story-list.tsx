@@ -3,7 +3,7 @@ import type { Article } from "@football/domain/api/news";
 import { Button } from "@football/ui/button";
 import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { LongList, type LongListHandle } from "@football/ui/long-list";
 import { useScrollToTop } from "expo-router";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -39,33 +39,29 @@ function ListEnd({ more, loadMore }: Pick<ArticleList, "more" | "loadMore">): Re
 }
 
 const storyKey = ({ head }: Story): string => head.id;
-/** A card is recycled only into one of the same shape. */
 const storyShape = ({ others }: Story, index: number): string =>
   index === 0 ? "lead" : others.length > 0 ? "group" : "single";
 
 export function StoryList(props: StoryListProps): ReactNode {
   const { articles, header, empty, showsMoves, more, loadMore, refreshing, onRefresh } = props;
-  const list = useRef<FlashListRef<Story>>(null);
+  const list = useRef<LongListHandle>(null);
   useScrollToTop(list);
   return (
-    <FlashList
+    <LongList
       ref={list}
       testID="feed-list"
-      data={groupStories(articles)}
-      keyExtractor={storyKey}
-      getItemType={storyShape}
-      renderItem={({ item, index }) => (
-        <StoryCard {...item} lead={index === 0} showsMove={showsMoves} />
+      items={groupStories(articles)}
+      keyOf={storyKey}
+      kindOf={storyShape}
+      renderItem={(story, index) => (
+        <StoryCard {...story} lead={index === 0} showsMove={showsMoves} />
       )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      ListFooterComponent={articles.length > 0 ? <ListEnd more={more} loadMore={loadMore} /> : null}
+      rowHeight={200}
+      header={header}
+      empty={empty}
+      footer={articles.length > 0 && <ListEnd more={more} loadMore={loadMore} />}
       onEndReached={more === "failed" ? undefined : loadMore}
-      onEndReachedThreshold={2}
-      refreshing={refreshing}
-      onRefresh={onRefresh}
-      // Otherwise a refresh would put its new cards out of sight, above the old first one.
-      maintainVisibleContentPosition={{ disabled: true }}
+      refresh={{ refreshing, onRefresh }}
     />
   );
 }

@@ -2,12 +2,12 @@ import { Avatar, TeamBadge } from "@football/ui/avatar";
 import { PressableCard } from "@football/ui/card";
 import { EmptyState, type EmptyStateProps } from "@football/ui/empty-state";
 import { Icon } from "@football/ui/icon";
-import { Column } from "@football/ui/stack";
+import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { space } from "@football/ui/theme";
-import { FlashList } from "@shopify/flash-list";
+import { inGroupsOf, LongList } from "@football/ui/long-list";
 import Check from "lucide-react-native/icons/check";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useNames } from "../../i18n/use-names";
 import type { Followed } from "../../store/follows";
 import { useFollowToggle } from "./use-follows";
@@ -26,6 +26,7 @@ function Tile({ target, note }: Candidate): ReactNode {
     <PressableCard
       role="checkbox"
       aria-checked={following}
+      position="relative"
       flexGrow={1}
       alignItems="center"
       justifyContent="flex-start"
@@ -64,6 +65,20 @@ function Tile({ target, note }: Candidate): ReactNode {
   );
 }
 
+const COLUMNS = 3;
+
+function renderRow(candidates: Candidate[]): ReactElement {
+  return (
+    <Row alignItems="stretch">
+      {candidates.map((candidate, slot) => (
+        <Column key={slot} width={`${100 / COLUMNS}%`}>
+          <Tile {...candidate} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
 interface FollowGridProps {
   candidates: Candidate[];
   empty: EmptyStateProps;
@@ -72,15 +87,12 @@ interface FollowGridProps {
 export function FollowGrid({ candidates, empty }: FollowGridProps): ReactNode {
   if (candidates.length === 0) return <EmptyState {...empty} />;
   return (
-    <FlashList
-      data={candidates}
-      numColumns={3}
-      keyExtractor={({ target }) => target.targetId}
-      renderItem={({ item }) => <Tile {...item} />}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: space.lg - space.xs, paddingBottom: space.md }}
+    <LongList
+      items={inGroupsOf(COLUMNS, candidates)}
+      keyOf={(row) => row.map(({ target }) => target.targetId).join()}
+      renderItem={renderRow}
+      rowHeight={110}
+      inset={{ paddingHorizontal: space.lg - space.xs, paddingBottom: space.md }}
     />
   );
 }

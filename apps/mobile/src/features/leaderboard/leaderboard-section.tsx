@@ -26,13 +26,13 @@ export function LeaderboardSection({ header }: { header: ReactNode }): ReactNode
   return (
     <>
       <GameList
-        data={items.slice(PODIUM_SIZE)}
-        extraData={ownIndex}
-        renderItem={({ item, index }) => (
-          <PlaceRow place={item} own={index + PODIUM_SIZE === ownIndex} />
+        items={items.slice(PODIUM_SIZE)}
+        rowHeight={56}
+        renderItem={(place, index) => (
+          <PlaceRow place={place} own={index + PODIUM_SIZE === ownIndex} />
         )}
-        keyExtractor={(place) => place.displayName}
-        ListHeaderComponent={
+        keyOf={(place) => place.displayName}
+        header={
           <Column gap="$md">
             {header}
             <BoardSelect board={board} onChange={setBoard} />
@@ -47,12 +47,12 @@ export function LeaderboardSection({ header }: { header: ReactNode }): ReactNode
             </QueryView>
           </Column>
         }
-        ListFooterComponent={
-          players > 0 ? (
+        footer={
+          players > 0 && (
             <Text variant="caption" paddingTop="$md" muted centered>
               {t("players", { count: players, players: format.number(players) })}
             </Text>
-          ) : null
+          )
         }
       />
       {me && (

@@ -26,7 +26,7 @@ function Half(props: { side: Side; half: HalfPitch; onOpen: OpenPlayer }): React
   const players = side.eleven?.starters ?? [];
   const rows = rowsOf(side);
   return (
-    <Column height={half.height}>
+    <Column position="relative" height={half.height}>
       <Turf half={half} end={side.end} board={side.probable !== undefined} />
       {/* A screen reader meets the pitch as the team sheet, goalkeeper first. */}
       <Column

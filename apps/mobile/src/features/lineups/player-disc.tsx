@@ -25,6 +25,7 @@ export function PlayerDisc({ player, shirt, size, edge }: PlayerDiscProps): Reac
   return (
     <Column
       aria-hidden
+      position="relative"
       width={size}
       height={size}
       alignItems="center"

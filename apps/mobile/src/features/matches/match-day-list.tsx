@@ -3,7 +3,7 @@ import { Pressable } from "@football/ui/pressable";
 import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { space } from "@football/ui/theme";
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import { LongList } from "@football/ui/long-list";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { useRefresh } from "../../components/use-refresh";
@@ -43,7 +43,7 @@ function CompetitionHeading({ id }: { id: string }): ReactNode {
   );
 }
 
-function renderItem({ item }: ListRenderItemInfo<MatchDayItem>): ReactElement {
+function renderItem(item: MatchDayItem): ReactElement {
   if (item.kind === "heading") return <CompetitionHeading id={item.competitionId} />;
   if (item.kind === "pinned") {
     return (
@@ -74,15 +74,15 @@ interface MatchDayListProps {
 export function MatchDayList({ items, empty, refetch }: MatchDayListProps): ReactNode {
   const refresh = useRefresh(refetch);
   return (
-    <FlashList
-      data={items}
+    <LongList
+      items={items}
       renderItem={renderItem}
-      keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
-      ListEmptyComponent={empty}
-      {...refresh}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}
+      keyOf={({ key }) => key}
+      kindOf={({ kind }) => kind}
+      rowHeight={60}
+      empty={empty}
+      refresh={refresh}
+      inset={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}
     />
   );
 }

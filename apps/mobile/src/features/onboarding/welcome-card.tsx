@@ -10,7 +10,15 @@ export function WelcomeCard(): ReactNode {
   const { t } = useTranslation(["onboarding", "common"]);
   const { onNavy } = useColors();
   return (
-    <Card navy overflow="hidden" gap="$sm" padding="$xl" minHeight={210} justifyContent="flex-end">
+    <Card
+      navy
+      position="relative"
+      overflow="hidden"
+      gap="$sm"
+      padding="$xl"
+      minHeight={210}
+      justifyContent="flex-end"
+    >
       <Column aria-hidden position="absolute" top={0} right={0}>
         <Svg width={220} height={260} viewBox="0 0 220 260">
           <G fill="none" stroke={onNavy} strokeWidth={2} opacity={0.14}>

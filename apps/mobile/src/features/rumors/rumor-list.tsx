@@ -1,15 +1,20 @@
 import { itemsOfPages } from "@football/client/pages";
 import { type RumorQuery, useRumorBoard } from "@football/client/rumors";
+import type { Rumor } from "@football/domain/api/rumors";
 import { Column } from "@football/ui/stack";
 import { space } from "@football/ui/theme";
-import { FlashList } from "@shopify/flash-list";
+import { LongList } from "@football/ui/long-list";
 import type { ReactElement, ReactNode } from "react";
 import { QueryView } from "../../components/query-view";
 import { useRefresh } from "../../components/use-refresh";
 import { RumorCard, RumorCardSkeletons } from "./rumor-card";
 
-function Gap(): ReactNode {
-  return <Column height={space.md} />;
+function renderRumor(rumor: Rumor): ReactElement {
+  return (
+    <Column paddingBottom="$md">
+      <RumorCard rumor={rumor} />
+    </Column>
+  );
 }
 
 export function RumorList({ query, empty }: { query: RumorQuery; empty: ReactElement }): ReactNode {
@@ -23,24 +28,17 @@ export function RumorList({ query, empty }: { query: RumorQuery; empty: ReactEle
   return (
     <QueryView query={board} skeleton={skeleton}>
       {({ pages }) => (
-        <FlashList
+        <LongList
           // A new filter starts from the top.
           key={JSON.stringify(query)}
-          data={itemsOfPages(pages)}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <RumorCard rumor={item} />}
-          ItemSeparatorComponent={Gap}
-          ListEmptyComponent={empty}
-          ListFooterComponent={
-            board.isFetchingNextPage ? (
-              <Column paddingTop="$md">
-                <RumorCardSkeletons count={1} />
-              </Column>
-            ) : null
-          }
-          contentContainerStyle={{ padding: space.lg, paddingTop: space.xs }}
-          maintainVisibleContentPosition={{ disabled: true }}
-          {...refresh}
+          items={itemsOfPages(pages)}
+          keyOf={({ id }) => id}
+          renderItem={renderRumor}
+          rowHeight={170}
+          empty={empty}
+          footer={board.isFetchingNextPage && <RumorCardSkeletons count={1} />}
+          inset={{ paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xs }}
+          refresh={refresh}
           onEndReached={() => {
             if (board.hasNextPage && !board.isFetching) void board.fetchNextPage();
           }}

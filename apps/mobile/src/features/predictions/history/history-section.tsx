@@ -54,7 +54,7 @@ export function HistorySection({ header }: { header: ReactNode }): ReactNode {
     setExpanded(true);
   }
 
-  function renderItem({ item }: { item: Item }): ReactElement {
+  function renderItem(item: Item): ReactElement {
     if (item === "more")
       return <Button label={t("history.more")} variant="ghost" onPress={showMore} />;
     if (typeof item === "string")
@@ -68,20 +68,21 @@ export function HistorySection({ header }: { header: ReactNode }): ReactNode {
 
   return (
     <GameList
-      data={items}
+      items={items ?? []}
       renderItem={renderItem}
-      keyExtractor={(item) => (typeof item === "string" ? item : item.prediction.id)}
-      getItemType={(item) => (typeof item === "string" ? item : "pick")}
+      keyOf={(item) => (typeof item === "string" ? item : item.prediction.id)}
+      rowHeight={100}
+      kindOf={(item) => (typeof item === "string" ? item : "pick")}
       onEndReached={() => {
         if (settled.hasNextPage && !settled.isFetching) void settled.fetchNextPage();
       }}
-      ListHeaderComponent={
+      header={
         <Column gap="$md">
           {header}
           <StatsCard />
         </Column>
       }
-      ListEmptyComponent={
+      empty={
         <QueryView query={query}>
           {() => (
             <EmptyState

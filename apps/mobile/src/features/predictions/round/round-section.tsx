@@ -20,7 +20,7 @@ import { type RoundEntry, useRoundEntries } from "./use-round-entries";
 
 const MY_TEAMS = "teams";
 
-function renderEntry({ item: { match, saved, open } }: { item: RoundEntry }): ReactElement {
+function renderEntry({ match, saved, open }: RoundEntry): ReactElement {
   return (
     <Column paddingTop="$md">
       {open ? (
@@ -69,11 +69,12 @@ export function RoundSection({ header }: { header: ReactNode }): ReactNode {
   return (
     <>
       <GameList
-        data={entries.data}
+        items={entries.data ?? []}
         renderItem={renderEntry}
-        keyExtractor={({ match }) => match.id}
-        getItemType={({ open }) => String(open)}
-        ListHeaderComponent={
+        keyOf={({ match }) => match.id}
+        rowHeight={180}
+        kindOf={({ open }) => String(open)}
+        header={
           <Column gap="$md">
             {header}
             <Select
@@ -96,7 +97,7 @@ export function RoundSection({ header }: { header: ReactNode }): ReactNode {
             ) : null}
           </Column>
         }
-        ListEmptyComponent={
+        empty={
           <QueryView query={entries}>
             {() => (
               <EmptyState icon={CalendarOff} title={t("round.empty")} hint={t("round.emptyHint")} />

@@ -1,0 +1,5 @@
+/** Metro gives a browser the file's address. */
+declare module "*.woff2" {
+  const url: string;
+  export default url;
+}

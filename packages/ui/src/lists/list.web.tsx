@@ -1,0 +1,33 @@
+// In a browser FlashList lays the page out twice for each row that it recycles, within one frame,
+// and leaves the rows out of order for keyboards and screen readers. Here they stay in the flow.
+import { type ReactNode, useDeferredValue, useImperativeHandle, useRef } from "react";
+import type { LongListProps } from "./props";
+import { Rows } from "./rows";
+
+export function LongList<Item>(props: LongListProps<Item>): ReactNode {
+  const { ref, testID, inset, header, footer, refresh: _, ...content } = props;
+  const scroller = useRef<HTMLDivElement>(null);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scroller.current?.scrollTo({ top: 0, behavior: "smooth" }),
+  }));
+  // A new page is taken in between frames, while the reader scrolls on.
+  const rows = useDeferredValue(<Rows {...content} scroller={scroller} />);
+  return (
+    <div
+      ref={scroller}
+      data-testid={testID}
+      style={{
+        flex: "1 1 0",
+        overflow: "hidden auto",
+        willChange: "scroll-position",
+        paddingInline: inset?.paddingHorizontal,
+        paddingTop: inset?.paddingTop,
+        paddingBottom: inset?.paddingBottom,
+      }}
+    >
+      {header}
+      {rows}
+      {footer}
+    </div>
+  );
+}
