@@ -191,7 +191,6 @@ export interface TransferReport {
   /** Midnight UTC on the day of the move. */
   date: number;
   kind: "transfer" | "free" | "loan" | "loan_return" | "unknown";
-  fee: { amount: number; currency: "EUR" | "GBP" | "USD" } | null;
   from: { id: string | null; name: string | null };
   to: { id: string | null; name: string | null };
 }
