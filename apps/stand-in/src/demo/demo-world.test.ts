@@ -81,17 +81,33 @@ test("a restart weeks later agrees with every result, event and name served befo
   }
 });
 
-test("no team has two matches within twelve hours", () => {
-  const previous = new Map<number, number>();
-  const fixtures = universe.schedule.between(CREATED - 30 * DAY, CREATED + 200 * DAY);
-  const clashes = fixtures
-    .sort((a, b) => a.kickoff - b.kickoff)
-    .filter(({ home, away, kickoff }) => {
-      const last = Math.max(previous.get(home.id) ?? 0, previous.get(away.id) ?? 0);
-      previous.set(home.id, kickoff).set(away.id, kickoff);
-      return kickoff - last < DAY / 2;
-    });
-  expect(clashes.map(({ id, home, away }) => `${id} ${home.name} v ${away.name}`)).toEqual([]);
+test.each([0, 1, 2, 3, 4, 5, 6])(
+  "no team plays within 48 hours, in a demo made %i days on",
+  (day) => {
+    const created = CREATED + day * (DAY + 200 * MINUTE);
+    const { schedule } = createUniverse(1, created);
+    const previous = new Map<number, number>();
+    const clashes = schedule
+      .between(created - 100 * DAY, created + 200 * DAY)
+      .flatMap((match) => [match, { ...match, kickoff: match.postponedFrom ?? 0 }])
+      .filter(({ kickoff }) => kickoff > 0)
+      .sort((a, b) => a.kickoff - b.kickoff)
+      .filter(({ home, away, kickoff }) => {
+        const last = Math.max(previous.get(home.id) ?? 0, previous.get(away.id) ?? 0);
+        previous.set(home.id, kickoff).set(away.id, kickoff);
+        return kickoff - last < 2 * DAY;
+      });
+    expect(clashes.map(({ id, home, away }) => `${id} ${home.name} v ${away.name}`)).toEqual([]);
+  },
+);
+
+test("no kickoff slot is left empty in the first year", () => {
+  const kickoffs = universe.schedule
+    .between(CREATED - DAY, CREATED + 365 * DAY)
+    .flatMap(({ kickoff, cancelled }) => (cancelled ? [] : kickoff))
+    .sort((a, b) => a - b);
+  const gaps = kickoffs.slice(1).map((kickoff, index) => kickoff - kickoffs[index]!);
+  expect(Math.max(...gaps)).toBe(45 * MINUTE);
 });
 
 test.each(COMPETITIONS)("the tables of $name ($id) add up to its results", ({ id }) => {

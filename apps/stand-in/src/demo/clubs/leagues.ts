@@ -9,7 +9,7 @@ export interface League {
   competition: Competition;
   clubs: Club[];
   rounds: number;
-  /** Whether its round fills the first or the last two days of a cycle. */
+  /** Whether its round falls due in the first or the last two days of a cycle. */
   half: 0 | 1;
   /** The UTC hour around which it likes to kick off. */
   hour: number;
@@ -25,7 +25,7 @@ function league(id: number, table: string, habits: Habits): League {
   return { competition, clubs, rounds: 2 * (clubs.length - 1), ...habits };
 }
 
-/** Each half holds 65 matches a round: one for each of its 64 kickoff slots, and a spare. */
+/** A round of them all has 130 matches, just over the 128 kickoff slots of a cycle. */
 export const LEAGUES: League[] = [
   league(39, west.ENGLAND, { half: 1, hour: 16, topPlaces: 4 }),
   league(140, west.SPAIN, { half: 1, hour: 18, topPlaces: 4 }),

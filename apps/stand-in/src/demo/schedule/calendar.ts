@@ -9,8 +9,8 @@ import { isSouthAmerican } from "../clubs/leagues";
  * cycle of four days with kickoffs round the clock, and seasons follow each other without a break.
  */
 export const OPENING_STEP = 11;
-export const FIRST_CYCLE_STEP = OPENING_STEP - 2;
-const CYCLE = 4 * DAY;
+export const FIRST_CYCLE_STEP = OPENING_STEP - 1;
+export const CYCLE = 4 * DAY;
 
 const SATURDAY = 6;
 const JUNE = 5;
@@ -20,8 +20,9 @@ export class Calendar {
   private readonly firstSaturday: number;
 
   constructor(private readonly createdAt: number) {
-    this.openingCycle = startOfDay(createdAt) - 2 * DAY;
-    const latest = this.cycleStart(FIRST_CYCLE_STEP) - 3 * DAY;
+    // Matches wait two or three days for a slot, so this puts the creation in mid-round.
+    this.openingCycle = startOfDay(createdAt) - 5 * DAY;
+    const latest = this.cycleStart(FIRST_CYCLE_STEP) - 4 * DAY;
     const lastSaturday = latest - ((new Date(latest).getUTCDay() + 7 - SATURDAY) % 7) * DAY;
     this.firstSaturday = lastSaturday - (FIRST_CYCLE_STEP - 1) * WEEK;
   }

@@ -3,7 +3,7 @@ import type { Club } from "../clubs/club";
 import type { Genesis } from "../dice";
 import { cyclic, found, range, sortedBy } from "../lookup";
 import { playOut, winnerOf } from "../play/outcome";
-import { type Calendar, FIRST_CYCLE_STEP, OPENING_STEP } from "./calendar";
+import { type Calendar, FIRST_CYCLE_STEP } from "./calendar";
 import {
   CHAMPIONS_LEAGUE,
   type Cup,
@@ -11,17 +11,15 @@ import {
   groupPairings,
   STEPS_PER_CUP_SEASON,
   SUPER_CUP,
-  YOUTH_LEAGUE,
 } from "./cups";
 import { type Fixture, fixtureId, type Pairing } from "./fixture";
-import type { LeagueSchedule } from "./league-schedule";
 import { rankClubs } from "./tables";
 
 const STEPS_PER_ROUND = 3;
-/** Two cycles, so that most ties find a day on which both clubs are rested. */
-const DAYS_PER_ROUND = 8;
+const SATURDAY_TO_WEDNESDAY = 4 * DAY;
+/** The days from the start of a step on which ties are played. They keep clear of the opening derbies. */
+const CUP_DAYS = [4, 5];
 const MOST_TIES_IN_A_ROUND = 20;
-const ENOUGH_REST = 2 * DAY;
 
 const KNOCKOUT_ROUNDS: Record<number, string> = {
   16: "Round of 16",
@@ -36,7 +34,6 @@ export class CupSchedule {
   constructor(
     private readonly genesis: Genesis,
     private readonly calendar: Calendar,
-    private readonly leagues: LeagueSchedule,
   ) {}
 
   fixtures(cup: Cup, edition: number): Fixture[] {
@@ -90,22 +87,15 @@ export class CupSchedule {
     const { cup, edition, round } = when;
     const week = cup.firstStep + round * STEPS_PER_ROUND;
     const step = edition * STEPS_PER_CUP_SEASON + week;
-    const vacated =
-      cup === YOUTH_LEAGUE && step === OPENING_STEP ? this.leagues.vacatedSlots() : [];
     const days =
       step < FIRST_CYCLE_STEP
-        ? [3, 4].map((day) => this.calendar.saturday(edition, week) + day * DAY)
-        : range(DAYS_PER_ROUND).map((day) => this.calendar.cycleStart(step) + day * DAY);
+        ? [this.calendar.saturday(edition, week) + SATURDAY_TO_WEDNESDAY]
+        : CUP_DAYS.map((day) => this.calendar.cycleStart(step) + day * DAY);
     const times = days.flatMap((day) => cup.hours.map((hour) => day + hour * HOUR));
 
     return ties.map((tie, index) => {
       const id = fixtureId(cup.competition, edition, round * MOST_TIES_IN_A_ROUND + index);
-      const busy =
-        step < FIRST_CYCLE_STEP ? [] : this.leagues.kickoffsNear(step, [tie.home, tie.away]);
-      const rest = (time: number): number =>
-        Math.min(ENOUGH_REST, ...busy.map((kickoff) => Math.abs(kickoff - time)));
-      const choices = this.genesis.dice("cup kickoff", id).shuffled(times);
-      const kickoff = vacated[index] ?? found(sortedBy(choices, rest).at(-1));
+      const kickoff = this.genesis.dice("cup kickoff", id).pick(times);
       return { id, competition: cup.competition, edition, kickoff, ...tie };
     });
   }

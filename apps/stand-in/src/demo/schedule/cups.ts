@@ -53,7 +53,12 @@ export const CHAMPIONS_LEAGUE: Cup = {
   hours: EVENING,
 };
 
-export const EUROPA_LEAGUE: Cup = { ...CHAMPIONS_LEAGUE, ...leaguePhase(3, EUROPA_LEAGUE_CLUBS) };
+/** A step after the Champions League, so that the league matches of both never wait at once. */
+export const EUROPA_LEAGUE: Cup = {
+  ...CHAMPIONS_LEAGUE,
+  ...leaguePhase(3, EUROPA_LEAGUE_CLUBS),
+  firstStep: 4,
+};
 
 export const YOUTH_LEAGUE: Cup = {
   ...leaguePhase(14, YOUTH_TEAMS),
@@ -97,7 +102,7 @@ export const CUPS: Cup[] = [
     })),
     stage: "Group Stage",
     rounds: 6,
-    firstStep: 1,
+    firstStep: 2,
     hours: [22, 23.5],
   },
 ];

@@ -71,8 +71,11 @@ export class Schedule {
 
   constructor(genesis: Genesis) {
     this.calendar = new Calendar(genesis.createdAt);
-    this.leagues = new LeagueSchedule(genesis, this.calendar);
-    this.cups = new CupSchedule(genesis, this.calendar, this.leagues);
+    this.cups = new CupSchedule(genesis, this.calendar);
+    const cups = CUPS.map(({ competition }) => competition);
+    this.leagues = new LeagueSchedule(genesis, this.calendar, (from, until) =>
+      this.between(from, until, cups),
+    );
   }
 
   editionAt(competition: Competition, time: number): number {
@@ -86,8 +89,8 @@ export class Schedule {
   }
 
   /** Those kicking off in a span of days, which may reach into the seasons on either side. */
-  between(from: number, until: number): Fixture[] {
-    return COMPETITIONS.flatMap((competition) => {
+  between(from: number, until: number, competitions = COMPETITIONS): Fixture[] {
+    return competitions.flatMap((competition) => {
       const first = this.editionAt(competition, from) - 1;
       return range(this.editionAt(competition, until) - first + 1, first)
         .flatMap((edition) => this.fixtures(competition, edition))
