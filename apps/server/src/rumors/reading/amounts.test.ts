@@ -17,6 +17,8 @@ it.each<[Language, string, ...string[]]>([
   ["es", "22+7 millones de euros", "22000000 EUR"],
   ["es", "entre 30 y 40 millones", "30000000 EUR"],
   ["es", "dos millones de dólares", "2000000 USD"],
+  ["es", "treinta y cinco millones", "35000000 EUR"],
+  ["fr", "vingt-cinq millions, ou vingt et un millions", "25000000 EUR", "21000000 EUR"],
   ["es", "900 millones de pesos"],
   ["pt", "R$ 30 milhões", "30000000 BRL"],
   ["pt", "63,5 M€ e 170 mil euros", "63500000 EUR", "170000 EUR"],

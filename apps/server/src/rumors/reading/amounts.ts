@@ -51,12 +51,14 @@ const DECIMAL = String.raw`\d, \d(?!\d)|\d{1,9}(?:[.,]\d{1,2}(?!\d))?`;
 const SPELLED = Object.values(spellings).join("|");
 // "22+7 millones" is a fee and its add-ons; "entre 30 y 40 millones" starts at the first figure.
 const SECOND_FIGURE = String.raw`(?: ?\+ ?|[-–]| (?:y|e|et|ou|and) )(?:\d{1,3}|${SPELLED})(?= ?m)`;
+// "Vingt-cinq" and "treinta y cinco" are one figure.
+const UNITS_DIGIT = String.raw`(?:-| (?:y|e|et) )(?:${Object.values(spellings).slice(0, 9).join("|")})`;
 const UNIT = String.raw`mil mil[lh]\p{L}+|mil[lh]\p{L}+|bilh\p{L}+|billion|bn|kilos|mil|mi|me|m|k`;
 const CURRENCY = String.raw`[€£$]|euros?|eur|pounds|libras|livres|d[oó]l+ar\p{L}*|usd|reais|pesos`;
 
 const amountPattern = new RegExp(
   String.raw`(?:(?<sign>${SIGN})\s?|(?<![\p{L}\d.,]))` +
-    String.raw`(?<figure>${GROUPED}|${DECIMAL}|(?:${SPELLED})(?!\p{L}))(?:${SECOND_FIGURE})?` +
+    String.raw`(?<figure>${GROUPED}|${DECIMAL}|(?:${SPELLED})(?:${UNITS_DIGIT})?(?!\p{L}))(?:${SECOND_FIGURE})?` +
     String.raw`(?:[\s-]?(?<unit>${UNIT})(?!\p{L}))?` +
     String.raw`(?:\s?(?:de |d['’])?(?<currency>${CURRENCY})(?!\p{L}))?`,
   "giu",
@@ -66,7 +68,10 @@ const grouped = new RegExp(`^${GROUPED}$`);
 function valueOf(figure: string): number {
   if (grouped.test(figure)) return Number(figure.replace(/\D/g, ""));
   if (/^\d/.test(figure)) return Number(figure.replace(/, ?/, "."));
-  return spelledNumbers.get(figure) ?? 0;
+  const [first = 0, second = 0] = figure
+    .split(/-| (?:y|e|et) /)
+    .map((word) => spelledNumbers.get(word) ?? 0);
+  return first >= 10 ? first + second : first;
 }
 
 function feeOf(parts: Partial<Record<string, string>>, language: Language): Fee | null {

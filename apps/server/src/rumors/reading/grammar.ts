@@ -10,29 +10,36 @@ const ADJECTIVES = String.raw`(?:[\p{Ll}\d]\S{3,} ){0,2}`;
 const SOON = "(?:(?:MAYBE|IMMINENT|CLOSE|AGREED|ANNOUNCES|OFFICIAL|TALKS|DENIES) )";
 const WITH = "(?:with|con|com|avec)";
 const OTHERS = `(?:<team> (?:,|and|y|e|et|ou(?: encore)?) (?:${OF} )?){0,3}`;
+const DEALS_WITH = `(?:AGREED|TALKS|CLOSE) ${FEW}${WITH}`;
+// In "A negotiates with B the sale of…" and "…the signing of…", only that noun tells the sides.
+const A_SALE = `${FEW}(?:(?:TOLEAVE|SELLS) (?:${OF} |a |POSITION )*PLAYER|PLAYER 's TOLEAVE)`;
+const A_SIGNING = `${FEW}(?:TOSIGN|MOVE|LOAN) (?:${OF} |a |POSITION )*PLAYER(?! (?:${TO}|pour) <team>)`;
+/** What comes before the club that receives an offer or a player. */
+const RECIPIENT = "(?:al|ao|aos|à|au|(?<=<team> )(?:make|send)s?)";
+const SOLD_TO = `(?:SELLS|TOLEAVE) ${RECIPIENT}`;
 
 const patterns = {
   seller: [
-    `CLUB (?:'s ${ADJECTIVES})?(?:POSITION |<name> )*PLAYER`,
-    `CLUB (?:'s )?${ADJECTIVES}POSITION`,
+    `(?<!${SOLD_TO} )CLUB (?:'s ${ADJECTIVES})?(?:POSITION |<name> )*PLAYER`,
+    `(?<!${SOLD_TO} )CLUB (?:'s )?${ADJECTIVES}POSITION`,
     `POSITION ${ADJECTIVES}${OF} CLUB`,
     `PLAYER (?:, ${OF}|\\(|of|${OF}) CLUB`,
     `(?<!(?:BID|WANTS) )FROM ${FEW}CLUB`,
     `(?:LEAVES|TOLEAVE) (?:PLAYER )?(?:${OF} )?CLUB`,
-    `CLUB ${FEW}${SOON}*(?:SELLS|TOLEAVE)`,
-    `CLUB (?:TOLEAVE|LEAVES)`,
+    `(?<!${DEALS_WITH} )CLUB ${FEW}${SOON}*(?:SELLS|TOLEAVE)`,
+    `(?<!${DEALS_WITH} )CLUB (?:TOLEAVE|LEAVES)`,
     `CLUB ${FEW}(?:ASKS|REJECTS|STAYS|RENEWS)`,
     `(?:STAYS|RENEWS) ${FEW}CLUB`,
     `(?:SIGNS|TOSIGN) (?:[^A-Z ]+ |POSITION )*PLAYER (?:ao|aos|à) CLUB`,
-    `BID (?:<money> )?(?:al|ao|aos|à|au) CLUB`,
+    `BID (?:<money> )?${RECIPIENT} CLUB`,
     `(?:REJECTS by|SELLS) CLUB`,
     `(?:TOLEAVE|LEAVES) (?:${OF} )?PLAYER ${FEW}CLUB`,
     `CLUB ${FEW}PLAYER ${FEW}(?:TOLEAVE|LEAVES|STAYS|RENEWS)`,
     `(?:^|MOVE (?:- )?)CLUB : .*(?:TOLEAVE|LEAVES|STAYS|RENEWS)`,
     `REJECTS CLUB`,
     `CLUB (?:receives?|recibe|recebe|reçoit|a reçu) ${FEW}BID`,
-    `(?:AGREED|TALKS) ${FEW}${WITH} ${FEW}CLUB (?:for|over|por|pour|para|TOSIGN)`,
-    `<team> [^<]*(?:AGREED|TALKS) ${FEW}${WITH} CLUB`,
+    `(?:AGREED|TALKS) ${FEW}${WITH} ${FEW}CLUB (?!${A_SALE})(?:for|over|por|pour|para|TOSIGN)`,
+    `<team> [^<]*${DEALS_WITH} CLUB (?!${A_SALE})`,
     `POSITION ${FEW}${OF} ${ADJECTIVES}${OF} CLUB`,
     `${OF} CLUB (?:${TO}|pour|TOJOIN) <team>`,
     `BID (?:${OF} <money> |por PLAYER |\\p{Ll}{4,} )*(?:al|ao|aos|à|au|to) CLUB`,
@@ -40,17 +47,21 @@ const patterns = {
     `REJECTS ${BY} CLUB`,
     `SIGNS ${BY} <team> (?:ao|aos|à) CLUB`,
     `(?:FUTURE|TOLEAVE) (?:${OF} PLAYER )?(?:${TO}|${OF}|at) CLUB`,
-    `CLUB (?:\\S+ ){0,6}(?:STAYS|RENEWS|TOLEAVE) (?:POSITION |${OF} )?PLAYER`,
+    `(?<!${DEALS_WITH} )CLUB (?:\\S+ ){0,6}(?:STAYS|RENEWS|TOLEAVE) (?:POSITION |${OF} )?PLAYER`,
     `TOSIGN PLAYER (?:${OF}|from) CLUB`,
+    `CLUB [^<]*${DEALS_WITH} <team> ${A_SALE}`,
+    `${DEALS_WITH} CLUB ${A_SIGNING}`,
+    `<team> [^<]*(?:AGREED|TALKS) (?:TOSIGN|MOVE|LOAN) ${FEW}PLAYER ${WITH} CLUB`,
+    `<team> ${FEW}${RECIPIENT} CLUB ${FEW}BID`,
   ],
   buyer: [
     `(?:JOINS|TOJOIN|NEWCOMER) ${FEW}CLUB`,
     `(?:IMMINENT|CLOSE) (?:(?:${OF}|${TO}) )?CLUB`,
     `WANTED (?:(?:${OF}|${TO}|${BY}) )?${ADJECTIVES}${OTHERS}CLUB`,
     `(?:WANTS|BID) (?:(?:${OF} )?<money> )?${ADJECTIVES}(?:${OF}|${BY}) ${OTHERS}CLUB`,
-    `CLUB (?:(?:,|and|y|e|et) <team> )*${FEW}${SOON}*(?:SIGNS|TOSIGN|WANTS)`,
-    `CLUB (?!rec|reç|a reçu)(?:'s )?${FEW}BID`,
-    `CLUB (?:MOVE|MEDICAL|LOAN)`,
+    `(?<!${DEALS_WITH} )CLUB (?:(?:,|and|y|e|et) <team> )*${FEW}${SOON}*(?:SIGNS|TOSIGN|WANTS)`,
+    `(?<!${RECIPIENT} )CLUB (?!rec|reç|a reçu)(?:'s )?${FEW}BID`,
+    `(?<!${DEALS_WITH} )CLUB (?:MOVE|MEDICAL|LOAN)`,
     `(?:^|MOVE (?:- )?)CLUB : .*(?:TOSIGN|WANTS|WANTED|REPLACES|NEWCOMER)`,
     `(?:TALKS|AGREED) (?:${OF}) CLUB`,
     `PLAYER ${FEW}(?:TALKS|AGREED) ${WITH} CLUB`,
@@ -58,18 +69,21 @@ const patterns = {
     `TOSIGN PLAYER (?:por|pelo|pela|à|au) CLUB`,
     `(?:^|: |, )PLAYER (?:\\( <team> \\) )?${TO} CLUB`,
     `(?:LEAVES|TOLEAVE) (?:${OF} )?<team> (?:for|pour|pelo|pela|por) CLUB`,
-    `CLUB ${SOON}+${FEW}(?:${WITH} <team> )?(?:for|over|por|pour|on) `,
+    `CLUB ${SOON}+${FEW}(?:${WITH} <team> (?!${A_SALE}))?(?:for|over|por|pour|on) `,
     `CLUB (?:ANNOUNCES|OFFICIAL) ${FEW}(?:POSITION|PLAYER|NEWCOMER)`,
-    `CLUB [^<]*(?:AGREED|TALKS) ${FEW}${WITH} (?:<team>|PLAYER)`,
+    `CLUB [^<]*${DEALS_WITH} (?:<team> (?!${A_SALE})|PLAYER)`,
     `${OF} <team> (?:${TO}|pour) CLUB`,
     `(?:MOVE|TOLEAVE|LOAN|TOSIGN) (?:\\p{Ll}{4,} |PERMANENT )?(?:${OF} )?PLAYER (?:\\( [^)]*\\) )?(?:${TO}|pour) CLUB`,
     `BID PLAYER ${TO} CLUB`,
     `SIGNS ${BY} CLUB`,
     `CLUB ${FEW}(?:NEEDS|REPLACES)`,
     `(?:NEEDS|REPLACES) (?:${OF} )?(?:<player> )?(?:${OF}|${TO}) CLUB`,
-    `(?:prochain|future?|nouveau|novo|nuevo|new) (?:POSITION|NEEDS) ${ADJECTIVES}${OF} CLUB`,
+    `(?:prochain|FUTURE|nouveau|novo|nuevo|new) (?:POSITION|NEEDS) ${ADJECTIVES}${OF} CLUB`,
     `(?:ANNOUNCES|OFFICIAL|NEWCOMER) (?:${TO}|pelo|pela) CLUB`,
-    `CLUB ${FEW}(?:sur|por|pour) PLAYER`,
+    `(?<!(?:${RECIPIENT}|${WITH}) )CLUB ${FEW}(?:sur|por|pour) PLAYER`,
+    `${DEALS_WITH} CLUB ${A_SALE}`,
+    `CLUB [^<]*${DEALS_WITH} <team> ${A_SIGNING}`,
+    `${SOLD_TO} CLUB`,
   ],
 };
 

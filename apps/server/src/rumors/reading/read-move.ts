@@ -27,7 +27,7 @@ const floors = {
 const MAX_REVERSAL_RISK = 0.15;
 
 // Loan verbs count as selling or joining, so their stems tell a loan and not their cues.
-const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|prêt/;
+const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|(?<!ap)prêt/;
 
 const shippedWeights: Weights = new Map(Object.entries(learnedWeights));
 

@@ -7,6 +7,8 @@ export const english: Wording = {
       /signs?(?! of)|signed|re-sign(s|ed)?|complete[sd]?( signing| move| deal| transfer)?/,
       /seal(s|ed)?|land(s|ed)|buys|bought|acquire[sd]|snaps? up|secure[sd]|brings? in/,
       /unveil(s|ed)?|recruit(s|ed)|capture[sd]/,
+      // A club takes a plural verb.
+      /(?<=<team> )(buy|land|secure|recruit|snap up|bring in|pay)/,
     ],
     joins: [
       /(re)?join(s|ed)|signs for|signed for|moves (to|from)|moved to|returns to/,
@@ -14,8 +16,8 @@ export const english: Wording = {
       /penned|switches to|after (joining|signing for)/,
     ],
     sells: [
-      /sells?|sold|loans|loaned|sends?|sent|offload(s|ed)?|transfers(?= <| \S+ <)/,
-      /release[sd]/,
+      /sells?|sold|loans|loaned|(sends?|sent)(?! (\S+ ){0,2}(bid|offer|proposal))|offload(s|ed)?|transfers(?= <| \S+ <)/,
+      /release[sd]|(?<=<team> )loan(?= <[pn])/,
     ],
     leaves: [/leaves|left(?! (back|wing))|departs?|departed|quits/, /part(s|ed)? (company|ways)/],
     announces: [/announc(e|es|ed)|confirm(s|ed)?/],
@@ -28,7 +30,7 @@ export const english: Wording = {
     ],
     imminent: [
       /set (to|for)|poised to|about to|imminent|expected to|will(?= (join|sign|move|become) )/,
-      /ahead of (\S+ )?(move|transfer|switch)|on (his )?way to|heading (to|for)/,
+      /ahead of (\S+ )?(move|transfer|switch)|on way to|heading (to|for)/,
     ],
     medical: [/medicals?|arriv(es|ed|e) in|lands in|fl(y|ies|ying) (in|to)|travels/],
     close: [
@@ -55,14 +57,14 @@ export const english: Wording = {
       /pull(s|ed)? out|(fell|falls?|fallen) through|not for sale/,
       /no (intention|interest|plans|move|deal)/,
       /not(?= (interested|pursuing|join|sign|sell|leav|be (sold|joining|leaving)))/,
-      /(end|drop|abandon|cool)\S* (\S+ ){0,3}(pursuit|interest|talks)|walk\S* away|withdr\S*/,
-      /dismiss\S*|failed|won 't|br(oke|eaks?|oken) down|miss\S* out|backed away|gives? up/,
+      /(end|drop|abandon|cool)\S* (\S+ ){0,3}(pursuit|interest|talks|negotiations)|walk\S* away|withdr\S*/,
+      /dismiss\S*|failed|won 't|br(oke|eaks?|oken) (down|off( talks| negotiations)?)|miss\S* out|backed away|gives? up/,
     ],
     stays: [/stay(s|ing)?|remains? at|keep|stand firm/],
     renews: [/new (\S+ ){0,2}contract|new deal|exten(d|ds|ded|sion)|renew\S*/],
     toSign: [
       /to (sign|land|buy|bring in|complete|seal|secure|confirm|announce)|signing( of)?/,
-      /(move|deal|swoop) for/,
+      /(move|deal|swoop) for|purchase( of)?/,
     ],
     toJoin: [
       /(to )?(re)?join|(re)?join(ing)?|to sign for/,
@@ -85,7 +87,7 @@ export const english: Wording = {
     maybe: [/could|may|might|would|should|if|report(ed)?ly|possible|potential|likely/],
     from: [/from/],
     former: [/former|ex|old club/],
-    rival: [/rivals?|competition|hijack\S*|beat(s|en)?|amid|despite|instead of|over/],
+    rival: [/rivals?|competition|hijack\S*|beat(s|en)?|amid|despite|instead of|over(?= <team>)/],
     replaces: [/replac\S*|successor|alternative|after|following/],
     position: [
       /strikers?|forwards?|wingers?|midfielders?|defenders?|(goal)?keeper/,

@@ -64,7 +64,7 @@ export const french: Wording = {
       /c' est non/,
       /n[e'](?= (signera|recrutera|viendra|ira|partira|quittera|bougera|rejoindra|devrait|envisage\S*|compte) )/,
       /pas (question|intéressé|à vendre|d' actualité)|ferme porte|intransférable|tombe à eau/,
-      /aucune? (offre|négociation|contact)/,
+      /aucune? (offre|négociation|contact)|(rompt|met fin aux?|stoppe) (négociations|discussions)/,
     ],
     stays: [
       /rest(e|er|era)|conserver|garder|retenir/,
@@ -72,7 +72,7 @@ export const french: Wording = {
     ],
     renews: [/prolong\S*/],
     toSign: [
-      /recrut(era?|ement)( d[e'])?|(arrivée|venue|signature) d[e']|s' offrir|attirer/,
+      /recrut(era?|ement)( d[e'])?|(arrivée|venue|signature|achat) d[e']|s' offrir|attirer/,
       /s' attacher services|récupérer/,
       /chiper|rafler|enrôler|arracher|faire (venir|signer)|accueillir|piocher|acheter/,
     ],

@@ -5,7 +5,7 @@ export const portuguese: Wording = {
   cues: {
     signs: [
       /contrat(a|ou|ado)|recrut(a|ou)|compr(a|ou)|garant(e|iu)|assegur(a|ou)|reforça-se/,
-      /reforçou-se|apresent(a|ou)(?! (\S+ )?proposta)|concluiu/,
+      /reforçou-se|apresent(a|ou)(?! (\S+ )?proposta)|concluiu|paga(?= <m)/,
       /reforça (defesa|ataque|meio-campo|lateral|ala|baliza)|recebe reforço/,
     ],
     joins: [
@@ -29,7 +29,7 @@ export const portuguese: Wording = {
       /apresentado/,
     ],
     agreed: [
-      /acordo|acord(aram|ado)|acert(a|ou|o|ado|ada)( com)?|fech(a|ou|ado|ada)|encaminh\S*/,
+      /acordo|acord(aram|ado)|acert(a|ou|o|ado|ada)|fech(a|ou|ado|ada)|encaminh\S*/,
       /aceit(a|ou)/,
     ],
     imminent: [
@@ -44,15 +44,15 @@ export const portuguese: Wording = {
     ],
     talks: [
       /negoce?i(a|am|ar|ação|ações|ando|ado)|conversa(s|ções)|contac?tos?|tratativas|diálogo/,
-      /reuni\S*|braço de ferro/,
+      /reuni\S*|braço de ferro|(conversam?|discutem?|trata)(?= com )/,
     ],
-    bid: [/propostas?( oficial)?|ofertas?|oferec\S*|investida/],
+    bid: [/propostas?( oficial)?|ofertas?|oferec\S*|propõe|propôs|investida/],
     rejects: [/rejeit\S*|recus\S*|nega por|dá nega/],
     wants: [
       /quer|querem|interess(e|ado|ados)|mira|estuda|avalia|tenta\S*|sond\S*|consulta/,
       /monitora|procura|busca|pretende|pondera|de olho|atrás de|pensa em|insist\S*/,
       /não desist\S*|prepara (\S+ )?(proposta|oferta|investida|raide)|prioridade|alvo|desejo/,
-      /disposto a|atacam?/,
+      /disposto a|atacam?|(segue|acompanha)m? de perto/,
       /cobiça|aperta( cerco)?|observ\S*|entra (na corrida|em cena)|dá tudo por|coloc\S+ (\S+ )?na (mira|lista)/,
     ],
     wanted: [
@@ -63,7 +63,7 @@ export const portuguese: Wording = {
     stalls: [/impasse|congela\S*|revés|trava\S*|complic\S*|emperr\S*|esfria/],
     denies: [
       /desment\S*|neg(a|ou)|descart\S*|desist\S*|(cai|caiu|cair) por terra|abort\S*|colaps\S*/,
-      /fracass\S*|falh(a|ou|ada)|encerr\S* (conversas|negocia\S*)/,
+      /fracass\S*|falh(a|ou|ada)|(encerr|romp|abandon)\S* (conversas|negocia\S*)/,
       /não (vai|sai|sairá|será|está à venda|quer)|ponto final|inegociável|cancel\S*/,
       /fim da negociação/,
     ],
@@ -73,7 +73,7 @@ export const portuguese: Wording = {
     ],
     renews: [/renov\S*|prolong\S*|blinda/],
     toSign: [
-      /contrata(r|ção)( d[eoa]| por)?|chegadas? de|aquisição de|comprar?/,
+      /contrata(r|ção)( d[eoa]| por)?|chegadas? de|(aquisição|compra) de|comprar/,
       /levar|tirar|repatriar|contratá-lo/,
     ],
     toJoin: [

@@ -14,13 +14,15 @@ export const spanish: Wording = {
       /(cedido|traspasado|vendido)( con opción de compra)? al?|tras fichar por/,
     ],
     sells: [/(vende|vendió|cede|cedió|traspasa|traspasó|libera)( a)?|da salida|hace caja/],
-    leaves: [/deja|dejó|abandona|se marcha|se va|dice adiós|adiós|se despide|rescinde/],
+    leaves: [
+      /deja|dejó|abandona|se marcha|se va|dice adiós|adiós|se despide|rescinde|cambia(?= <team> por)/,
+    ],
     announces: [/anunci(a|an|ó|ado)|confirm(a|ó|ado)/],
     official: [/(hace|hizo|ha hecho|es) oficial|oficial(mente|iza|izó)?/],
     newcomer: [
       /(ya es |es )?nuevo (jugador|refuerzo|fichaje|futbolista|delantero|portero)/,
       /ya es( jugador)?|(primer|segundo|tercer|cuarto|quinto) (fichaje|refuerzo)/,
-      /presenta(do|ción)|su fichaje por/,
+      /presenta(do|ción)/,
     ],
     agreed: [
       /(principio de )?acuerdo( total| cerrado| verbal)?|cierra|cerr(ado|ada|ó)|pact\S*/,
@@ -39,9 +41,9 @@ export const spanish: Wording = {
     ],
     talks: [
       /negoci(a|an|ar|ando|ación|aciones)|conversaciones|contactos?|reún\S*|reunión|charlas/,
-      /tratativas/,
+      /tratativas|conversan?|(habla|hablan|trata)(?= con <team>)/,
     ],
-    bid: [/oferta|ofert(ó|ará)|ofrec\S*|propuesta|puja/],
+    bid: [/oferta|ofert(ó|ará)|ofrec\S*|propuesta|propone|puja|sobre mesa/],
     rejects: [/rechaz\S*|desoye|dice no|negativa/],
     wants: [
       /quieren?|inter(és|esad\S*)|se interesa|busca\S*|objetivo|sonde\S*|explora|estudia/,
@@ -58,22 +60,22 @@ export const spanish: Wording = {
     stalls: [/complic\S*|atasca|estanca|frena|enfría|aleja|peligra|tensa/],
     denies: [
       /desmient\S*|desmentid\S*|nieg\S*|negó|descart\S*|se (cae|cayó|rompen?|escapa|retira)/,
-      /frustrad\S*|fracas\S*|rot[oa]s?/,
+      /frustrad\S*|fracas\S*|rot[oa]s?|(rompe|abandona|suspende)n? (negociaci\S*|conversaciones)/,
       /no (está interesado|fichará|jugará|irá|saldrá|llegará|se irá|se va|se vende|se mueve|está en venta|hay acuerdo|hay oferta|habrá)/,
-      /no fichaje|intransferible|renuncia a|escapa|desist\S*|cierra puerta/,
+      /no fichaje|intransferible|renuncia al?|escapa|desist\S*|cierra puerta/,
     ],
     stays: [/se qued\S*|quedarse|seguirá|continuará|continuidad|se aferra/, /seguir en|retener/],
     renews: [/renu?[eo]v\S*|amplía|blinda/],
     toSign: [
       /fich(ar|arlo)( a)?|fichaje del?|contrata(r|ción)( a| de)?|incorpora(r|ción)( a| de)?/,
-      /llegada de|hacerse con|llevarse|cerrar/,
+      /(llegada|compra) de|hacerse con|llevarse|cerrar/,
     ],
     toJoin: [
       /(fichar|firmar|fichaje) (por|con)/,
       /(llegada|regreso|traspaso|cesión|salida|venta|marcha|irse|pase) al?|jugar en|destino/,
     ],
     toLeave: [
-      /sali(r|da|das)|venta|vend(er\S*|a)|traspasar|dejar|marcharse|rescisión/,
+      /sali(r|da|das)|venta|vend(er\S*|a)|traspasar|dejar|marcharse|rescisión|marcha(?= del? )/,
       /perder|desvincula\S*|ingresar\S*|deshacerse/,
     ],
     needs: [/refuerzos?|refor?zar|refuerce|plan b/],
