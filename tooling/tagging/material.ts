@@ -19,6 +19,7 @@ export interface ArticleRow extends Partial<Labels> {
   lang: Language;
   title: string;
   text?: string | null;
+  url?: string | null;
   source?: string;
   date?: string | null;
   firstSeen?: string;
@@ -42,6 +43,7 @@ const articleSchema = z.looseObject({
   lang: z.enum(languages),
   title: z.string(),
   text: z.string().nullish(),
+  url: z.string().nullish(),
 });
 
 export function readCatalog(file: string): TaggingCatalog {
@@ -67,8 +69,8 @@ export function readArticles<Row extends ArticleRow = ArticleRow>(file: string):
   return readJsonLines(file, articleSchema) as Row[];
 }
 
-export function textOf({ title, text, lang }: ArticleRow): ArticleText {
-  return { title, text: text ?? "", language: lang };
+export function textOf({ title, text, lang, url }: ArticleRow): ArticleText {
+  return { title, text: text ?? "", language: lang, url: url ?? undefined };
 }
 
 export function readTable<Column extends string>(file: string | URL): Record<Column, string>[] {

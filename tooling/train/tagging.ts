@@ -27,7 +27,11 @@ function crossValidate({ catalog, training }: Corpus): Outcome[] {
     });
     return rows
       .filter((_, index) => index % FOLDS === fold)
-      .map((expected) => ({ expected, found: labelsOf(tagger.tag(textOf(expected))) }));
+      .map((expected) => {
+        // Some training labels come from the address, so it must not help here.
+        const tags = tagger.tag({ ...textOf(expected), url: undefined });
+        return { expected, found: labelsOf(tags) };
+      });
   });
 }
 

@@ -94,6 +94,18 @@ describe("topic", () => {
     expect(tag(language, title).football).toBe(true);
   });
 
+  it.each([
+    ["/baloncesto/acb/20260701/fichaje.html", { football: false, teamIds: [] }],
+    ["/futbol/futbol-sala/fichaje.html", { football: false, teamIds: [] }],
+    ["/futbol/futbol-femenino/fichaje.html", { football: true, women: true, teamIds: [] }],
+    ["/futbol/racing/fichaje.html", { women: false, teamIds: ["barcelona"] }],
+    ["/noticias/tenis", { women: false, teamIds: ["barcelona"] }],
+  ])("takes the sport from the folders of %s", (path, expected) => {
+    const title = "El Barça ficha a Olle Brandqvist";
+    const url = `https://diario.example${path}`;
+    expect(tagger.tag({ language: "es", title, text: "", url })).toMatchObject(expected);
+  });
+
   it("keeps women's football off the men's teams", () => {
     const tags = tag("en", "Arsenal Women go top of the WSL");
     expect(tags).toMatchObject({ football: true, women: true, teamIds: [] });

@@ -1,3 +1,5 @@
+import classifierWeights from "./classifiers.weights.json" with { type: "json" };
+import { sportAsFiled } from "./filing";
 import { createModel, createModels, LIKELY, type Weights } from "./linear-model";
 import { link, type Link } from "./linker/link";
 import { committedUsage, type NameUsage } from "./linker/name-usage";
@@ -5,8 +7,6 @@ import { indexPlayers } from "./linker/player-names";
 import { read, type Reading } from "./linker/reading";
 import type { Range } from "./linker/spans";
 import { indexTeams } from "./linker/team-names";
-import classifierWeights from "./classifiers.weights.json" with { type: "json" };
-
 import { summarise } from "./summary";
 import { isFootball, topicFeatures } from "./topic";
 import type { ArticleText, Mention, OtherName, Tagger, TaggingCatalog } from "./types";
@@ -58,8 +58,10 @@ export function createTagger(catalog: TaggingCatalog, learned = committed): Tagg
       const links = link(reading, linkModels);
       const features = topicFeatures(reading, links);
       const [ofFootball = 0, ofWomen = 0, ofTransfer = 0] = topicChances(features);
-      const football = isFootball(ofFootball, features);
-      const women = football && ofWomen >= LEAST_FOR_WOMEN;
+      const { football, women } = sportAsFiled(article, {
+        football: isFootball(ofFootball, features),
+        women: ofWomen >= LEAST_FOR_WOMEN,
+      });
 
       const isTag = (each: Link): each is Link & Pick<Mention, "kind" | "id"> =>
         each.id !== null && !women;

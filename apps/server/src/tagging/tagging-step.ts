@@ -1,3 +1,4 @@
+import { sportAsFiled } from "./filing";
 import { askModel, type Answer, type LanguageModel, type Shortlist } from "./language-model";
 import { committedUsage } from "./linker/name-usage";
 import type { Reading } from "./linker/reading";
@@ -51,8 +52,7 @@ function overlaps(one: Omit<Mention, "kind" | "id">, other: Omit<Mention, "kind"
 
 /** Only what was offered can be chosen, so neither the model nor an article can invent a tag. */
 function tagsFrom(answer: Answer, offered: Mention[], embedded: Tags, article: ArticleText): Tags {
-  const { football } = answer;
-  const women = football && answer.women;
+  const { football, women } = sportAsFiled(article, answer);
   const chosen = offered.filter(
     ({ kind, id }) =>
       football && !women && (kind === "team" ? answer.teamIds : answer.playerIds).includes(id),

@@ -28,6 +28,8 @@ export interface ArticleText {
   title: string;
   text: string;
   language: Language;
+  /** Its address, whose folders may tell the sport. */
+  url?: string | undefined;
 }
 
 export type ArticleField = "title" | "text";

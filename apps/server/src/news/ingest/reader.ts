@@ -23,8 +23,8 @@ function digest(value: unknown): string {
   return hash("sha1", JSON.stringify(value), "base64url");
 }
 
-export function textOf({ title, lead, language }: Draft): ArticleText {
-  return { title, text: lead, language };
+export function textOf({ title, lead, language, url }: Draft): ArticleText {
+  return { title, text: lead, language, url };
 }
 
 /** Only what tagging reads, so that a new photo or shirt number changes nothing. */
