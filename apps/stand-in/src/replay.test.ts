@@ -57,7 +57,7 @@ afterAll(async () => {
 });
 
 const match = async (id: number) =>
-  (await ask<WireFullFixture>(replay, `/fixtures?id=${id}`)).response[0]!;
+  (await ask<WireFullFixture>(replay, `/fixtures?ids=${id}`)).response[0]!;
 
 test("the full recording of a club that the feeds mention is played today", async () => {
   const { fixture, events, goals } = await match(2);

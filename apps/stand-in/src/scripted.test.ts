@@ -47,15 +47,16 @@ test("refuses a request without the key", async () => {
 });
 
 test("players come twenty to a page", async () => {
-  standIn.match();
-  const page = await ask(standIn, "/players?league=39&season=2026&page=2");
+  const team = standIn.team({ name: "Leeds" });
+  for (const lastname of ["Ash", "Birch", "Cedar"]) team.addPlayer({ firstname: "Tom", lastname });
+  const page = await ask(standIn, `/players?team=${team.id}&season=2026&page=2`);
   expect(page.paging).toEqual({ current: 2, total: 2 });
-  expect(page.response).toHaveLength(16);
+  expect(page.response).toHaveLength(1);
 });
 
 test("a fault keeps to its path and count, and every request is recorded", async () => {
   standIn.fail(500, { path: "/leagues", times: 1 });
-  for (const path of ["/status", "/leagues", "/leagues"]) await call(standIn, path);
+  for (const path of ["/teams", "/leagues", "/leagues"]) await call(standIn, path);
   expect(standIn.requests.map(({ status }) => status)).toEqual([200, 500, 200]);
 });
 

@@ -6,7 +6,6 @@ import { COMPETITIONS } from "../world/competitions";
 import { type Match, otherSide, SIDES } from "../world/model";
 import { CLUBS } from "./clubs/all-clubs";
 import { DemoWorld } from "./demo-world";
-import { range } from "./lookup";
 import { createUniverse } from "./universe";
 
 const CREATED = Date.parse("2026-07-14T09:07:00Z");
@@ -161,13 +160,11 @@ test("no two players share a name, and no two team-mates a shirt, transfers incl
 
 test("a transfer record moves the player between squads", () => {
   const { player, from, to, date } = worldAt(CREATED).transfers().at(-1)!;
-  expect(range(2).map((day) => worldAt(date - 1 + day * DAY).teamOfPlayer(player.id!))).toEqual([
-    from,
-    to,
-  ]);
-  expect(
-    worldAt(date)
-      .squad(to)
-      .map(({ id }) => id),
-  ).toContain(player.id);
+  const clubsAt = (time: number) =>
+    [from, to].filter((club) =>
+      worldAt(time)
+        .squad(club)
+        .some(({ id }) => id === player.id),
+    );
+  expect([clubsAt(date - 1), clubsAt(date)]).toEqual([[from], [to]]);
 });

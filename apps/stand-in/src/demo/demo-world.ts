@@ -134,11 +134,6 @@ export class DemoWorld implements World {
     return CLUBS.get(id);
   }
 
-  teamOfPlayer(id: number): Team | undefined {
-    const player = this.universe.people.player(id);
-    return player && this.universe.market.clubAt(player, this.now());
-  }
-
   squad({ id }: Team): Player[] {
     return this.universe.market.squadAt(found(CLUBS.get(id)), this.now());
   }

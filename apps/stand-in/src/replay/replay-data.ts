@@ -126,13 +126,9 @@ export class ReplayData implements ProviderData {
   }
 
   players(id: number): WirePlayer[] {
-    return this.profiles().filter(({ statistics }) =>
-      statistics.some(({ team }) => team.id === id),
-    );
-  }
-
-  player(id: number): WirePlayer | undefined {
-    return this.profiles().find(({ player }) => player.id === id);
+    return this.recordings("players")
+      .flatMap(({ response }) => response)
+      .filter(({ statistics }) => statistics.some(({ team }) => team.id === id));
   }
 
   injuries(id: number): WireInjury[] {
@@ -144,18 +140,12 @@ export class ReplayData implements ProviderData {
       .map((injury) => ({ ...injury, fixture: { id, timezone, date, timestamp } }));
   }
 
-  transfers(scope: { team?: number; player?: number }): WireTransfers[] {
+  transfers(team: number): WireTransfers[] {
     return this.recordings("transfers")
       .flatMap(({ response }) => response)
-      .filter(
-        ({ player, transfers }) =>
-          player.id === scope.player ||
-          transfers.some(({ teams }) => [teams.in.id, teams.out.id].includes(scope.team ?? NaN)),
+      .filter(({ transfers }) =>
+        transfers.some(({ teams }) => [teams.in.id, teams.out.id].includes(team)),
       );
-  }
-
-  private profiles(): WirePlayer[] {
-    return this.recordings("players").flatMap(({ response }) => response);
   }
 
   /** The recorded seasons. The current one is that with the match nearest to today. */

@@ -135,11 +135,6 @@ export class ScriptedWorld implements World {
     return this.teams.get(id)?.team;
   }
 
-  teamOfPlayer(id: number): Team | undefined {
-    const teams = [...this.teams.values()].map(({ team }) => team);
-    return teams.find(({ players }) => players.some((player) => player.id === id));
-  }
-
   squad({ id }: Team): Player[] {
     return this.team(id)?.players ?? [];
   }

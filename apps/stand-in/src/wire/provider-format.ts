@@ -144,9 +144,8 @@ export interface ProviderData {
   teams(league: number, season: number): WireTeam[];
   squad(team: number): WireSquad | undefined;
   players(team: number): WirePlayer[];
-  player(id: number): WirePlayer | undefined;
   injuries(fixture: number): WireInjury[];
-  transfers(scope: { team?: number; player?: number }): WireTransfers[];
+  transfers(team: number): WireTransfers[];
 }
 
 export const wireTime = (time: number): string =>

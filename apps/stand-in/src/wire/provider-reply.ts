@@ -57,17 +57,6 @@ function answer(data: ProviderData, url: URL): object {
   return { results: response.length, paging: { current, total }, response };
 }
 
-function accountStatus(quota: Quota): object {
-  return {
-    results: 1,
-    response: {
-      account: { firstname: "Stand", lastname: "In", email: "owner@stand-in.example" },
-      subscription: { plan: "Ultra", end: "2099-01-01T00:00:00+00:00", active: true },
-      requests: { current: quota.dayLimit - quota.dayRemaining, limit_day: quota.dayLimit },
-    },
-  };
-}
-
 export function providerReply(request: Request, data: ProviderData, quota: Quota): Response {
   const url = new URL(request.url);
   const headers = {
@@ -80,8 +69,7 @@ export function providerReply(request: Request, data: ProviderData, quota: Quota
     if (request.headers.get("x-apisports-key") !== PROVIDER_KEY) {
       throw new Refusal("token", ACCOUNT_ERRORS.token);
     }
-    const fields = url.pathname === "/status" ? accountStatus(quota) : answer(data, url);
-    return Response.json(envelope(url, fields), { headers });
+    return Response.json(envelope(url, answer(data, url)), { headers });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return Response.json(envelope(url, { errors: { [error.key]: error.message } }), { headers });

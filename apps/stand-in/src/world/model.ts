@@ -168,7 +168,6 @@ export interface World {
   tables(competition: number, season: number): Table[];
   entrants(competition: number, season: number): Team[];
   team(id: number): Team | undefined;
-  teamOfPlayer(id: number): Team | undefined;
   squad(team: Team): Player[];
   transfers(): Transfer[];
   imageUrl(kind: "teams" | "players" | "leagues", id: number): string;

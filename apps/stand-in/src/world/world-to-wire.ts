@@ -89,11 +89,6 @@ export class WorldData implements ProviderData {
     return team ? this.world.squad(team).map((player) => this.profile(player, team)) : [];
   }
 
-  player(id: number): WirePlayer | undefined {
-    const team = this.world.teamOfPlayer(id);
-    return team && this.players(team.id).find(({ player }) => player.id === id);
-  }
-
   injuries(id: number): WireInjury[] {
     const { world } = this;
     const match = world.match(id);
@@ -107,11 +102,10 @@ export class WorldData implements ProviderData {
     }));
   }
 
-  transfers(scope: { team?: number; player?: number }): WireTransfers[] {
+  transfers(team: number): WireTransfers[] {
     const histories = new Map<number | null, WireTransfers>();
     for (const { player, from, to, date, type } of this.world.transfers()) {
-      if (![from.id, to.id].includes(scope.team ?? from.id)) continue;
-      if (player.id !== (scope.player ?? player.id)) continue;
+      if (from.id !== team && to.id !== team) continue;
       const teams = { in: teamLink(this.world, to), out: teamLink(this.world, from) };
       const earlier = histories.get(player.id)?.transfers ?? [];
       const transfers = [{ date: wireDay(date), type, teams }, ...earlier];
