@@ -8,7 +8,7 @@ const wordings: Phrasebook["wordings"] = {
       {club} - {other} : les trois duels à suivre
       Un vrai test pour {the other} sur la pelouse {of club}`,
     leads: `{the club} reçoit {the other} {competition}, avec {player} comme principal atout.
-      {the other} se déplace sur le terrain {of club} {competition} et devra surveiller {player}.
+      {the other} se déplace sur le terrain {of club} {competition} et devra contenir {player} pendant tout le match.
       {coach} hésite encore sur son onze avant le match {of club} contre {the other} {competition}.`,
     followUps: `« Nous les respectons, mais nous sommes chez nous », a prévenu l'entraîneur.
       La bataille du milieu devrait donner le ton.
@@ -40,8 +40,8 @@ const wordings: Phrasebook["wordings"] = {
       {the other} s'incline face {to club}
       {the club} vient à bout {of other}`,
     leads: `{player} a marqué à la {minute}e minute et {the club} a battu {the other} {score} {competition}.
-      {the club} a dominé {the other} ({score}) grâce à un but décisif signé {player}.
-      Un but signé {player} a lancé {the club} vers un succès {score} contre {the other} {competition}.`,
+      {the club} a dominé {the other} ({score}) grâce à un but décisif inscrit par {player}.
+      {player} a marqué et lancé {the club} vers un succès {score} contre {the other} {competition}.`,
     followUps: `Les joueurs ont défendu leur avantage sans trembler.
       {the other} a poussé en fin de match, sans trouver la dernière passe.
       Une victoire de patience plus que de panache.`,
@@ -52,7 +52,7 @@ const wordings: Phrasebook["wordings"] = {
       {the other} coule face {to club}
       {surname} et {the club} corrigent {the other}`,
     leads: `{the club} a surclassé {the other} {score} {competition}, avec {player} parmi les buteurs.
-      {the other} n'a pas existé face {to club}, qui l'emporte {score} avec un but signé {player}.`,
+      {the other} n'a pas existé face {to club}, qui l'emporte {score} avec un but inscrit par {player}.`,
     followUps: `{coach} a salué le meilleur match de la saison.
       L'addition aurait pu être plus lourde encore.
       Le suspense n'a pas duré.`,
@@ -83,7 +83,7 @@ const wordings: Phrasebook["wordings"] = {
       {the other} n'a rien pu faire contre {surname}
       {club} - {other} ({score}) : le show {surname}`,
     leads: `{player} a inscrit un doublé lors du succès {score} {of club} contre {the other} {competition}.
-      Deux buts signés {player} ont porté {the club} face {to other} ({score}).`,
+      {player} a marqué deux buts et porté {the club} face {to other} ({score}).`,
     followUps: `Il a quitté la pelouse sous les applaudissements.
       « Avec lui, tout paraît simple », a résumé {coach}.`,
   },
@@ -231,6 +231,7 @@ const TAKES_ARTICLE =
   /^(Real |PSG|PSV|PAOK|Bayer|Borussia|Paris FC|FC |RB |SC |AC |AZ |AEK |Atlético|Athletic|Inter$|Ajax|Sporting|Celt|Club |Rayo|Racing|Eintracht|Werder|Union|Shakhtar|Dynamo|Olympiakos|Torino|Genoa)/;
 
 function inflect(preposition: Preposition, name: string): string {
+  if (name.startsWith("Le ")) return { the: "Le", of: "du", to: "au" }[preposition] + name.slice(2);
   const startsWithVowel = /^[AEIOU]/.test(name);
   const isFeminine = FEMININE_CLUBS.test(name);
   if (!isFeminine && !TAKES_ARTICLE.test(name)) {
