@@ -198,6 +198,7 @@ describe("bad provider data", () => {
     match.statistics({ "Total Shots": [4, 2] }).goal("home");
     await poll(server);
     const before = await detailOf(server, match);
+    for (const part of [before.events, before.lineups, before.stats]) expect(part).not.toEqual([]);
 
     match.tamper = (reply) =>
       void Object.assign(reply, { events: [], lineups: [], statistics: "none", players: null });

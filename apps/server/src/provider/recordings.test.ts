@@ -99,7 +99,7 @@ withSharedData("the provider's recorded replies", (path) => {
     expect(report.regularScore).toEqual(wentLong ? wire?.score.fulltime : wire?.goals);
   });
 
-  it("reads fees and kinds of transfer, and leaves out unreadable dates", () => {
+  it("reads the kinds of transfer, and leaves out unreadable dates", () => {
     expect(readOne("transfers/player276.json", wireTransfers).flat()).toMatchObject([
       { kind: "transfer", to: { id: "85" } },
       { date: Date.parse("2013-07-01"), from: { name: "Santos" } },

@@ -67,13 +67,11 @@ describe("the story index", () => {
     expect(index.assign({ ...offer, publishedAt: NOON + STORY_WINDOW + 1 })).toBe("offer");
   });
 
-  it("holds an article once when it is tagged again", () => {
+  it("forgets an article's earlier wording when it is tagged again", () => {
     const index = createStoryIndex();
-    expect([bid, offer, offer].map((article) => index.assign(article))).toEqual([
-      "bid",
-      "bid",
-      "bid",
-    ]);
+    index.assign(bid);
+    index.assign({ ...stadium, id: bid.id });
+    expect(index.assign(offer)).toBe("offer");
   });
 
   it("carries on from stored stories after a restart", () => {

@@ -132,7 +132,9 @@ test.each(COMPETITIONS)("the tables of $name ($id) add up to its results", ({ id
 
 test("events add up to the score and involve only players who are on the pitch", () => {
   const time = CREATED + 20 * DAY;
-  for (const match of matchesAround(time, 10 * DAY, 0).filter(({ goals }) => goals)) {
+  const played = matchesAround(time, 10 * DAY, 0).filter(({ goals }) => goals);
+  expect(played.length).toBeGreaterThan(300);
+  for (const match of played) {
     const { events, lineups } = worldAt(time).details(match);
     const [home, away] = SIDES.map(
       (side) => new Set(lineups[side]!.starters.map(({ player }) => player.id)),

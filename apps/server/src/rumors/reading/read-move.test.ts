@@ -76,6 +76,7 @@ it.each<[Language, string, string, number?]>([
   ["fr", "Mercato : Arsenal prêt à offrir 60 M€ pour Tiago Valadim", "permanent", 60e6],
 ])("reads the terms in %s: %s", (language, written, kind, amount) => {
   const move = read(language, written);
+  expect(move?.to?.id).toBe("Arsenal");
   expect([move?.kind ?? "none", move?.fee?.amount]).toEqual([kind, amount]);
 });
 
