@@ -16,6 +16,7 @@ const A_SALE = `${FEW}(?:(?:TOLEAVE|SELLS) (?:${OF} |a |POSITION )*PLAYER|PLAYER
 const A_SIGNING = `${FEW}(?:TOSIGN|MOVE|LOAN) (?:${OF} |a |POSITION )*PLAYER(?! (?:${TO}|pour) <team>)`;
 /** What comes before the club that receives an offer or a player. */
 const RECIPIENT = "(?:al|ao|aos|à|au|(?<=<team> )(?:make|send)s?)";
+const ANOTHERS_BID = `BID (?:${OF} <money> )?(?:${OF}|FROM) <team>`;
 const SOLD_TO = `(?:SELLS|TOLEAVE) ${RECIPIENT}`;
 
 const patterns = {
@@ -51,6 +52,7 @@ const patterns = {
     `TOSIGN PLAYER (?:${OF}|from) CLUB`,
     `CLUB [^<]*${DEALS_WITH} <team> ${A_SALE}`,
     `${DEALS_WITH} CLUB ${A_SIGNING}`,
+    `CLUB ${FEW}(?:WANTS |REJECTS |AGREED )?${ANOTHERS_BID}`,
     `<team> [^<]*(?:AGREED|TALKS) (?:TOSIGN|MOVE|LOAN) ${FEW}PLAYER ${WITH} CLUB`,
     `<team> ${FEW}${RECIPIENT} CLUB ${FEW}BID`,
   ],
@@ -59,8 +61,8 @@ const patterns = {
     `(?:IMMINENT|CLOSE) (?:(?:${OF}|${TO}) )?CLUB`,
     `WANTED (?:(?:${OF}|${TO}|${BY}) )?${ADJECTIVES}${OTHERS}CLUB`,
     `(?:WANTS|BID) (?:(?:${OF} )?<money> )?${ADJECTIVES}(?:${OF}|${BY}) ${OTHERS}CLUB`,
-    `(?<!${DEALS_WITH} )CLUB (?:(?:,|and|y|e|et) <team> )*${FEW}${SOON}*(?:SIGNS|TOSIGN|WANTS)`,
-    `(?<!${RECIPIENT} )CLUB (?!rec|reç|a reçu)(?:'s )?${FEW}BID`,
+    `(?<!${DEALS_WITH} )CLUB (?:(?:,|and|y|e|et) <team> )*${FEW}${SOON}*(?:SIGNS|TOSIGN|WANTS(?! ${ANOTHERS_BID}))`,
+    `(?<!${RECIPIENT} )CLUB (?!rec|reç|a reçu)(?:'s )?${FEW}(?!${ANOTHERS_BID})BID`,
     `(?<!${DEALS_WITH} )CLUB (?:MOVE|MEDICAL|LOAN)`,
     `(?:^|MOVE (?:- )?)CLUB : .*(?:TOSIGN|WANTS|WANTED|REPLACES|NEWCOMER)`,
     `(?:TALKS|AGREED) (?:${OF}) CLUB`,

@@ -44,7 +44,7 @@ export const portuguese: Wording = {
     ],
     talks: [
       /negoce?i(a|am|ar|ação|ações|ando|ado)|conversa(s|ções)|contac?tos?|tratativas|diálogo/,
-      /reuni\S*|braço de ferro|(conversam?|discutem?|trata)(?= com )/,
+      /reuni\S*|reúne\S*|braço de ferro|(conversam?|discutem?|trata)(?= com )/,
     ],
     bid: [/propostas?( oficial)?|ofertas?|oferec\S*|propõe|propôs|investida/],
     rejects: [/rejeit\S*|recus\S*|nega por|dá nega/],
