@@ -42,6 +42,7 @@ it.each<[Language, string, string]>([
   ["pt", "Porto negocia com o Arsenal a saída de Tiago Valadim", "talks"],
   ["pt", "Arsenal contrata Tiago Valadim ao Porto", "official"],
   ["pt", "Porto aceita vender Tiago Valadim ao Arsenal | Há acordo pela transferência.", "agreed"],
+  ["pt", "Arsenal abandona a corrida por Tiago Valadim, do Porto", "denied"],
   ["pt", "Arsenal desiste da contratação de Tiago Valadim, do Porto", "denied"],
   ["fr", "Porto négocie avec Arsenal la vente de Tiago Valadim", "talks"],
   ["fr", "Transferts : Tiago Valadim (Porto) va s'engager avec Arsenal", "agreed"],

@@ -54,7 +54,7 @@ export const english: Wording = {
     stalls: [/stall\S*|doubt|at risk|on hold|setback|blow|complicated|deadlock/],
     denies: [
       /den(y|ies|ied)|rule[sd]? out|collaps\S*|(is|now|move|deal|transfer|called) off/,
-      /pull(s|ed)? out|(fell|falls?|fallen) through|not for sale/,
+      /(leaves?|quits?|exits?) race|(pull|drop)(s|p?ed)? out|(fell|falls?|fallen) through|not for sale/,
       /no (intention|interest|plans|move|deal)/,
       /not(?= (interested|pursuing|join|sign|sell|leav|be (sold|joining|leaving)))/,
       /(end|drop|abandon|cool)\S* (\S+ ){0,3}(pursuit|interest|talks|negotiations)|walk\S* away|withdr\S*/,

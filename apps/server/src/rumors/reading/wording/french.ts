@@ -61,7 +61,7 @@ export const french: Wording = {
     ],
     denies: [
       /démen\S*|exclut|abandonn\S*|renonc\S*|avorté|capot\S*|échou\S*|écart(e|é)|annul\S*/,
-      /c' est non/,
+      /c' est non|se retire|quitte course/,
       /n[e'](?= (signera|recrutera|viendra|ira|partira|quittera|bougera|rejoindra|devrait|envisage\S*|compte) )/,
       /pas (question|intéressé|à vendre|d' actualité)|ferme porte|intransférable|tombe à eau/,
       /aucune? (offre|négociation|contact)|(rompt|met fin aux?|stoppe) (négociations|discussions)/,

@@ -65,7 +65,7 @@ export const portuguese: Wording = {
       /desment\S*|neg(a|ou)|descart\S*|desist\S*|(cai|caiu|cair) por terra|abort\S*|colaps\S*/,
       /fracass\S*|falh(a|ou|ada)|(encerr|romp|abandon)\S* (conversas|negocia\S*)/,
       /não (vai|sai|sairá|será|está à venda|quer)|ponto final|inegociável|cancel\S*/,
-      /fim da negociação/,
+      /fim da negociação|((abandona|deixa)( a)?|sai da) (corrida|luta|disputa)/,
     ],
     stays: [
       /fica(r|rá)?( n[oa])?|permanec\S*|continuidade|segura/,

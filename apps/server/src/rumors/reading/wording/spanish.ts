@@ -62,7 +62,7 @@ export const spanish: Wording = {
       /desmient\S*|desmentid\S*|nieg\S*|negó|descart\S*|se (cae|cayó|rompen?|escapa|retira)/,
       /frustrad\S*|fracas\S*|rot[oa]s?|(rompe|abandona|suspende)n? (negociaci\S*|conversaciones)/,
       /no (está interesado|fichará|jugará|irá|saldrá|llegará|se irá|se va|se vende|se mueve|está en venta|hay acuerdo|hay oferta|habrá)/,
-      /no fichaje|intransferible|renuncia al?|escapa|desist\S*|cierra puerta/,
+      /no fichaje|intransferible|renuncia al?|escapa|desist\S*|cierra puerta|(abandona|deja) (puja|carrera|pelea)/,
     ],
     stays: [/se qued\S*|quedarse|seguirá|continuará|continuidad|se aferra/, /seguir en|retener/],
     renews: [/renu?[eo]v\S*|amplía|blinda/],
