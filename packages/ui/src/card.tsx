@@ -1,6 +1,6 @@
-import { styled } from "@tamagui/core";
 import { Pressable } from "./pressable";
 import { Column } from "./stack";
+import { styled } from "./styling/styled";
 
 const surface = {
   backgroundColor: "$card",

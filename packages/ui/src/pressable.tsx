@@ -1,5 +1,6 @@
-import { type GetProps, isWeb, styled } from "@tamagui/core";
+import { type GetProps, isWeb } from "@tamagui/core";
 import { Column } from "./stack";
+import { styled } from "./styling/styled";
 
 // A real button brings keyboard use with it, and the browser's styling, which is undone here.
 const platformDefaults = isWeb

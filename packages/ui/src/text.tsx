@@ -1,4 +1,5 @@
-import { type GetProps, styled, Text as TamaguiText } from "@tamagui/core";
+import { type GetProps, Text as TamaguiText } from "@tamagui/core";
+import { styled } from "./styling/styled";
 import type {} from "./tamagui-config";
 
 export const Text = styled(TamaguiText, {

@@ -1,6 +1,7 @@
 import { Card } from "@football/ui/card";
 import { Column } from "@football/ui/stack";
 import { memo, type ReactNode } from "react";
+import { shallowEqual } from "react-redux";
 import { MoveStrip } from "../rumors/move-strip";
 import { Headline } from "./headline";
 import { LeadHeadline } from "./lead-headline";
@@ -15,7 +16,7 @@ interface StoryCardProps extends Story {
   showsMove: boolean;
 }
 
-export const StoryCard = memo(function StoryCard({
+function StoryCardContent({
   head,
   others,
   lead,
@@ -53,4 +54,11 @@ export const StoryCard = memo(function StoryCard({
       ))}
     </Card>
   );
-});
+}
+
+/** Each new page groups all articles again, which must not redraw the cards on screen. */
+export const StoryCard = memo(
+  StoryCardContent,
+  ({ others: before, ...rest }, { others: after, ...next }) =>
+    shallowEqual(before, after) && shallowEqual(rest, next),
+);
