@@ -1,83 +1,29 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import type { Language } from "@football/domain/languages";
-import { DAY, isoTime } from "@football/domain/time";
-import { startDemoServer } from "@football/server/cli/stand-in-server";
-import { readSettings } from "@football/server/settings";
-import { createCaller } from "@football/server/test/api-caller";
-import { readSignInMail } from "@football/server/test/smtp-inbox";
+import { ARSENAL, startDemo } from "./support/demo";
 import { prepareDevice } from "./support/device";
 import { accessFaults, layoutFaults } from "./support/screen-faults";
 import { expect, test, webDirectory } from "./support/test";
 
-const ARSENAL = { id: 42, name: "Arsenal" };
-const patience = { timeout: 300_000 };
+type Demo = Awaited<ReturnType<typeof startDemo>>;
 
-/** The demo, once it has filled, with a user who has a pick and a league. */
-async function startDemo() {
-  const folder = await mkdtemp(join(tmpdir(), "every-screen-"));
-  let mail = "";
-  const server = await startDemoServer(
-    readSettings({ PORT: "0", DATABASE_URL: join(folder, "demo.db") }),
-    { webDirectory, sendMail: async ({ text }) => void (mail = text) },
-  );
-  const guest = createCaller(() => server.url);
-  const rumors = async () => (await guest("GET /rumors", { query: { language: "en" } })).items;
-  await expect
-    .poll(async () => (await guest("GET /health")).provider.importProgress, patience)
-    .toBeNull();
-  await expect.poll(rumors, patience).not.toHaveLength(0);
+const plainScreens = ({ ids }: Demo) => [
+  ..."/ /matches /competitions /profile /search /rumors /leagues /nowhere".split(" "),
+  `/article/${ids.article}`,
+  `/rumor/${ids.rumor}`,
+  `/player/${ids.player}`,
+  `/join/${ids.invite}`,
+  `/match/${ids.upcomingMatch}?tab=predict`,
+  `/match/${ids.upcomingMatch}?tab=lineups`,
+  "/sign-in?token=none",
+];
 
-  await guest("POST /auth/email-link", { body: { email: "fan@example.com" } });
-  const { sessionToken, profile } = await guest("POST /auth/verify", {
-    body: { token: readSignInMail(mail).token },
-  });
-  const call = createCaller(() => server.url, sessionToken);
-
-  const range = { from: isoTime(Date.now() - 7 * DAY), to: isoTime(Date.now() + 7 * DAY) };
-  const { items: matches } = await call("GET /matches", { query: range });
-  const live = matches.find(({ status }) => status === "live")!;
-  const upcoming = matches.findLast(({ status, detail }) => status === "scheduled" && !detail)!;
-  await call("PUT /predictions/:matchId", {
-    params: { matchId: upcoming.id },
-    body: { homeGoals: 2, awayGoals: 1 },
-  });
-  const league = await call("POST /leagues", { body: { name: "Sunday friends" } });
-  const [article] = (await call("GET /feed", { query: {} })).items;
-  const { squad } = await call("GET /teams/:id", { params: { id: String(ARSENAL.id) } });
-
-  return {
-    url: server.url,
-    user: { ...profile, token: sessionToken },
-    plainScreens: [
-      "/",
-      "/matches",
-      "/competitions",
-      "/profile",
-      "/search",
-      "/rumors",
-      "/leagues",
-    ].concat(
-      `/article/${article?.id}`,
-      `/rumor/${(await rumors())[0]?.id}`,
-      `/player/${squad[0]?.id}`,
-      `/join/${league.code}`,
-      `/match/${upcoming.id}?tab=predict`,
-      `/match/${upcoming.id}?tab=lineups`,
-      "/sign-in?token=none",
-      "/nowhere",
-    ),
-    tabbedScreens: [
-      "/predict",
-      `/match/${live.id}`,
-      `/team/${ARSENAL.id}`,
-      "/competition/39",
-      `/league/${league.id}`,
-    ],
-    close: () => server.close().finally(() => rm(folder, { recursive: true })),
-  };
-}
+const tabbedScreens = ({ ids }: Demo) => [
+  "/predict",
+  `/match/${ids.liveMatch}`,
+  `/team/${ids.team}`,
+  "/competition/39",
+  `/league/${ids.league}`,
+];
 
 // Each theme gets axe-core once. Every language gets the layout checks.
 const looks: { language: Language; locale: string; axeIn?: "light" | "dark" }[] = [
@@ -88,10 +34,10 @@ const looks: { language: Language; locale: string; axeIn?: "light" | "dark" }[] 
 ];
 
 test.describe.configure({ mode: "default", timeout: 480_000 });
-let demo: Awaited<ReturnType<typeof startDemo>>;
+let demo: Demo;
 test.beforeAll(async () => {
   test.setTimeout(600_000);
-  demo = await startDemo();
+  demo = await startDemo(webDirectory);
 });
 test.afterAll(() => demo.close());
 
@@ -127,11 +73,11 @@ for (const { language, locale, axeIn } of looks) {
 
       await page.evaluate("localStorage.clear()");
       await prepareDevice(context, { teams: [ARSENAL], user: demo.user });
-      for (const path of demo.plainScreens) {
+      for (const path of plainScreens(demo)) {
         await page.goto(demo.url + path);
         await inspect(path);
       }
-      for (const path of demo.tabbedScreens) {
+      for (const path of tabbedScreens(demo)) {
         await page.goto(demo.url + path);
         await inspect(path);
         const [, ...otherTabs] = await shown("tablist").first().getByRole("tab").all();
