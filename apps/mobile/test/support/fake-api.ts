@@ -17,6 +17,7 @@ export type ApiTable = {
 
 const defaults: ApiTable = {
   "GET /health": () => ({
+    status: "ok",
     mode: "live",
     time: new Date().toISOString(),
     mailsPrinted: false,

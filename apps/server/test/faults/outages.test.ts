@@ -93,20 +93,27 @@ describe.concurrent("users get", () => {
       const readMatch = () => server.call("GET /matches/:id", { params: { id }, query: {} });
       const match = await readMatch();
       await pick(fan, id, "1-0");
+      const readHealth = () => server.call("GET /health");
+      await expect.poll(readHealth).toMatchObject({ status: "ok" });
 
       relay.fail(fault);
       healthy.clock.advance(2 * MINUTE);
       for (let round = 0; round < 2; round++) {
         await Promise.all([
           expect(readMatch()).resolves.toEqual(match),
+          readHealth(),
           expect(pick(fan, id, "2-0")).rejects.toThrow(UNAVAILABLE),
           ...Array.from({ length: 30 }, () => expect(pickOf(fan, id)).rejects.toThrow(UNAVAILABLE)),
         ]);
       }
+      await expect
+        .poll(readHealth)
+        .toMatchObject({ status: "degraded", provider: { available: false } });
       expect(healthy.problems()).toHaveLength(1);
 
       relay.recover();
       await expect.poll(() => pickOf(fan, id)).toMatchObject({ homeGoals: 1 });
+      await expect.poll(readHealth).toMatchObject({ status: "ok" });
       await pick(fan, id, "3-0");
       expect(await pickOf(account, id)).toMatchObject({ homeGoals: 3, revision: 2 });
       await fan.call("POST /auth/sign-out");
@@ -118,7 +125,8 @@ describe.concurrent("users get", () => {
       onTestFinished(() => server.close());
       const fan = await server.signIn();
       await server.db.transaction().execute(async (transaction) => {
-        await sql`lock table follows`.execute(transaction);
+        await sql`lock table follows, "newsSources"`.execute(transaction);
+        expect(await server.call("GET /health")).toMatchObject({ status: "degraded" });
         await expect(fan.call("GET /follows")).rejects.toThrow("503 too_slow");
         await fan.call("GET /account");
       });

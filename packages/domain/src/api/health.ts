@@ -21,6 +21,8 @@ const feedHealthSchema = z.object({
 export type FeedHealth = z.infer<typeof feedHealthSchema>;
 
 const healthSchema = z.object({
+  /** `degraded` while the server cannot read its database, and serves only what it has in memory. */
+  status: z.enum(["ok", "degraded"]),
   mode: modeSchema,
   /** The server's clock, which decides when picks lock. */
   time: timeSchema,
