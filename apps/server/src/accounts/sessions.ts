@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from "@football/domain/time";
 import { LRUCache } from "lru-cache";
 import type { DataContext } from "../context";
+import { prepared } from "../database/prepared";
 import type { Database } from "../database/schema";
 import type { Session } from "../http/router";
 import { hashSecret, newToken } from "./secrets";
@@ -24,34 +25,36 @@ export async function closeSession({ db, changes }: DataContext, session: Sessio
   await changes.announce("sessions");
 }
 
-async function loadSession(
-  { db, now, log }: DataContext,
-  tokenHash: string,
-): Promise<Session | undefined> {
-  const row = await db
-    .selectFrom("sessions")
-    .select(["userId", "expiresAt"])
-    .where("tokenHash", "=", tokenHash)
-    .where("expiresAt", ">", now())
-    .executeTakeFirst();
-  if (!row) return undefined;
-  const expiresAt = now() + IDLE_LIFETIME;
-  if (expiresAt - row.expiresAt > RENEW_EVERY) {
-    await db
-      .updateTable("sessions")
-      .set({ expiresAt })
-      .where("tokenHash", "=", tokenHash)
-      .execute()
-      // A full disk must not keep the user from reading. The next look-up tries again.
-      .catch((err: unknown) => log.warn({ err }, "could not renew a session"));
-  }
-  return { userId: row.userId, tokenHash };
+function createSessionLoader({
+  db,
+  now,
+  log,
+}: DataContext): (tokenHash: string) => Promise<Session | undefined> {
+  const sessionsWith = prepared(db, ({ tokenHash }: { tokenHash: string }) =>
+    db.selectFrom("sessions").select(["userId", "expiresAt"]).where("tokenHash", "=", tokenHash),
+  );
+  return async (tokenHash) => {
+    const [row] = await sessionsWith({ tokenHash });
+    if (!row || row.expiresAt <= now()) return undefined;
+    const expiresAt = now() + IDLE_LIFETIME;
+    if (expiresAt - row.expiresAt > RENEW_EVERY) {
+      await db
+        .updateTable("sessions")
+        .set({ expiresAt })
+        .where("tokenHash", "=", tokenHash)
+        .execute()
+        // A full disk must not keep the user from reading. The next look-up tries again.
+        .catch((err: unknown) => log.warn({ err }, "could not renew a session"));
+    }
+    return { userId: row.userId, tokenHash };
+  };
 }
 
 /** Looks a bearer token up, from memory until any session is revoked. */
 export function createSessionFinder(
   context: DataContext,
 ): (token: string) => Promise<Session | undefined> {
+  const loadSession = createSessionLoader(context);
   const known = new LRUCache<string, { session: Session; version: number; checkedAt: number }>({
     max: 100_000,
   });
@@ -62,7 +65,7 @@ export function createSessionFinder(
     if (entry?.version === version && context.now() - entry.checkedAt < RECHECK_EVERY) {
       return entry.session;
     }
-    const session = await loadSession(context, tokenHash);
+    const session = await loadSession(tokenHash);
     if (session) known.set(tokenHash, { session, version, checkedAt: context.now() });
     return session;
   };

@@ -9,6 +9,14 @@ import { DatabaseUnavailable } from "./unavailable";
 const SUSPECT_AFTER = 1.5 * SECOND;
 const PROBE_TIMEOUT = 4 * SECOND;
 
+// The planner's defaults are for spinning disks and long reports: it would read all of `matches`
+// rather than look up ten of them.
+const SESSION_SETTINGS = `
+  set statement_timeout = '60s';
+  set idle_in_transaction_session_timeout = '60s';
+  set random_page_cost = 1.1;
+  set jit = off`;
+
 // Lost connections, deadlocks, a lack of resources, shutdowns, disk errors, read-only standbys, and a
 // kept plan that another server's migration has outdated.
 const PASSING_TROUBLE = /^(08|40|53|57|58|25006|25P03|0A000)/;
@@ -35,9 +43,9 @@ export class WatchfulPool implements PostgresPool {
       ...this.#config,
       connectionTimeoutMillis: 5 * SECOND,
       // The database's own limit ends the work. Ours is for when its answer does not arrive.
-      statement_timeout: 60 * SECOND,
       query_timeout: 65 * SECOND,
-      idle_in_transaction_session_timeout: 60 * SECOND,
+      // oxlint-disable-next-line typescript/no-misused-promises -- pg awaits it, though its types do not say so
+      onConnect: (client) => client.query(SESSION_SETTINGS),
     });
     // Without listeners a dropped connection would end the process. Its query fails by itself.
     this.#pool.on("error", () => {}).on("connect", (client) => client.on("error", () => {}));

@@ -36,7 +36,6 @@ async function createCatalog(db: Kysely<unknown>): Promise<void> {
     .addColumn("nationality", "text")
     .addColumn("photoUrl", "text")
     .execute();
-  await db.schema.createIndex("playersByTeam").on("players").column("teamId").execute();
 
   await db.schema
     .createTable("squadPlaces")

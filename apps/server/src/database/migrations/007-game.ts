@@ -1,11 +1,14 @@
 import { type CreateTableBuilder, type Kysely, SqliteAdapter, sql } from "kysely";
 import { ownedByUser, primaryKey, required } from "./columns";
 
+function isLibsql(db: Kysely<unknown>): boolean {
+  return db.getExecutor().adapter instanceof SqliteAdapter;
+}
+
 /** On libSQL, keeps rows in key order, so that a range of players is a few neighbouring pages. */
 function createClustered(db: Kysely<unknown>, name: string): CreateTableBuilder<string> {
   const table = db.schema.createTable(name);
-  const isLibsql = db.getExecutor().adapter instanceof SqliteAdapter;
-  return isLibsql ? table.modifyEnd(sql`without rowid`) : table;
+  return isLibsql(db) ? table.modifyEnd(sql`without rowid`) : table;
 }
 
 async function createPickTables(db: Kysely<unknown>): Promise<void> {
@@ -68,6 +71,8 @@ async function createBoardTables(db: Kysely<unknown>): Promise<void> {
     .addColumn("picksBefore", "integer", (column) => column.notNull().defaultTo(0))
     .addPrimaryKeyConstraint("totalsKey", ["boardId", "userId"])
     .execute();
+  // Settling rewrites whole pages of rows. With room beside them, PostgreSQL leaves the index alone.
+  if (!isLibsql(db)) await sql`alter table totals set (fillfactor = 50)`.execute(db);
 
   await db.schema
     .createTable("leaders")
