@@ -44,3 +44,40 @@ test.describe(() => {
     await expect(page.getByTestId(`match-row-${match.id}`)).toContainText("7:45 PM");
   });
 });
+
+test("a skeleton stands for a screen whose code is on its way", async ({ page, open }) => {
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  await page.route("**/competitions-*.js", (route) => held.then(() => route.continue()));
+  await open("/");
+  await page.getByRole("tab", { name: "Competitions" }).click();
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await expect(page.getByRole("heading")).toHaveCount(0);
+  release();
+  await expect(page.getByRole("heading", { name: "Competitions" })).toBeVisible();
+});
+
+test("digits in scores are of equal width, and names beyond Latin-1 keep the app's font", async ({
+  page,
+  server,
+  open,
+}) => {
+  const match = server.standIn.match({ home: server.standIn.team({ name: "Beşiktaş" }) });
+  await server.runJobs();
+  const extended = page.waitForResponse(/montserrat-latin-ext.*woff2/);
+  await open("/matches");
+  expect((await extended).ok()).toBe(true);
+  const widths = await page.getByTestId(`match-row-${match.id}`).evaluate(async (row) => {
+    const time = [...row.querySelectorAll("span")].find((each) =>
+      /\d:\d\d/.test(each.textContent),
+    )!;
+    await document.fonts.ready;
+    const range = document.createRange();
+    return ["11", "00"].map((digits) => {
+      time.textContent = digits;
+      range.selectNodeContents(time);
+      return range.getBoundingClientRect().width;
+    });
+  });
+  expect(widths[0]).toBeCloseTo(widths[1]!, 1);
+});

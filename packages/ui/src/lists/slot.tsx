@@ -9,17 +9,13 @@ import {
 } from "react";
 import type { Nearness } from "./nearness";
 
-/** The browser lays out and paints each one in a frame of its own, and then reuses that work. */
-function drawnStyle(expectedHeight = 0): CSSProperties {
-  return {
-    display: "grid",
-    gridTemplateColumns: "100%",
-    contentVisibility: "auto",
-    containIntrinsicHeight: `auto ${expectedHeight}px`,
-    // Room for a shadow.
-    overflowClipMargin: "12px",
-  };
-}
+const drawnStyle: CSSProperties = {
+  display: "grid",
+  gridTemplateColumns: "100%",
+  // Lets a browser reuse what it has laid out and painted. The margin is room for a shadow.
+  contain: "content",
+  overflowClipMargin: "12px",
+};
 
 interface SlotProps {
   nearness: Nearness;
@@ -43,7 +39,7 @@ export function Slot({ nearness, draw, reserved, onLeave }: SlotProps): ReactNod
     [nearness],
   );
   return (
-    <div ref={element} style={gap === undefined ? drawnStyle(reserved) : { height: gap }}>
+    <div ref={element} style={gap === undefined ? drawnStyle : { height: gap }}>
       {gap === undefined && draw()}
     </div>
   );

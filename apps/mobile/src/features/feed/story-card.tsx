@@ -16,12 +16,7 @@ interface StoryCardProps extends Story {
   showsMove: boolean;
 }
 
-function StoryCardContent({
-  head,
-  others,
-  lead,
-  showsMove,
-}: StoryCardProps): ReactNode {
+function StoryCardContent({ head, others, lead, showsMove }: StoryCardProps): ReactNode {
   const tags = useTags(head);
   const move = showsMove ? head.move : null;
   const reason = <Reason article={head} tags={tags} onNavy={lead} />;
