@@ -31,14 +31,14 @@ function Picture({
       height={size}
       alignItems="center"
       justifyContent="center"
-      overflow="hidden"
-      borderRadius={pictured && !round ? 0 : "$round"}
+      borderRadius="$round"
       backgroundColor={pictured && !round ? undefined : "$infoFill"}
     >
       {pictured ? (
         <RemoteImage
           url={imageUrl}
           fit={round ? "cover" : "contain"}
+          borderRadius={round ? size / 2 : 0}
           onError={() => setFailedUrl(imageUrl)}
         />
       ) : (

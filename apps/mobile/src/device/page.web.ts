@@ -1,19 +1,17 @@
 import { type ThemeName, themes } from "@football/ui/theme";
+import { ctx as routes } from "expo-router/_ctx";
 
 const AFTER_FIRST_SCREEN = 2000;
 
 /** See `public/service-worker.js`. Browsers allow one only on https and localhost. */
-function keepForOffline(): void {
-  if (__DEV__ || !("serviceWorker" in navigator)) return;
-  setTimeout(() => {
-    navigator.serviceWorker
-      .register("/service-worker.js")
-      .then(() => navigator.serviceWorker.ready)
-      .then(({ active }) => active?.postMessage("store"))
-      .catch(() => {
-        // The app works without it, though not offline.
-      });
-  }, AFTER_FIRST_SCREEN);
+async function keepForOffline(): Promise<void> {
+  await navigator.serviceWorker.register("/service-worker.js");
+  (await navigator.serviceWorker.ready).active?.postMessage("store");
+}
+
+/** A screen whose code is here opens at once. Behind a skeleton, React holds it for 300 ms. */
+async function fetchOtherScreens(): Promise<void> {
+  for (const route of routes.keys()) await routes(route);
 }
 
 /** The mailed link signs in in a new tab. An older tab must not save its stale state over that. */
@@ -26,7 +24,9 @@ function reloadAfterOtherTabs(): void {
 }
 
 export function setUpPage(): void {
-  keepForOffline();
+  // The app works without either.
+  const prepare = (): unknown => Promise.allSettled([keepForOffline(), fetchOtherScreens()]);
+  if (!__DEV__) setTimeout(prepare, AFTER_FIRST_SCREEN);
   reloadAfterOtherTabs();
 }
 

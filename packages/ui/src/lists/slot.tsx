@@ -10,8 +10,8 @@ import {
 import type { Nearness } from "./nearness";
 
 const drawnStyle: CSSProperties = {
-  display: "grid",
-  gridTemplateColumns: "100%",
+  display: "flex",
+  flexDirection: "column",
   // Lets a browser reuse what it has laid out and painted. The margin is room for a shadow.
   contain: "content",
   overflowClipMargin: "12px",

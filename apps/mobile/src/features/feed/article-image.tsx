@@ -6,13 +6,19 @@ import { Row, type StackProps } from "@football/ui/stack";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { type ReactNode, useState } from "react";
 
-interface ArticleImageProps extends Omit<StackProps, "children"> {
+interface ArticleImageProps extends Omit<StackProps, "children" | "borderRadius"> {
   article: Article;
   large?: boolean;
+  borderRadius?: number;
 }
 
 /** The article's picture or, without one, a tinted panel with the badges of its teams. */
-export function ArticleImage({ article, large = false, ...frame }: ArticleImageProps): ReactNode {
+export function ArticleImage({
+  article,
+  large = false,
+  borderRadius = 0,
+  ...frame
+}: ArticleImageProps): ReactNode {
   const { imageUrl, teams } = article;
   const [failedUrl, setFailedUrl] = useState<string>();
   const pictured = imageUrl !== null && imageUrl !== failedUrl;
@@ -22,12 +28,17 @@ export function ArticleImage({ article, large = false, ...frame }: ArticleImageP
       aria-hidden
       justifyContent="center"
       gap="$xl"
-      overflow="hidden"
+      borderRadius={borderRadius}
       backgroundColor={large ? "$navy" : "$track"}
       {...frame}
     >
       {pictured ? (
-        <RemoteImage url={imageUrl} fit="cover" onError={() => setFailedUrl(imageUrl)} />
+        <RemoteImage
+          url={imageUrl}
+          fit="cover"
+          borderRadius={borderRadius}
+          onError={() => setFailedUrl(imageUrl)}
+        />
       ) : badges.length > 0 ? (
         badges.map(({ id, name, badgeUrl }) => (
           <TeamBadge key={id} name={name} imageUrl={badgeUrl} size={large ? 72 : 42} />

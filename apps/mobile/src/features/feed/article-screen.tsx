@@ -7,6 +7,7 @@ import { Screen, ScrollBody } from "@football/ui/screen";
 import { SectionTitle } from "@football/ui/section-title";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
+import { radius } from "@football/ui/theme";
 import { showToast } from "@football/ui/toast";
 import { useLocalSearchParams } from "expo-router";
 import ExternalLink from "lucide-react-native/icons/external-link";
@@ -75,7 +76,7 @@ function ArticleBody({ article }: { article: ArticlePage }): ReactNode {
         article={article}
         width="100%"
         aspectRatio={16 / 9}
-        borderRadius="$feature"
+        borderRadius={radius.feature}
       />
       <Column gap="$sm">
         <Text role="heading" aria-level={2} variant="heading" fontSize={22} lineHeight={29}>

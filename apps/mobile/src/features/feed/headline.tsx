@@ -2,6 +2,7 @@ import type { Article } from "@football/domain/api/news";
 import { Pressable } from "@football/ui/pressable";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
+import { radius } from "@football/ui/theme";
 import type { ReactNode } from "react";
 import { ArticleImage } from "./article-image";
 import { Byline } from "./byline";
@@ -49,7 +50,7 @@ export function Headline({ article, kicker, brief, divided, continued }: Headlin
             width="30%"
             maxWidth={132}
             aspectRatio={1.45}
-            borderRadius="$box"
+            borderRadius={radius.box}
             opacity={read ? 0.5 : 1}
           />
         )}

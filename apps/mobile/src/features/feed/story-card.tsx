@@ -24,6 +24,8 @@ function StoryCardContent({ head, others, lead, showsMove }: StoryCardProps): Re
   return (
     <Card
       flush
+      // Clipping is dear, and only the lead's picture reaches the corners.
+      overflow={lead ? "hidden" : "visible"}
       role="article"
       marginHorizontal="$lg"
       marginBottom="$md"
