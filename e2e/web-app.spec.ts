@@ -81,3 +81,13 @@ test("digits in scores are of equal width, and names beyond Latin-1 keep the app
   });
   expect(widths[0]).toBeCloseTo(widths[1]!, 1);
 });
+
+test("the browser's Back closes a sheet with its screen", async ({ page, server, open }) => {
+  await open("/", { user: await server.signIn() });
+  await page.getByRole("tab", { name: "Predict" }).click();
+  await page.getByRole("button", { name: "How to play" }).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("heading", { name: "For you" })).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});

@@ -1,5 +1,5 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { RefreshControl, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./icon-button";
@@ -59,13 +59,15 @@ export function Screen({ children, ...header }: HeaderProps & { children: ReactN
 
 interface ScrollBodyProps {
   children: ReactNode;
+  ref?: Ref<ScrollView>;
   refresh?: { refreshing: boolean; onRefresh: () => void };
 }
 
 /** A scrolling column with the page's padding and the gap between cards. */
-export function ScrollBody({ children, refresh }: ScrollBodyProps): ReactNode {
+export function ScrollBody({ children, ref, refresh }: ScrollBodyProps): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       // Lets a keyboard scroll content that has no control of its own.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

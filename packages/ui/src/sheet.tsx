@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { KeyboardAvoidingView, Modal, Platform, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./icon-button";
 import { Column, Row } from "./stack";
@@ -17,6 +17,12 @@ interface SheetProps {
 
 export function Sheet({ open, title, closeLabel, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  // A browser's Back leaves the screen, over which the sheet would stay.
+  useEffect(() => {
+    if (!open || Platform.OS !== "web") return undefined;
+    window.addEventListener("popstate", onClose);
+    return () => window.removeEventListener("popstate", onClose);
+  }, [open, onClose]);
   if (!open) return null;
   return (
     <Modal
