@@ -20,10 +20,10 @@ const tabs = [
 ] as const;
 
 interface TabBarProps {
-  state: { index: number; routes: { key: string; name: string }[] };
+  state: { index: number; routes: { key: string; name: string; params?: object }[] };
   navigation: {
     emit(event: { type: "tabPress"; target?: string; canPreventDefault: true }): unknown;
-    navigate(name: string): void;
+    navigate(name: string, params?: object): void;
   };
 }
 
@@ -33,9 +33,10 @@ export function TabBar({ state, navigation }: TabBarProps): ReactNode {
   const { t } = useTranslation();
 
   function open(name: string): void {
-    const target = state.routes.find((route) => route.name === name)?.key;
-    navigation.emit({ type: "tabPress", target, canPreventDefault: true });
-    navigation.navigate(name);
+    const route = state.routes.find((each) => each.name === name);
+    navigation.emit({ type: "tabPress", target: route?.key, canPreventDefault: true });
+    // The params hold where the reader was, such as the section of Predict.
+    navigation.navigate(name, route?.params);
   }
 
   return (
