@@ -52,6 +52,20 @@ test("reports in three languages become one rumor, which the provider confirms",
   await expect(page.getByText(/show a move to Arsenal instead/)).toBeVisible();
 });
 
+test("a card shows long club names whole on a narrow phone", async ({ page, server, open }) => {
+  const buyer = "Borussia Mönchengladbach";
+  server.standIn.team({ name: buyer, country: "Germany", competition: 78 });
+  const { report } = await transferMarket(server);
+  await report("en", `${buyer} bid €30m for Tiago Valadim`);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await open("/rumors");
+  for (const club of ["FC Porto", buyer]) {
+    const name = page.getByTestId(/^rumor-card-/).getByText(club, { exact: true });
+    expect(await name.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+    await expect(name).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test("a rumor ends in a denial, read in French", async ({ page, server, open }) => {
   const { report, juventus } = await transferMarket(server);
   await report("en", "Arsenal bid €30m for Tiago Valadim");

@@ -21,13 +21,12 @@ function Club({
   buyer?: boolean;
 }): ReactNode {
   return (
-    <Row gap={compact ? "$xs" : "$sm"} flexShrink={buyer ? 0 : 1} maxWidth="60%" minWidth={0}>
+    <Row gap={compact ? "$xs" : "$sm"} flexShrink={1} minWidth={0}>
       <TeamBadge name={club.name} imageUrl={club.imageUrl} size={compact ? 18 : 26} />
       <Text
         variant={compact ? "caption" : "small"}
         weight={buyer ? "semibold" : "regular"}
         muted={!buyer}
-        numberOfLines={1}
         flexShrink={1}
       >
         {club.name}
@@ -36,13 +35,15 @@ function Club({
   );
 }
 
-/** The selling club, if known, an arrow and the buying club. */
+/** The selling club, if known, an arrow and the buying club, which moves down a line if need be. */
 export function MoveRoute({ move: { from, to }, compact }: MoveRouteProps): ReactNode {
   return (
-    <Row gap="$sm">
+    <Row columnGap="$sm" rowGap="$xs" flexWrap="wrap">
       {from && <Club club={from} compact={compact} />}
-      <Icon icon={ArrowRight} size={compact ? 14 : 16} color="muted" />
-      <Club club={to} compact={compact} buyer />
+      <Row gap="$sm" flexShrink={1} minWidth={0}>
+        <Icon icon={ArrowRight} size={compact ? 14 : 16} color="muted" />
+        <Club club={to} compact={compact} buyer />
+      </Row>
     </Row>
   );
 }
