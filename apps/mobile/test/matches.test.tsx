@@ -84,6 +84,13 @@ it("leads from the day's matches to a match's commentary, stats and facts", asyn
   expect(await screen.findByText("50%")).toBeOnTheScreen();
 });
 
+it("joins a score in the commentary, so that no line ends at its dash", async () => {
+  const played = detail();
+  const events = [{ ...played.events[0]!, text: "FC Porto 1–0 SC Braga." }];
+  await renderApp("/match/1", { api: { "GET /matches/:id": { ...played, events } } });
+  expect(await screen.findByText("FC Porto 1–\u20600 SC Braga.")).toBeOnTheScreen();
+});
+
 it.each([
   ["halftime", 15],
   ["finished", 300],

@@ -13,6 +13,7 @@ import RectangleVertical from "lucide-react-native/icons/rectangle-vertical";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { isGoal } from "./goals";
+import { UnbrokenScores } from "./unbroken-scores";
 
 const MARK_SIZE = 18;
 
@@ -61,7 +62,7 @@ function Line({
         ) : null}
       </Column>
       <Text variant="small" weight={isGoal(event) ? "semibold" : "regular"} flex={1}>
-        {event.text}
+        <UnbrokenScores text={event.text} />
       </Text>
       {team && <TeamBadge name={team.name} imageUrl={team.badgeUrl} size={20} />}
     </Row>
