@@ -89,6 +89,37 @@ test("a live match polls for its score, commentary and stats, and keeps them whe
   await expect(header).toContainText("1 – 0");
 });
 
+test("a score in the commentary stays on one line at any width", async ({ page, server, open }) => {
+  const match = server.standIn.match({ kickoff: server.clock.now() - 20 * MINUTE });
+  match.kickOff().playTo(20);
+  match.goal("home", { minute: 12 });
+  await server.runJobs();
+  await open(`/match/${match.id}`);
+  const score = page.getByRole("listitem").getByText("1–0", { exact: true });
+  const mostLines = await score.evaluate((element) => {
+    const counts = Array.from({ length: 300 }, (_, width) => {
+      element.parentElement!.style.maxWidth = `${width}px`;
+      return element.getClientRects().length;
+    });
+    return Math.max(...counts);
+  });
+  expect(mostLines).toBe(1);
+});
+
+test("a tap on the current tab returns to the top of the day", async ({ page, server, open }) => {
+  for (let count = 0; count < 20; count++) {
+    server.standIn.match({ kickoff: server.clock.now() + HOUR });
+  }
+  await server.runJobs();
+  await open("/matches");
+  const heading = page.getByRole("button", { name: /Premier League/ });
+  await heading.hover();
+  await page.mouse.wheel(0, 400);
+  await expect(heading).not.toBeInViewport();
+  await page.getByRole("tab", { name: "Matches" }).click();
+  await expect(heading).toBeInViewport();
+});
+
 test("Facts show probabilities, form and the head-to-head record", async ({
   page,
   server,

@@ -3,9 +3,10 @@ import { Pressable } from "@football/ui/pressable";
 import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { space } from "@football/ui/theme";
-import { LongList } from "@football/ui/long-list";
+import { LongList, type LongListHandle } from "@football/ui/long-list";
+import { useScrollToTop } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { useRefresh } from "../../components/use-refresh";
 import { useNames } from "../../i18n/use-names";
 import { openCompetition } from "../../navigation/links";
@@ -73,8 +74,11 @@ interface MatchDayListProps {
 
 export function MatchDayList({ items, empty, refetch }: MatchDayListProps): ReactNode {
   const refresh = useRefresh(refetch);
+  const list = useRef<LongListHandle>(null);
+  useScrollToTop(list);
   return (
     <LongList
+      ref={list}
       items={items}
       renderItem={renderItem}
       keyOf={({ key }) => key}
