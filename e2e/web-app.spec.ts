@@ -16,6 +16,25 @@ test("the web app opens at any path, under a content security policy that it obe
   expect(violations).toEqual([]);
 });
 
+test("the news is asked for once at the start, and only where it shows", async ({
+  page,
+  server,
+  open,
+}) => {
+  server.standIn
+    .publisher({ name: "The Post", language: "en" })
+    .publish({ title: "Football: a late goal" });
+  await server.runJobs();
+  let requests = 0;
+  page.on("request", (request) => (requests += Number(request.url().includes("/api/feed"))));
+  await open("/matches");
+  await expect(page.getByRole("heading", { name: "Matches", exact: true })).toBeVisible();
+  expect(requests).toBe(0);
+  await page.goto(server.url);
+  await expect(page.getByText("a late goal")).toBeVisible();
+  expect(requests).toBe(1);
+});
+
 test("the keyboard does not reach a tab that was left", async ({ page, open }) => {
   await open("/matches");
   const day = page.getByRole("tab", { description: "Tomorrow", includeHidden: true });

@@ -38,11 +38,16 @@ export function RootLayout(): ReactNode {
 
   useEffect(() => {
     const starting = startApp(firstPath);
-    void Promise.all([starting, loadFonts()])
-      .then(([started]) => startTransition(() => setApp(started)), setFailure)
-      .finally(SplashScreen.hideAsync);
+    void Promise.all([starting, loadFonts()]).then(
+      ([started]) => startTransition(() => setApp(started)),
+      setFailure,
+    );
     return () => void starting.then(({ stop }) => stop());
   }, [firstPath]);
+
+  useEffect(() => {
+    if (app) void SplashScreen.hideAsync();
+  }, [app]);
 
   if (failure) throw failure;
   if (!app) return null;
