@@ -33,6 +33,19 @@ export interface Selected<Article> extends Ranked {
   article: Article;
 }
 
+/** Several times faster than `splice` on a list this short. */
+function insertInOrder<Item extends Ranked>(list: Item[], item: Item): void {
+  let place = list.length;
+  for (
+    let above;
+    place > 0 && (above = list[place - 1]) && compareRanked(item, above) < 0;
+    place--
+  ) {
+    list[place] = above;
+  }
+  list[place] = item;
+}
+
 /** The best `limit` articles in order, found without scoring those that cannot be among them. */
 export function selectArticles<Article extends RankingFacts>(
   timeline: Timeline<Article>,
@@ -50,15 +63,12 @@ export function selectArticles<Article extends RankingFacts>(
     if (!isRankedAt(article, moment) || !accepts(article)) return;
     const { id, publishedAt, storyId } = article;
     const rank = timeWeight * publishedAt + lift(matched, trends.get(storyId) ?? 0);
+    if (rank < floor) return;
     const candidate = { rank, publishedAt, id, article };
-    if (rank < floor || (after && compareRanked(candidate, after) <= 0)) return;
-    best.splice(
-      best.findLastIndex((other) => compareRanked(other, candidate) < 0) + 1,
-      0,
-      candidate,
-    );
+    if (after && compareRanked(candidate, after) <= 0) return;
+    insertInOrder(best, candidate);
     if (best.length > limit) best.pop();
-    floor = best[limit - 1]?.rank ?? floor;
+    if (best.length === limit) floor = best[limit - 1]?.rank ?? floor;
   }
 
   // The most matches first and the newest first, so that the floor rises early and ends each scan.

@@ -45,6 +45,8 @@ export class Timeline<Article extends RankingFacts> {
   /** Each tag's positions in `articles`. */
   readonly #teams = new Stacks<number>();
   readonly #players = new Stacks<number>();
+  /** A Buffer, for its fast search of one byte. */
+  #matches = Buffer.alloc(0);
 
   push(article: Article): void {
     const position = this.articles.push(article) - 1;
@@ -60,10 +62,10 @@ export class Timeline<Article extends RankingFacts> {
     for (const id of article?.playerIds ?? []) this.#players.pop(id);
   }
 
-  /** How many of the follows each position matches, and the highest of those counts. */
+  /** How many follows each position matches, good until the next call, and the highest count. */
   countMatches({ teams, players }: Follows): { matches: Buffer; most: number } {
-    // A Buffer, for its fast search of one byte.
-    const matches = Buffer.alloc(this.times.length);
+    if (this.#matches.length !== this.times.length) this.#matches = Buffer.alloc(this.times.length);
+    const matches = this.#matches.fill(0);
     let most = 0;
     for (const id of teams) most = Math.max(most, countInto(matches, this.#teams.get(id)));
     for (const id of players) most = Math.max(most, countInto(matches, this.#players.get(id)));

@@ -5,7 +5,7 @@ import type { JsonText } from "../../http/reply";
 import { feedPage, type PageRequest } from "../ranking/feed-page";
 import { cardFields, type CardSources } from "./cards";
 import type { IndexedArticle } from "./indexed-articles";
-import { type Piece, pieceOf, replyOf } from "./pieces";
+import { listReply, type Piece, pieceOf } from "./pieces";
 
 /** Readers who open a feed within this time share its trend scores, and so its ETag. */
 const MOMENT_LENGTH = 10 * SECOND;
@@ -24,19 +24,25 @@ export function createEdition(sources: CardSources, now: () => number): Edition 
   const sharedPages = new LRUCache<string, JsonText>({ max: 200 });
   const momentTime = (): number => now() - (now() % MOMENT_LENGTH);
 
-  function cardOf(article: IndexedArticle, trendScore: number): Piece {
+  function newCard(article: IndexedArticle, trendScore: number): Piece {
+    return `{${cardFields(article, trendScore, sources)}}`;
+  }
+
+  function keptCard(article: IndexedArticle, trendScore: number): Piece {
     const known = cards.get(article);
     if (known?.trendScore === trendScore) return known.card;
     if (cards.size >= CARDS_KEPT) cards.clear();
-    const card = `{${cardFields(article, trendScore, sources)}}`;
+    const card = newCard(article, trendScore);
     cards.set(article, { trendScore, card });
     return card;
   }
 
   function buildPage(request: PageRequest): JsonText {
     const { articles, trends, next } = feedPage(index, request, momentTime());
+    // A team's or player's page is kept whole, and keeping its cards too would only make garbage.
+    const cardOf = request.filter === "latest" ? newCard : keptCard;
     const items = articles.map((article) => cardOf(article, trends.get(article.storyId) ?? 0));
-    return replyOf(`{"items":[${items.join()}]${next ? `,"next":${pieceOf(next)}` : ""}}`);
+    return listReply('{"items":[', items, next ? `],"next":${pieceOf(next)}}` : "]}");
   }
 
   return {
@@ -56,9 +62,9 @@ export function createEdition(sources: CardSources, now: () => number): Edition 
         .filter((other) => other.language === language && other.id !== article.id)
         .slice(-MAX_COVERAGE)
         .toReversed()
-        .map((other) => cardOf(other, trendScore));
+        .map((other) => newCard(other, trendScore));
       const own = cardFields(article, trendScore, sources);
-      return replyOf(`{${own},"coverage":[${coverage.join()}]}`);
+      return listReply(`{${own},"coverage":[`, coverage, "]}");
     },
   };
 }
