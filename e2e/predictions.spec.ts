@@ -141,6 +141,17 @@ test("the Round opens on the competition last chosen", async ({ page, server, op
   await expect(more(page, "Ajax")).toBeVisible();
 });
 
+test("Predict keeps its section through a visit to another tab", async ({ page, server, open }) => {
+  const { user } = await derby(server);
+  await open("/predict", { user });
+  await page.getByRole("tab", { name: "Leaderboard" }).click();
+  await page.getByRole("tab", { name: "Competitions" }).click();
+  await expect(page.getByRole("heading", { name: "Competitions" })).toBeVisible();
+  await page.getByRole("tab", { name: "Predict" }).click();
+  await expect(page).toHaveURL(/section=leaderboard/);
+  await expect(page.getByRole("tab", { name: "Leaderboard", selected: true })).toBeVisible();
+});
+
 test("in a round of 60, each row keeps its own draft while scrolling, and one tap submits all", async ({
   page,
   server,
@@ -173,10 +184,10 @@ test("in a round of 60, each row keeps its own draft while scrolling, and one ta
 
   await expect(page.getByText("60 still to pick")).toBeVisible();
   await more(card(1), "Home 1").click({ clickCount: 3 });
-  await scrollTo(20, 500);
+  await scrollTo(40, 500);
   await expect(card(1)).toHaveCount(0);
-  await expect(scores(20)).toHaveText(["–", "–"]);
-  await card(20).getByRole("button", { name: "Pick 1–1" }).click();
+  await expect(scores(40)).toHaveText(["–", "–"]);
+  await card(40).getByRole("button", { name: "Pick 1–1" }).click();
   await scrollTo(1, -5000);
   await expect(scores(1)).toHaveText(["3", "0"]);
 
