@@ -3,8 +3,10 @@ import { Card } from "@football/ui/card";
 import { ListRow } from "@football/ui/list-row";
 import { Screen, ScrollBody } from "@football/ui/screen";
 import { SectionTitle } from "@football/ui/section-title";
-import { Fragment, type ReactNode } from "react";
+import { useScrollToTop } from "expo-router";
+import { Fragment, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 import { useLocale } from "../../i18n/use-locale";
 import { useNames } from "../../i18n/use-names";
 import { openCompetition } from "../../navigation/links";
@@ -18,9 +20,11 @@ export function CompetitionsScreen(): ReactNode {
   const { t } = useTranslation(["competitions", "common"]);
   const names = useNames();
   const competitions = competitionsFor(useLocale());
+  const body = useRef<ScrollView>(null);
+  useScrollToTop(body);
   return (
     <Screen title={t("common:tabs.competitions")} action={<SearchButton />}>
-      <ScrollBody>
+      <ScrollBody ref={body}>
         {types.map((type) => (
           <Fragment key={type}>
             <SectionTitle title={t(`type.${type}`)} />

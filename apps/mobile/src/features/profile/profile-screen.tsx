@@ -1,6 +1,8 @@
 import { Screen, ScrollBody } from "@football/ui/screen";
-import type { ReactNode } from "react";
+import { useScrollToTop } from "expo-router";
+import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 import { useProfile } from "../accounts/use-profile";
 import { AlertSettings } from "../alerts/alert-settings";
 import { AccountActions } from "./account-actions";
@@ -11,9 +13,11 @@ import { GuestCard, IdentityCard } from "./identity-card";
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
+  const body = useRef<ScrollView>(null);
+  useScrollToTop(body);
   return (
     <Screen title={t("tabs.profile")}>
-      <ScrollBody>
+      <ScrollBody ref={body}>
         {profile ? <IdentityCard profile={profile} /> : <GuestCard />}
         <FollowList />
         <DisplaySettings />
