@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { RemoteImage } from "./remote-image";
 import { Column } from "./stack";
 import { Text } from "./text";
+import { useColors } from "./theme-provider";
 
 interface AvatarProps {
   name: string;
@@ -23,7 +24,19 @@ function Picture({
 }: AvatarProps & { round: boolean }): ReactNode {
   // The address is kept, not a flag, because a recycled list row moves on to another picture.
   const [failedUrl, setFailedUrl] = useState<string>();
-  const pictured = imageUrl && imageUrl !== failedUrl;
+  const { infoFill } = useColors();
+  if (imageUrl && imageUrl !== failedUrl) {
+    const shape = round
+      ? ({ objectFit: "cover", borderRadius: size / 2, backgroundColor: infoFill } as const)
+      : ({ objectFit: "contain", borderRadius: 0 } as const);
+    return (
+      <RemoteImage
+        url={imageUrl}
+        style={{ width: size, height: size, ...shape }}
+        onError={() => setFailedUrl(imageUrl)}
+      />
+    );
+  }
   return (
     <Column
       aria-hidden
@@ -32,20 +45,11 @@ function Picture({
       alignItems="center"
       justifyContent="center"
       borderRadius="$round"
-      backgroundColor={pictured && !round ? undefined : "$infoFill"}
+      backgroundColor="$infoFill"
     >
-      {pictured ? (
-        <RemoteImage
-          url={imageUrl}
-          fit={round ? "cover" : "contain"}
-          borderRadius={round ? size / 2 : 0}
-          onError={() => setFailedUrl(imageUrl)}
-        />
-      ) : (
-        <Text weight="bold" color="$info" fontSize={size * 0.38} lineHeight={size * 0.5}>
-          {initials(name)}
-        </Text>
-      )}
+      <Text weight="bold" color="$info" fontSize={size * 0.38} lineHeight={size * 0.5}>
+        {initials(name)}
+      </Text>
     </Column>
   );
 }

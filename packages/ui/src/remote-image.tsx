@@ -1,2 +1,2 @@
-/** A decorative picture that fills its parent. */
+/** A decorative picture. */
 export { RemoteImage } from "./images/image";

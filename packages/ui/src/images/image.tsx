@@ -2,14 +2,18 @@ import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import type { RemoteImageProps } from "./props";
 
-export function RemoteImage({ url, fit, borderRadius, onError }: RemoteImageProps): ReactNode {
+export function RemoteImage({
+  url,
+  style: { objectFit, ...style },
+  onError,
+}: RemoteImageProps): ReactNode {
   return (
     <Image
       source={url}
       recyclingKey={url}
       accessibilityLabel=""
-      contentFit={fit}
-      style={{ width: "100%", height: "100%", borderRadius }}
+      contentFit={objectFit}
+      style={style}
       onError={onError}
     />
   );

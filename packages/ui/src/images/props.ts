@@ -1,7 +1,15 @@
 export interface RemoteImageProps {
   url: string;
-  fit: "cover" | "contain";
-  /** Cheaper to draw than a parent that clips. */
-  borderRadius: number;
+  style: {
+    width: number | `${number}%`;
+    maxWidth?: number;
+    height?: number;
+    aspectRatio?: number;
+    borderRadius: number;
+    objectFit: "cover" | "contain";
+    /** Shows until the picture has loaded. */
+    backgroundColor?: string;
+    opacity?: number;
+  };
   onError: () => void;
 }

@@ -21,7 +21,7 @@ interface RowsProps<Item> extends LongListProps<Item> {
 /** The rows of a long list in a browser. */
 export function Rows<Item>(props: RowsProps<Item>): ReactNode {
   const { items, keyOf, renderItem, rowHeight, empty, onEndReached, scroller } = props;
-  const [close] = useState(() => createNearness(scroller, 2));
+  const [close] = useState(() => createNearness(scroller, 1));
   const [ahead] = useState(() => createNearness(scroller, SCREENS_AHEAD));
   const [firstScreen] = useState(() => window.innerHeight / rowHeight);
   const [heights] = useState(() => new Map<string, number>());

@@ -12,9 +12,8 @@ import type { Nearness } from "./nearness";
 const drawnStyle: CSSProperties = {
   display: "flex",
   flexDirection: "column",
-  // Lets a browser reuse what it has laid out and painted. The margin is room for a shadow.
+  // Lets a browser reuse what it has laid out and painted. It cuts off a shadow.
   contain: "content",
-  overflowClipMargin: "12px",
 };
 
 interface SlotProps {

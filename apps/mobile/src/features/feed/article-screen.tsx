@@ -71,13 +71,7 @@ function ArticleBody({ article }: { article: ArticlePage }): ReactNode {
 
   return (
     <ScrollBody>
-      <ArticleImage
-        large
-        article={article}
-        width="100%"
-        aspectRatio={16 / 9}
-        borderRadius={radius.feature}
-      />
+      <ArticleImage large article={article} borderRadius={radius.feature} />
       <Column gap="$sm">
         <Text role="heading" aria-level={2} variant="heading" fontSize={22} lineHeight={29}>
           {keepPunctuationAttached(article.title)}

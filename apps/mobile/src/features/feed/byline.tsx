@@ -5,6 +5,7 @@ import { Badge } from "@football/ui/badge";
 import { Icon } from "@football/ui/icon";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
+import type { ColorName } from "@football/ui/theme";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -45,20 +46,29 @@ interface BylineProps {
   onNavy?: boolean;
 }
 
-export function Byline({ article, read, onNavy }: BylineProps): ReactNode {
+function ReadMark({ color }: { color: ColorName }): ReactNode {
   const { t } = useTranslation("feed");
+  return (
+    <Column role="img" aria-label={t("read")}>
+      <Icon icon={Check} size={14} color={color} />
+    </Column>
+  );
+}
+
+export function Byline({ article, read, onNavy }: BylineProps): ReactNode {
+  const foreign = article.language !== useLanguage();
   const color = onNavy ? "onNavyMuted" : "muted";
+  const words = (
+    <Text variant="caption" flexShrink={1} color={`$${color}`}>
+      {article.sourceName} · <TimeAgo time={article.publishedAt} />
+    </Text>
+  );
+  if (!foreign && !read) return words;
   return (
     <Row gap="$sm">
       <LanguageTag article={article} onNavy={onNavy} />
-      <Text variant="caption" flexShrink={1} color={`$${color}`}>
-        {article.sourceName} · <TimeAgo time={article.publishedAt} />
-      </Text>
-      {read && (
-        <Column role="img" aria-label={t("read")}>
-          <Icon icon={Check} size={14} color={color} />
-        </Column>
-      )}
+      {words}
+      {read && <ReadMark color={color} />}
     </Row>
   );
 }

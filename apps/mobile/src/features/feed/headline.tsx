@@ -44,16 +44,7 @@ export function Headline({ article, kicker, brief, divided, continued }: Headlin
           </Text>
           <Byline article={article} read={read} />
         </Column>
-        {!brief && (
-          <ArticleImage
-            article={article}
-            width="30%"
-            maxWidth={132}
-            aspectRatio={1.45}
-            borderRadius={radius.box}
-            opacity={read ? 0.5 : 1}
-          />
-        )}
+        {!brief && <ArticleImage article={article} borderRadius={radius.box} faded={read} />}
       </Row>
     </Pressable>
   );

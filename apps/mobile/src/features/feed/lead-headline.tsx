@@ -30,13 +30,7 @@ export function LeadHeadline({
       pressStyle={{ opacity: 0.85 }}
       onPress={open}
     >
-      <ArticleImage
-        large
-        article={article}
-        width="100%"
-        aspectRatio={16 / 9}
-        opacity={read ? 0.5 : 1}
-      />
+      <ArticleImage large article={article} faded={read} />
       {/* The words start where the fade is solid, so that no picture can make them hard to read. */}
       <LinearGradient
         colors={[`${navyDeep}00`, `${navyDeep}b3`, navyDeep]}

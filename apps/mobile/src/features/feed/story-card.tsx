@@ -36,16 +36,12 @@ function StoryCardContent({ head, others, lead, showsMove }: StoryCardProps): Re
       ) : (
         <Headline article={head} kicker={reason} continued={hasFooter} />
       )}
-      {hasFooter && (
-        <Column paddingHorizontal="$md" paddingTop={lead ? "$xs" : 0} paddingBottom="$xs">
-          {move && (
-            <Column paddingTop="$sm" paddingBottom={tags.length > 0 ? 0 : "$sm"}>
-              <MoveStrip move={move} />
-            </Column>
-          )}
-          {tags.length > 0 && <TagRow tags={tags} />}
+      {move && (
+        <Column padding="$md" paddingTop="$sm" paddingBottom={tags.length > 0 ? 0 : "$md"}>
+          <MoveStrip move={move} />
         </Column>
       )}
+      {tags.length > 0 && <TagRow tags={tags} spaced={lead && !move} />}
       {others.map((article, slot) => (
         <Headline key={slot} article={article} brief divided />
       ))}

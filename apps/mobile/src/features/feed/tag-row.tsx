@@ -47,11 +47,17 @@ function TagChip({ kind, id, name, imageUrl, followed }: Tag): ReactNode {
 }
 
 /** As many of a card's tags as fit on one line. Its article shows them all. */
-export function TagRow({ tags }: { tags: Tag[] }): ReactNode {
+export function TagRow({ tags, spaced }: { tags: Tag[]; spaced: boolean }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, COLUMN_WIDTH) - 2 * (space.lg + space.md);
   return (
-    <Row flexWrap="wrap" columnGap={6}>
+    <Row
+      flexWrap="wrap"
+      columnGap={6}
+      paddingHorizontal="$md"
+      paddingTop={spaced ? "$xs" : 0}
+      paddingBottom="$xs"
+    >
       {leadingTagsThatFit(tags, room, fontScale).map((tag, slot) => (
         // Keyed by position, so that a recycled card reuses its chips.
         <TagChip key={slot} {...tag} />
