@@ -6,6 +6,8 @@ import { Slot } from "./slot";
 
 /** A far block is one gap, so a thousand rows cost little more than a hundred. */
 const ROWS_IN_BLOCK = 20;
+/** Titles and tabs take the rest. */
+const SHARE_OF_WINDOW = 0.7;
 
 function End({ nearness, onNear }: { nearness: Nearness; onNear?: () => void }): ReactNode {
   const element = useRef<HTMLDivElement>(null);
@@ -23,7 +25,7 @@ export function Rows<Item>(props: RowsProps<Item>): ReactNode {
   const { items, keyOf, renderItem, rowHeight, empty, onEndReached, scroller } = props;
   const [close] = useState(() => createNearness(scroller, 1));
   const [ahead] = useState(() => createNearness(scroller, SCREENS_AHEAD));
-  const [firstScreen] = useState(() => window.innerHeight / rowHeight);
+  const [firstScreen] = useState(() => (window.innerHeight * SHARE_OF_WINDOW) / rowHeight);
   const [heights] = useState(() => new Map<string, number>());
 
   function row(item: Item, index: number): ReactNode {
