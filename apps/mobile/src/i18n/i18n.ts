@@ -41,6 +41,7 @@ function withMillions(entries: unknown): unknown {
 
 export async function switchLocale(locale: Locale): Promise<void> {
   wanted = locale;
+  if (i18n.language === locale) return;
   const pack = await loadPack(languageOf(locale));
   for (const [name, { texts, dates }] of Object.entries(pack)) {
     dateLocales.set(name, dates);
