@@ -1,6 +1,6 @@
 import { join } from "node:path";
 import { startDemoServer } from "@football/server/cli/stand-in-server";
-import { readSettings } from "@football/server/settings";
+import { readSettings } from "@football/server/platform/settings";
 import { prepareDevice } from "./support/device";
 import { expect, test, webDirectory } from "./support/test";
 

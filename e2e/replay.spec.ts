@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { startReplayServer } from "@football/server/cli/stand-in-server";
-import { readSettings } from "@football/server/settings";
+import { readSettings } from "@football/server/platform/settings";
 import { prepareDevice } from "./support/device";
 import { expect, test, webDirectory } from "./support/test";
 

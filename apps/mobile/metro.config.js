@@ -35,7 +35,7 @@ function resolveForWeb(context, name) {
   const origin = slashed(context.originModulePath);
   if (origin.endsWith("react-native-web/dist/index.js") && notFromIndex.test(name)) return leftOut;
   // Expo Router has no setting for what shows while a route's code downloads.
-  if (name === "./views/SuspenseFallback") return sourceFile("./src/navigation/loading-screen.tsx");
+  if (name === "./views/SuspenseFallback") return sourceFile("./src/shell/loading-screen.tsx");
   // The same icons as plain SVG.
   const icon = name.replace(
     /^lucide-react-native\/icons\/(.+)/,

@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { DAY, isoTime } from "@football/domain/time";
 import { startDemoServer } from "@football/server/cli/stand-in-server";
-import { readSettings } from "@football/server/settings";
+import { readSettings } from "@football/server/platform/settings";
 import { createCaller } from "@football/server/test/api-caller";
 import { readSignInMail } from "@football/server/test/smtp-inbox";
 import { expect } from "@playwright/test";

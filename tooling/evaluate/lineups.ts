@@ -1,6 +1,9 @@
 import { basename } from "node:path";
-import type { Network } from "@football/server/lineups/model/network";
-import { pickStarters, trainedNetworks } from "@football/server/lineups/model/pick-starters";
+import type { Network } from "@football/server/football/lineups/model/network";
+import {
+  pickStarters,
+  trainedNetworks,
+} from "@football/server/football/lineups/model/pick-starters";
 import { Command } from "commander";
 import { type LineupCase, readCases } from "../lineups/cases";
 import { foldOf } from "../lineups/folds";

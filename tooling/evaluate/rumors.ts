@@ -1,10 +1,10 @@
 import { groupBy } from "@football/domain/groups";
-import { peakHeatOf } from "@football/server/rumors/heat";
-import { isClear, type Report, reportsOf } from "@football/server/rumors/move";
-import { subjectOf } from "@football/server/rumors/names";
-import { readMove } from "@football/server/rumors/reading/read-move";
-import { sagasOf } from "@football/server/rumors/saga";
-import { createTagger } from "@football/server/tagging/tagger";
+import { peakHeatOf } from "@football/server/press/rumors/heat";
+import { isClear, type Report, reportsOf } from "@football/server/press/rumors/move";
+import { subjectOf } from "@football/server/press/rumors/names";
+import { readMove } from "@football/server/press/rumors/reading/read-move";
+import { sagasOf } from "@football/server/press/rumors/saga";
+import { createTagger } from "@football/server/press/tagging/tagger";
 import { Command } from "commander";
 import { readCorpus } from "../tagging/corpus";
 import { textOf } from "../tagging/material";

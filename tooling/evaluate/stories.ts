@@ -1,4 +1,4 @@
-import { createTagger } from "@football/server/tagging/tagger";
+import { createTagger } from "@football/server/press/tagging/tagger";
 import { Command } from "commander";
 import { readArticles, readCatalog } from "../tagging/material";
 import { cluster, readStories, scoreStories, storyArticles } from "../tagging/stories";

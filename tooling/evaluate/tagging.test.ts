@@ -1,5 +1,5 @@
 import { readdirSync } from "node:fs";
-import { createTagger } from "@football/server/tagging/tagger";
+import { createTagger } from "@football/server/press/tagging/tagger";
 import { expect, it } from "vitest";
 import { withSharedData } from "@football/server/test/availability";
 import { readArticles, readCatalog, readLabels, textOf } from "../tagging/material";

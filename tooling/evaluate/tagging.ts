@@ -1,5 +1,5 @@
-import { readMove } from "@football/server/rumors/reading/read-move";
-import { createTagger } from "@football/server/tagging/tagger";
+import { readMove } from "@football/server/press/rumors/reading/read-move";
+import { createTagger } from "@football/server/press/tagging/tagger";
 import { Command, Option } from "commander";
 import type { PrintedMove } from "../moves/labelled";
 import { printedMove, scoreMoves } from "../moves/score";

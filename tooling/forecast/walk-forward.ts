@@ -1,6 +1,6 @@
 import type { Probabilities } from "@football/domain/api/matches";
-import { Ratings, type Tuning } from "@football/server/forecast/ratings";
-import { outcomeChances } from "@football/server/forecast/score-grid";
+import { Ratings, type Tuning } from "@football/server/football/forecast/ratings";
+import { outcomeChances } from "@football/server/football/forecast/score-grid";
 import type { ResultRow } from "./results";
 
 export interface Forecast {

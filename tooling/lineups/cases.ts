@@ -6,7 +6,7 @@ import {
   type History,
   HISTORY_LENGTH,
   type PastMatch,
-} from "@football/server/lineups/model/history";
+} from "@football/server/football/lineups/model/history";
 import { z } from "zod";
 import { readJsonLines } from "../json-lines";
 

@@ -1,4 +1,8 @@
-import { activations, type Network, probability } from "@football/server/lineups/model/network";
+import {
+  activations,
+  type Network,
+  probability,
+} from "@football/server/football/lineups/model/network";
 import { uniformFloat64 } from "pure-rand/distribution/uniformFloat64";
 import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
 

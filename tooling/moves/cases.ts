@@ -1,7 +1,7 @@
-import type { Weights } from "@football/server/rumors/reading/model";
-import { readMove } from "@football/server/rumors/reading/read-move";
-import { createTagger } from "@football/server/tagging/tagger";
-import type { Tags } from "@football/server/tagging/types";
+import type { Weights } from "@football/server/press/rumors/reading/model";
+import { readMove } from "@football/server/press/rumors/reading/read-move";
+import { createTagger } from "@football/server/press/tagging/tagger";
+import type { Tags } from "@football/server/press/tagging/types";
 import { textOf } from "../tagging/material";
 import type { LabelledArticle, Material } from "./labelled";
 import { type MovePair, printedMove } from "./score";

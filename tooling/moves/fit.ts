@@ -1,4 +1,4 @@
-import { softmax } from "@football/server/rumors/reading/model";
+import { softmax } from "@football/server/press/rumors/reading/model";
 import type { Lesson } from "./lessons";
 
 const ROUNDS = 80;

@@ -1,9 +1,13 @@
-import { isShortFor } from "@football/server/rumors/names";
-import { directionOptions } from "@football/server/rumors/reading/direction";
-import type { Option } from "@football/server/rumors/reading/model";
-import { feeOptions, playerOptions, stageOptions } from "@football/server/rumors/reading/questions";
-import { type Party, tokenize } from "@football/server/rumors/reading/tokens";
-import type { Tags } from "@football/server/tagging/types";
+import { isShortFor } from "@football/server/press/rumors/names";
+import { directionOptions } from "@football/server/press/rumors/reading/direction";
+import type { Option } from "@football/server/press/rumors/reading/model";
+import {
+  feeOptions,
+  playerOptions,
+  stageOptions,
+} from "@football/server/press/rumors/reading/questions";
+import { type Party, tokenize } from "@football/server/press/rumors/reading/tokens";
+import type { Tags } from "@football/server/press/tagging/types";
 import { textOf } from "../tagging/material";
 import { type LabelledArticle, type Role, roles } from "./labelled";
 

@@ -1,6 +1,7 @@
 import type { Language } from "@football/domain/languages";
 import type { RumorStage } from "@football/domain/rumor-stages";
-import type { ArticleField, Tags } from "@football/server/tagging/types";
+import type { ArticleField } from "@football/server/football/catalog/words";
+import type { Tags } from "@football/server/press/tagging/types";
 import { labelsFolder } from "../tagging/corpus";
 import { readTable } from "../tagging/material";
 import type { Case } from "./cases";

@@ -1,4 +1,4 @@
-import type { Move } from "@football/server/rumors/move";
+import type { Move } from "@football/server/press/rumors/move";
 import type { PrintedMove } from "./labelled";
 
 export interface MovePair {

@@ -1,7 +1,7 @@
 import { join } from "node:path";
 import { languages } from "@football/domain/languages";
-import type { TaggingCatalog } from "@football/server/tagging/types";
-import { nameKey } from "@football/server/tagging/words";
+import type { TaggingCatalog } from "@football/server/press/tagging/types";
+import { nameKey } from "@football/server/football/catalog/words";
 import { readFeedArticles } from "./feed-articles";
 import { readArticles, readCatalog, readLabels, type ArticleRow, type Labels } from "./material";
 

@@ -1,11 +1,11 @@
 import { languages, type Language } from "@football/domain/languages";
-import { readNameUsage, type NameCounts } from "@football/server/tagging/linker/name-usage";
-import { particles } from "@football/server/tagging/linker/player-names";
-import { looksLikeName, type Reading } from "@football/server/tagging/linker/reading";
+import { readNameUsage, type NameCounts } from "@football/server/press/tagging/linker/name-usage";
+import { particles } from "@football/server/press/tagging/linker/player-names";
+import { looksLikeName, type Reading } from "@football/server/press/tagging/linker/reading";
 import { addTo } from "@football/domain/groups";
-import { createReader } from "@football/server/tagging/tagger";
-import type { ArticleText } from "@football/server/tagging/types";
-import { continuesName, wordsOf } from "@football/server/tagging/words";
+import { createReader } from "@football/server/press/tagging/tagger";
+import type { ArticleText } from "@football/server/press/tagging/types";
+import { continuesName, wordsOf } from "@football/server/football/catalog/words";
 import { tally } from "./tally";
 
 const LEAST_USES = 2;

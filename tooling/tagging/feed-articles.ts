@@ -2,8 +2,8 @@ import { createHash } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { languages } from "@football/domain/languages";
-import { decodeFeed } from "@football/server/news/feeds/fetch-feed";
-import { parseFeed } from "@football/server/news/feeds/parse-feed";
+import { decodeFeed } from "@football/server/press/news/feeds/fetch-feed";
+import { parseFeed } from "@football/server/press/news/feeds/parse-feed";
 import type { ArticleRow } from "./material";
 
 const ID_LENGTH = 10;

@@ -1,4 +1,4 @@
-import { BIAS, sigmoid, type Features, type Weights } from "@football/server/tagging/linear-model";
+import { BIAS, sigmoid, type Features, type Weights } from "@football/server/platform/linear-model";
 import { tally } from "./tally";
 
 export interface Example {

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { languages, type Language } from "@football/domain/languages";
-import type { ArticleText, Category, TaggingCatalog } from "@football/server/tagging/types";
+import type { ArticleText, Category, TaggingCatalog } from "@football/server/press/tagging/types";
 import { parse } from "csv-parse/sync";
 import { z } from "zod";
 import { readJsonLines } from "../json-lines";

@@ -1,5 +1,5 @@
-import type { Weights } from "@football/server/tagging/linear-model";
-import type { ClassifierName } from "@football/server/tagging/tagger";
+import type { Weights } from "@football/server/platform/linear-model";
+import type { ClassifierName } from "@football/server/press/tagging/tagger";
 
 /** `weight: feature, feature`, one weight a line. */
 function weightsOf(table: string): Weights {

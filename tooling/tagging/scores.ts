@@ -1,5 +1,5 @@
 import { languages } from "@football/domain/languages";
-import type { Tags } from "@football/server/tagging/types";
+import type { Tags } from "@football/server/press/tagging/types";
 import type { ArticleRow, Labels } from "./material";
 
 export interface Measure {

@@ -1,9 +1,9 @@
-import { likenessOf } from "@football/server/stories/likeness";
-import { profileOf, type StoryArticle } from "@football/server/stories/profile";
-import { createStoryIndex } from "@football/server/stories/story-index";
-import { STORY_WINDOW, StoryShelf } from "@football/server/stories/story-shelf";
-import type { Weights } from "@football/server/tagging/linear-model";
-import type { Tagger } from "@football/server/tagging/types";
+import { likenessOf } from "@football/server/press/stories/likeness";
+import { profileOf, type StoryArticle } from "@football/server/press/stories/profile";
+import { createStoryIndex } from "@football/server/press/stories/story-index";
+import { STORY_WINDOW, StoryShelf } from "@football/server/press/stories/story-shelf";
+import type { Weights } from "@football/server/platform/linear-model";
+import type { Tagger } from "@football/server/press/tagging/types";
 import { fitLogistic, type Example } from "./fit-logistic";
 import { readTable, textOf, type ArticleRow } from "./material";
 import { measure, type Measure } from "./scores";

@@ -1,11 +1,14 @@
 import { writeFileSync } from "node:fs";
-import type { Tuning } from "@football/server/forecast/ratings";
+import type { Tuning } from "@football/server/football/forecast/ratings";
 import { Command } from "commander";
-import shipped from "../../apps/server/src/forecast/ratings.weights.json" with { type: "json" };
+import shipped from "../../apps/server/src/football/forecast/ratings.weights.json" with { type: "json" };
 import { readResults } from "../forecast/results";
 import { inSeasons, measure, walkForward } from "../forecast/walk-forward";
 
-const weightsFile = new URL("../../apps/server/src/forecast/ratings.weights.json", import.meta.url);
+const weightsFile = new URL(
+  "../../apps/server/src/football/forecast/ratings.weights.json",
+  import.meta.url,
+);
 const STEPS = [1.6, 1.6, 1.25, 1.1, 1.04];
 // A smaller gain is noise, and chasing it only fits these seasons.
 const SMALLEST_GAIN = 0.000_005;

@@ -1,5 +1,5 @@
-import { candidatesFor } from "@football/server/lineups/model/candidates";
-import { featuresOf } from "@football/server/lineups/model/features";
+import { candidatesFor } from "@football/server/football/lineups/model/candidates";
+import { featuresOf } from "@football/server/football/lineups/model/features";
 import { Command } from "commander";
 import { type LineupCase, readCases } from "../lineups/cases";
 import { type Example, fitNetwork } from "../lineups/fit-network";
@@ -30,7 +30,7 @@ function train(files: string[]): void {
     return fitNetwork(examples, heldOut);
   });
   saveWeights(
-    "lineups/model/starters",
+    "football/lineups/model/starters",
     networks.map(({ hidden, output }) => ({
       hidden: hidden.map(rounded),
       output: rounded(output),

@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import type { Weights } from "@football/server/rumors/reading/model";
+import type { Weights } from "@football/server/press/rumors/reading/model";
 import { Command } from "commander";
 import { type Case, casesOf, readCase } from "../moves/cases";
 import { fitWeights } from "../moves/fit";
@@ -40,7 +40,7 @@ function crossValidate(cases: Case[]): Record<string, number> {
 function train(folder: string, options: { crossValidate?: boolean }): void {
   const cases = workingCases(folder);
   if (options.crossValidate) console.log(JSON.stringify(crossValidate(cases), null, 2));
-  else saveWeights("rumors/reading/moves", Object.fromEntries(learn(cases)));
+  else saveWeights("press/rumors/reading/moves", Object.fromEntries(learn(cases)));
 }
 
 export async function run(args: string[]): Promise<void> {

@@ -1,5 +1,5 @@
-import { readNameUsage } from "@football/server/tagging/linker/name-usage";
-import { createTagger } from "@football/server/tagging/tagger";
+import { readNameUsage } from "@football/server/press/tagging/linker/name-usage";
+import { createTagger } from "@football/server/press/tagging/tagger";
 import { Command } from "commander";
 import { labelsFolder, readCorpus, type Corpus } from "../tagging/corpus";
 import { countNames } from "../tagging/count-names";
@@ -39,13 +39,13 @@ function train({ catalog, training }: Corpus): void {
   const names = countNames(training.map(textOf));
   const usage = readNameUsage(names);
   const classifiers = fitClassifiers(training.filter(isLabelled), catalog, usage);
-  saveWeights("tagging/names", names);
-  saveWeights("tagging/classifiers", classifiers);
+  saveWeights("press/tagging/names", names);
+  saveWeights("press/tagging/classifiers", classifiers);
 
   const stories = readStories(new URL("stories-train.tsv", labelsFolder));
   const rows = training.filter(({ id }) => stories.has(id));
   const articles = storyArticles(rows, createTagger(catalog, { usage, classifiers }));
-  saveWeights("stories/likeness", fitLikeness(articles, stories));
+  saveWeights("press/stories/likeness", fitLikeness(articles, stories));
 }
 
 export async function run(args: string[]): Promise<void> {

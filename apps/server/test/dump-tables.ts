@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import type { Database } from "../src/database/schema";
+import type { Database } from "../src/platform/database/schema";
 
 /** Every row of every table as JSON, in an order that is the same on both databases. */
 export async function dumpTables(db: Database) {

@@ -1,6 +1,6 @@
 import { HOUR } from "@football/domain/time";
 import type { Updateable } from "kysely";
-import type { Tables } from "../src/database/schema";
+import type { Tables } from "../src/platform/database/schema";
 import type { TestServer } from "./test-server";
 
 export type Fan = Awaited<ReturnType<TestServer["signIn"]>>;

@@ -1,5 +1,5 @@
 import { describe, onTestFinished } from "vitest";
-import type { Engine } from "../src/database/schema";
+import type { Engine } from "../src/platform/database/schema";
 import { describeIfAvailable } from "./availability";
 import { postgresUrl } from "./scratch-database";
 import { createTestServer, type TestServer, type TestServerOptions } from "./test-server";

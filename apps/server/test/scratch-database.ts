@@ -3,7 +3,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import pg from "pg";
-import type { Engine } from "../src/database/schema";
+import type { Engine } from "../src/platform/database/schema";
 
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 

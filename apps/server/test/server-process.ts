@@ -8,7 +8,7 @@ import type { Readable } from "node:stream";
 import { text } from "node:stream/consumers";
 import { fileURLToPath } from "node:url";
 import { bundleCommandLine } from "../bundle";
-import type { Environment } from "../src/settings";
+import type { Environment } from "../src/platform/settings";
 import { createCaller } from "./api-caller";
 
 export type ServerProcess = Awaited<ReturnType<CommandLine["serve"]>>;

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import type { Database } from "../src/database/schema";
+import type { Database } from "../src/platform/database/schema";
 
 /** The statements that make an embedded database's tables and indexes, in the order they ran. */
 export async function schemaOf(embedded: Database) {

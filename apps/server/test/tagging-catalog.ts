@@ -1,4 +1,4 @@
-import type { TaggingCatalog } from "../src/tagging/types";
+import type { TaggingCatalog } from "../src/press/tagging/types";
 
 const clubs = [
   ["united", "Manchester United", "England"],

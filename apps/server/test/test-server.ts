@@ -2,14 +2,14 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { startScriptedStandIn } from "@football/stand-in/scripted";
-import { openSession } from "../src/accounts/sessions";
-import { findOrCreateUser, updateProfile } from "../src/accounts/users";
-import type { Engine } from "../src/database/schema";
-import { createLog } from "../src/log";
-import type { Mail } from "../src/mailer";
-import { makeEverythingDue } from "../src/provider/schedule";
-import { startServer } from "../src/server";
-import { type Environment, readSettings } from "../src/settings";
+import { openSession } from "../src/people/accounts/sessions";
+import { findOrCreateUser, updateProfile } from "../src/people/accounts/users";
+import type { Engine } from "../src/platform/database/schema";
+import { createLog } from "../src/platform/log";
+import type { Mail } from "../src/platform/mailer";
+import { makeEverythingDue } from "../src/ingest/schedule";
+import { startServer } from "../src/cli/server";
+import { type Environment, readSettings } from "../src/platform/settings";
 import { createCaller } from "./api-caller";
 import { createScratchDatabase } from "./scratch-database";
 

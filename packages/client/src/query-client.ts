@@ -1,3 +1,4 @@
+import { backoff } from "@football/domain/backoff";
 import { DAY, SECOND } from "@football/domain/time";
 import { QueryClient } from "@tanstack/react-query";
 import { isOutage } from "./api-error";
@@ -5,9 +6,9 @@ import { freshness } from "./freshness";
 
 const RETRIES = 2;
 
-/** Doubles with each failure. The random part keeps a crowd of phones from returning together. */
-function backoff(failures: number): number {
-  return Math.min(SECOND * 2 ** failures, 30 * SECOND) * (0.75 + Math.random() / 2);
+/** The random part keeps a crowd of phones from returning together. */
+function retryDelay(earlierFailures: number): number {
+  return backoff(earlierFailures + 1, SECOND, 30 * SECOND) * (0.75 + Math.random() / 2);
 }
 
 export function createQueryClient(): QueryClient {
@@ -19,7 +20,7 @@ export function createQueryClient(): QueryClient {
         staleTime: freshness.recent,
         gcTime: DAY,
         retry: (failures, error) => failures < RETRIES && isOutage(error),
-        retryDelay: backoff,
+        retryDelay,
       },
       mutations: { networkMode: "always" },
     },

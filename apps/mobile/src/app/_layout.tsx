@@ -1,2 +1,2 @@
-export { RootLayout as default } from "../navigation/root-layout";
-export { CrashScreen as ErrorBoundary } from "../navigation/crash-screen";
+export { RootLayout as default } from "../shell/root-layout";
+export { CrashScreen as ErrorBoundary } from "../shell/crash-screen";

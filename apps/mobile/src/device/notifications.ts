@@ -2,7 +2,6 @@ import * as Device from "expo-device";
 import * as Linking from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { i18n } from "../i18n/i18n";
 import {
   type DeviceNotification,
   nearestReminders,
@@ -27,10 +26,11 @@ Notifications.setNotificationHandler({
     }),
 });
 
-async function createChannel(): Promise<void> {
+/** Android files notifications under a named channel, and shows no prompt until the app has one. */
+export async function nameChannel(name: string): Promise<void> {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: i18n.t("alerts:channel"),
+    name,
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
@@ -43,8 +43,6 @@ export async function readPermission(askedBefore: boolean): Promise<Permission> 
 }
 
 export async function requestPermission(): Promise<void> {
-  // Android 13 shows no prompt until the app has a channel.
-  await createChannel();
   const { granted } = await Notifications.requestPermissionsAsync();
   if (granted) await scheduleReminders(wanted);
 }
@@ -61,7 +59,6 @@ export async function showNotification(
   key: string,
   notification: DeviceNotification,
 ): Promise<void> {
-  await createChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: key,
     content: content(notification),
@@ -71,7 +68,6 @@ export async function showNotification(
 
 async function replaceReminders(reminders: readonly Reminder[]): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
-  await createChannel();
   for (const reminder of nearestReminders(reminders)) {
     await Notifications.scheduleNotificationAsync({
       content: content(reminder),

@@ -18,6 +18,9 @@ function currentPermission(): Permission {
   return "Notification" in window ? permissions[Notification.permission] : "denied";
 }
 
+/** Only Android has channels. */
+export async function nameChannel(): Promise<void> {}
+
 export function readPermission(): Promise<Permission> {
   return Promise.resolve(currentPermission());
 }

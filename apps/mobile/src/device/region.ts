@@ -1,5 +1,5 @@
 import { useCalendars } from "expo-localization";
-import type { Clock } from "../i18n/format";
+import type { Clock } from "./region-settings";
 
 export { getLocales as deviceLocales, useLocales as useDeviceLocales } from "expo-localization";
 

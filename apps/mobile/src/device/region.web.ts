@@ -1,7 +1,6 @@
 // A page's first number or date formatter is slow to make, and expo-localization makes both.
 import { useSyncExternalStore } from "react";
-import type { DeviceLocale } from "../i18n/choose-locale";
-import type { Clock } from "../i18n/format";
+import type { Clock, DeviceLocale } from "./region-settings";
 
 function localesOf(tags: string): DeviceLocale[] {
   return tags.split(",").map((tag) => {

@@ -1,9 +1,5 @@
 import { type Language, languages, type Locale } from "@football/domain/languages";
-
-export interface DeviceLocale {
-  languageCode: string | null;
-  regionCode: string | null;
-}
+import type { DeviceLocale } from "../device/region-settings";
 
 const americas = new Set(
   "419 AR BO BR BZ CA CL CO CR CU DO EC GT HN MX NI PA PE PR PY SV US UY VE".split(" "),

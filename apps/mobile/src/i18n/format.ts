@@ -4,6 +4,7 @@ import { toZonedTime } from "date-fns-tz/toZonedTime";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import type { Clock } from "../device/region-settings";
 import { dateLocaleOf, i18n } from "./i18n";
 
 /** An ISO time, epoch milliseconds or a date. */
@@ -29,11 +30,6 @@ export interface Format {
   percent: (share: number) => string;
   /** €62.5m for 62500000 and EUR, or €62.5–70m with an upper end. */
   fee: (amount: number, currency: string, upTo?: number) => string;
-}
-
-export interface Clock {
-  timeZone: string | null;
-  has24Hours: () => boolean;
 }
 
 interface FormatSettings {

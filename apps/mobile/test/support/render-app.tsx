@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
 import { saveToken } from "../../src/device/token";
-import { RootLayout } from "../../src/navigation/root-layout";
+import { RootLayout } from "../../src/shell/root-layout";
 import type { Followed } from "../../src/store/follows";
 import type { Preferences } from "../../src/store/preferences";
 import { answerApi, type ApiRequest, type ApiTable } from "./fake-api";

@@ -1,11 +1,11 @@
 import { Command } from "commander";
 import { version } from "../../../../package.json";
-import { addDatabaseCommands } from "../database/commands";
-import { DatabaseUnavailable } from "../database/unavailable";
-import { addNewsCommands } from "../news/commands";
-import { OperatorError } from "../operator-error";
-import { startServer } from "../server";
-import { readSettings } from "../settings";
+import { addDatabaseCommands } from "./database-commands";
+import { DatabaseUnavailable } from "../platform/database/unavailable";
+import { addNewsCommands } from "./news-commands";
+import { OperatorError } from "../platform/operator-error";
+import { startServer } from "./server";
+import { readSettings } from "../platform/settings";
 import { addReplayCommand } from "./replay";
 import { serve } from "./serve";
 import { startDemoServer } from "./stand-in-server";

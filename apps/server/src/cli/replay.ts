@@ -2,7 +2,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { Command } from "commander";
-import { readSettings } from "../settings";
+import { readSettings } from "../platform/settings";
 import { serve } from "./serve";
 import { type RecordingFolders, startReplayServer } from "./stand-in-server";
 

@@ -1,8 +1,8 @@
 import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
-import { readSources } from "../news/sources/source-list";
-import type { RunningServer, ServerOptions } from "../server";
-import type { Settings } from "../settings";
+import { readSources } from "../press/news/sources/source-list";
+import type { RunningServer, ServerOptions } from "./server";
+import type { Settings } from "../platform/settings";
 import { limitMemory } from "./limit-memory";
 
 // The build puts the web app beside the bundled command line.

@@ -1,6 +1,6 @@
-import type { DataContext } from "../context";
-import { openData } from "../open-data";
-import { readSettings } from "../settings";
+import type { DataContext } from "../platform/context";
+import { openData } from "../platform/open-data";
+import { readSettings } from "../platform/settings";
 
 /** Runs an operator's tool on the database that the server uses under the same settings. */
 export async function withData(tool: (context: DataContext) => Promise<void>): Promise<void> {

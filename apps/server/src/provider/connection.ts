@@ -1,8 +1,8 @@
 import { setTimeout } from "node:timers/promises";
 import { SECOND } from "@football/domain/time";
 import type { Response } from "undici";
-import { readAtMost, withTimeout } from "../bounded";
-import type { Context } from "../context";
+import { readAtMost, withTimeout } from "../platform/bounded";
+import type { Context } from "../platform/context";
 import type { Pace } from "./pace";
 import { openEnvelope, type Page, ProviderError } from "./wire/envelope";
 

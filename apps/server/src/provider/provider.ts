@@ -1,7 +1,7 @@
 import { supportedCompetitions } from "@football/domain/competitions";
 import { z } from "zod";
-import type { Log } from "../log";
-import { createBreather } from "../turns";
+import type { Log } from "../platform/log";
+import { createBreather } from "../platform/turns";
 import type { Get } from "./connection";
 import type {
   AbsenceReport,

@@ -1,1 +1,1 @@
-export { TabLayout as default } from "../../navigation/tab-layout";
+export { TabLayout as default } from "../../shell/tab-layout";

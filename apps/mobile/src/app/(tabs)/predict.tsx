@@ -1,1 +1,1 @@
-export { PredictScreen as default } from "../../features/predictions/predict-screen";
+export { PredictScreen as default } from "../../features/game/predict-screen";

@@ -2,13 +2,14 @@ import { useOnline } from "@football/client/connection";
 import type { Alert } from "@football/domain/api/alerts";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
-import { onNotificationOpened, systemName } from "../../device/notifications";
+import { useTranslation } from "react-i18next";
+import { nameChannel, onNotificationOpened, systemName } from "../../device/notifications";
 import { getRandomBytes } from "../../device/random";
 import { useLanguage } from "../../i18n/use-locale";
 import { deviceIdChosen } from "../../store/alerts";
 import { useAppSelector } from "../../store/hooks";
 import { useAppData } from "../accounts/use-session";
-import { usePickLine } from "../predictions/use-pick-line";
+import { usePickLine } from "../picks/use-pick-line";
 import { createLocalGateway } from "./local-gateway";
 import { raiseAlert } from "./raise-alert";
 
@@ -21,6 +22,7 @@ function tryLater(): void {}
 
 /** Registers this device, raises its alerts on any screen, and opens the ones that are tapped. */
 export function useAlerts(): void {
+  const { t } = useTranslation("alerts");
   const app = useAppData();
   const [gateway] = useState(() => createLocalGateway(app.store));
   const deviceId = useAppSelector((state) => state.alerts.deviceId);
@@ -42,6 +44,7 @@ export function useAlerts(): void {
     // The server ties the device to whoever is signed in, so a change of user registers again.
   }, [app, gateway, deviceId, language, online, userId]);
 
+  useEffect(() => void nameChannel(t("channel")), [t]);
   useEffect(() => void gateway.setPrefs(prefs).catch(tryLater), [gateway, prefs]);
   useEffect(() => gateway.onReceive((alert) => receive(alert)), [gateway]);
   useEffect(() => onNotificationOpened((path) => router.push(path)), []);

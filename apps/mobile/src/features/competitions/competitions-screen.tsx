@@ -11,7 +11,7 @@ import { useLocale } from "../../i18n/use-locale";
 import { useNames } from "../../i18n/use-names";
 import { openCompetition } from "../../navigation/links";
 import { SearchButton } from "../search/search-button";
-import { CompetitionBadge } from "./competition-badge";
+import { CompetitionBadge } from "../matches/competition-badge";
 
 const types = ["league", "cup"] as const;
 

@@ -8,7 +8,7 @@ import { memo, type ReactNode } from "react";
 import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
 import { openMatch } from "../../navigation/links";
-import { usePickMark } from "../predictions/use-pick-mark";
+import { usePickMark } from "../picks/use-pick-mark";
 import { MatchMarks } from "./match-marks";
 import { NavyTeam } from "./navy-team";
 import { useMatchWords } from "./use-match-words";

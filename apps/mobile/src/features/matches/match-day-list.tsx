@@ -10,7 +10,7 @@ import { type ReactElement, type ReactNode, useRef } from "react";
 import { useRefresh } from "../../components/use-refresh";
 import { useNames } from "../../i18n/use-names";
 import { openCompetition } from "../../navigation/links";
-import { CompetitionBadge } from "../competitions/competition-badge";
+import { CompetitionBadge } from "./competition-badge";
 import { MatchCard } from "./match-card";
 import type { MatchDayItem } from "./match-day";
 import { MatchRow } from "./match-row";

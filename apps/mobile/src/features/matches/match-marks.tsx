@@ -5,7 +5,7 @@ import Shirt from "lucide-react-native/icons/shirt";
 import Target from "lucide-react-native/icons/target";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { PickMark } from "../predictions/use-pick-mark";
+import type { PickMark } from "../picks/use-pick-mark";
 
 interface MatchMarksProps {
   match: Match;

@@ -10,7 +10,7 @@ import { Text } from "@football/ui/text";
 import { memo, type ReactNode } from "react";
 import { useFormat } from "../../i18n/use-format";
 import { openMatch } from "../../navigation/links";
-import { usePickMark } from "../predictions/use-pick-mark";
+import { usePickMark } from "../picks/use-pick-mark";
 import { MatchMarks } from "./match-marks";
 import { useMatchWords } from "./use-match-words";
 

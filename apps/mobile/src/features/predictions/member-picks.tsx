@@ -5,9 +5,9 @@ import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useProfile } from "../accounts/use-profile";
-import { standingOf } from "./pick-standing";
+import { standingOf } from "../picks/pick-standing";
 import { PointsBadge } from "./points-badge";
-import { pickText } from "./pick-text";
+import { pickText } from "../picks/pick-text";
 
 interface MemberPicksProps {
   picks: MemberPick[];

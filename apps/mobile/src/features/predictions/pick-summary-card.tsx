@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MatchSummary } from "./match-summary";
 import { PointsBadge } from "./points-badge";
-import { pickText } from "./pick-text";
+import { pickText } from "../picks/pick-text";
 
 interface PickSummaryCardProps {
   match: Match;

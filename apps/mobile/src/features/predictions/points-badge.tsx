@@ -2,7 +2,7 @@ import type { Match } from "@football/domain/api/matches";
 import { Badge } from "@football/ui/badge";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { type AnyPick, standingLabel, standingOf, toneOf } from "./pick-standing";
+import { type AnyPick, standingLabel, standingOf, toneOf } from "../picks/pick-standing";
 
 export function PointsBadge({ pick, match }: { pick: AnyPick; match: Match }): ReactNode {
   const { t } = useTranslation("predictions");

@@ -9,7 +9,7 @@ import { useErrorMessage } from "../../components/use-error-message";
 import { feelSuccess } from "../../device/haptics";
 import { draftCleared } from "../../store/drafts";
 import { useAppStore } from "../../store/hooks";
-import { pickText } from "./pick-text";
+import { pickText } from "../picks/pick-text";
 
 const closedCodes = new Set<string | undefined>(["locked", "awaiting_date", "match_cancelled"]);
 

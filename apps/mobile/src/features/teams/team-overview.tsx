@@ -12,7 +12,7 @@ import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
 import { openCompetition } from "../../navigation/links";
-import { CompetitionBadge } from "../competitions/competition-badge";
+import { CompetitionBadge } from "../matches/competition-badge";
 import { LastXi } from "../lineups/last-xi";
 import { MatchListCard } from "../matches/match-list-card";
 import { NoMatchData } from "../matches/no-match-data";

@@ -17,7 +17,7 @@ import { useOpenSignIn } from "../../accounts/sign-in-gate";
 import { useSignedIn } from "../../accounts/use-profile";
 import { GoalStepper } from "../goal-stepper";
 import { RulesButton } from "../rules-sheet";
-import { pickText } from "../pick-text";
+import { pickText } from "../../picks/pick-text";
 import { ShareButton } from "../share/share-button";
 import { usePickDraft } from "../use-pick-draft";
 import { useSubmitPicks } from "../use-submit-picks";

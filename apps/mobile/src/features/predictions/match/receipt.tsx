@@ -11,8 +11,8 @@ import History from "lucide-react-native/icons/rotate-ccw";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/use-format";
-import { type PickStanding, standingOf, toneOf } from "../pick-standing";
-import { pickText } from "../pick-text";
+import { type PickStanding, standingOf, toneOf } from "../../picks/pick-standing";
+import { pickText } from "../../picks/pick-text";
 import { ShareButton } from "../share/share-button";
 
 function headlineOf(t: TFunction<"predictions">, standing: PickStanding): string {

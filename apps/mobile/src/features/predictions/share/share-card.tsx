@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { PixelRatio, View } from "react-native";
 import { useFormat } from "../../../i18n/use-format";
 import { useNames } from "../../../i18n/use-names";
-import { pickText } from "../pick-text";
+import { pickText } from "../../picks/pick-text";
 
 export const CARD_PIXELS = 1080;
 

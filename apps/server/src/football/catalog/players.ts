@@ -1,0 +1,51 @@
+import type { Player, Position, SquadMember, TeamSummary } from "@football/domain/api/catalog";
+import type { Database, Tables } from "../../platform/database/schema";
+import { readTeamSummaries, summaryOf } from "./teams";
+
+export type PlayerRow = Tables["players"];
+
+const positionOrder: (Position | null)[] = [
+  "goalkeeper",
+  "defender",
+  "midfielder",
+  "forward",
+  null,
+];
+
+export function toPlayer(row: PlayerRow, teams: Map<string, TeamSummary>): Player {
+  const { id, name, teamId, position, nationality, photoUrl } = row;
+  const team = teamId === null ? undefined : teams.get(teamId);
+  return { id, name, teamId, team: team ? summaryOf(team) : null, position, nationality, photoUrl };
+}
+
+function teamsOf(db: Database, rows: PlayerRow[]): Promise<Map<string, TeamSummary>> {
+  return readTeamSummaries(
+    db,
+    rows.flatMap(({ teamId }) => teamId ?? []),
+  );
+}
+
+export async function readPlayer(db: Database, id: string): Promise<Player | undefined> {
+  const row = await db.selectFrom("players").selectAll().where("id", "=", id).executeTakeFirst();
+  return row && toPlayer(row, await teamsOf(db, [row]));
+}
+
+/** By position, then shirt number. */
+export async function readSquad(db: Database, teamId: string): Promise<SquadMember[]> {
+  const rows = await db
+    .selectFrom("squadPlaces")
+    .innerJoin("players", "players.id", "squadPlaces.playerId")
+    .selectAll("players")
+    .select("number")
+    .where("squadPlaces.teamId", "=", teamId)
+    .orderBy("playerId")
+    .execute();
+  const teams = await teamsOf(db, rows);
+  return rows
+    .map((row) => ({ ...toPlayer(row, teams), number: row.number }))
+    .sort(
+      (a, b) =>
+        positionOrder.indexOf(a.position) - positionOrder.indexOf(b.position) ||
+        (a.number ?? 1000) - (b.number ?? 1000),
+    );
+}

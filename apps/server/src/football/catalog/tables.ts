@@ -1,0 +1,38 @@
+import type { Position } from "@football/domain/api/catalog";
+import type { StandingReport } from "../../provider/reports";
+
+declare module "../../platform/database/schema" {
+  interface Tables {
+    /** Each supported competition's current season. */
+    seasons: { competitionId: string; season: string; badgeUrl: string | null };
+    teams: {
+      id: string;
+      name: string;
+      shortName: string;
+      country: string | null;
+      national: number;
+      badgeUrl: string | null;
+    };
+    /** Who takes part in each competition's current season. */
+    entrants: { competitionId: string; teamId: string };
+    players: {
+      id: string;
+      name: string;
+      fullName: string | null;
+      /** His club, or his national team if his club is not in the catalogue. */
+      teamId: string | null;
+      position: Position | null;
+      nationality: string | null;
+      photoUrl: string | null;
+    };
+    /** A player can be in his club's squad and his country's. */
+    squadPlaces: { teamId: string; playerId: string; number: number | null; joinedAt: number };
+    standings: Omit<StandingReport, "team"> & {
+      competitionId: string;
+      season: string;
+      /** The provider's order, across all of the competition's tables. */
+      rowNumber: number;
+      teamId: string;
+    };
+  }
+}

@@ -1,0 +1,62 @@
+import type { Tables } from "../../platform/database/schema";
+import type { MatchStatus, StatusDetail } from "@football/domain/api/matches";
+import type { Generated, Selectable } from "kysely";
+import type { EventReport } from "../../provider/reports";
+
+/** What the provider's reports decide about a match. */
+export interface ReportedColumns {
+  id: string;
+  competitionId: string;
+  season: string;
+  round: string;
+  homeTeamId: string;
+  awayTeamId: string;
+  kickoff: number;
+  venue: string | null;
+  status: MatchStatus;
+  detail: StatusDetail | null;
+  suspendedAt: number | null;
+  minute: number | null;
+  addedMinute: number | null;
+  homeScore: number | null;
+  awayScore: number | null;
+  halfTimeHomeScore: number | null;
+  halfTimeAwayScore: number | null;
+  regularHomeScore: number | null;
+  regularAwayScore: number | null;
+  shootOutHomeScore: number | null;
+  shootOutAwayScore: number | null;
+  /** When we first saw a sign of play. Never cleared. */
+  playSeenAt: number | null;
+  /** Our best knowledge of when play really began. */
+  startedAt: number | null;
+}
+
+declare module "../../platform/database/schema" {
+  interface Tables {
+    matches: ReportedColumns & {
+      /** 1 once both teams have named eleven starters. */
+      lineupsOut: Generated<number>;
+      /** `MatchStat[]` as JSON. */
+      stats: string | null;
+      /** `AlertMemory` as JSON. */
+      alertMemory: string | null;
+      /** When the provider was last asked for the details; null if they are wanted. */
+      detailsAt: number | null;
+      /** When a report last changed the match, its events or its lineups. */
+      updatedAt: number;
+      /** Counts those changes. */
+      revision: Generated<number>;
+    };
+    matchEvents: EventReport & {
+      matchId: string;
+      id: string;
+      /** The order of play. */
+      position: number;
+      /** 1 for an event that was withdrawn. Readers must leave these out. */
+      hidden: Generated<number>;
+    };
+  }
+}
+
+export type MatchRow = Selectable<Tables["matches"]>;

@@ -1,0 +1,24 @@
+import { HOUR, SECOND } from "@football/domain/time";
+import type { Context, Feature } from "../../platform/context";
+import { pruneOldWeeks } from "./prune-weeks";
+import { createLeaderboardReader } from "./read-leaderboard";
+import { settleMatches } from "./settle";
+
+export function leaderboardFeature(context: Context): Feature {
+  const readLeaderboard = createLeaderboardReader(context);
+  return {
+    routes(router) {
+      router.route("GET /leaderboard", ({ query, session }) =>
+        readLeaderboard(query, session.userId),
+      );
+    },
+    jobs: () => [
+      {
+        name: "settle-picks",
+        interval: SECOND / 2,
+        run: (signal) => settleMatches(context, { signal }),
+      },
+      { name: "prune-weeks", interval: HOUR, run: (signal) => pruneOldWeeks(context, signal) },
+    ],
+  };
+}

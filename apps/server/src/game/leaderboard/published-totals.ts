@@ -1,0 +1,37 @@
+import type { BoardQuery } from "@football/domain/api/leaderboard";
+import { type RawBuilder, sql } from "kysely";
+import { readSeasons } from "../../football/catalog/seasons";
+import type { DataContext } from "../../platform/context";
+import { boardOfQuery } from "./board-ids";
+import { readScoringState } from "./scoring-state";
+
+/** Which totals a reader is to see. */
+export interface BoardEdition {
+  boardId: string;
+  published: number;
+}
+
+/** A column of `totals` as it was last published, whatever scoring has written since. */
+export function publishedValue(
+  column: "points" | "exactScores" | "picks",
+  published: number,
+): RawBuilder<number> {
+  return sql`case when totals.edition > ${published}
+    then ${sql.ref(`totals.${column}Before`)} else ${sql.ref(`totals.${column}`)} end`;
+}
+
+export function createEditionFinder({
+  db,
+  changes,
+  now,
+}: DataContext): (query: BoardQuery) => Promise<BoardEdition> {
+  const scoring = changes.derive(["leaderboard"], () => readScoringState(db));
+  const currentSeasons = changes.derive(["catalog"], async () => {
+    const seasons = await readSeasons(db);
+    return new Map(seasons.map(({ competitionId, season }) => [competitionId, season]));
+  });
+  return async (query) => ({
+    boardId: boardOfQuery(query, now(), await currentSeasons()),
+    published: (await scoring()).published,
+  });
+}

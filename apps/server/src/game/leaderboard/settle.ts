@@ -1,0 +1,113 @@
+import { setImmediate } from "node:timers/promises";
+import type { DataContext } from "../../platform/context";
+import type { Database } from "../../platform/database/schema";
+import { letRequestsIn, nextRange } from "../predictions/player-ranges";
+import { addPoints } from "./add-points";
+import { type BoardCount, countBoard } from "./count-board";
+import { findDueMatches } from "./due-matches";
+import { publishEdition } from "./publish-edition";
+import {
+  lockScoringState,
+  readScoringState,
+  type Rescoring,
+  saveScoringState,
+} from "./scoring-state";
+
+// A step holds the embedded database for about twenty milliseconds.
+const PLAYERS_PER_STEP = 2500;
+// Reading a total costs about a tenth of scoring a pick.
+const COUNT_SPEEDUP = 10;
+// Small matches share an edition, and so one count of the boards. Big ones do not keep them waiting.
+const STEPS_PER_EDITION = 200;
+
+interface SettleOptions {
+  signal: AbortSignal;
+  playersPerStep?: number;
+}
+
+/** Adds a match to the next edition, unless another server has changed the edition meanwhile. */
+async function beginMatch(db: Database, rescoring: Rescoring, published: number): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    const state = await lockScoringState(transaction);
+    const isBegun = state.matches.some(({ matchId }) => matchId === rescoring.matchId);
+    if (isBegun || state.published !== published || state.cursor !== null) return;
+
+    const boardIds = [rescoring.undo, rescoring.apply].flatMap(
+      (verdict) => verdict?.boardIds ?? [],
+    );
+    await transaction
+      .insertInto("boards")
+      .values([...new Set(boardIds)].map((id) => ({ id })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await saveScoringState(transaction, {
+      published,
+      matches: [...state.matches, rescoring],
+      cursor: "",
+      staleBoardIds: [...new Set([...state.staleBoardIds, ...boardIds])],
+    });
+  });
+}
+
+/** Scores the next range of players and moves the cursor with them. Says whether any remain. */
+function takeStep(db: Database, size: number): Promise<boolean> {
+  return db.transaction().execute(async (transaction) => {
+    const state = await lockScoringState(transaction);
+    const current = state.matches.at(-1);
+    if (!current || state.cursor === null) return false;
+
+    const { matchId, undo, apply } = current;
+    const edition = state.published + 1;
+    const range = await nextRange(transaction, { matchId }, state.cursor, size);
+    if (undo) await addPoints(transaction, { matchId, edition, verdict: undo, sign: -1 }, range);
+    if (apply) await addPoints(transaction, { matchId, edition, verdict: apply, sign: 1 }, range);
+    await saveScoringState(transaction, { ...state, cursor: range.last ?? null });
+    return range.last !== undefined;
+  });
+}
+
+async function writeEdition(
+  { db, now }: DataContext,
+  options: Required<SettleOptions>,
+): Promise<void> {
+  const { signal, playersPerStep } = options;
+  let steps = 0;
+  async function finishMatch(): Promise<void> {
+    for (let remains = true; remains && !signal.aborted; steps += 1) {
+      remains = await takeStep(db, playersPerStep);
+      await (remains ? letRequestsIn() : setImmediate());
+    }
+  }
+
+  const { published, cursor } = await readScoringState(db);
+  if (cursor !== null) await finishMatch();
+  for (const rescoring of await findDueMatches(db, now(), STEPS_PER_EDITION)) {
+    if (signal.aborted || steps >= STEPS_PER_EDITION) return;
+    await beginMatch(db, rescoring, published);
+    await finishMatch();
+  }
+}
+
+/**
+ * Brings totals and ranks in line with the stored matches. Readers see nothing of an edition until
+ * it is whole, so this can stop or crash at any point and carry on later.
+ */
+export async function settleMatches(
+  context: DataContext,
+  { signal, playersPerStep = PLAYERS_PER_STEP }: SettleOptions,
+): Promise<void> {
+  const { db, changes } = context;
+  for (;;) {
+    await writeEdition(context, { signal, playersPerStep });
+    const state = await readScoringState(db);
+    if (state.cursor !== null || state.staleBoardIds.length === 0) return;
+
+    const counts: BoardCount[] = [];
+    for (const boardId of new Set(state.staleBoardIds)) {
+      if (signal.aborted) return;
+      counts.push(await countBoard(db, boardId, playersPerStep * COUNT_SPEEDUP));
+    }
+    await publishEdition(db, state, counts);
+    await changes.announce("leaderboard");
+  }
+}

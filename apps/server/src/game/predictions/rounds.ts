@@ -1,0 +1,89 @@
+import type { ParsedInput } from "@football/domain/api";
+import type { Match } from "@football/domain/api/matches";
+import type { Round } from "@football/domain/api/predictions";
+import { supportedCompetitions } from "@football/domain/competitions";
+import { currentRound, roundsOf } from "@football/domain/rounds";
+import { DAY, isoTime } from "@football/domain/time";
+import { LRUCache } from "lru-cache";
+import { supportedId } from "../../football/catalog/seasons";
+import type { DataContext } from "../../platform/context";
+import { matchesBetween, seasonMatches } from "../../football/matches/queries";
+import { matchTopics, serveMatches } from "../../football/matches/served";
+
+const PLAYS_SOON = 7 * DAY;
+const TEAMS_LOOK_BACK = DAY;
+const TEAMS_LOOK_AHEAD = 14 * DAY;
+
+/** The first competition of the list with a match to pick soon, or else the first of all. */
+async function defaultCompetitionId({ db, now }: DataContext): Promise<string> {
+  const playing = await db
+    .selectFrom("matches")
+    .select("competitionId")
+    .distinct()
+    .where("kickoff", ">", now())
+    .where("kickoff", "<", now() + PLAYS_SOON)
+    .where("status", "=", "scheduled")
+    .execute();
+  const soonest = supportedCompetitions.find(({ id }) =>
+    playing.some(({ competitionId }) => competitionId === id),
+  );
+  return (soonest ?? supportedCompetitions[0]).id;
+}
+
+export async function readRound(
+  context: DataContext,
+  query: ParsedInput<"GET /game/round">["query"],
+): Promise<Round> {
+  const { db, now } = context;
+  const competitionId = supportedId(query.competitionId ?? (await defaultCompetitionId(context)));
+  const season = await seasonMatches(db, competitionId);
+  const calendar = season.map(({ round, status, kickoff }) => ({
+    round,
+    status,
+    kickoff: isoTime(kickoff),
+  }));
+  const rounds = roundsOf(calendar);
+  const round =
+    rounds.find((name) => name === query.round) ?? currentRound(calendar, now()) ?? null;
+  const index = rounds.indexOf(round ?? "");
+  return {
+    competitionId,
+    round,
+    previous: rounds[index - 1] ?? null,
+    following: rounds[index + 1] ?? null,
+    items: await serveMatches(
+      db,
+      season.filter((match) => match.round === round),
+    ),
+  };
+}
+
+/** Every fan's list is cut from one copy of the fortnight, which is read again when it changes. */
+export function createTeamMatchesReader({
+  db,
+  changes,
+  now,
+}: DataContext): (teamIds: string[]) => Promise<Match[]> {
+  const byDay = changes.derive(
+    matchTopics,
+    async () =>
+      new LRUCache<number, Match[]>({
+        max: 2,
+        ignoreFetchAbort: true,
+        fetchMethod: async (day) => {
+          const range = {
+            from: day * DAY - TEAMS_LOOK_BACK,
+            to: (day + 1) * DAY + TEAMS_LOOK_AHEAD,
+          };
+          return serveMatches(db, await matchesBetween(db, range));
+        },
+      }),
+  );
+  return async (teamIds) => {
+    const fortnight = await (await byDay()).forceFetch(Math.floor(now() / DAY));
+    const teams = new Set(teamIds);
+    return fortnight.filter(
+      ({ homeTeamId, awayTeamId }) => teams.has(homeTeamId) || teams.has(awayTeamId),
+    );
+  };
+}

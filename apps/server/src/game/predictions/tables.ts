@@ -1,0 +1,35 @@
+import type { Generated } from "kysely";
+
+/** One revision of a pick. Its points are never stored: they follow from the match's settlement. */
+export interface PickRow {
+  matchId: string;
+  userId: string;
+  revision: number;
+  homeGoals: number;
+  awayGoals: number;
+  submittedAt: number;
+  /** When the next revision was saved; null for the latest. */
+  replacedAt: number | null;
+}
+
+/** One row for each match that has a pick: the facts that the published totals were scored on. */
+interface SettlementRow {
+  matchId: string;
+  /** Whether the match is in the totals now. The other columns outlast a withdrawn result. */
+  scored: Generated<0 | 1>;
+  homeScore: number | null;
+  awayScore: number | null;
+  /** The result before the latest correction. */
+  earlierHomeScore: number | null;
+  earlierAwayScore: number | null;
+  startedAt: number | null;
+  kickoff: number | null;
+  season: string | null;
+}
+
+declare module "../../platform/database/schema" {
+  interface Tables {
+    picks: PickRow;
+    settlements: SettlementRow;
+  }
+}

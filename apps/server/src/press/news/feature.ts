@@ -1,0 +1,38 @@
+import { HOUR, SECOND } from "@football/domain/time";
+import type { Context, Feature } from "../../platform/context";
+import type { Job } from "../../platform/jobs/job";
+import { pruneArticles } from "./articles";
+import { createFeedFetcher } from "./feeds/fetch-feed";
+import { createPipeline, type Pipeline } from "./ingest/pipeline";
+import { createPollJob } from "./ingest/poll-job";
+import { addNewsRoutes } from "./routes";
+
+/** A first import changes the catalogue for hours, so retagging rests as long as it has worked. */
+function createRetagJob(pipeline: Pipeline): Job {
+  const job: Job = {
+    name: "retag-articles",
+    interval: SECOND,
+    async run(signal) {
+      job.interval = Math.max(SECOND, await pipeline.retag(signal));
+    },
+  };
+  return job;
+}
+
+export function newsFeature(context: Context): Feature {
+  return {
+    routes: (router) => addNewsRoutes(router, context),
+    jobs() {
+      const pipeline = createPipeline(context);
+      const prune = async (): Promise<void> => {
+        pipeline.forgetOldStories();
+        await pruneArticles(context);
+      };
+      return [
+        createRetagJob(pipeline),
+        createPollJob(context, createFeedFetcher(context.now), pipeline),
+        { name: "prune-articles", interval: HOUR, run: prune },
+      ];
+    },
+  };
+}

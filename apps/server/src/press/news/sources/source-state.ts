@@ -1,0 +1,41 @@
+import { backoff } from "@football/domain/backoff";
+import { DAY, HOUR } from "@football/domain/time";
+import type { Database } from "../../../platform/database/schema";
+import type { SourceRow } from "../tables";
+import type { Source } from "./sources";
+
+const MOST_INTERVALS = 16;
+
+/** The poll interval, doubled for each failure in a row after the first, or what the publisher asks. */
+export function retryDelay(pollInterval: number, failures: number, retryAfter: number): number {
+  const wait = backoff(failures, pollInterval, Math.min(pollInterval * MOST_INTERVALS, HOUR));
+  return Math.max(pollInterval, wait, Math.min(retryAfter, DAY));
+}
+
+/** Makes the stored sources exactly the listed ones, so that any process can report their health. */
+export async function registerSources(db: Database, sources: Source[]): Promise<void> {
+  const urls = sources.map(({ url }) => url);
+  await db
+    .deleteFrom("newsSources")
+    .$if(urls.length > 0, (all) => all.where("url", "not in", urls))
+    .execute();
+  for (const { url, name, language } of sources) {
+    await db
+      .insertInto("newsSources")
+      .values({ url, name, language, itemCount: 0, failures: 0, nextPollAt: 0 })
+      .onConflict((conflict) => conflict.column("url").doUpdateSet({ name, language }))
+      .execute();
+  }
+}
+
+export function findDueSources(db: Database, now: number): Promise<SourceRow[]> {
+  return db.selectFrom("newsSources").selectAll().where("nextPollAt", "<=", now).execute();
+}
+
+export async function saveSourceState(
+  db: Database,
+  url: string,
+  state: Partial<SourceRow>,
+): Promise<void> {
+  await db.updateTable("newsSources").set(state).where("url", "=", url).execute();
+}

@@ -1,0 +1,89 @@
+import type { Language } from "@football/domain/languages";
+import { committedUsage } from "../tagging/linker/name-usage";
+import { looksLikeName, type Reading } from "../tagging/linker/reading";
+import { createReader } from "../tagging/tagger";
+import type { Category } from "../tagging/types";
+import { wordSet } from "../../football/catalog/words";
+
+export interface StoryArticle {
+  id: string;
+  title: string;
+  summary: string;
+  language: Language;
+  /** Epoch milliseconds. */
+  publishedAt: number;
+  category: Category;
+  /** In order of first mention, as the tagger gives them. */
+  teamIds: readonly string[];
+  playerIds: readonly string[];
+}
+
+/** Teams, players, names and cues hold across languages; words and phrases do not. */
+export const channels = ["team", "player", "name", "word", "phrase", "cue"] as const;
+export type Channel = (typeof channels)[number];
+
+/** Each term with its prominence: 1 in the headline, less in the summary. */
+export type Terms = Map<string, number>;
+
+/** What is compared of an article. */
+export interface Profile {
+  article: StoryArticle;
+  terms: Record<Channel, Terms>;
+}
+
+const STEM_LENGTH = 6;
+const SHORTEST_WORD = 4;
+export const IN_HEADLINE = 1;
+const IN_SUMMARY = 0.5;
+// Competitions and the like head many stories, so they count as plain words.
+const genericNames = wordSet(`
+  al fc sc cf cd sad premier league liga laliga ligue serie bundesliga champions europa europe
+  conference cup copa coupe taca supercopa supertaca mundial world campeonato brasileirao betclic
+  libertadores uefa fifa mls efl spl saudi saudita mercato foot football futebol futbol sky bbc
+  sports record cmtv eurosport rmc live video monday tuesday wednesday thursday friday saturday sunday`);
+
+export function byChannel<Value>(valueOf: (channel: Channel) => Value): Record<Channel, Value> {
+  const entries = channels.map((channel) => [channel, valueOf(channel)]);
+  return Object.fromEntries(entries) as Record<Channel, Value>;
+}
+
+// With no catalogue it still finds the lexicon's teams, whose words must not count twice.
+const read = createReader({ teams: [], players: [] }, committedUsage);
+
+function channelOf(reading: Reading, index: number): Channel | undefined {
+  const { key = "", capital = false } = reading.words[index] ?? {};
+  if (reading.spanAt[index]?.teams.length) return undefined;
+  if (genericNames.has(key)) return key.length > 2 ? "word" : undefined;
+  if (looksLikeName(reading, index) && key.length > 2) return "name";
+  return key.length >= SHORTEST_WORD || (key.length > 1 && (capital || /^\d/.test(key)))
+    ? "word"
+    : undefined;
+}
+
+export function profileOf(article: StoryArticle): Profile {
+  const reading = read({ title: article.title, text: article.summary, language: article.language });
+  const terms = byChannel((): Terms => new Map());
+  const note = (channel: Channel, term: string, prominence: number): void => {
+    if (!terms[channel].has(term)) terms[channel].set(term, prominence);
+  };
+
+  let previous = "";
+  reading.words.forEach((word, index) => {
+    const prominence = word.field === "title" ? IN_HEADLINE : IN_SUMMARY;
+    for (const cue of reading.cues[index] ?? []) note("cue", cue, prominence);
+    // Women's and youth articles carry no tags, so their clubs are known by name alone.
+    const club =
+      article.teamIds.length === 0 &&
+      reading.spanAt[index]?.teams.find(({ doubtful }) => !doubtful);
+    if (club) note("team", club.team.name, prominence);
+    const channel = channelOf(reading, index);
+    if (!channel) return;
+    const stem = channel === "name" ? word.key : word.key.slice(0, STEM_LENGTH);
+    note(channel, stem, prominence);
+    if (word.gap !== "stop") note("phrase", `${previous} ${stem}`, prominence);
+    previous = stem;
+  });
+  article.teamIds.forEach((id, index) => note("team", id, index < 2 ? 1 : IN_SUMMARY));
+  article.playerIds.forEach((id, index) => note("player", id, index < 1 ? 1 : IN_SUMMARY));
+  return { article, terms };
+}

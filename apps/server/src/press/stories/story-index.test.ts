@@ -1,0 +1,99 @@
+import type { Language } from "@football/domain/languages";
+import { describe, expect, it } from "vitest";
+import { catalog } from "../../../test/tagging-catalog";
+import { createTagger } from "../tagging/tagger";
+import { createStoryIndex, STORY_WINDOW, type StoryArticle } from "./story-index";
+
+const tagger = createTagger(catalog);
+const NOON = Date.UTC(2026, 7, 8, 12);
+
+function articleOf(id: string, language: Language, title: string): StoryArticle {
+  const tags = tagger.tag({ language, title, text: "" });
+  return { ...tags, id, language, title, publishedAt: NOON };
+}
+
+const bid = articleOf("bid", "en", "Barcelona make £60m bid for Arsenal captain Odegaard");
+const offer = articleOf("offer", "en", "Odegaard transfer: Arsenal reject Barcelona offer");
+const oferta = articleOf("oferta", "es", "El Barça negocia con el Arsenal el fichaje de Odegaard");
+const offre = articleOf("offre", "fr", "Mercato : offre du Barça à Arsenal pour Odegaard");
+const stadium = articleOf("stadium", "en", "Arsenal unveil plans to expand their stadium");
+const win = articleOf("win", "en", "Arsenal beat Benfica 3-0 in a friendly");
+
+describe("the story index", () => {
+  it("joins one story across publishers and languages", () => {
+    const index = createStoryIndex();
+    expect([bid, offer, oferta, offre].map((article) => index.assign(article))).toEqual([
+      "bid",
+      "bid",
+      "bid",
+      "bid",
+    ]);
+  });
+
+  it("keeps stories about one club apart", () => {
+    const index = createStoryIndex();
+    expect([bid, stadium, win, offer].map((article) => index.assign(article))).toEqual([
+      "bid",
+      "stadium",
+      "win",
+      "bid",
+    ]);
+    expect(index.takeMerges()).toEqual([]);
+  });
+
+  it.each([
+    "Transfer gossip: Barcelona bid for Arsenal captain Odegaard",
+    "Barcelona bid for Arsenal captain Odegaard, Neuer and Lautaro",
+    "Arsenal seek Odegaard replacement as Barcelona make £60m bid",
+  ])("keeps a round-up or the search for a successor out of a move: %s", (title) => {
+    const index = createStoryIndex();
+    for (const article of [bid, offer]) index.assign(article);
+    expect(index.assign(articleOf("other", "en", title))).toBe("other");
+  });
+
+  it("keeps a club's next match apart from its last", () => {
+    const stock = "Odegaard starts, confirmed lineups, kick-off time and TV channel";
+    const index = createStoryIndex();
+    for (const id of ["last", "copy", "another copy"]) {
+      index.assign(articleOf(id, "en", `Arsenal v Benfica: ${stock}`));
+    }
+    const next = articleOf("next", "en", `Arsenal v Inter: ${stock}`);
+    expect(index.assign({ ...next, publishedAt: NOON + STORY_WINDOW / 2 })).toBe("next");
+  });
+
+  it("opens a new story once the old one has gone quiet", () => {
+    const index = createStoryIndex();
+    index.assign(bid);
+    expect(index.assign({ ...offer, publishedAt: NOON + STORY_WINDOW + 1 })).toBe("offer");
+  });
+
+  it("forgets an article's earlier wording when it is tagged again", () => {
+    const index = createStoryIndex();
+    index.assign(bid);
+    index.assign({ ...stadium, id: bid.id });
+    expect(index.assign(offer)).toBe("offer");
+  });
+
+  it("carries on from stored stories after a restart", () => {
+    const index = createStoryIndex();
+    index.restore(bid, "stored");
+    expect(index.assign(offer)).toBe("stored");
+  });
+
+  it("reports, once, two stories that prove to be one", () => {
+    const index = createStoryIndex();
+    index.restore(bid, "larger");
+    index.restore(offer, "larger");
+    index.restore(oferta, "smaller");
+    expect(index.assign(offre)).toBe("larger");
+    expect(index.takeMerges()).toEqual([{ from: "smaller", into: "larger" }]);
+    expect(index.takeMerges()).toEqual([]);
+  });
+
+  it("forgets old articles", () => {
+    const index = createStoryIndex();
+    index.assign(bid);
+    index.forgetBefore(NOON + 1);
+    expect(index.assign(offer)).toBe("offer");
+  });
+});

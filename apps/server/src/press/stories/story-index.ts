@@ -1,0 +1,84 @@
+import { BIAS, sigmoid, type Weights } from "../../platform/linear-model";
+import { hasAnotherAngle, isAnotherMatch, likenessOf } from "./likeness";
+import committedWeights from "./likeness.weights.json" with { type: "json" };
+import { profileOf, type Profile, type StoryArticle } from "./profile";
+import type { Story } from "./story";
+import { STORY_WINDOW, StoryShelf } from "./story-shelf";
+
+export { STORY_WINDOW, type StoryArticle };
+
+/** Every article of story `from` now belongs to story `into`. */
+export interface StoryMerge {
+  from: string;
+  into: string;
+}
+
+export interface StoryIndex {
+  /** The story that the article joins. One that opens a story gives it its own id. */
+  assign(article: StoryArticle): string;
+  /** The stories found to be one since the last call, in order. Apply them to the stored ids. */
+  takeMerges(): StoryMerge[];
+  /** Puts back a stored article with the story that it had, as after a restart. */
+  restore(article: StoryArticle, storyId: string): void;
+  /** Frees the articles published before this time. */
+  forgetBefore(time: number): void;
+}
+
+/** Chosen by leaving out each labelled day in turn. */
+const LEAST_LIKENESS = 0.4;
+/** A wrong merge spoils two stories at once, so it needs more. */
+const LEAST_TO_MERGE = 0.55;
+/** An article this near to a second story is a reason to compare the two stories. */
+const LEAST_BRIDGE = 0.15;
+const MEMBERS_ASKED = 8;
+
+export function createStoryIndex(weights: Weights = committedWeights): StoryIndex {
+  const shelf = new StoryShelf();
+  const merges: StoryMerge[] = [];
+
+  function chanceOf(profile: Profile, story: Story): number {
+    if (isAnotherMatch(profile, story) || hasAnotherAngle(profile, story)) return 0;
+    const measures = Object.entries(likenessOf(profile, story, shelf.rarity));
+    return sigmoid(
+      measures.reduce(
+        (sum, [name, value]) => sum + value * (weights[name] ?? 0),
+        weights[BIAS] ?? 0,
+      ),
+    );
+  }
+
+  /** A preview and a report may open two stories, which only later articles show to be one. */
+  function mergeIfOne(story: Story, other: Story): Story {
+    const asked = [...other.members].slice(-MEMBERS_ASKED);
+    const total = asked.reduce((sum, member) => sum + chanceOf(member, story), 0);
+    if (total / asked.length < LEAST_TO_MERGE) return story;
+    const [smaller, larger] =
+      other.members.size > story.members.size ? [story, other] : [other, story];
+    for (const member of Array.from(smaller.members)) shelf.put(member, larger.id);
+    merges.push({ from: smaller.id, into: larger.id });
+    return larger;
+  }
+
+  return {
+    assign(article) {
+      shelf.remove(article.id);
+      const profile = profileOf(article);
+      const [best, ...others] = shelf
+        .candidatesFor(profile)
+        .map((story) => ({ story, chance: chanceOf(profile, story) }))
+        .sort((one, other) => other.chance - one.chance);
+      if (!best || best.chance < LEAST_LIKENESS) {
+        shelf.put(profile, article.id);
+        return article.id;
+      }
+      shelf.put(profile, best.story.id);
+      const bridged = others
+        .filter(({ chance }) => chance > LEAST_BRIDGE)
+        .map(({ story }) => story);
+      return bridged.reduce(mergeIfOne, best.story).id;
+    },
+    takeMerges: () => merges.splice(0),
+    restore: (article, storyId) => shelf.put(profileOf(article), storyId),
+    forgetBefore: (time) => shelf.removeBefore(time),
+  };
+}

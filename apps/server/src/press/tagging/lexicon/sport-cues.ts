@@ -1,0 +1,125 @@
+import type { CueWords } from "../../../football/catalog/known-teams/notation";
+
+/** Words for play on the pitch, for who is playing, and for other sports. */
+export const sportCues = {
+  role: {
+    en: "striker* forward winger* midfielder* defender* goalkeeper* keeper captain skipper star back playmaker youngster teenager attacker talent starlet player players",
+    es: "delanter* extremo centrocampista mediocentro mediocampista defensa central lateral portero guardameta arquero capitan jugador* futbolista* canterano ariete joya promesa perla",
+    pt: "avancado* extremo medio defesa central lateral guarda_redes redes atacante* meia volante zagueiro* goleiro* centroavante capitao jogador* futebolista* craque joia",
+    fr: "attaquant* ailier* milieu defenseur* lateral gardien* buteur* capitaine joueur* footballeur* pepite crack espoir",
+  },
+  match: {
+    all: "final finale semifinal* elimin* debut* vs v x",
+    en: "win wins won beat beats defeat* draw victory loss lose highlights ratings against face faces host hosts meet meeting semi quarter friendly opener lead",
+    es: "gana* vence* vencio derrota* empat* recibe recibir puntos victoria golea* contra ante frente partido* amistoso* jornada triunfo enfrenta* duelo once resumen alineacion* estreno",
+    pt: "ganha* vence* derrota* empat* vitoria golea* contra frente diante jogo* partida amistoso* jornada rodada triunfo enfrenta* defronta* duelo escalac* onze* resumo estrei* estreou oitavas quartas",
+    fr: "match matchs matches victoire defaite bat battu* nul contre face_a incline pelouse recoit amical amicaux compo* affront* journee s_impose",
+  },
+  goal: {
+    en: "goal goals scorer* scores scored penalt*",
+    es: "gol goles golazo penalt*",
+    pt: "gol gols golo golos golaco marca marcou bisa* penalt*",
+    fr: "but buts penalt*",
+  },
+  training: {
+    en: "training train trains",
+    es: "entrenamiento* entrena entreno sesion pretemporada convocatoria",
+    pt: "treino* treina treinou treinar convocados convocatoria",
+    fr: "entrainement* stage reprise",
+  },
+  injury: {
+    en: "injur* surgery suspen*",
+    es: "lesion* quirofano operado baja sancion*",
+    pt: "lesao lesoes lesion* cirurgia operado desfalc* castigo suspen*",
+    fr: "bless* absent indisponib* positif* forfait suspen*",
+  },
+  speech: {
+    en: "says said insists admits interview explains reveals",
+    es: "dice habla entrevista asegura explica* presentacion",
+    pt: "diz fala falou afirma elogia* explica* entrevista comenta* analis* revela",
+    fr: "confie explique raconte estime evoque reagit entretien interview premiers_mots exprime tacle",
+  },
+  history: {
+    en: "ago anniversary recalls retire*",
+    es: "aniversario recuerda cumplen asi_fue retira*",
+    pt: "recorda relembr* lembra antigo carreira",
+    fr: "souvenir* ancien retraite carriere",
+  },
+  nationalSide: {
+    all: "euro mundial",
+    en: "squad international internationals national_team caps world_cup nations qualif* champion champions",
+    es: "seleccion* eurocopa convoca* naciones eliminatoria* campeon* copa_del",
+    pt: "selecao selecoes selecionad* copa convoca* nacoes eliminatoria* campea* internacional_pelo internacional_pela internacional_por",
+    fr: "selection* equipe_de coupe_du nations qualif* eliminatoire* can",
+  },
+  youth: {
+    all: "u_15 u_16 u_17 u_18 u_19 u_20 u_21 u_23 sub youth",
+    en: "academy under_17 under_18 under_19 under_20 under_21 under_23",
+    es: "juvenil* filial cadete* castilla atletic",
+    pt: "juniores juvenis iniciados copinha revelacao equipa_b",
+    fr: "espoirs gambardella reserve",
+  },
+  women: {
+    all: "women womens wsl nwsl uwcl wafcon",
+    en: "woman lionesses ladies female girls she her lioness matildas uswnt mum pregnan*",
+    es: "femenin* femeni femenil jugadora* portera capitana entrenadora seleccionadora liga_f mujeres la_centrocampista la_futbolista la_internacional chicas la_guardameta nueva_guardameta la_defensora la_atacante la_capitana la_extremo una_centrocampista cedida fichada goleadora canterana la_reina reinas",
+    pt: "feminin* jogadora* goleira zagueira treinadora selecionadora liga_bpi navegadoras brabas palestrinas sereias mulheres leoas encarnadas a_avancada a_futebolista a_internacional a_media convocadas internacional_portuguesa internacional_brasileira internacional_espanhola avancada_de media_de media_portuguesa a_atleta a_atacante a_guarda a_meia capita emprestada arbitra artilheira campeas nomeadas",
+    fr: "feminin* dames joueuse* footballeuse* bleues lyonnaises parisiennes fenottes attaquante* gardienne defenseure defenseuse* laterale arkema la_milieu l_internationale buteuse* selectionneuse entraineure pretee",
+  },
+  womansName: {
+    all: `aitana alessia alexandra alexia amandine ana andreia aurelie batlle beatriz beth bonmati
+      camille carolina caroline cata catarina chloe claudia daniela diani elisa ella ellie emma
+      eugenie gabby gabriela guijarro hannah hegerberg ines irene jenni jessica joana julie
+      katoto keira kerolin kika laia lauren leah lucia lucy mapi mariana marta martina matilde
+      megan olivia ona pajor paralluelo patri paula pauline putellas salma sara sarah sofia
+      tatiana vicky wendie wiegman abby adriana aggie alice aline alisha alyssa amanda amel
+      amelie amy angela anna ariana athenea barbara barbra bia bruna caitlin carla carlota
+      christine cristiana cristina debinha delphine diana eleanor elena emily erin esmee esther
+      eva ewa fran_kirby francisca frida gabi geyse griedge hayley helena inma irina isabel
+      ivana jana jennifer jill joanna karchaoui katie kadidiatou kenza khadija khadijah kirsty
+      laura laurina leticia lindsey lineth lorena luana ludmila mackenzie madalena magui mallory
+      margarida mariona mayra megane melissa melvine michelle millie monica naomi natalia nerea
+      niamh nikita olga patricia pernille rachel rafaela raquel rebecca rita sakina sam_kerr
+      sandra selma sheila silvia sophia sophie stina sydney tabitha tamires telma teresa vanessa
+      vania vivianne yasmim kayla mathilde viviane`,
+  },
+  football: {
+    all: `football futbol futebol foot soccer fifa uefa premier_league laliga la_liga ligue_1
+      ligue_2 l_1 l_2 serie_a bundesliga champions_league des_champions brasileirao libertadores
+      i_liga ii_liga liga_europa conference efl fa_cup mls var cbf fff lfp rfef footballer*
+      futbolist* futebolist* footballeur* ballon_d balon_de mercato europa_league betclic
+      eredivisie league_one league_two conmebol sudamericana sul_americana dncg carabao wsl`,
+  },
+  otherSport: {
+    all: `rugby cricket tennis tenis tenista* wimbledon roland atp wta us_open golf pga ryder nba
+      nfl nhl mlb mvp all_star basket* basquet* eurobasket euroliga euroleague euroligue hockey
+      futsal volley* volei* f_1 gp grand_prix motogp nascar ferrari mclaren ufc mma judo surf
+      ski olympics padel baseball wnba ncaa fiba ehf fih indycar wrc moto_2 moto_3 wwe lpga giro
+      badminton snowboard* triathlon paralymp* eurovolley masters_1000 grand_slam red_sox
+      superbike*`,
+    en: "wicket* innings bowler batter odi ashes t_20 formula cycling boxing boxer heavyweight snooker darts racecourse jockey horse athletics swim* netball softball quarterback super_giants hull_kr warrington six_nations batting bowling_attack bowlers rounder test_series test_match the_hundred county_championship scrum* fly_half all_blacks springboks wallabies touchdown* linebacker wide_receiver super_bowl pitcher homer birdie* solheim qualifying_lap pole_position paddock peloton marathon gymnast* rowing title_fight knockout_win welterweight middleweight lightweight racing_tips cricketer* golfer* boxers olympic* commonwealth_games super_league st_helens davis_cup test_captain grands_prix group_one",
+    es: "baloncesto acb endesa palau balonmano asobal futbol_sala formula piloto* ciclis* boxeo atletismo natacion alero pivot vi_naciones canasta* triples rebotes escolta ala_pivot basquetbol waterpolo voleibol golfista boxeador* atleta_olimpico maraton escuderia etapa_del parquet olimpicos",
+    pt: "andebol handebol hoquei formula piloto* rali ciclis* pelotao etapa boxe atletismo natacao canoagem triatlo de_praia basquetebol* voleibol* andebolista hoquista patins pavilhao modalidades o_base base_norte ressaltos raguebi judoca surfista nadador* maratona golfe ginast* olimpicos automobilismo camisola_amarela pugilis* vela velejador* vuelta aquaticos",
+    fr: "top_14 pro_d xv federale asvel jeep_elite handball formule pilote* rallye cycli* peloton tour_de boxe athletisme natation biathlon jo voile escalade patinage pivot pilier talonneur demi_de troisieme_ligne rugbym* ovalie melee ouvreur deuxieme_ligne trois_quarts ubb stade_toulousain stade_francais racing_92 section_paloise asm_clermont rct lnr ffr lnb lnh starligue handballeu* basketteu* meneur_americain ecurie_de moto coureur* grand_chelem maillot_jaune dauphine judoka nageu* skieu* escrime perchiste golfeu* boxeu* olympiques hippi* quinte navigateur*",
+  },
+  offPitch: {
+    all: "trump putin biden netflix iphone google nasa oscars grammy* bitcoin",
+    en: `album singer actor actress film movie novel museum minister* parliament senat* congress
+      government election* voters brexit shares stocks inflation tax economy scientist* climate
+      murder* troops earthquake smartphone app royal`,
+    es: `album cantante actor actriz pelicula cine museo ministr* parlamento senad* congreso gobierno
+      diputad* ibex inflacion impuesto* economia cientific* asesin* ejercito terremoto`,
+    pt: `album cantor* ator atriz filme cinema ministr* parlamento senad* congresso governo deputad*
+      dow_jones ibovespa inflacao imposto* economia cientist* homicid* exercito sismo`,
+    fr: `album chanteu* chanson acteur actrice film cinema roman musee ministre* parlement senat*
+      gouvernement depute* cac_40 inflation impot* scientifique* meurtre* seisme`,
+  },
+  otherAthlete: {
+    all: `alaphilippe alcaraz antonelli baskonia celtics djokovic doncic federer froome fury
+      hamilton joventut knicks lakers lebron leclerc littler mcgregor mcilroy nadal norris
+      piastri pinot pogacar quartararo raducanu sabalenka scheffler sinner swiatek unicaja usyk
+      verstappen vettel vingegaard warriors wembanyama antetokounmpo ayuso bagnaia canelo curry
+      evenepoel gasly gasquet gauff kyrgios marc_marquez medvedev monfils ocon pegula ricciardo
+      sainz_jr sharapova stokes tsitsipas tsonga valentino_rossi yankees zarco zverev`,
+  },
+} satisfies Record<string, CueWords>;

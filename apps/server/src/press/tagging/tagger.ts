@@ -1,0 +1,92 @@
+import classifierWeights from "./classifiers.weights.json" with { type: "json" };
+import { sportAsFiled } from "./filing";
+import { createModel, createModels, LIKELY, type Weights } from "../../platform/linear-model";
+import { link, type Link } from "./linker/link";
+import { committedUsage, type NameUsage } from "./linker/name-usage";
+import { indexPlayers } from "./linker/player-names";
+import { read, type Reading } from "./linker/reading";
+import type { Range } from "./linker/spans";
+import { indexTeams } from "./linker/team-names";
+import { summarise } from "./summary";
+import { isFootball, topicFeatures } from "./topic";
+import type { ArticleText, Mention, OtherName, Tagger, TaggingCatalog } from "./types";
+
+export type ClassifierName = "team" | "player" | "football" | "women" | "transfer";
+
+/** Everything that training produces. */
+export interface Learned {
+  usage: NameUsage;
+  classifiers: Record<ClassifierName, Weights>;
+}
+
+/** Few articles are on women's football, so its model leans towards the men's. */
+const LEAST_FOR_WOMEN = 0.4;
+
+const committed: Learned = { usage: committedUsage, classifiers: classifierWeights };
+
+export function createReader(
+  catalog: TaggingCatalog,
+  usage: NameUsage,
+): (article: ArticleText) => Reading {
+  const teams = indexTeams(catalog);
+  const names = { teams, players: indexPlayers(catalog.players, teams.byId, usage) };
+  return (article) => read(article, names, usage);
+}
+
+export function placeOf(
+  { words }: Reading,
+  { from, to }: Range,
+): Pick<Mention, "field" | "start" | "end"> {
+  const { field = "title", start = 0 } = words[from] ?? {};
+  return { field, start, end: words[to - 1]?.end ?? start };
+}
+
+export function idsOf(mentions: readonly Mention[], kind: Mention["kind"]): string[] {
+  return [...new Set(mentions.filter((mention) => mention.kind === kind).map(({ id }) => id))];
+}
+
+/** The embedded AI step. Build a new one when the catalogue changes. */
+export function createTagger(catalog: TaggingCatalog, learned = committed): Tagger {
+  const readArticle = createReader(catalog, learned.usage);
+  const { team, player, ...topics } = learned.classifiers;
+  const linkModels = { team: createModel(team), player: createModel(player) };
+  const topicChances = createModels([topics.football, topics.women, topics.transfer]);
+
+  return {
+    tag(article) {
+      const reading = readArticle(article);
+      const links = link(reading, linkModels);
+      const features = topicFeatures(reading, links);
+      const [ofFootball = 0, ofWomen = 0, ofTransfer = 0] = topicChances(features);
+      const { football, women } = sportAsFiled(article, {
+        football: isFootball(ofFootball, features),
+        women: ofWomen >= LEAST_FOR_WOMEN,
+      });
+
+      const isTag = (each: Link): each is Link & Pick<Mention, "kind" | "id"> =>
+        each.id !== null && !women;
+      const named = football ? links : [];
+      const mentions = named.filter(isTag).map((each): Mention => {
+        const { kind, id, club } = each;
+        const detail = kind === "team" ? { national: !club } : { teamId: club?.id ?? null };
+        return { kind, id, ...placeOf(reading, each), ...detail };
+      });
+      const otherNames = named
+        .filter((each) => !isTag(each))
+        .map((each): OtherName => ({
+          kind: each.kind === "player" ? "name" : each.kind,
+          ...placeOf(reading, each),
+        }));
+      return {
+        teamIds: idsOf(mentions, "team"),
+        playerIds: idsOf(mentions, "player"),
+        category: football && ofTransfer >= LIKELY ? "transfer" : "news",
+        football,
+        women,
+        summary: summarise(article.title, article.text),
+        mentions,
+        otherNames,
+      };
+    },
+  };
+}

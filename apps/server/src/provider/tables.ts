@@ -1,4 +1,0 @@
-export interface ProviderTables {
-  /** When to ask the provider again about a subject, such as one team's squad. */
-  refreshes: { kind: string; subject: string; dueAt: number };
-}

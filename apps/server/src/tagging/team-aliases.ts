@@ -1,8 +1,0 @@
-import { knownTeamFor } from "./lexicon/known-teams";
-import type { CatalogTeam } from "./types";
-
-/** A team's other names in all four languages, for search: short forms, exonyms and nicknames. */
-export function teamAliases(team: Omit<CatalogTeam, "id">): string[] {
-  const aliases = knownTeamFor(team)?.aliases.map(({ text }) => text) ?? [];
-  return [...new Set(aliases)].filter((alias) => alias !== team.name);
-}
