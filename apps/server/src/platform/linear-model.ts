@@ -1,5 +1,7 @@
 /** The names of the signs that are present. */
 export type Features = string[];
+/** Signs that have a size. */
+export type Measures = Record<string, number>;
 export type Weights = Record<string, number>;
 
 /** Logistic regression: the probability that the features give. */
@@ -13,11 +15,31 @@ export function sigmoid(score: number): number {
   return 1 / (1 + Math.exp(-score));
 }
 
-export function createModel(weights: Weights): Model {
+/** The probability of each of several options that exclude one another, from their scores. */
+export function softmax(scores: readonly number[]): number[] {
+  const highest = Math.max(...scores);
+  const odds = scores.map((score) => Math.exp(score - highest));
+  const total = odds.reduce((sum, value) => sum + value, 0);
+  return odds.map((value) => value / total);
+}
+
+/** The sum of the features' weights, in log-odds. */
+export function createScorer(weights: Weights): (features: readonly string[]) => number {
   const weightOf = new Map(Object.entries(weights));
   const bias = weightOf.get(BIAS) ?? 0;
-  return (features) =>
-    sigmoid(features.reduce((score, feature) => score + (weightOf.get(feature) ?? 0), bias));
+  return (features) => features.reduce((sum, feature) => sum + (weightOf.get(feature) ?? 0), bias);
+}
+
+export function createModel(weights: Weights): Model {
+  const scoreOf = createScorer(weights);
+  return (features) => sigmoid(scoreOf(features));
+}
+
+/** Logistic regression over measures, each weighed by its size. */
+export function chanceFrom(measures: Measures, weights: Weights): number {
+  let score = weights[BIAS] ?? 0;
+  for (const name in measures) score += measures[name]! * (weights[name] ?? 0);
+  return sigmoid(score);
 }
 
 /** The names of the conditions that hold. */

@@ -1,4 +1,4 @@
-import { BIAS, sigmoid, type Weights } from "../../platform/linear-model";
+import { chanceFrom, type Weights } from "../../platform/linear-model";
 import { hasAnotherAngle, isAnotherMatch, likenessOf } from "./likeness";
 import committedWeights from "./likeness.weights.json" with { type: "json" };
 import { profileOf, type Profile, type StoryArticle } from "./profile";
@@ -38,13 +38,7 @@ export function createStoryIndex(weights: Weights = committedWeights): StoryInde
 
   function chanceOf(profile: Profile, story: Story): number {
     if (isAnotherMatch(profile, story) || hasAnotherAngle(profile, story)) return 0;
-    const measures = Object.entries(likenessOf(profile, story, shelf.rarity));
-    return sigmoid(
-      measures.reduce(
-        (sum, [name, value]) => sum + value * (weights[name] ?? 0),
-        weights[BIAS] ?? 0,
-      ),
-    );
+    return chanceFrom(likenessOf(profile, story, shelf.rarity), weights);
   }
 
   /** A preview and a report may open two stories, which only later articles show to be one. */
