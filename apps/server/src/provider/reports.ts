@@ -29,6 +29,7 @@ export interface SquadMemberReport {
   id: string;
   /** Usually abbreviated, as in "M. Neuer". */
   name: string;
+  age: number | null;
   number: number | null;
   position: Position | null;
   photoUrl: string | null;
@@ -40,6 +41,8 @@ export interface PlayerProfileReport {
   firstName: string | null;
   lastName: string | null;
   nationality: string | null;
+  /** As 1992-02-05. */
+  birthDate: string | null;
 }
 
 export interface StandingReport {

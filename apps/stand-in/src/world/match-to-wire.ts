@@ -139,10 +139,22 @@ function wireFigures(figures: PlayerFigures): object {
     goals: {
       total: figures.goals || null,
       assists: figures.assists ?? 0,
+      conceded: figures.conceded ?? null,
       saves: figures.saves ?? null,
     },
-    passes: { total: figures.passes ?? null },
-    tackles: { total: figures.tackles || null },
+    passes: {
+      total: figures.passes ?? null,
+      key: figures.keyPasses || null,
+      accuracy: figures.passesAccurate?.toString() ?? null,
+    },
+    tackles: {
+      total: figures.tackles || null,
+      blocks: figures.blocks || null,
+      interceptions: figures.interceptions || null,
+    },
+    duels: { total: figures.duels || null, won: figures.duelsWon || null },
+    dribbles: { attempts: figures.dribbles || null, success: figures.dribblesWon || null },
+    fouls: { drawn: figures.foulsDrawn || null, committed: figures.foulsCommitted || null },
     cards: { yellow: figures.yellowCards ?? 0, red: figures.redCards ?? 0 },
   };
 }

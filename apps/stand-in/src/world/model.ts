@@ -106,7 +106,18 @@ export interface PlayerFigures {
   shots?: number;
   shotsOnTarget?: number;
   passes?: number;
+  passesAccurate?: number;
+  keyPasses?: number;
+  dribbles?: number;
+  dribblesWon?: number;
+  duels?: number;
+  duelsWon?: number;
   tackles?: number;
+  interceptions?: number;
+  blocks?: number;
+  foulsDrawn?: number;
+  foulsCommitted?: number;
+  conceded?: number;
   yellowCards?: number;
   redCards?: number;
 }

@@ -116,9 +116,9 @@ describe("names", () => {
     ["Ederson", "Ederson Santana", "Ederson"],
     ["K. Dolberg", null, "K. Dolberg"],
   ] as const)("spells out %s", ([name, firstName, expected]) => {
-    expect(displayName({ id: "1", name, firstName, lastName: null, nationality: null })).toBe(
-      expected,
-    );
+    expect(
+      displayName({ id: "1", name, firstName, lastName: null, nationality: null, birthDate: null }),
+    ).toBe(expected);
   });
 
   it("shortens only a long club name", () => {

@@ -1,4 +1,5 @@
 import type { Player, Position, SquadMember, TeamSummary } from "@football/domain/api/catalog";
+import { isoTime } from "@football/domain/time";
 import type { Database, Tables } from "../../platform/database/schema";
 import { readTeamSummaries, summaryOf } from "./teams";
 
@@ -11,6 +12,17 @@ const positionOrder: (Position | null)[] = [
   "forward",
   null,
 ];
+
+/** In whole years at an instant. Without a birth date it is the age that his squad gives. */
+export function ageOf(
+  { birthDate, age }: Pick<PlayerRow, "birthDate" | "age">,
+  instant: number,
+): number | null {
+  if (birthDate === null) return age;
+  const day = isoTime(instant);
+  const beforeBirthday = day.slice(5, 10) < birthDate.slice(5);
+  return Number(day.slice(0, 4)) - Number(birthDate.slice(0, 4)) - Number(beforeBirthday);
+}
 
 export function toPlayer(row: PlayerRow, teams: Map<string, TeamSummary>): Player {
   const { id, name, teamId, position, nationality, photoUrl } = row;

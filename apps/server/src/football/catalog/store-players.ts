@@ -28,6 +28,8 @@ async function writeChanged(
         teamId: eb.ref("excluded.teamId"),
         position: eb.ref("excluded.position"),
         nationality: eb.ref("excluded.nationality"),
+        birthDate: eb.ref("excluded.birthDate"),
+        age: eb.ref("excluded.age"),
         photoUrl: eb.ref("excluded.photoUrl"),
       })),
     )
@@ -89,6 +91,8 @@ export async function storeSquad(
       teamId: ownTeams.get(id) ?? null,
       position: member?.position ?? known?.position ?? null,
       nationality: known?.nationality ?? null,
+      birthDate: known?.birthDate ?? null,
+      age: member?.age ?? known?.age ?? null,
       photoUrl: member?.photoUrl ?? known?.photoUrl ?? null,
     };
   });
@@ -108,7 +112,12 @@ export async function storePlayerProfiles(
     if (!known) return [];
     const spelt = fullName(profile);
     const names = spelt === null ? {} : { name: displayName(profile), fullName: spelt };
-    return { ...known, ...names, nationality: profile.nationality ?? known.nationality };
+    return {
+      ...known,
+      ...names,
+      nationality: profile.nationality ?? known.nationality,
+      birthDate: profile.birthDate ?? known.birthDate,
+    };
   });
   return writeChanged(db, rows, stored);
 }

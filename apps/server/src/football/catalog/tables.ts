@@ -23,6 +23,10 @@ declare module "../../platform/database/schema" {
       teamId: string | null;
       position: Position | null;
       nationality: string | null;
+      /** As 1992-02-05. Only a player's profile has it. */
+      birthDate: string | null;
+      /** As his squad last gave it. Read it through `ageOf`. */
+      age: number | null;
       photoUrl: string | null;
     };
     /** A player can be in his club's squad and his country's. */

@@ -45,7 +45,14 @@ export const wireTeamProfile = z
   .transform(({ team: { logo, ...team } }): TeamProfileReport => ({ ...team, badgeUrl: logo }));
 
 const squadMember = z
-  .object({ id, name: text, number: optional(count), position, photo: imageUrl })
+  .object({
+    id,
+    name: text,
+    age: optional(z.int().min(12).max(60)),
+    number: optional(count),
+    position,
+    photo: imageUrl,
+  })
   .transform(({ photo, ...member }): SquadMemberReport => ({ ...member, photoUrl: photo }));
 
 export const wireSquad = z
@@ -60,12 +67,14 @@ export const wirePlayerProfile = z
       firstname: optional(text),
       lastname: optional(text),
       nationality: optional(text),
+      birth: optional(z.object({ date: z.iso.date() })),
     }),
   })
-  .transform(({ player: { firstname, lastname, ...player } }): PlayerProfileReport => ({
+  .transform(({ player: { firstname, lastname, birth, ...player } }): PlayerProfileReport => ({
     ...player,
     firstName: firstname,
     lastName: lastname,
+    birthDate: birth?.date ?? null,
   }));
 
 const standing = z

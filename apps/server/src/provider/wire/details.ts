@@ -71,7 +71,15 @@ const performance = z.object({
   }),
   goals: counts,
   shots: counts,
-  passes: counts,
+  offsides: optional(count),
+  passes: optional(
+    z.object({
+      total: optional(count),
+      key: optional(count),
+      accuracy: optional(z.union([z.string(), z.number().transform(String)])),
+    }),
+  ),
+  penalty: counts,
   dribbles: counts,
   duels: counts,
   tackles: counts,
@@ -79,12 +87,18 @@ const performance = z.object({
 });
 
 function readFigures(wire: z.output<typeof performance>): Figures {
+  const accuracy = figure.safeParse(wire.passes?.accuracy).data;
+  // "31" is a count of passes and "79%" a share of them.
+  const isShare =
+    wire.passes?.accuracy?.endsWith("%") || (accuracy ?? 0) > (wire.passes?.total ?? 0);
   const figures: Record<Figure, number | null | undefined> = {
     saves: wire.goals?.saves,
     goalsConceded: wire.goals?.conceded,
     shots: wire.shots?.total,
     shotsOnTarget: wire.shots?.on,
     passes: wire.passes?.total,
+    passesAccurate: isShare ? null : accuracy,
+    passAccuracy: isShare && accuracy! <= 100 ? accuracy : null,
     keyPasses: wire.passes?.key,
     dribbles: wire.dribbles?.attempts,
     dribblesWon: wire.dribbles?.success,
@@ -92,6 +106,15 @@ function readFigures(wire: z.output<typeof performance>): Figures {
     duelsWon: wire.duels?.won,
     tackles: wire.tackles?.total,
     interceptions: wire.tackles?.interceptions,
+    blocks: wire.tackles?.blocks,
+    dribbledPast: wire.dribbles?.past,
+    offsides: wire.offsides,
+    penaltiesWon: wire.penalty?.won,
+    // The provider's spelling.
+    penaltiesConceded: wire.penalty?.commited,
+    penaltiesScored: wire.penalty?.scored,
+    penaltiesMissed: wire.penalty?.missed,
+    penaltiesSaved: wire.penalty?.saved,
     foulsCommitted: wire.fouls?.committed,
     foulsDrawn: wire.fouls?.drawn,
   };

@@ -70,6 +70,18 @@ it("reads the provider's oddities as what they mean", () => {
   expect(report.details?.stats[0]).toEqual({ type: "possession", home: 49, away: 50 });
 });
 
+it.each([
+  ["20", { passes: 27, passesAccurate: 20 }],
+  ["20%", { passes: 27, passAccuracy: 20 }],
+  [74, { passes: 27, passAccuracy: 74 }],
+  [null, { passes: 27 }],
+])("reads a pass accuracy of %s", (accuracy, figures) => {
+  const statistics = [{ games: {}, passes: { total: 27, accuracy } }];
+  const players = [{ team: home, players: [{ player: { name: "A. Passer" }, statistics }] }];
+  const { details } = wireMatch.parse({ ...fixture, players });
+  expect(details?.playerFigures[0]?.figures).toEqual(figures);
+});
+
 function pathsIn(value: unknown): string[][] {
   if (typeof value !== "object" || value === null) return [];
   return Object.entries(value).flatMap(([key, inner]) => [

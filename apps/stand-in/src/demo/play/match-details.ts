@@ -15,6 +15,7 @@ import type { Universe } from "../universe";
 import { momentIn } from "./match-state";
 import { type Incident, isGoal, type MatchStory, tellMatch } from "./match-story";
 import { clockAt, expectedGoals, scoreAt } from "./outcome";
+import { workOf } from "./player-work";
 import type { TeamSheet } from "./team-sheet";
 
 const LINEUPS_OUT_AT = -60;
@@ -118,8 +119,8 @@ class PlaySoFar {
         saves: player.role === "GK" ? this.attacks[otherSide(side)].saved : undefined,
         shots: goals + (player.position === "Attacker" ? Math.floor(2 * industry * share) : 0),
         shotsOnTarget: goals,
-        passes: Math.round((player.position === "Midfielder" ? 56 : 35) * industry * share),
-        tackles: player.role === "GK" ? 0 : Math.floor(2 * industry * share),
+        conceded: player.role === "GK" ? score[otherSide(side)] : 0,
+        ...workOf(player, { form, effort: industry * share, assists, yellowCards }),
       };
     });
   }

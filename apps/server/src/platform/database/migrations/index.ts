@@ -7,6 +7,7 @@ import * as news from "./005-news";
 import * as rumors from "./006-rumors";
 import * as game from "./007-game";
 import * as forecasts from "./008-forecasts";
+import * as players from "./013-players";
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   "006-rumors": rumors,
   "007-game": game,
   "008-forecasts": forecasts,
+  "013-players": players,
 };
