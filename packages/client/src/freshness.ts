@@ -1,13 +1,13 @@
 import { HOUR, MINUTE, SECOND } from "@football/domain/time";
 
-/** How long a reply is used before it is asked for again. */
+/** The usual paces: how long a reply in view is used before it is asked for again. */
 export const freshness = {
   /** A match in play. */
   live: 15 * SECOND,
-  /** Feeds, picks and rankings. */
+  /** Picks, tables and rankings. */
   recent: MINUTE,
-  /** Fixtures, tables and matches at rest. */
+  /** Fixtures and matches at rest. */
   calm: 5 * MINUTE,
-  /** Competitions, teams and players. */
+  /** What hardly changes, and so is not asked for again on a return to its screen. */
   catalog: HOUR,
 } as const;

@@ -1,4 +1,5 @@
 import type { Health } from "@football/domain/api/health";
+// oxlint-disable-next-line no-restricted-imports -- These hooks only read what the watcher fetched.
 import { queryOptions, useQuery } from "@tanstack/react-query";
 import { call } from "./call";
 import { setServerClock } from "./server-clock";
@@ -11,7 +12,7 @@ export const healthQuery = queryOptions({
     setServerClock(Date.parse(health.time), sentAt);
     return health;
   },
-  staleTime: 0,
+  meta: { background: true },
   retry: false,
 });
 

@@ -1,14 +1,11 @@
 import type { BoardQuery, Leaderboard } from "@football/domain/api/leaderboard";
-import { type QueryClient, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { QueryClient, UseQueryResult } from "@tanstack/react-query";
 import { freshness } from "./freshness";
 import { routeQuery } from "./route-query";
+import { useServerQuery } from "./server-query";
 
-export function useLeaderboard(query: BoardQuery, visible: boolean): UseQueryResult<Leaderboard> {
-  return useQuery({
-    ...routeQuery("GET /leaderboard", { query }, freshness.live),
-    refetchInterval: freshness.recent,
-    subscribed: visible,
-  });
+export function useLeaderboard(query: BoardQuery): UseQueryResult<Leaderboard> {
+  return useServerQuery(routeQuery("GET /leaderboard", { query }, freshness.recent));
 }
 
 /** Asks again for whatever shows picks, points or ranks. */

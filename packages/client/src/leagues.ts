@@ -4,46 +4,44 @@ import type { Invite, League, LeagueMatch, LeagueRow } from "@football/domain/ap
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { call } from "./call";
 import { freshness } from "./freshness";
 import { routeQuery } from "./route-query";
+import { useServerQuery } from "./server-query";
 
 export function useLeagues(): UseQueryResult<RouteOutput<"GET /leagues">> {
-  return useQuery(routeQuery("GET /leagues", {}, 0));
+  return useServerQuery(routeQuery("GET /leagues", {}, freshness.recent));
 }
 
 export function useLeague(id: string, enabled: boolean): UseQueryResult<League> {
-  return useQuery({ ...routeQuery("GET /leagues/:id", { params: { id } }, 0), enabled });
-}
-
-export function useLeagueTable(
-  id: string,
-  query: BoardQuery,
-  visible: boolean,
-): UseQueryResult<LeagueRow[]> {
-  return useQuery({
-    ...routeQuery("GET /leagues/:id/table", { params: { id }, query }, 0),
-    select: ({ items }) => items,
-    refetchInterval: freshness.recent,
-    subscribed: visible,
+  return useServerQuery({
+    ...routeQuery("GET /leagues/:id", { params: { id } }, freshness.live),
+    enabled,
   });
 }
 
-export function useLeaguePicks(id: string, visible: boolean): UseQueryResult<LeagueMatch[]> {
-  return useQuery({
-    ...routeQuery("GET /leagues/:id/picks", { params: { id } }, 0),
+export function useLeagueTable(id: string, query: BoardQuery): UseQueryResult<LeagueRow[]> {
+  return useServerQuery({
+    ...routeQuery("GET /leagues/:id/table", { params: { id }, query }, freshness.live),
     select: ({ items }) => items,
-    refetchInterval: freshness.live,
-    subscribed: visible,
+  });
+}
+
+export function useLeaguePicks(id: string): UseQueryResult<LeagueMatch[]> {
+  return useServerQuery({
+    ...routeQuery("GET /leagues/:id/picks", { params: { id } }, freshness.live),
+    select: ({ items }) => items,
   });
 }
 
 export function useInvite(code: string): UseQueryResult<Invite> {
-  return useQuery({ ...routeQuery("GET /invites/:code", { params: { code } }, 0), gcTime: 0 });
+  return useServerQuery({
+    ...routeQuery("GET /invites/:code", { params: { code } }, freshness.recent),
+    gcTime: 0,
+  });
 }
 
 function useLeagueChange<Input, Output>(

@@ -6,8 +6,8 @@ import { MINUTE, SECOND } from "@football/domain/time";
 import {
   type QueryClient,
   type QueryKey,
+  // oxlint-disable-next-line no-restricted-imports -- Later pages load only on demand.
   useInfiniteQuery,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -16,6 +16,7 @@ import { call } from "./call";
 import { freshness } from "./freshness";
 import { itemsOfPages } from "./pages";
 import { routeQuery } from "./route-query";
+import { useServerQuery } from "./server-query";
 
 type Page = RouteOutput<"GET /feed">;
 type FetchPage = (cursor: string | undefined, signal: AbortSignal) => Promise<Page>;
@@ -29,7 +30,7 @@ export interface ArticleList {
   data: Article[] | undefined;
   error: unknown;
   /** Starts again from a fresh first page. */
-  refetch: () => Promise<{ isError: boolean }>;
+  refetch: () => unknown;
   more: "none" | "available" | "loading" | "failed";
   loadMore: () => void;
 }
@@ -47,12 +48,13 @@ function useArticleList({ queryKey, fetchPage }: Source): ArticleList {
   const queryClient = useQueryClient();
   const laterKey = (first: Page | undefined): QueryKey => [...queryKey, "after", first?.next];
 
-  const first = useQuery({
+  const first = useServerQuery({
     queryKey,
     queryFn: ({ signal }) => fetchPage(undefined, signal),
+    // A poll would move the stories under the reader's thumb.
+    pace: ({ items }) => (items.length === 0 ? RETRY_WHILE_EMPTY : Infinity),
     staleTime: ({ state }) =>
-      queryClient.getQueryData(laterKey(state.data)) ? KEEP_PLACE : freshness.recent,
-    refetchInterval: ({ state }) => state.data?.items.length === 0 && RETRY_WHILE_EMPTY,
+      queryClient.getQueryData(laterKey(state.data)) ? KEEP_PLACE : freshness.calm,
   });
   const later = useInfiniteQuery({
     queryKey: laterKey(first.data),
@@ -128,11 +130,11 @@ function articleQuery(
   id: string,
   language: Language,
 ): ReturnType<typeof routeQuery<"GET /articles/:id">> {
-  return routeQuery("GET /articles/:id", { params: { id }, query: { language } }, freshness.recent);
+  return routeQuery("GET /articles/:id", { params: { id }, query: { language } }, freshness.calm);
 }
 
 export function useArticle(id: string, language: Language): UseQueryResult<ArticlePage> {
-  return useQuery(articleQuery(id, language));
+  return useServerQuery(articleQuery(id, language));
 }
 
 /** Lets an article's page open at once from its card, offline too, while its coverage loads. */

@@ -12,16 +12,13 @@ import { pollDelay } from "@football/domain/match-polling";
 import { RECENT_PICKS_PERIOD } from "@football/domain/pick-lock";
 import { isSameScore } from "@football/domain/points";
 import { DAY, SECOND } from "@football/domain/time";
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { type UseInfiniteQueryResult, type UseQueryResult } from "@tanstack/react-query";
 import { call } from "./call";
 import { freshness } from "./freshness";
 import { routeQuery } from "./route-query";
+import { paceOfList } from "./matches";
 import { serverNow } from "./server-clock";
+import { useServerPages, useServerQuery } from "./server-query";
 
 const CATCH_UP_INTERVAL = 3 * SECOND;
 
@@ -40,12 +37,12 @@ function lagsBehind(pick: Prediction, match: Match): boolean {
   return match.playSeen && pick.state === "open";
 }
 
-function catchUpWith(matches: Match[], picks: Prediction[] = []): number | false {
+function catchUpWith(matches: Match[], picks: Prediction[]): number {
   const lags = matches.some((match) => {
     const pick = picks.find(({ matchId }) => matchId === match.id);
     return pick !== undefined && lagsBehind(pick, match);
   });
-  return lags && CATCH_UP_INTERVAL;
+  return lags ? CATCH_UP_INTERVAL : freshness.recent;
 }
 
 function isRecent(match: Match): boolean {
@@ -55,87 +52,76 @@ function isRecent(match: Match): boolean {
 /** A list that holds the user's picks for these matches, and perhaps others. */
 export function usePicks(matches: Match[], enabled: boolean): UseQueryResult<Prediction[]> {
   const matchIds = matches.map(({ id }) => id).join(",");
-  return useQuery({
+  return useServerQuery({
     ...(matches.every(isRecent)
       ? recentPicksQuery
       : routeQuery("GET /predictions", { query: { matchIds } }, freshness.recent)),
     enabled,
     select: ({ items }) => items,
-    refetchInterval: ({ state }) => catchUpWith(matches, state.data?.items),
+    pace: ({ items }) => catchUpWith(matches, items),
   });
 }
 
 /** For a row in a long list: it never makes a request of its own, and redraws only for its pick. */
 export function useRecentPick(match: Match, enabled: boolean): Prediction | undefined {
-  return useQuery({
+  return useServerQuery({
     ...recentPicksQuery,
     enabled,
     select: ({ items }) => items.find(({ matchId }) => matchId === match.id),
-    refetchInterval: ({ state }) => catchUpWith([match], state.data?.items),
+    pace: ({ items }) => catchUpWith([match], items),
   }).data;
-}
-
-function paceOf(matches: Match[] = []): number {
-  // In whole steps, since a delay that changed with every render would keep starting again.
-  const delay = pollDelay(matches, serverNow());
-  return delay < freshness.calm ? freshness.live : freshness.calm;
 }
 
 export function useRound(
   query: RouteInput<"GET /game/round">["query"],
   enabled: boolean,
 ): UseQueryResult<Round> {
-  return useQuery({
-    ...routeQuery("GET /game/round", { query }, freshness.live),
-    enabled,
-    refetchInterval: ({ state }) => paceOf(state.data?.items),
-  });
+  return useServerQuery({ ...routeQuery("GET /game/round", { query }, paceOfList), enabled });
 }
 
 export function useMatchesToPick(
   teamIds: string[],
   { enabled, live }: { enabled: boolean; live: boolean },
 ): UseQueryResult<RouteOutput<"GET /game/team-matches">> {
-  return useQuery({
+  return useServerQuery({
     ...routeQuery(
       "GET /game/team-matches",
       { query: { teams: teamIds.join(",") } },
-      freshness.live,
+      live ? paceOfList : freshness.calm,
     ),
     enabled,
-    refetchInterval: ({ state }) => (live ? paceOf(state.data?.items) : freshness.calm),
   });
 }
 
-export function useHistory(
-  part: "pending" | "settled",
-  visible: boolean,
-): UseInfiniteQueryResult<HistoryEntry[]> {
-  return useInfiniteQuery({
+export function useHistory(part: "pending" | "settled"): UseInfiniteQueryResult<HistoryEntry[]> {
+  return useServerPages({
     queryKey: ["GET /game/history", part],
     queryFn: ({ pageParam, signal }) =>
       call("GET /game/history", { query: { part, after: pageParam || undefined } }, signal),
     initialPageParam: "",
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
-    staleTime: 0,
-    subscribed: visible,
-    refetchInterval: ({ state }) =>
-      part === "pending" && paceOf(state.data?.pages[0]?.items.map(({ match }) => match)),
+    pace: ({ pages }, repliedAt) =>
+      part === "settled"
+        ? freshness.recent
+        : pollDelay(
+            pages.flatMap(({ items }) => items.map(({ match }) => match)),
+            repliedAt,
+          ),
   });
 }
 
 export function usePredictionStats(): UseQueryResult<PredictionStats> {
-  return useQuery(routeQuery("GET /game/stats", {}, 0));
+  return useServerQuery(routeQuery("GET /game/stats", {}, freshness.recent));
 }
 
 export function useCrowd(matchId: string): UseQueryResult<Crowd> {
   const input = { params: { matchId } };
-  return useQuery(routeQuery("GET /predictions/:matchId/crowd", input, freshness.recent));
+  return useServerQuery(routeQuery("GET /predictions/:matchId/crowd", input, freshness.recent));
 }
 
 export function useFriendsPicks(matchId: string, enabled: boolean): UseQueryResult<MemberPick[]> {
-  return useQuery({
+  return useServerQuery({
     ...routeQuery("GET /predictions/:matchId/friends", { params: { matchId } }, freshness.recent),
     enabled,
     select: ({ items }) => items,

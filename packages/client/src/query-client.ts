@@ -2,7 +2,6 @@ import { backoff } from "@football/domain/backoff";
 import { DAY, SECOND } from "@football/domain/time";
 import { QueryClient } from "@tanstack/react-query";
 import { isOutage } from "./api-error";
-import { freshness } from "./freshness";
 
 const RETRIES = 2;
 
@@ -17,7 +16,6 @@ export function createQueryClient(): QueryClient {
       // Always try the request: see connection.ts. Nothing is ever queued for later.
       queries: {
         networkMode: "always",
-        staleTime: freshness.recent,
         gcTime: DAY,
         retry: (failures, error) => failures < RETRIES && isOutage(error),
         retryDelay,

@@ -10,9 +10,14 @@ export function setServerClock(serverTime: number, sentAt: number): void {
   for (const listener of listeners) listener();
 }
 
+/** What the server's clock showed at a moment of this device's. */
+export function serverTimeOf(deviceTime: number): number {
+  return Math.round(deviceTime + offset);
+}
+
 /** The server's time in epoch milliseconds, right even when the device's clock is not. */
 export function serverNow(): number {
-  return Math.round(Date.now() + offset);
+  return serverTimeOf(Date.now());
 }
 
 /** `serverNow()`, read again at the given interval and whenever the clock is corrected. */

@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from "react";
 import { RefreshControl, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./icon-button";
+import { useRefresh } from "./refresh";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
 import { space } from "./theme";
@@ -60,18 +61,19 @@ export function Screen({ children, ...header }: HeaderProps & { children: ReactN
 interface ScrollBodyProps {
   children: ReactNode;
   ref?: Ref<ScrollView>;
-  refresh?: { refreshing: boolean; onRefresh: () => void };
 }
 
 /** A scrolling column with the page's padding and the gap between cards. */
-export function ScrollBody({ children, ref, refresh }: ScrollBodyProps): ReactNode {
+export function ScrollBody({ children, ref }: ScrollBodyProps): ReactNode {
   return (
     <ScrollView
       ref={ref}
       // Lets a keyboard scroll content that has no control of its own.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      refreshControl={refresh && <RefreshControl {...refresh} />}
+      // The refresh control wraps the view, and takes this style to fill the screen.
+      style={{ flex: 1 }}
+      refreshControl={<RefreshControl {...useRefresh()} />}
       contentContainerStyle={{
         flexGrow: 1,
         gap: space.md,

@@ -9,6 +9,7 @@ import { Provider } from "react-redux";
 import { describePage } from "../device/page";
 import { useDeviceLocales } from "../device/region";
 import type { AppData } from "../features/accounts/session";
+import { RefreshProvider } from "../features/connection/refresh-provider";
 import { chooseLocale } from "../i18n/choose-locale";
 import { switchLocale } from "../i18n/i18n";
 import { FormatProvider } from "../i18n/use-format";
@@ -38,7 +39,9 @@ export function AppProviders({ app, children }: { app: AppData; children: ReactN
   return (
     <Provider store={app.store}>
       <QueryClientProvider client={app.queryClient}>
-        <Preferred>{children}</Preferred>
+        <RefreshProvider>
+          <Preferred>{children}</Preferred>
+        </RefreshProvider>
       </QueryClientProvider>
     </Provider>
   );

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, useImperativeHandle, useRef } from "react";
+import { useRefresh } from "../refresh";
 import { type LongListProps, SCREENS_AHEAD } from "./props";
 
 export function LongList<Item>({ ref, renderItem, ...props }: LongListProps<Item>): ReactNode {
@@ -25,7 +26,7 @@ export function LongList<Item>({ ref, renderItem, ...props }: LongListProps<Item
       keyboardDismissMode="on-drag"
       // Otherwise a refresh would put its new rows out of sight, above the old first one.
       maintainVisibleContentPosition={{ disabled: true }}
-      {...props.refresh}
+      {...useRefresh()}
     />
   );
 }

@@ -17,8 +17,6 @@ export interface LongListProps<Item> {
   empty?: ReactElement;
   /** Around the header, rows and footer. */
   inset?: { paddingHorizontal?: number; paddingTop?: number; paddingBottom?: number };
-  /** Pull to refresh, on phones. */
-  refresh?: { refreshing: boolean; onRefresh: () => void };
   /** Called three screens before the end. */
   onEndReached?: () => void;
   ref?: Ref<LongListHandle>;

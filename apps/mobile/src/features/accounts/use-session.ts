@@ -1,13 +1,9 @@
 import { call } from "@football/client/call";
 import { freshness } from "@football/client/freshness";
+import { useServerQuery } from "@football/client/server-query";
 import type { RouteInput, RouteOutput } from "@football/domain/api";
 import type { UserProfile } from "@football/domain/api/accounts";
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-} from "@tanstack/react-query";
+import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useAppStore } from "../../store/hooks";
 import { profileChanged } from "../../store/session";
@@ -74,14 +70,14 @@ export function useAccountDeletion(): UseMutationResult<void, Error, void> {
 /** Picks up a name that was changed on another device. */
 export function useProfileSync(): void {
   const store = useAppStore();
-  useQuery({
+  useServerQuery({
     queryKey: ["profile sync"],
     queryFn: async ({ signal }) => {
       store.dispatch(profileChanged(await call("GET /account", {}, signal)));
       return null;
     },
     enabled: useSignedIn(),
-    staleTime: freshness.calm,
-    meta: { stored: false },
+    pace: freshness.calm,
+    meta: { stored: false, background: true },
   });
 }

@@ -6,7 +6,6 @@ import { IconButton } from "@football/ui/icon-button";
 import { ScrollBody } from "@football/ui/screen";
 import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import { useIsFocused } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -58,7 +57,7 @@ function Rounds({ matches }: { matches: Match[] }): ReactNode {
 export function Fixtures({ competitionId }: { competitionId: string }): ReactNode {
   const { t } = useTranslation("competitions");
   return (
-    <QueryView query={useCompetitionMatches(competitionId, useIsFocused())}>
+    <QueryView query={useCompetitionMatches(competitionId)}>
       {({ items }) =>
         items.length > 0 ? (
           <Rounds matches={items} />

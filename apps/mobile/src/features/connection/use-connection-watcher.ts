@@ -1,6 +1,7 @@
 import { isOnline, onConnectionChange, useOnline } from "@football/client/connection";
 import { healthQuery } from "@football/client/health";
 import { SECOND } from "@football/domain/time";
+// oxlint-disable-next-line no-restricted-imports -- The pace of health depends on the connection.
 import { focusManager, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";

@@ -3,9 +3,9 @@ import { type FeedFilter, feedFilters } from "@football/domain/feed-ranking";
 import { Chips } from "@football/ui/chips";
 import { EmptyState } from "@football/ui/empty-state";
 import { IconButton } from "@football/ui/icon-button";
+import { useRefresh } from "@football/ui/refresh";
 import { Screen } from "@football/ui/screen";
 import { Column, Row } from "@football/ui/stack";
-import { showToast } from "@football/ui/toast";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Star from "lucide-react-native/icons/star";
@@ -13,7 +13,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { QueryView } from "../../components/query-view";
-import { useRefresh } from "../../components/use-refresh";
 import { useLanguage } from "../../i18n/use-locale";
 import { openSearch } from "../../navigation/links";
 import { useAppSelector } from "../../store/hooks";
@@ -55,12 +54,7 @@ export function FeedScreen(): ReactNode {
   const followsNothing = follows.items.length === 0;
   const invites = followsNothing && chip === "all";
   const feed = useFeed(chooseFeed(chip, language, follows));
-
-  const { refreshing, onRefresh } = useRefresh(async () => {
-    const { isError } = await feed.refetch();
-    if (isError) showToast(t("refreshFailed"), { tone: "warning" });
-    else setRefreshes((count) => count + 1);
-  });
+  const { refreshing, onRefresh } = useRefresh();
 
   const actions = (
     <Row>
@@ -70,7 +64,10 @@ export function FeedScreen(): ReactNode {
           icon={RotateCw}
           label={t("refresh")}
           disabled={refreshing}
-          onPress={onRefresh}
+          onPress={() => {
+            onRefresh();
+            setRefreshes((count) => count + 1);
+          }}
         />
       )}
       <SearchButton />
@@ -104,8 +101,6 @@ export function FeedScreen(): ReactNode {
             showsMoves={chip === "transfers"}
             more={feed.more}
             loadMore={feed.loadMore}
-            refreshing={refreshing}
-            onRefresh={onRefresh}
           />
         )}
       </QueryView>

@@ -16,8 +16,6 @@ interface StoryListProps extends Pick<ArticleList, "more" | "loadMore"> {
   header: ReactElement;
   empty: ReactElement;
   showsMoves: boolean;
-  refreshing: boolean;
-  onRefresh: () => void;
 }
 
 function ListEnd({ more, loadMore }: Pick<ArticleList, "more" | "loadMore">): ReactNode {
@@ -43,7 +41,7 @@ const storyShape = ({ others }: Story, index: number): string =>
   index === 0 ? "lead" : others.length > 0 ? "group" : "single";
 
 export function StoryList(props: StoryListProps): ReactNode {
-  const { articles, header, empty, showsMoves, more, loadMore, refreshing, onRefresh } = props;
+  const { articles, header, empty, showsMoves, more, loadMore } = props;
   const list = useRef<LongListHandle>(null);
   useScrollToTop(list);
   return (
@@ -61,7 +59,6 @@ export function StoryList(props: StoryListProps): ReactNode {
       empty={empty}
       footer={articles.length > 0 && <ListEnd more={more} loadMore={loadMore} />}
       onEndReached={more === "failed" ? undefined : loadMore}
-      refresh={{ refreshing, onRefresh }}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { freshness } from "@football/client/freshness";
-import { useQuery } from "@tanstack/react-query";
+import { useServerQuery } from "@football/client/server-query";
 import { useEffect } from "react";
 import { useAppSelector, useAppStore } from "../../store/hooks";
 import { syncFollows } from "./sync-follows";
@@ -9,13 +9,12 @@ export function useFollowSync(): void {
   const store = useAppStore();
   const userId = useAppSelector((state) => state.session.profile?.id);
   const unsent = useAppSelector((state) => state.follows.unsent);
-  const { refetch } = useQuery({
+  const { refetch } = useServerQuery({
     queryKey: ["follow sync", userId],
     queryFn: ({ signal }) => syncFollows(store, signal),
     enabled: userId !== undefined,
-    staleTime: 0,
-    meta: { stored: false },
-    refetchInterval: freshness.calm,
+    meta: { stored: false, background: true },
+    pace: freshness.calm,
   });
 
   useEffect(() => {

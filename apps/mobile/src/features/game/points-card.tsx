@@ -5,7 +5,7 @@ import { Pressable } from "@football/ui/pressable";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { useQueryClient } from "@tanstack/react-query";
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useEffect, useRef } from "react";
@@ -44,9 +44,8 @@ function useRefreshOnChange(points: number | undefined): void {
 export function PointsCard(): ReactNode {
   const { t } = useTranslation(["leaderboard", "leagues"]);
   const format = useFormat();
-  const visible = useIsFocused();
-  const overall = useLeaderboard({ period: "overall" }, visible).data?.me;
-  const week = useLeaderboard({ period: "week" }, visible).data?.me;
+  const overall = useLeaderboard({ period: "overall" }).data?.me;
+  const week = useLeaderboard({ period: "week" }).data?.me;
   useRefreshOnChange(overall?.points);
   const figure = (value: number | null | undefined): string =>
     value == null ? "–" : format.number(value);

@@ -1,9 +1,7 @@
-import { refreshGame } from "@football/client/leaderboard";
 import { Screen } from "@football/ui/screen";
 import { SegmentedTabs } from "@football/ui/segmented-tabs";
-import { useQueryClient } from "@tanstack/react-query";
-import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useCallback } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SignInGate } from "../accounts/sign-in-gate";
 import { LeaderboardSection } from "../leaderboard/leaderboard-section";
@@ -17,12 +15,9 @@ const sectionNames = ["round", "history", "leaderboard"] as const;
 
 function Game(): ReactNode {
   const { t } = useTranslation("predictions");
-  const queryClient = useQueryClient();
   const params = useLocalSearchParams<{ section?: string }>();
   const name = sectionNames.find((known) => known === params.section) ?? "round";
   const Section = sections[name];
-  // A tab stays mounted, and picks are also made and scored on other screens.
-  useFocusEffect(useCallback(() => void refreshGame(queryClient), [queryClient]));
   return (
     <Section
       header={

@@ -3,7 +3,6 @@ import type { BoardQuery } from "@football/domain/api/leaderboard";
 import { EmptyState } from "@football/ui/empty-state";
 import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import { useIsFocused } from "expo-router";
 import Trophy from "lucide-react-native/icons/trophy";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,7 +19,7 @@ export function LeaderboardSection({ header }: { header: ReactNode }): ReactNode
   const format = useFormat();
   const displayName = useProfile()?.displayName ?? "";
   const [board, setBoard] = useState<BoardQuery>({ period: "overall" });
-  const leaderboard = useLeaderboard(board, useIsFocused());
+  const leaderboard = useLeaderboard(board);
   const { items = [], players = 0, me } = leaderboard.data ?? {};
   const ownIndex = me?.index ?? null;
   return (

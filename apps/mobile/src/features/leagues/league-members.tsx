@@ -10,7 +10,7 @@ import { IconButton } from "@football/ui/icon-button";
 import { ListRow } from "@football/ui/list-row";
 import { showToast } from "@football/ui/toast";
 import { useMutation } from "@tanstack/react-query";
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -52,7 +52,7 @@ function Confirmation({
 export function LeagueMembers({ league }: { league: League }): ReactNode {
   const { t } = useTranslation("leagues");
   const ownId = useProfile()?.id ?? "";
-  const members = useLeagueTable(league.id, homeBoardOf(league), useIsFocused());
+  const members = useLeagueTable(league.id, homeBoardOf(league));
   const removeMember = useRemoveMember().mutateAsync;
   const renewCode = useRenewCode().mutateAsync;
   const [question, ask] = useState<Question>();

@@ -4,7 +4,7 @@ import { Button } from "@football/ui/button";
 import { Card } from "@football/ui/card";
 import { EmptyState } from "@football/ui/empty-state";
 import { Text } from "@football/ui/text";
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import Target from "lucide-react-native/icons/target";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,7 +36,7 @@ function MatchPicks({ entry, league }: { entry: LeagueMatch; league: League }): 
 
 export function LeaguePicks({ league }: { league: League }): ReactNode {
   const { t } = useTranslation("leagues");
-  const matches = useLeaguePicks(league.id, useIsFocused());
+  const matches = useLeaguePicks(league.id);
   const params = { section: "round", scope: league.competitionId ?? "", round: "" };
   const pickRound = {
     label: t("picks.action"),

@@ -2,7 +2,6 @@ import { useLeagueTable } from "@football/client/leagues";
 import type { League } from "@football/domain/api/leagues";
 import { homeBoardOf } from "@football/domain/league-rules";
 import { Column } from "@football/ui/stack";
-import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { QueryView } from "../../components/query-view";
 import { useProfile } from "../accounts/use-profile";
@@ -12,7 +11,7 @@ import { PlaceRow } from "../leaderboard/place-row";
 export function LeagueTable({ league }: { league: League }): ReactNode {
   const ownId = useProfile()?.id;
   const [board, setBoard] = useState(homeBoardOf(league));
-  const table = useLeagueTable(league.id, board, useIsFocused());
+  const table = useLeagueTable(league.id, board);
   return (
     <>
       <BoardSelect board={board} onChange={setBoard} />

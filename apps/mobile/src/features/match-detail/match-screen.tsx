@@ -3,7 +3,7 @@ import type { MatchDetail } from "@football/domain/api/matches";
 import { Screen } from "@football/ui/screen";
 import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column } from "@football/ui/stack";
-import { useIsFocused, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
@@ -64,7 +64,7 @@ export function MatchScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation("matches");
   const names = useNames();
-  const query = useMatch(id, useLocale(), useIsFocused());
+  const query = useMatch(id, useLocale());
   const { data: match } = query;
   const toCome = match && match.status !== "finished" && match.status !== "cancelled";
   return (

@@ -7,7 +7,6 @@ import { LongList, type LongListHandle } from "@football/ui/long-list";
 import { useScrollToTop } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactElement, type ReactNode, useRef } from "react";
-import { useRefresh } from "../../components/use-refresh";
 import { useNames } from "../../i18n/use-names";
 import { openCompetition } from "../../navigation/links";
 import { CompetitionBadge } from "./competition-badge";
@@ -69,11 +68,9 @@ function renderItem(item: MatchDayItem): ReactElement {
 interface MatchDayListProps {
   items: MatchDayItem[];
   empty: ReactElement;
-  refetch: () => Promise<unknown>;
 }
 
-export function MatchDayList({ items, empty, refetch }: MatchDayListProps): ReactNode {
-  const refresh = useRefresh(refetch);
+export function MatchDayList({ items, empty }: MatchDayListProps): ReactNode {
   const list = useRef<LongListHandle>(null);
   useScrollToTop(list);
   return (
@@ -85,7 +82,6 @@ export function MatchDayList({ items, empty, refetch }: MatchDayListProps): Reac
       kindOf={({ kind }) => kind}
       rowHeight={60}
       empty={empty}
-      refresh={refresh}
       inset={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}
     />
   );

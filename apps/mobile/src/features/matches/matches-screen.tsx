@@ -6,7 +6,6 @@ import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column } from "@football/ui/stack";
 import { addDays } from "date-fns/addDays";
 import { startOfDay } from "date-fns/startOfDay";
-import { useIsFocused } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Star from "lucide-react-native/icons/star";
 import { type ReactNode, useState } from "react";
@@ -55,7 +54,7 @@ export function MatchesScreen(): ReactNode {
     to: isoTime(addDays(today, offset + 1).getTime()),
     includeLive: offset === 0,
   };
-  const matches = useMatches(range, useIsFocused());
+  const matches = useMatches(range);
 
   return (
     <Screen title={t("common:tabs.matches")} action={<SearchButton />}>
@@ -77,7 +76,6 @@ export function MatchesScreen(): ReactNode {
               locale,
             })}
             empty={<EmptyDay scope={scope} followsTeams={followedTeamIds.length > 0} />}
-            refetch={matches.refetch}
           />
         )}
       </QueryView>

@@ -6,7 +6,6 @@ import { space } from "@football/ui/theme";
 import { LongList } from "@football/ui/long-list";
 import type { ReactElement, ReactNode } from "react";
 import { QueryView } from "../../components/query-view";
-import { useRefresh } from "../../components/use-refresh";
 import { RumorCard, RumorCardSkeletons } from "./rumor-card";
 
 function renderRumor(rumor: Rumor): ReactElement {
@@ -19,7 +18,6 @@ function renderRumor(rumor: Rumor): ReactElement {
 
 export function RumorList({ query, empty }: { query: RumorQuery; empty: ReactElement }): ReactNode {
   const board = useRumorBoard(query);
-  const refresh = useRefresh(board.refetch);
   const skeleton = (
     <Column paddingHorizontal="$lg" paddingTop="$xs">
       <RumorCardSkeletons count={5} />
@@ -38,7 +36,6 @@ export function RumorList({ query, empty }: { query: RumorQuery; empty: ReactEle
           empty={empty}
           footer={board.isFetchingNextPage && <RumorCardSkeletons count={1} />}
           inset={{ paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xs }}
-          refresh={refresh}
           onEndReached={() => {
             if (board.hasNextPage && !board.isFetching) void board.fetchNextPage();
           }}

@@ -5,7 +5,6 @@ import { isInPlay } from "@football/domain/match-polling";
 import { Card } from "@football/ui/card";
 import { ListRow } from "@football/ui/list-row";
 import { SectionTitle } from "@football/ui/section-title";
-import { useIsFocused } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -44,7 +43,7 @@ export function TeamOverview({ team }: { team: Team }): ReactNode {
   const names = useNames();
   return (
     <>
-      <QueryView query={useTeamMatches(team.id, useIsFocused())}>
+      <QueryView query={useTeamMatches(team.id)}>
         {(matches) => <Schedule {...matches} />}
       </QueryView>
       <LastXi team={team} />

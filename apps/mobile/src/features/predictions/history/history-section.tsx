@@ -4,7 +4,7 @@ import { Button } from "@football/ui/button";
 import { EmptyState } from "@football/ui/empty-state";
 import { SectionTitle } from "@football/ui/section-title";
 import { Column } from "@football/ui/stack";
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import Target from "lucide-react-native/icons/target";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,9 +25,8 @@ function group(name: Group, entries: HistoryEntry[]): Item[] {
 
 export function HistorySection({ header }: { header: ReactNode }): ReactNode {
   const { t } = useTranslation("predictions");
-  const visible = useIsFocused();
-  const pending = useHistory("pending", visible);
-  const settled = useHistory("settled", visible);
+  const pending = useHistory("pending");
+  const settled = useHistory("settled");
   const [expanded, setExpanded] = useState(false);
 
   const settledIds = new Set(settled.data?.map(({ match }) => match.id));

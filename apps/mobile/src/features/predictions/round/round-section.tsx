@@ -2,7 +2,7 @@ import { useMatchesToPick, useRound } from "@football/client/predictions";
 import { EmptyState } from "@football/ui/empty-state";
 import { Select } from "@football/ui/select";
 import { Column } from "@football/ui/stack";
-import { router, useIsFocused, useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -39,13 +39,12 @@ export function RoundSection({ header }: { header: ReactNode }): ReactNode {
   const lastScope = useAppSelector((state) => state.preferences.roundScope);
   const competitions = useCompetitionOptions();
   const teamIds = useFollowedIds("team");
-  const visible = useIsFocused();
   const followsTeams = teamIds.length > 0;
 
   const asked = params.scope ?? lastScope;
   const chosenId = competitions.find(({ value }) => value === asked)?.value;
   const teamMatches = useMatchesToPick(teamIds, {
-    enabled: visible && followsTeams && !chosenId,
+    enabled: followsTeams && !chosenId,
     live: true,
   });
   // Followed teams come first, unless they have a break and were not asked for.
@@ -55,7 +54,7 @@ export function RoundSection({ header }: { header: ReactNode }): ReactNode {
     (params.scope === MY_TEAMS || teamMatches.data?.items.length !== 0);
   const roundQuery = useRound(
     { competitionId: chosenId, round: params.round || undefined },
-    visible && !showsTeams,
+    !showsTeams,
   );
   const round = showsTeams ? undefined : roundQuery.data;
   const entries = useRoundEntries(showsTeams ? teamMatches : roundQuery);

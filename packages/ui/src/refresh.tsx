@@ -1,4 +1,7 @@
-import { useState } from "react";
+import { createContext, use, useState } from "react";
+
+/** What a pull to refresh does. The app gives it once, and every scrolling part offers it. */
+export const RefreshContext = createContext<() => Promise<void>>(() => Promise.resolve());
 
 interface Refresh {
   refreshing: boolean;
@@ -6,7 +9,8 @@ interface Refresh {
 }
 
 /** A list's pull-to-refresh props. The spinner answers the reader's own pull, and never a poll. */
-export function useRefresh(reload: () => Promise<unknown>): Refresh {
+export function useRefresh(): Refresh {
+  const reload = use(RefreshContext);
   const [refreshing, setRefreshing] = useState(false);
   return {
     refreshing,
