@@ -39,7 +39,12 @@ async function addCrowd({ db }: TestServer, matchIds: string[]) {
       awayGoals: index % 3,
     }));
     for (const matchId of matchIds) {
-      const first = { matchId, revision: 1, submittedAt: 0, replacedAt: null };
+      const teams = await db
+        .selectFrom("matches")
+        .select(["homeTeamId", "awayTeamId"])
+        .where("id", "=", matchId)
+        .executeTakeFirstOrThrow();
+      const first = { ...teams, matchId, revision: 1, submittedAt: 0, replacedAt: null };
       await storeRevisions(
         db,
         picks.map((made) => ({ ...first, ...made })),

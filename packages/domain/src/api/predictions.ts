@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { pairingChanges } from "../pairing";
 import { MAX_PICK_GOALS, tiers } from "../points";
 import { idListSchema, idSchema, listOf, type RouteTable, timeSchema } from "./common";
 import { matchSchema, scoreSchema } from "./matches";
@@ -13,6 +14,11 @@ const predictionSchema = z.object({
   /** The revision that counts: the last one saved before the real kickoff. */
   homeGoals: z.int(),
   awayGoals: z.int(),
+  /** Whose goals those are: the match's teams, unless one has been replaced since. */
+  homeTeamId: idSchema,
+  awayTeamId: idSchema,
+  /** Since the pick was saved. With a team replaced it is void, and can be made again. */
+  teamsChanged: z.enum(pairingChanges).nullable(),
   submittedAt: timeSchema,
   revision: z.int(),
   state: z.enum(["open", "locked", "scored", "void"]),
@@ -96,6 +102,8 @@ export const predictionRoutes = {
       awayGoals: goalsSchema,
       /** The revision that this save replaces; 0 or null for a first pick. */
       baseRevision: z.int().min(0).nullable().optional(),
+      /** The teams that the fan saw, in case they have changed since. By default the match's. */
+      teams: z.object({ homeTeamId: idSchema, awayTeamId: idSchema }).optional(),
     }),
     response: predictionSchema,
   },

@@ -1,19 +1,18 @@
-import type { Score } from "@football/domain/api/matches";
 import { MAX_PICK_GOALS, pointsFor } from "@football/domain/points";
 import { type Expression, sql } from "kysely";
 import type { Database } from "../../platform/database/schema";
-import { isCountedRevision } from "../predictions/counted-revision";
+import { countsIn, goalsFor } from "../predictions/counted-picks";
 import { inRange, type PlayerRange } from "../predictions/player-ranges";
 import type { Verdict } from "./scoring-state";
 
 const GOAL_CHOICES = MAX_PICK_GOALS + 1;
 
 /** The points of every possible pick, one digit each, so that SQL looks up the one scoring rule. */
-function pointsAgainst(result: Score): Expression<number> {
+function pointsAgainst({ result, homeTeamId, awayTeamId }: Verdict): Expression<number> {
   const digits = Array.from({ length: GOAL_CHOICES ** 2 }, (_, index) =>
     pointsFor({ home: Math.floor(index / GOAL_CHOICES), away: index % GOAL_CHOICES }, result),
   );
-  const position = sql`"homeGoals" * ${sql.lit(GOAL_CHOICES)} + "awayGoals" + 1`;
+  const position = sql`${goalsFor(homeTeamId)} * ${sql.lit(GOAL_CHOICES)} + ${goalsFor(awayTeamId)} + 1`;
   return sql`cast(substr(${digits.join("")}, ${position}, 1) as integer)`;
 }
 
@@ -41,21 +40,21 @@ export async function addPoints(
   { matchId, verdict, sign, edition }: Addition,
   range: PlayerRange,
 ): Promise<void> {
-  const { result, startedAt, boardIds } = verdict;
+  const { result, homeTeamId, awayTeamId, boardIds } = verdict;
   const signed = sql.lit(sign);
-  const isExact = sql`"homeGoals" = ${result.home} and "awayGoals" = ${result.away}`;
+  const isExact = sql`${goalsFor(homeTeamId)} = ${result.home} and ${goalsFor(awayTeamId)} = ${result.away}`;
   const gains = transaction
     .selectFrom("picks")
     .select([
       "userId",
-      sql`${signed} * ${pointsAgainst(result)}`.as("points"),
+      sql`${signed} * ${pointsAgainst(verdict)}`.as("points"),
       sql`case when ${isExact} then ${signed} else 0 end`.as("exactScores"),
       signed.as("picks"),
       sql`cast(${edition} as integer)`.as("edition"),
     ])
     .where("matchId", "=", matchId)
     .where(inRange(range))
-    .where(isCountedRevision(startedAt));
+    .where(countsIn(verdict));
 
   for (const boardId of boardIds) {
     await transaction

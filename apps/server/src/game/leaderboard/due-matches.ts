@@ -1,5 +1,7 @@
+import { pairingOf } from "@football/domain/pairing";
 import { sql } from "kysely";
 import type { Database } from "../../platform/database/schema";
+import type { Fixture } from "../predictions/counted-picks";
 import { boardsOfMatch } from "./board-ids";
 import type { Rescoring, Verdict } from "./scoring-state";
 
@@ -9,15 +11,16 @@ const hasResult = sql<boolean>`(matches.status = 'finished'
 const verdictDiffers = sql<boolean>`(settlements.scored = 0
   or settlements."homeScore" <> matches."regularHomeScore"
   or settlements."awayScore" <> matches."regularAwayScore"
+  or settlements."homeTeamId" <> matches."homeTeamId"
+  or settlements."awayTeamId" <> matches."awayTeamId"
   or settlements."startedAt" is distinct from matches."startedAt"
   or settlements.kickoff <> matches.kickoff
   or settlements.season <> matches.season)`;
 
-interface Facts {
+interface Facts extends Fixture {
   competitionId: string;
   home: number | null;
   away: number | null;
-  startedAt: number | null;
   kickoff: number | null;
   season: string | null;
 }
@@ -26,7 +29,7 @@ function verdictOf(facts: Facts, now: number): Verdict | null {
   const { competitionId, home, away, startedAt, kickoff, season } = facts;
   if (home === null || away === null || kickoff === null || season === null) return null;
   const boardIds = boardsOfMatch({ competitionId, season, kickoff }, now);
-  return { result: { home, away }, startedAt, kickoff, season, boardIds };
+  return { ...pairingOf(facts), result: { home, away }, startedAt, kickoff, season, boardIds };
 }
 
 /**
@@ -47,6 +50,8 @@ export async function findDueMatches(
       "matches.status",
       "matches.regularHomeScore",
       "matches.regularAwayScore",
+      "matches.homeTeamId as homeTeamIdNow",
+      "matches.awayTeamId as awayTeamIdNow",
       "matches.startedAt as startedAtNow",
       "matches.kickoff as kickoffNow",
       "matches.season as seasonNow",
@@ -61,6 +66,8 @@ export async function findDueMatches(
       competitionId: row.competitionId,
       home: row.regularHomeScore,
       away: row.regularAwayScore,
+      homeTeamId: row.homeTeamIdNow,
+      awayTeamId: row.awayTeamIdNow,
       startedAt: row.startedAtNow,
       kickoff: row.kickoffNow,
       season: row.seasonNow,

@@ -1,5 +1,7 @@
+import { pairingChange } from "@football/domain/pairing";
 import { isSameScore } from "@football/domain/points";
 import type { Database } from "../../platform/database/schema";
+import { resultsFor } from "../predictions/settled-results";
 import type { BoardCount } from "./count-board";
 import {
   lockScoringState,
@@ -14,16 +16,19 @@ async function recordSettlement(db: Database, { matchId, apply }: Rescoring): Pr
     await settlement.set({ scored: 0 }).execute();
     return;
   }
-  const { result, startedAt, kickoff, season } = apply;
-  const { homeScore: home, awayScore: away } = await db
+  const { result, homeTeamId, awayTeamId, startedAt, kickoff, season } = apply;
+  const settled = await db
     .selectFrom("settlements")
-    .select(["homeScore", "awayScore"])
+    .selectAll()
     .where("matchId", "=", matchId)
     .executeTakeFirstOrThrow();
-  const isCorrection = home !== null && away !== null && !isSameScore({ home, away }, result);
+  const known = resultsFor(pairingChange(settled, apply), settled);
+  const isCorrection = known.result && !isSameScore(known.result, result);
+  const earlier = isCorrection ? known.result : known.correctedFrom;
   await settlement
-    .set({ scored: 1, homeScore: result.home, awayScore: result.away, startedAt, kickoff, season })
-    .set(isCorrection ? { earlierHomeScore: home, earlierAwayScore: away } : {})
+    .set({ scored: 1, homeTeamId, awayTeamId, startedAt, kickoff, season })
+    .set({ homeScore: result.home, awayScore: result.away })
+    .set({ earlierHomeScore: earlier?.home ?? null, earlierAwayScore: earlier?.away ?? null })
     .execute();
 }
 

@@ -1,11 +1,11 @@
 import type { Score } from "@football/domain/api/matches";
 import type { Database } from "../../platform/database/schema";
 import { readState, writeState } from "../../platform/database/state";
+import type { Fixture } from "../predictions/counted-picks";
 
 /** Everything that a match's points depend on, besides the picks. */
-export interface Verdict {
+export interface Verdict extends Fixture {
   result: Score;
-  startedAt: number | null;
   kickoff: number;
   season: string;
   boardIds: string[];

@@ -1,9 +1,8 @@
 import type { Crowd } from "@football/domain/api/predictions";
-import { LRUCache } from "lru-cache";
+import { cachedByKey } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
-import type { Database } from "../../platform/database/schema";
 import { notFound } from "../../platform/http/api-error";
-import { isCountedRevision } from "./counted-revision";
+import { countsIn, type Fixture, goalsIn } from "./counted-picks";
 import { inRange, playerRanges } from "./player-ranges";
 
 const PLAYERS_PER_STEP = 5000;
@@ -11,10 +10,7 @@ const SCORES_SHOWN = 5;
 
 type ScoreCount = Crowd["scores"][number];
 
-interface BegunMatch {
-  id: string;
-  startedAt: number | null;
-}
+type BegunMatch = Fixture & { id: string };
 
 function summarise(scores: ScoreCount[]): Crowd {
   const picksWhere = (holds: (score: ScoreCount) => boolean): number =>
@@ -30,19 +26,22 @@ function summarise(scores: ScoreCount[]): Crowd {
   };
 }
 
-async function countCrowd(db: Database, { id: matchId, startedAt }: BegunMatch): Promise<Crowd> {
+async function countCrowd({ db }: DataContext, match: BegunMatch): Promise<Crowd> {
   const counts = new Map<string, ScoreCount>();
-  for await (const range of playerRanges(db, { matchId }, PLAYERS_PER_STEP)) {
-    const groups = await db
+  for await (const range of playerRanges(db, { matchId: match.id }, PLAYERS_PER_STEP)) {
+    const counted = db
       .selectFrom("picks")
+      .select(goalsIn(match))
+      .where("matchId", "=", match.id)
+      .where(inRange(range))
+      .where(countsIn(match));
+    const groups = await db
+      .selectFrom(counted.as("counted"))
       .select(({ fn }) => [
         "homeGoals as home",
         "awayGoals as away",
         fn.countAll<number>().as("picks"),
       ])
-      .where("matchId", "=", matchId)
-      .where(inRange(range))
-      .where(isCountedRevision(startedAt))
       .groupBy(["homeGoals", "awayGoals"])
       .execute();
     for (const { home, away, picks } of groups) {
@@ -54,22 +53,17 @@ async function countCrowd(db: Database, { id: matchId, startedAt }: BegunMatch):
 }
 
 /** Picks cannot change once play is seen, so each server counts a match once. */
-export function createCrowdReader({ db, changes }: DataContext): (id: string) => Promise<Crowd> {
-  const crowds = new LRUCache<string, Crowd, BegunMatch>({
-    max: 10_000,
-    ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context }) => countCrowd(db, context),
-  });
+const crowdOf = cachedByKey(
+  { topics: ["picks"], keyOf: (match: BegunMatch) => JSON.stringify(match), limit: 10_000 },
+  countCrowd,
+);
 
-  return async (matchId) => {
-    const match = await db
-      .selectFrom("matches")
-      .select(["id", "playSeenAt", "startedAt"])
-      .where("id", "=", matchId)
-      .executeTakeFirst();
-    if (!match) throw notFound("match");
-    if (match.playSeenAt === null) return summarise([]);
-    const key = `${matchId} ${match.startedAt} ${changes.version(["picks"])}`;
-    return crowds.forceFetch(key, { context: match });
-  };
+export async function readCrowd(context: DataContext, matchId: string): Promise<Crowd> {
+  const match = await context.db
+    .selectFrom("matches")
+    .select(["id", "playSeenAt", "startedAt", "homeTeamId", "awayTeamId"])
+    .where("id", "=", matchId)
+    .executeTakeFirst();
+  if (!match) throw notFound("match");
+  return match.playSeenAt === null ? summarise([]) : crowdOf(context, match);
 }

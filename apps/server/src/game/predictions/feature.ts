@@ -5,10 +5,10 @@ import { prepared } from "../../platform/database/prepared";
 import { notFound } from "../../platform/http/api-error";
 import type { Router } from "../../platform/http/router";
 import { matchTopics } from "../../football/matches/served";
-import { createCrowdReader } from "./crowd";
+import { readCrowd } from "./crowd";
 import { createHistoryReader } from "./history";
 import { openPrediction, selectPicks, toPrediction } from "./read-picks";
-import { createTeamMatchesReader, readRound } from "./rounds";
+import { readRound, readTeamMatches } from "./rounds";
 import { createPickSaver } from "./save-picks";
 import { createStatsReader } from "./stats";
 
@@ -47,20 +47,18 @@ function servePicks(router: Router, context: Context): void {
 }
 
 function serveOverviews(router: Router, context: Context): void {
-  const readCrowd = createCrowdReader(context);
-  const readTeamMatches = createTeamMatchesReader(context);
   const readHistory = createHistoryReader(context);
   const readStats = createStatsReader(context);
 
   router.cached("GET /predictions/:matchId/crowd", { topics: ["matches", "picks"] }, ({ params }) =>
-    readCrowd(params.matchId),
+    readCrowd(context, params.matchId),
   );
   router.cached("GET /game/round", { topics: matchTopics }, ({ query }) =>
     readRound(context, query),
   );
   // Not cached by address, since each fan follows other teams.
   router.route("GET /game/team-matches", async ({ query }) => ({
-    items: await readTeamMatches(query.teams),
+    items: await readTeamMatches(context, query.teams),
   }));
   router.route("GET /game/history", ({ query, session }) => readHistory(session.userId, query));
   router.route("GET /game/stats", ({ session }) => readStats(session.userId));

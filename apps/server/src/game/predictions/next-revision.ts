@@ -1,3 +1,4 @@
+import { type Pairing, pairingOf, pickFor } from "@football/domain/pairing";
 import { type LockFacts, type PickWindow, pickWindow } from "@football/domain/pick-lock";
 import { isSamePick } from "@football/domain/points";
 import { ApiError } from "../../platform/http/api-error";
@@ -11,6 +12,7 @@ export interface PickSave {
   homeGoals: number;
   awayGoals: number;
   baseRevision?: number | null;
+  teams?: Pairing;
 }
 
 const closedWindows: Record<Exclude<PickWindow, "open">, [code: string, message: string]> = {
@@ -21,17 +23,19 @@ const closedWindows: Record<Exclude<PickWindow, "open">, [code: string, message:
 
 /** What a save leads to: a new revision, the latest one again for a retry, or a refusal. */
 export function nextRevision(
-  { baseRevision, ...pick }: PickSave,
+  { baseRevision, teams, ...save }: PickSave,
   latest: PickRow | undefined,
-  match: LockFacts,
+  match: LockFacts & Pairing,
   now: number,
 ): PickRow | ApiError {
   const window = pickWindow(match, now, latest !== undefined);
   if (window !== "open") return new ApiError(409, ...closedWindows[window]);
+  const pick = pickFor(match, { ...save, ...pairingOf(teams ?? match) });
+  if (!pick) return new ApiError(409, "teams_changed", "Other teams play this match now.");
 
   const revision = latest?.revision ?? 0;
   if (baseRevision !== undefined && (baseRevision ?? 0) !== revision) {
-    if (latest && isSamePick(pick, latest)) return latest;
+    if (latest && isSamePick(pick, pickFor(match, latest))) return latest;
     return new ApiError(409, "stale_revision", `The pick is at revision ${revision} now.`);
   }
   if (revision >= MAX_REVISIONS) {

@@ -4,8 +4,8 @@ import type { Round } from "@football/domain/api/predictions";
 import { supportedCompetitions } from "@football/domain/competitions";
 import { currentRound, roundsOf } from "@football/domain/rounds";
 import { DAY, isoTime } from "@football/domain/time";
-import { LRUCache } from "lru-cache";
 import { supportedId } from "../../football/catalog/seasons";
+import { cachedByKey } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
 import { matchesBetween, seasonMatches } from "../../football/matches/queries";
 import { matchTopics, serveMatches } from "../../football/matches/served";
@@ -58,32 +58,19 @@ export async function readRound(
   };
 }
 
+const fortnightFrom = cachedByKey(
+  { topics: matchTopics, keyOf: String, limit: 2 },
+  async ({ db }, day: number) => {
+    const range = { from: day * DAY - TEAMS_LOOK_BACK, to: (day + 1) * DAY + TEAMS_LOOK_AHEAD };
+    return serveMatches(db, await matchesBetween(db, range));
+  },
+);
+
 /** Every fan's list is cut from one copy of the fortnight, which is read again when it changes. */
-export function createTeamMatchesReader({
-  db,
-  changes,
-  now,
-}: DataContext): (teamIds: string[]) => Promise<Match[]> {
-  const byDay = changes.derive(
-    matchTopics,
-    async () =>
-      new LRUCache<number, Match[]>({
-        max: 2,
-        ignoreFetchAbort: true,
-        fetchMethod: async (day) => {
-          const range = {
-            from: day * DAY - TEAMS_LOOK_BACK,
-            to: (day + 1) * DAY + TEAMS_LOOK_AHEAD,
-          };
-          return serveMatches(db, await matchesBetween(db, range));
-        },
-      }),
+export async function readTeamMatches(context: DataContext, teamIds: string[]): Promise<Match[]> {
+  const fortnight = await fortnightFrom(context, Math.floor(context.now() / DAY));
+  const teams = new Set(teamIds);
+  return fortnight.filter(
+    ({ homeTeamId, awayTeamId }) => teams.has(homeTeamId) || teams.has(awayTeamId),
   );
-  return async (teamIds) => {
-    const fortnight = await (await byDay()).forceFetch(Math.floor(now() / DAY));
-    const teams = new Set(teamIds);
-    return fortnight.filter(
-      ({ homeTeamId, awayTeamId }) => teams.has(homeTeamId) || teams.has(awayTeamId),
-    );
-  };
 }

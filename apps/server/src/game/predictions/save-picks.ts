@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import { pickFor } from "@football/domain/pairing";
 import type { DataContext } from "../../platform/context";
 import type { Database } from "../../platform/database/schema";
 import { ApiError, notFound } from "../../platform/http/api-error";
@@ -47,7 +48,7 @@ async function saveBatch(
     .execute();
   const matches = await transaction
     .selectFrom("matches")
-    .select(["id", ...lockColumns])
+    .select(["id", "homeTeamId", "awayTeamId", ...lockColumns])
     .where("id", "in", matchIds)
     .$if(engine === "postgres", (query) => query.orderBy("id").forShare())
     .execute();
@@ -60,7 +61,7 @@ async function saveBatch(
     .execute();
 
   const knownUsers = new Set(users.map(({ id }) => id));
-  const facts = new Map(matches.map((match) => [match.id, lockFactsOf(match)]));
+  const facts = new Map(matches.map((match) => [match.id, { ...match, ...lockFactsOf(match) }]));
   const latestPicks = new Map(stored.map((pick) => [keyOf(pick), pick]));
   const changed = new Set<PickRow>();
   const outcomes = saves.map((save) => {
@@ -69,7 +70,8 @@ async function saveBatch(
     if (!knownUsers.has(save.userId)) return new ApiError(401, "unauthorized", "Sign in first.");
     const latest = latestPicks.get(keyOf(save));
     const next = nextRevision(save, latest, match, now());
-    if (next instanceof ApiError || next === latest) return next;
+    if (next instanceof ApiError) return next;
+    if (next === latest) return pickFor(match, next) ?? next;
     if (latest) changed.add(Object.assign(latest, { replacedAt: next.submittedAt }));
     changed.add(next);
     latestPicks.set(keyOf(save), next);

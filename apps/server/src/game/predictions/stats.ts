@@ -2,14 +2,11 @@ import type { PredictionStats } from "@football/domain/api/predictions";
 import { WEEK, weekStart } from "@football/domain/game-week";
 import { scoreOfPick, tierOf, tierPoints } from "@football/domain/points";
 import { isoTime } from "@football/domain/time";
-import { sql } from "kysely";
 import type { DataContext } from "../../platform/context";
 import { prepared } from "../../platform/database/prepared";
-import { isCountedRevision } from "./counted-revision";
+import { type ScoredPick, scoredPicks } from "./counted-picks";
 
 const CHART_WEEKS = 8;
-
-type ScoredPick = Record<"homeGoals" | "awayGoals" | "home" | "away" | "kickoff", number>;
 
 /** Takes picks in kickoff order. Void ones are not among them, so they break no streak. */
 function statsOf(picks: ScoredPick[], now: number): PredictionStats {
@@ -44,17 +41,8 @@ export function createStatsReader({
   db,
   now,
 }: DataContext): (userId: string) => Promise<PredictionStats> {
-  const scoredPicks = prepared(db, ({ userId }: { userId: string }) =>
-    db
-      .selectFrom("picks")
-      .innerJoin("settlements", "settlements.matchId", "picks.matchId")
-      .select(["homeGoals", "awayGoals", "homeScore as home", "awayScore as away", "kickoff"])
-      .where("userId", "=", userId)
-      .where("scored", "=", 1)
-      .where(isCountedRevision(sql.ref("settlements.startedAt")))
-      .orderBy("kickoff")
-      .orderBy("picks.matchId")
-      .$narrowType<ScoredPick>(),
+  const picksOf = prepared(db, ({ userId }: { userId: string }) =>
+    scoredPicks(db).where("userId", "=", userId).orderBy("kickoff").orderBy("picks.matchId"),
   );
-  return async (userId) => statsOf(await scoredPicks({ userId }), now());
+  return async (userId) => statsOf(await picksOf({ userId }), now());
 }

@@ -1,7 +1,12 @@
+import type { Pairing } from "@football/domain/pairing";
 import type { Generated } from "kysely";
+import type { SettledResults } from "./settled-results";
 
-/** One revision of a pick. Its points are never stored: they follow from the match's settlement. */
-export interface PickRow {
+/**
+ * One revision of a pick, with the teams that it was made for. Its points are never stored: they
+ * follow from the match's settlement.
+ */
+export interface PickRow extends Pairing {
   matchId: string;
   userId: string;
   revision: number;
@@ -13,15 +18,12 @@ export interface PickRow {
 }
 
 /** One row for each match that has a pick: the facts that the published totals were scored on. */
-interface SettlementRow {
+interface SettlementRow extends SettledResults {
   matchId: string;
   /** Whether the match is in the totals now. The other columns outlast a withdrawn result. */
   scored: Generated<0 | 1>;
-  homeScore: number | null;
-  awayScore: number | null;
-  /** The result before the latest correction. */
-  earlierHomeScore: number | null;
-  earlierAwayScore: number | null;
+  homeTeamId: Generated<string>;
+  awayTeamId: Generated<string>;
   startedAt: number | null;
   kickoff: number | null;
   season: string | null;

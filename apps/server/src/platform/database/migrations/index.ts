@@ -7,6 +7,7 @@ import * as news from "./005-news";
 import * as rumors from "./006-rumors";
 import * as game from "./007-game";
 import * as forecasts from "./008-forecasts";
+import * as fixtures from "./010-fixtures";
 import * as players from "./013-players";
 
 /** Run in the order of their names. A released migration is never edited: add another. */
@@ -19,5 +20,6 @@ export const migrations: Record<string, Migration> = {
   "006-rumors": rumors,
   "007-game": game,
   "008-forecasts": forecasts,
+  "010-fixtures": fixtures,
   "013-players": players,
 };
