@@ -2,6 +2,7 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { startScriptedStandIn } from "@football/stand-in/scripted";
+import { fetch } from "undici";
 import { openSession } from "../src/people/accounts/sessions";
 import { findOrCreateUser, updateProfile } from "../src/people/accounts/users";
 import type { Engine } from "../src/platform/database/schema";
@@ -35,6 +36,12 @@ function createClock(time?: string) {
     set: (to: string | number) => void (offset = new Date(to).getTime() - base()),
   };
 }
+
+/** Recordings name pictures on the provider's hosts. */
+const fetchFromLoopback: typeof fetch = async (url, init) => {
+  if (new URL(url as string).hostname === "127.0.0.1") return fetch(url, init);
+  throw new Error("Tests contact no other host.");
+};
 
 async function startStandIn(now: () => number, sourcesFile: string) {
   const standIn = await startScriptedStandIn({ now });
@@ -78,6 +85,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
       now: clock.now,
       log: createLog("debug", { write }),
       sendMail: options.environment?.SMTP_URL ? undefined : async (mail) => void mails.push(mail),
+      fetch: fetchFromLoopback,
       runsJobs,
       webDirectory,
     });
@@ -108,6 +116,9 @@ export async function createTestServer(options: TestServerOptions = {}) {
     folder: database.folder,
     get url() {
       return running.url;
+    },
+    get metricsUrl() {
+      return running.metricsUrl;
     },
     get context() {
       return running.context;

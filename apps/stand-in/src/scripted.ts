@@ -1,4 +1,5 @@
 import { type Fault, Faults, type FaultScope } from "./scripted/faults";
+import { plainPicture } from "./scripted/plain-picture";
 import { type PublisherScript, ScriptedPublisher } from "./scripted/scripted-publisher";
 import { ScriptedWorld } from "./scripted/scripted-world";
 import type { Clock } from "./time";
@@ -67,10 +68,13 @@ export async function startScriptedStandIn(
       const publisher = publishers.find(({ slug }) => feedPath(slug) === path);
       const faultyReply = await (publisher?.faults ?? providerFaults).replyTo(raw);
       if (faultyReply) context.res = faultyReply;
+      else if (path.endsWith(".png")) context.res = plainPicture();
       else await next();
       request.status = context.res.status;
     },
   });
+
+  world.origin = standIn.providerUrl;
 
   function publisher(script: PublisherScript): ScriptedPublisher {
     const existing = publishers.find(

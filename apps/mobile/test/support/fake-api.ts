@@ -21,7 +21,12 @@ const defaults: ApiTable = {
     mode: "live",
     time: new Date().toISOString(),
     mailsPrinted: false,
-    provider: { available: true, updatedAt: null, importProgress: null },
+    provider: {
+      available: true,
+      quota: { state: "ample", limit: null, remaining: null },
+      updatedAt: null,
+      importProgress: null,
+    },
     feeds: { sources: 0, failing: 0, updatedAt: null },
   }),
   "GET /alerts": { items: [], cursor: "0" },

@@ -3,6 +3,7 @@ import { catalogFeature } from "../football/catalog/feature";
 import { forecastFeature } from "../football/forecast/feature";
 import { lineupsFeature } from "../football/lineups/feature";
 import { readLineups } from "../football/lineups/served";
+import { picturesFeature } from "../football/pictures/feature";
 import { matchesFeature } from "../football/matches/feature";
 import { leaderboardFeature } from "../game/leaderboard/feature";
 import { leaguesFeature } from "../game/leagues/feature";
@@ -21,6 +22,7 @@ export function createFeatures(context: Context): Feature[] {
   return [
     ingestFeature(context),
     catalogFeature(context),
+    picturesFeature(context),
     matchesFeature(context, readLineups),
     lineupsFeature(context),
     alertsFeature(context),

@@ -24,6 +24,7 @@ export async function serve(settings: Settings, start: Start): Promise<void> {
     webDirectory: existsSync(builtWebApp) ? builtWebApp : undefined,
   });
   process.stdout.write(`Football News Scores (${settings.mode}) is at ${server.url}\n`);
+  if (server.metricsUrl) process.stdout.write(`Metrics: ${server.metricsUrl}\n`);
   await stopped;
   await server.close();
 }

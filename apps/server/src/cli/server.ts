@@ -1,6 +1,4 @@
-import { once } from "node:events";
-import { createServer, type Server } from "node:http";
-import { type AddressInfo, isIPv6 } from "node:net";
+import { createServer } from "node:http";
 import { SECOND } from "@football/domain/time";
 import { getRequestListener } from "@hono/node-server";
 import { fetch } from "undici";
@@ -9,52 +7,33 @@ import type { Context } from "../platform/context";
 import { allTopics } from "../platform/database/changes";
 import { createJobLock } from "../platform/database/open-database";
 import { createFeatures } from "./features";
+import { serveMetrics } from "./health/metrics-server";
 import { type AppOptions, createApp } from "../platform/http/create-app";
+import { listen, stopListening } from "../platform/http/listen";
 import type { Job } from "../platform/jobs/job";
 import { repeat, runJobsWhileLocked } from "../platform/jobs/run-jobs";
 import { createMailer, type SendMail } from "../platform/mailer";
+import { createMetrics } from "../platform/metrics";
 import { type DataOptions, openData } from "../platform/open-data";
-import { OperatorError } from "../platform/operator-error";
 import type { Settings } from "../platform/settings";
 
 // Bounds how stale one server's caches can be after another server's write.
 const CHANGE_SYNC_INTERVAL = 250;
-const SHUTDOWN_GRACE = 5 * SECOND;
 
 export interface ServerOptions extends AppOptions, DataOptions {
   sendMail?: SendMail;
+  fetch?: typeof fetch;
   /** False leaves it to the caller to run them, through `createJobs`. */
   runsJobs?: boolean;
 }
 
 export interface RunningServer {
   url: string;
+  metricsUrl: string | undefined;
   context: Context;
   createJobs: () => Job[];
   /** Finishes the requests and jobs under way, then closes the database. */
   close: () => Promise<void>;
-}
-
-async function listen(http: Server, { host, port }: Settings): Promise<string> {
-  try {
-    await once(http.listen(port, host), "listening");
-  } catch (cause) {
-    const message = `Cannot listen on ${host}:${port}. Set HOST or PORT to another. ${String(cause)}`;
-    throw new OperatorError(message, { cause });
-  }
-  const everywhere = host === "0.0.0.0" || host === "::";
-  const name = everywhere ? "localhost" : isIPv6(host) ? `[${host}]` : host;
-  return `http://${name}:${(http.address() as AddressInfo).port}`;
-}
-
-async function stopListening(http: Server): Promise<void> {
-  const deadline = Date.now() + SHUTDOWN_GRACE;
-  const sweep = setInterval(() => {
-    if (Date.now() < deadline) http.closeIdleConnections();
-    else http.closeAllConnections();
-  }, 50);
-  await once(http.close(), "close");
-  clearInterval(sweep);
 }
 
 export async function startServer(
@@ -63,7 +42,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const data = await openData(settings, options);
   const http = createServer({ requestTimeout: 30 * SECOND, keepAliveTimeout: 65 * SECOND });
-  const url = await listen(http, settings).catch(async (error: unknown) => {
+  const url = await listen(http, settings, "HOST or PORT").catch(async (error: unknown) => {
     await data.db.destroy();
     throw error;
   });
@@ -72,13 +51,27 @@ export async function startServer(
   const from =
     settings.mail.from ?? `Football News Scores <no-reply@${new URL(publicUrl).hostname}>`;
   const sendMail = options.sendMail ?? createMailer(settings.mail.smtpUrl, from);
-  const context: Context = { ...data, publicUrl, sendMail, fetch };
+  const context: Context = {
+    ...data,
+    publicUrl,
+    sendMail,
+    fetch: options.fetch ?? fetch,
+    metrics: createMetrics(),
+  };
   const features = createFeatures(context);
   const findSession = createSessionFinder(context);
   const listener = getRequestListener(
     createApp(context, features, { ...options, findSession }).fetch,
   );
   http.on("request", (request, response) => void listener(request, response));
+
+  const metricsServer =
+    settings.metrics &&
+    (await serveMetrics(context, settings.metrics).catch(async (error: unknown) => {
+      await stopListening(http);
+      await data.db.destroy();
+      throw error;
+    }));
 
   const stopping = new AbortController();
   const createJobs = (): Job[] => features.flatMap((feature) => feature.jobs?.() ?? []);
@@ -88,7 +81,7 @@ export async function startServer(
     retryAfter: SECOND,
     run: data.changes.sync,
   };
-  const background = [repeat(syncChanges, data.log, stopping.signal)];
+  const background = [repeat(syncChanges, context, stopping.signal)];
   if (options.runsJobs !== false) {
     const lock = createJobLock(settings.databaseUrl);
     const takeOver = async (): Promise<Job[]> => {
@@ -96,14 +89,14 @@ export async function startServer(
       await data.changes.announce(...allTopics);
       return createJobs();
     };
-    background.push(runJobsWhileLocked(takeOver, lock, data.log, stopping.signal));
+    background.push(runJobsWhileLocked(takeOver, lock, context, stopping.signal));
   }
 
   async function close(): Promise<void> {
     stopping.abort();
-    await Promise.all([stopListening(http), ...background]);
+    await Promise.all([stopListening(http), metricsServer?.close(), ...background]);
     await data.db.destroy();
   }
 
-  return { url, context, createJobs, close };
+  return { url, metricsUrl: metricsServer?.url, context, createJobs, close };
 }

@@ -3,6 +3,7 @@ import type { Context, Feature } from "../platform/context";
 import { liveScoresJob } from "./polling/live-scores";
 import { matchDetailsJob } from "./polling/match-details";
 import { startPolling } from "./polling/polling";
+import { quotaJob } from "./polling/quota-job";
 import { refreshJob } from "./polling/refresh-job";
 import { forgetOverdue } from "./schedule";
 
@@ -15,6 +16,7 @@ export function ingestFeature(context: Context): Feature {
         liveScoresJob(polling),
         matchDetailsJob(polling),
         refreshJob(polling),
+        quotaJob(polling),
         { name: "prune-refreshes", interval: DAY, run: () => forgetOverdue(db, now()) },
       ];
     },

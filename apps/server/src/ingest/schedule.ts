@@ -11,12 +11,15 @@ export function seasonIn(subject: string): Season {
   return { competitionId, season };
 }
 
-/** The subjects of a kind of refresh that are due, in the order given. A new one is due at once. */
+/**
+ * The subjects of a kind of refresh that are due, in the order given. A new one is due at once, and
+ * so is one put off past `longestWait`, as happens when the quota was short or the clock was ahead.
+ */
 export async function dueSubjects(
   db: Database,
   kind: string,
   subjects: string[],
-  now: number,
+  { now, longestWait }: { now: number; longestWait: number },
 ): Promise<string[]> {
   if (subjects.length === 0) return [];
   const waiting = await db
@@ -24,6 +27,7 @@ export async function dueSubjects(
     .select("subject")
     .where("kind", "=", kind)
     .where("dueAt", ">", now)
+    .where("dueAt", "<=", now + longestWait)
     .execute();
   const notDue = new Set(waiting.map(({ subject }) => subject));
   return [...new Set(subjects)].filter((subject) => !notDue.has(subject));

@@ -5,7 +5,7 @@ import { SECOND } from "@football/domain/time";
 export async function readAtMost(
   stream: AsyncIterable<Uint8Array> | null,
   maxBytes: number,
-): Promise<Buffer | null> {
+): Promise<Buffer<ArrayBuffer> | null> {
   const chunks: Uint8Array[] = [];
   let size = 0;
   for await (const chunk of stream ?? []) {

@@ -5,6 +5,7 @@ import type { Router } from "./http/router";
 import type { Job } from "./jobs/job";
 import type { Log } from "./log";
 import type { SendMail } from "./mailer";
+import type { Metrics } from "./metrics";
 import type { Settings } from "./settings";
 
 /** What any code that reads or writes stored data needs, the operator's tools included. */
@@ -22,6 +23,7 @@ export interface Context extends DataContext {
   publicUrl: string;
   sendMail: SendMail;
   fetch: typeof fetch;
+  metrics: Metrics;
 }
 
 export interface Feature {

@@ -24,9 +24,11 @@ function isAddressRange(range: string): boolean {
   }
 }
 
+const port = numberBetween(0, 65_535).int("must be a whole number");
+
 const variables = z.object({
   HOST: z.string().default("127.0.0.1"),
-  PORT: numberBetween(0, 65_535).int("must be a whole number").default(3000),
+  PORT: port.default(3000),
   PUBLIC_URL: httpUrl.optional(),
   DATABASE_URL: z
     .string()
@@ -59,6 +61,8 @@ const variables = z.object({
     .refine((ranges) => ranges.every(isAddressRange), "must list IP addresses or ranges")
     .default([]),
   REQUESTS_PER_SECOND: numberBetween(1, 1_000_000).default(1000),
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  METRICS_PORT: port.optional(),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).optional(),
 });
 
@@ -76,6 +80,7 @@ export interface Settings {
   tagger: { url: string; model: string | undefined } | undefined;
   trustedProxies: string[];
   requestsPerSecond: number;
+  metrics: { host: string; port: number } | undefined;
   logLevel: string;
 }
 
@@ -121,6 +126,10 @@ export function readSettings(environment: Environment, options: ReadOptions = {}
     tagger: values.TAGGER_URL ? { url: values.TAGGER_URL, model: values.TAGGER_MODEL } : undefined,
     trustedProxies: values.TRUSTED_PROXIES,
     requestsPerSecond: values.REQUESTS_PER_SECOND,
+    metrics:
+      values.METRICS_PORT === undefined
+        ? undefined
+        : { host: values.METRICS_HOST, port: values.METRICS_PORT },
     // The demo keeps its terminal clear for the sign-in mails that it prints.
     logLevel: values.LOG_LEVEL ?? (mode === "live" ? "info" : "warn"),
   };

@@ -1,4 +1,4 @@
-import { setImmediate } from "node:timers/promises";
+import { setImmediate, setTimeout } from "node:timers/promises";
 
 type Queue = <Result>(place: "first" | "last", task: () => Promise<Result>) => Promise<Result>;
 
@@ -16,6 +16,22 @@ export function createQueue(): Queue {
       waiting.shift()?.();
     }
   };
+}
+
+/** Lets callers go in the order that they came, each some time after the one before. */
+export class Spacer {
+  #nextTurn = 0;
+
+  /** How long a caller who came now would wait. */
+  get wait(): number {
+    return Math.max(0, this.#nextTurn - performance.now());
+  }
+
+  async takeTurn(spacing: number, signal?: AbortSignal): Promise<void> {
+    const { wait } = this;
+    this.#nextTurn = performance.now() + wait + spacing;
+    if (wait >= 1) await setTimeout(wait, undefined, { signal });
+  }
 }
 
 /** Awaited between the steps of long work, it lets the rest of the server run after each slice of time. */

@@ -1,8 +1,9 @@
-import { setTimeout } from "node:timers/promises";
 import { SECOND } from "@football/domain/time";
 import type { Response } from "undici";
 import { readAtMost, withTimeout } from "../platform/bounded";
 import type { Context } from "../platform/context";
+import { timed } from "../platform/metrics";
+import { Spacer } from "../platform/turns";
 import type { Pace } from "./pace";
 import { openEnvelope, type Page, ProviderError } from "./wire/envelope";
 
@@ -24,14 +25,11 @@ async function readJson(response: Response): Promise<unknown> {
 }
 
 /** Requests leave in the order they were asked for, spaced to the minute's limit. */
-export function connect({ settings, fetch }: Pick<Context, "settings" | "fetch">, pace: Pace): Get {
-  let nextSlot = 0;
-
-  async function waitForSlot(signal: AbortSignal): Promise<void> {
-    const wait = Math.max(0, nextSlot - performance.now());
-    nextSlot = performance.now() + wait + pace.spacing;
-    if (wait >= 1) await setTimeout(wait, undefined, { signal });
-  }
+export function connect(
+  { settings, fetch, metrics }: Pick<Context, "settings" | "fetch" | "metrics">,
+  pace: Pace,
+): Get {
+  const requests = new Spacer();
 
   async function download(path: string, signal: AbortSignal): Promise<unknown> {
     const response = await fetch(settings.provider.url + path, {
@@ -41,6 +39,7 @@ export function connect({ settings, fetch }: Pick<Context, "settings" | "fetch">
       signal,
     });
     pace.learn({
+      dayLimit: numberIn(response, "x-ratelimit-requests-limit"),
       dayRemaining: numberIn(response, "x-ratelimit-requests-remaining"),
       minuteLimit: numberIn(response, "x-ratelimit-limit"),
     });
@@ -51,13 +50,19 @@ export function connect({ settings, fetch }: Pick<Context, "settings" | "fetch">
 
   return async (path, signal) => {
     signal.throwIfAborted();
-    await waitForSlot(signal);
+    await requests.takeTurn(pace.spacing, signal);
     try {
-      return openEnvelope(await withTimeout(TIMEOUT, signal, (ended) => download(path, ended)));
+      return await timed(metrics.providerSeconds.startTimer(), async () =>
+        openEnvelope(await withTimeout(TIMEOUT, signal, (ended) => download(path, ended))),
+      );
     } catch (cause) {
       signal.throwIfAborted();
-      if (cause instanceof ProviderError) throw cause;
-      throw new ProviderError("outage", `The provider did not answer ${path}`, { cause });
+      if (!(cause instanceof ProviderError)) {
+        throw new ProviderError("outage", `The provider did not answer ${path}`, { cause });
+      }
+      // A refusal may come without the quota's headers.
+      if (cause.refusal === "requests") pace.learn({ dayRemaining: 0 });
+      throw cause;
     }
   };
 }

@@ -1,3 +1,4 @@
+import type { ProviderQuota, QuotaState } from "@football/domain/api/health";
 import { DAY, MINUTE, SECOND } from "@football/domain/time";
 
 // Live scores take one request a tick and may spend this share of what is left of the day's quota.
@@ -8,14 +9,19 @@ const OTHER_REQUESTS_PER_TICK = 1.5;
 const RESERVED_INTERVAL = 20 * SECOND;
 const MINIMUM_RESERVE = 100;
 const TICKS_WHILE_SPENT = 12;
+/** Scores that are read less often than this are not live. */
+const SLOWEST_LIVE = 2 * MINUTE;
+/** The last calls of a day are spent at this pace at least, since each reply tells the quota anew. */
+const SLOWEST_TICK = 15 * MINUTE;
 /** The minute's limit is also applied per second, and bursts can get a key blocked. */
 const SHARE_OF_MINUTE_LIMIT = 0.8;
-const LONGEST_QUEUE = 0.2 * SECOND;
+const LONGEST_QUEUE = SECOND;
 const MOST_AT_ONCE = 5;
 
 export interface Quota {
+  dayLimit?: number | null;
   dayRemaining: number | null;
-  minuteLimit: number | null;
+  minuteLimit?: number | null;
 }
 
 /** Spreads what is left of the quota until it resets, at midnight UTC. */
@@ -23,6 +29,7 @@ export class Pace {
   readonly #pollInterval: number;
   readonly #now: () => number;
   #day: { remaining: number; endsAt: number } | undefined;
+  #dayLimit: number | null = null;
   #minuteLimit = Infinity;
 
   constructor(pollInterval: number, now: () => number) {
@@ -30,8 +37,9 @@ export class Pace {
     this.#now = now;
   }
 
-  /** A reply may lack either figure, which keeps the last one. */
-  learn({ dayRemaining, minuteLimit }: Quota): void {
+  /** A reply may lack any figure, which keeps the last one. */
+  learn({ dayLimit, dayRemaining, minuteLimit }: Quota): void {
+    if (dayLimit) this.#dayLimit = dayLimit;
     if (minuteLimit) this.#minuteLimit = minuteLimit;
     if (dayRemaining === null) return;
     this.#day = { remaining: dayRemaining, endsAt: this.#now() + this.#untilReset };
@@ -45,6 +53,11 @@ export class Pace {
   /** The unit in which every other refresh period is counted. */
   get tick(): number {
     return this.#stretched(OTHER_REQUESTS_PER_TICK / (1 - LIVE_SHARE));
+  }
+
+  get quota(): ProviderQuota {
+    const remaining = Number.isFinite(this.#remaining) ? this.#remaining : null;
+    return { state: this.#quotaState, limit: this.#dayLimit, remaining };
   }
 
   get allowsBackfill(): boolean {
@@ -61,6 +74,13 @@ export class Pace {
     return Math.min(MOST_AT_ONCE, Math.max(1, Math.floor(LONGEST_QUEUE / this.spacing)));
   }
 
+  get #quotaState(): QuotaState {
+    if (this.#remaining === Infinity) return "unknown";
+    if (this.#remaining === 0) return "spent";
+    if (this.liveInterval <= this.#pollInterval) return "ample";
+    return this.liveInterval > SLOWEST_LIVE ? "low" : "rationed";
+  }
+
   get #untilReset(): number {
     return DAY - (this.#now() % DAY);
   }
@@ -73,6 +93,8 @@ export class Pace {
     // A refusal costs nothing, and the plan may be raised before midnight.
     if (this.#remaining === 0) return this.#pollInterval * TICKS_WHILE_SPENT;
     const affordable = (this.#untilReset * cost) / this.#remaining;
-    return Math.round(Math.max(this.#pollInterval, Math.min(affordable, this.#untilReset)));
+    return Math.round(
+      Math.max(this.#pollInterval, Math.min(affordable, this.#untilReset, SLOWEST_TICK)),
+    );
   }
 }

@@ -15,6 +15,7 @@ import type {
   TransferReport,
 } from "./reports";
 import { wireAbsence } from "./wire/absences";
+import { type AccountReport, wireAccount } from "./wire/account";
 import {
   wirePlayerProfile,
   wireSeason,
@@ -22,6 +23,7 @@ import {
   wireStandings,
   wireTeamProfile,
 } from "./wire/catalog";
+import { type CoverageReport, wireCoverage } from "./wire/coverage";
 import { ProviderError } from "./wire/envelope";
 import { wireLeagueOfMatch, wireMatch } from "./wire/match";
 import { wireTransfers } from "./wire/transfers";
@@ -52,7 +54,21 @@ export class Provider {
     private readonly get: Get,
     private readonly log: Pick<Log, "warn">,
     private readonly signal: AbortSignal,
+    /** Sees every list of reports before the caller does, and may edit them. */
+    private readonly onReports?: (reports: unknown[]) => Promise<void>,
   ) {}
+
+  /** The plan and what is left of it today. Asking costs no quota. */
+  async account(): Promise<AccountReport> {
+    const [account] = await this.read("/status", wireAccount);
+    if (!account) throw new ProviderError("request", "The account's status is unreadable.");
+    return account;
+  }
+
+  /** What the provider says that it reports in each current season. */
+  async coverage(): Promise<CoverageReport[]> {
+    return (await this.read("/leagues?current=true", wireCoverage)).flat().filter(isSupported);
+  }
 
   async seasons(): Promise<SeasonReport[]> {
     return (await this.read("/leagues?current=true", wireSeason)).flat().filter(isSupported);
@@ -144,6 +160,7 @@ export class Provider {
     }
     const skipped = items.length - reports.length;
     if (skipped > 0) this.log.warn({ path, skipped, problems }, "skipped unreadable provider data");
+    await this.onReports?.(reports);
     return reports;
   }
 }

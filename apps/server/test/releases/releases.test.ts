@@ -86,6 +86,10 @@ describe.each(releases)("the database of release %s", (release) => {
       expect(detail).toMatchObject({ status: "finished", homeScore: 2, awayScore: 1 });
       expect(detail.events.map(({ type }) => type)).toContain("goal");
       expect(detail.lineups[0]?.starters).toHaveLength(11);
+      const badge = /\/pictures\/(.+)/.exec(detail.homeTeam.badgeUrl ?? "")?.[1] ?? "";
+      expect(
+        await server.db.selectFrom("pictures").select("source").where("id", "=", badge).execute(),
+      ).toEqual([{ source: expect.stringMatching(`/teams/${detail.homeTeamId}.png$`) }]);
 
       const id = coming?.match.id ?? "";
       expect(await pick({ ...profile, token, call }, id, "4-0", 1)).toMatchObject({ revision: 2 });

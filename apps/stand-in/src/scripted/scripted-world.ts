@@ -36,6 +36,9 @@ export class ScriptedWorld implements World {
   private readonly standings: (Table & { competition: number; season: number })[] = [];
   private readonly moves: Transfer[] = [];
 
+  /** Where its pictures are served. */
+  origin = "";
+
   constructor(
     private readonly now: Clock,
     readonly season: number,
@@ -144,6 +147,6 @@ export class ScriptedWorld implements World {
   }
 
   imageUrl(kind: string, id: number): string {
-    return `https://media.provider.example/football/${kind}/${id}.png`;
+    return `${this.origin}/football/${kind}/${id}.png`;
   }
 }

@@ -12,6 +12,7 @@ export const ACCOUNT_ERRORS = {
 };
 
 export interface Quota {
+  plan: string;
   dayLimit: number;
   dayRemaining: number;
   minuteLimit: number;
@@ -20,6 +21,7 @@ export interface Quota {
 
 /** So large that a server which paces itself by the headers never waits. */
 export const AMPLE_QUOTA: Quota = {
+  plan: "Custom",
   dayLimit: 100_000_000,
   dayRemaining: 100_000_000,
   minuteLimit: 6_000_000,
@@ -57,6 +59,15 @@ function answer(data: ProviderData, url: URL): object {
   return { results: response.length, paging: { current, total }, response };
 }
 
+function status({ plan, dayLimit, dayRemaining }: Quota): object {
+  const response = {
+    account: { firstname: "Olga", lastname: "Operator", email: "operator@example.com" },
+    subscription: { plan, end: "2099-01-01T00:00:00+00:00", active: true },
+    requests: { current: dayLimit - dayRemaining, limit_day: dayLimit },
+  };
+  return { results: 1, response };
+}
+
 export function providerReply(request: Request, data: ProviderData, quota: Quota): Response {
   const url = new URL(request.url);
   const headers = {
@@ -69,7 +80,8 @@ export function providerReply(request: Request, data: ProviderData, quota: Quota
     if (request.headers.get("x-apisports-key") !== PROVIDER_KEY) {
       throw new Refusal("token", ACCOUNT_ERRORS.token);
     }
-    return Response.json(envelope(url, answer(data, url)), { headers });
+    const fields = url.pathname === "/status" ? status(quota) : answer(data, url);
+    return Response.json(envelope(url, fields), { headers });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return Response.json(envelope(url, { errors: { [error.key]: error.message } }), { headers });

@@ -4,9 +4,20 @@ import { type RouteTable, timeSchema } from "./common";
 const modeSchema = z.enum(["live", "demo", "replay"]);
 export type Mode = z.infer<typeof modeSchema>;
 
+const providerQuotaSchema = z.object({
+  /** `rationed`: polled less often than set, to last the day. `low`: too rarely to call it live. */
+  state: z.enum(["unknown", "ample", "rationed", "low", "spent"]),
+  /** Calls a day, and those left until midnight UTC. */
+  limit: z.int().nullable(),
+  remaining: z.int().nullable(),
+});
+export type ProviderQuota = z.infer<typeof providerQuotaSchema>;
+export type QuotaState = ProviderQuota["state"];
+
 const providerHealthSchema = z.object({
-  /** False while the provider fails, so the scores served are the last stored ones. */
+  /** False while the provider fails or its quota runs out, so the scores served are the last stored ones. */
   available: z.boolean(),
+  quota: providerQuotaSchema,
   updatedAt: timeSchema.nullable(),
   /** From 0 to 1 during the first import, then null. */
   importProgress: z.number().nullable(),

@@ -4,16 +4,16 @@ import { SECOND } from "@football/domain/time";
 import { LRUCache } from "lru-cache";
 import type { DataContext } from "../../platform/context";
 import { readFeedHealth } from "../../press/news/health";
-import { readProviderHealth } from "../../ingest/health";
+import { readProviderHealth, unknownQuota } from "../../ingest/health";
 
 /** A silent database takes seconds to be found out, and a load balancer's check waits less. */
 const PATIENCE = 0.8 * SECOND;
 
-type Freshness = Pick<Health, "status" | "provider" | "feeds">;
+export type Freshness = Pick<Health, "status" | "provider" | "feeds">;
 
 const unknown: Freshness = {
   status: "degraded",
-  provider: { available: false, updatedAt: null, importProgress: null },
+  provider: { available: false, quota: unknownQuota, updatedAt: null, importProgress: null },
   feeds: { sources: 0, failing: 0, updatedAt: null },
 };
 

@@ -85,7 +85,12 @@ export function profiles({ context, writer }: Polling, provider: Provider): Refr
       [...(await currentTeams(context))].map(([teamId, { season }]) => `${teamId}/${season}`),
     async run([subject]) {
       const [teamId = "", season = ""] = subject.split("/");
-      const reports = await provider.playerProfiles(teamId, season);
+      const current = await provider.playerProfiles(teamId, season);
+      // A season lists nobody before its first match.
+      const reports =
+        current.length > 0
+          ? current
+          : await provider.playerProfiles(teamId, String(Number(season) - 1));
       return writer.store("catalog", (trx) => storePlayerProfiles(trx, reports));
     },
   };

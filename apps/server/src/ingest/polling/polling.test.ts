@@ -34,7 +34,11 @@ describeOnEachDatabase("the first import", (start) => {
     const results = Array.from({ length: 45 }, (_, index) =>
       standIn.match({ home, away, kickoff: clock.now() - (index + 3) * DAY }).finish(),
     );
-    expect(await healthOf(server)).toEqual({ available: true, updatedAt: null, importProgress: 0 });
+    expect(await healthOf(server)).toMatchObject({
+      available: true,
+      updatedAt: null,
+      importProgress: 0,
+    });
 
     const requests = await requestsAfter(server, 0);
     expect(endpointsOf(requests)).toEqual([

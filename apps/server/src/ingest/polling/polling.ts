@@ -1,4 +1,5 @@
 import { backoff } from "@football/domain/backoff";
+import { createRehoster } from "../../football/pictures/rehost";
 import type { Context } from "../../platform/context";
 import { connect } from "../../provider/connection";
 import { Pace } from "../../provider/pace";
@@ -23,10 +24,12 @@ export interface Polling {
 export function startPolling(context: Context): Polling {
   const pace = new Pace(context.settings.provider.pollInterval, context.now);
   const get = connect(context, pace);
+  // The demo draws its own pictures, and a replay contacts no other host.
+  const rehost = context.settings.mode === "live" ? createRehoster(context.db) : undefined;
   return {
     context,
     pace,
-    provider: (signal) => new Provider(get, context.log, signal),
+    provider: (signal) => new Provider(get, context.log, signal, rehost),
     writer: new Writer(context),
     inPlay: new Map(),
     failures: { live: 0, details: 0, lists: 0 },

@@ -78,8 +78,13 @@ class RefreshRun {
   }
 
   async #workThrough(refresh: Refresh, progress: (share: number) => number): Promise<void> {
-    const { db, now } = this.polling.context;
-    const due = await dueSubjects(db, refresh.kind, await refresh.subjects(), now());
+    const { context, pace } = this.polling;
+    // Twice, since the tick moves a little with every reply.
+    const longestWait = 2 * Math.max(refresh.period, TICKS_BEFORE_RETRY.request * pace.tick);
+    const due = await dueSubjects(context.db, refresh.kind, await refresh.subjects(), {
+      now: context.now(),
+      longestWait,
+    });
     const total = due.length;
     this.#outages = 0;
     while (due.length > 0 && this.#mayAsk(refresh)) {

@@ -1,8 +1,9 @@
-import { Hono } from "hono";
+import { Hono, type MiddlewareHandler } from "hono";
 import { routePath } from "hono/route";
 import type { Context, Feature } from "../context";
 import { ApiError, errorResponse, explainFailure, notFound } from "./api-error";
 import { buildOpenApiDocument } from "./openapi";
+import { OWN_ORIGIN, replacingOrigin } from "./own-origin";
 import { Reply } from "./reply";
 import { type App, createRouter, type FindSession } from "./router";
 import { createWebApp } from "./web-app";
@@ -18,6 +19,19 @@ export interface AppOptions {
   demoAssets?: DemoAssets;
 }
 
+function timeRequests({ metrics }: Context): MiddlewareHandler {
+  return async (exchange, next) => {
+    const stop = metrics.requestSeconds.startTimer();
+    await next();
+    // The pattern only: an address may hold a guest's follows, and there is no end to addresses.
+    stop({
+      method: exchange.req.method,
+      route: routePath(exchange, -1),
+      status: exchange.res.status,
+    });
+  };
+}
+
 export function createApp(
   context: Context,
   features: Feature[],
@@ -25,12 +39,11 @@ export function createApp(
 ): App {
   const { webDirectory, demoAssets, findSession } = options;
   const app: App = new Hono();
+  if (context.settings.metrics) app.use("/api/*", timeRequests(context));
   const webApp = webDirectory ? createWebApp(webDirectory) : undefined;
   const router = createRouter(app, context, {
     findSession,
-    // Stored addresses stay the same, so the demo's pictures survive a change of port or host.
-    finishJson: (json) =>
-      demoAssets ? json.toString().replaceAll(demoAssets.origin, context.publicUrl) : json,
+    finishJson: replacingOrigin(demoAssets?.origin ?? OWN_ORIGIN, context.publicUrl),
   });
   for (const feature of features) feature.routes?.(router);
 

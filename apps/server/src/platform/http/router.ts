@@ -52,6 +52,11 @@ export interface Router {
     rule: CacheRule,
     handler: Handler<R, ParsedInput<R>>,
   ) => void;
+  /** A public address outside the API and its table, such as a picture's. */
+  file: (
+    path: string,
+    handler: (params: Partial<Record<string, string>>) => Promise<Response>,
+  ) => void;
 }
 
 interface RouterOptions {
@@ -116,6 +121,15 @@ export function createRouter(app: App, context: DataContext, options: RouterOpti
           return encode(await handler(input as ParsedInput<R>), "public, no-cache");
         };
         return cache.rebuild(url, rule, build).then((reply) => reply.respondTo(incoming));
+      });
+    },
+
+    file(path, handler) {
+      app.get(path, async ({ env, req }) => {
+        admit(env.incoming);
+        const response = await withinDeadline(handler(req.param()));
+        response.headers.set("x-content-type-options", "nosniff");
+        return response;
       });
     },
   };

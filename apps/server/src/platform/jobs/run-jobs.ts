@@ -1,8 +1,13 @@
 import { setMaxListeners } from "node:events";
 import { setTimeout } from "node:timers/promises";
 import { MINUTE, SECOND } from "@football/domain/time";
-import type { Log } from "../log";
+import type { Context } from "../context";
+import { timed } from "../metrics";
 import type { Job, JobLock } from "./job";
+
+type Reporting = Pick<Context, "log" | "metrics">;
+
+const RECHECK_INTERVAL = 5 * SECOND;
 
 /** A job that polls slowly to save the provider's quota must not hurry because it failed. */
 function retryAfter(job: Job): number {
@@ -13,28 +18,38 @@ async function pause(milliseconds: number, signal: AbortSignal): Promise<void> {
   await setTimeout(milliseconds, undefined, { signal }).catch(() => {});
 }
 
+/** An interval may shrink during its pause, as polling's does when the provider's quota returns. */
+async function pauseAfter(job: Job, signal: AbortSignal): Promise<void> {
+  const start = performance.now();
+  const left = (): number => start + job.interval - performance.now();
+  do await pause(Math.max(0, Math.min(left(), RECHECK_INTERVAL)), signal);
+  while (left() >= 1 && !signal.aborted);
+}
+
 /** Runs a job again and again until the signal aborts. A failed run is logged and tried again. */
-export async function repeat(job: Job, log: Log, signal: AbortSignal): Promise<void> {
+export async function repeat(job: Job, reporting: Reporting, signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
     try {
-      await job.run(signal);
-      await pause(job.interval, signal);
+      await timed(reporting.metrics.jobSeconds.startTimer({ job: job.name }), () =>
+        job.run(signal),
+      );
+      await pauseAfter(job, signal);
     } catch (err) {
-      if (!signal.aborted) log.error({ err, job: job.name }, "job failed");
+      if (!signal.aborted) reporting.log.error({ err, job: job.name }, "job failed");
       await pause(retryAfter(job), signal);
     }
   }
 }
 
-function startAll(jobs: Job[], log: Log): () => Promise<void> {
+function startAll(jobs: Job[], reporting: Reporting): () => Promise<void> {
   const controller = new AbortController();
   setMaxListeners(0, controller.signal);
-  const running = jobs.map((job) => repeat(job, log, controller.signal));
-  log.info("running the jobs");
+  const running = jobs.map((job) => repeat(job, reporting, controller.signal));
+  reporting.log.info("running the jobs");
   return async () => {
     controller.abort();
     await Promise.all(running);
-    log.info("stopped the jobs");
+    reporting.log.info("stopped the jobs");
   };
 }
 
@@ -42,13 +57,13 @@ function startAll(jobs: Job[], log: Log): () => Promise<void> {
 export async function runJobsWhileLocked(
   takeOver: () => Promise<Job[]>,
   lock: JobLock,
-  log: Log,
+  reporting: Reporting,
   signal: AbortSignal,
 ): Promise<void> {
   let stopAll: (() => Promise<void>) | undefined;
   while (!signal.aborted) {
     if (await lock.hold()) {
-      stopAll ??= startAll(await takeOver(), log);
+      stopAll ??= startAll(await takeOver(), reporting);
     } else {
       await stopAll?.();
       stopAll = undefined;

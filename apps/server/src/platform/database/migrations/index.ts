@@ -9,6 +9,7 @@ import * as game from "./007-game";
 import * as forecasts from "./008-forecasts";
 import * as fixtures from "./010-fixtures";
 import * as players from "./013-players";
+import * as badgesAndPhotos from "./009-badges-and-photos";
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const migrations: Record<string, Migration> = {
@@ -20,6 +21,7 @@ export const migrations: Record<string, Migration> = {
   "006-rumors": rumors,
   "007-game": game,
   "008-forecasts": forecasts,
+  "009-badges-and-photos": badgesAndPhotos,
   "010-fixtures": fixtures,
   "013-players": players,
 };

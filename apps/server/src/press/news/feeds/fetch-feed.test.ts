@@ -4,7 +4,11 @@ import type { AddressInfo } from "node:net";
 import { promisify } from "node:util";
 import { gzipSync } from "node:zlib";
 import { afterAll, describe, expect, it, onTestFinished } from "vitest";
-import { isPublicAddress, lookupPublicAddress, namesPrivateAddress } from "./addresses";
+import {
+  isPublicAddress,
+  lookupPublicAddress,
+  namesPrivateAddress,
+} from "../../../platform/addresses";
 import { createFeedFetcher } from "./fetch-feed";
 import { MAX_FEED_BYTES } from "./limits";
 

@@ -2,7 +2,11 @@ import { SECOND } from "@football/domain/time";
 import { decodeBuffer } from "encoding-sniffer";
 import { Agent, fetch, type Response } from "undici";
 import { readAtMost, withTimeout } from "../../../platform/bounded";
-import { lookupPublicAddress, namesPrivateAddress, privateAddressError } from "./addresses";
+import {
+  lookupPublicAddress,
+  namesPrivateAddress,
+  privateAddressError,
+} from "../../../platform/addresses";
 import { FeedError } from "./feed-error";
 import { FETCH_TIMEOUT, MAX_FEED_BYTES, MAX_REDIRECTS } from "./limits";
 import { webUrl } from "./links";

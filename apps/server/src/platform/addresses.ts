@@ -1,7 +1,6 @@
 import { lookup } from "node:dns";
 import type { LookupFunction } from "node:net";
 import ipaddr from "ipaddr.js";
-import { FeedError } from "./feed-error";
 
 export function isPublicAddress(address: string): boolean {
   return ipaddr.process(address).range() === "unicast";
@@ -13,8 +12,8 @@ export function namesPrivateAddress({ hostname }: URL): boolean {
   return hostname === "localhost" || (ipaddr.isValid(address) && !isPublicAddress(address));
 }
 
-export function privateAddressError(host: string): FeedError {
-  return new FeedError(`${host} is a private address that is not listed for this source`);
+export function privateAddressError(host: string): Error {
+  return new Error(`${host} is a private address that the operator has not listed`);
 }
 
 /**
