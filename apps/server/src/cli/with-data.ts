@@ -1,13 +1,40 @@
+// The operator's tools often run without the server's settings, as under cron.
+import { existsSync } from "node:fs";
+import type { Mode } from "@football/domain/api/health";
 import type { DataContext } from "../platform/context";
+import {
+  latestVersion,
+  nameDatabase,
+  openExistingDatabase,
+} from "../platform/database/open-database";
 import { openData } from "../platform/open-data";
-import { readSettings } from "../platform/settings";
+import { OperatorError } from "../platform/operator-error";
+import { readSettings, type Settings } from "../platform/settings";
 
-/** Runs an operator's tool on the database that the server uses under the same settings. */
+export function toolSettings(mode?: Mode): Settings {
+  return readSettings(process.env, { mode, sendsMail: false });
+}
+
+/** `DATABASE_URL`, or else the live database in the data folder, or else the demo's. */
+export function findDatabase(): string {
+  const live = toolSettings("live").databaseUrl;
+  return existsSync(live) ? live : toolSettings().databaseUrl;
+}
+
+export function describeDatabase(url: string, mode: Mode): string {
+  return `the ${mode} database at ${nameDatabase(url)}`;
+}
+
+/** Runs a tool on a database that a server of this release has used, and says which. */
 export async function withData(tool: (context: DataContext) => Promise<void>): Promise<void> {
-  const context = await openData(readSettings(process.env, { sendsMail: false }));
-  try {
-    await tool(context);
-  } finally {
-    await context.db.destroy();
+  const databaseUrl = findDatabase();
+  const { db, mode, version } = await openExistingDatabase(databaseUrl);
+  await db.destroy();
+  process.stderr.write(`Using ${describeDatabase(databaseUrl, mode)}.\n`);
+  // Upgrading it here could break an older server that is still running on it.
+  if (version !== latestVersion) {
+    throw new OperatorError("It is from an earlier release. Start the server to upgrade it.");
   }
+  const context = await openData({ ...toolSettings(mode), databaseUrl });
+  await tool(context).finally(() => context.db.destroy());
 }

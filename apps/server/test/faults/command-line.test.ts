@@ -1,8 +1,14 @@
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { afterAll, expect, it } from "vitest";
+import { sql } from "kysely";
+import { afterAll, expect, it, onTestFinished } from "vitest";
+import {
+  claimForMode,
+  openDatabase,
+  openExistingDatabase,
+} from "../../src/platform/database/open-database";
 import { importMatches } from "../game-world";
-import { startTestServer } from "../harness";
+import { describeOnEachDatabase, startTestServer } from "../harness";
 import { createScratchDatabase } from "../scratch-database";
 import { buildCommandLine } from "../server-process";
 
@@ -52,4 +58,50 @@ it("backs a database up in use, and serves its restored copy, leaving the backup
     id,
   });
   expect(await restored.stop("SIGINT")).toBe(0);
+});
+
+it("makes no database from a shell without the server's settings, and finds the live one", async () => {
+  const shell = { HOME: join(folder, "home") };
+  const backup = join(folder, "nightly.db");
+  for (const args of [["sources"], ["hide", "1"], ["backup", backup]]) {
+    const { status, errors } = await program.run(args, shell);
+    expect([status, errors]).toEqual([1, expect.stringContaining("There is no database at")]);
+  }
+  expect([existsSync(shell.HOME), existsSync(backup)]).toEqual([false, false]);
+
+  const { environment } = await startTestServer();
+  await (await program.serve({ ...environment, ...shell, DATABASE_URL: "" })).stop("SIGINT");
+  const theLiveOne = /the live database at .*live\.db/;
+  expect((await program.run(["sources"], shell)).errors).toMatch(theLiveOne);
+  expect((await program.run(["backup", backup], shell)).output).toMatch(theLiveOne);
+  const elsewhere = { HOME: join(folder, "new-home") };
+  expect((await program.run(["restore", backup], elsewhere)).output).toMatch(theLiveOne);
+});
+
+describeOnEachDatabase("a database of another release", (start, engine) => {
+  it("is refused in plain words if that release is newer", async () => {
+    const { db, environment } = await start();
+    await sql`insert into kysely_migration values ('999-future', '2099-01-01')`.execute(db);
+    const { status, errors } = await program.run(["serve"], environment);
+    expect([status, errors]).toEqual([
+      1,
+      expect.stringContaining("a newer release has upgraded it"),
+    ]);
+  });
+
+  it("is backed up as it is, and upgraded by no tool, if that release is older", async () => {
+    const older = await createScratchDatabase(engine);
+    onTestFinished(older.remove);
+    const db = await openDatabase(older.url, "008-forecasts");
+    await claimForMode(db, "live").finally(() => db.destroy());
+
+    const [shell, backup] = [{ DATABASE_URL: older.url }, join(older.folder, "backup.db")];
+    expect((await program.run(["sources"], shell)).errors).toContain("Start the server to upgrade");
+    expect(await program.run(["backup", backup], shell)).toMatchObject({ status: 0 });
+    for (const url of [older.url, backup]) {
+      const { db, version } = await openExistingDatabase(url);
+      await db.destroy();
+      expect(version).toBe("008-forecasts");
+    }
+  });
 });

@@ -111,7 +111,7 @@ describeOnEachDatabase("a server killed during saves and scoring", (start, engin
     const { url, folder, remove } = await createScratchDatabase(engine);
     onTestFinished(remove);
     await backUp(setUp.context.settings.databaseUrl, join(folder, "backup.db"));
-    await restore(join(folder, "backup.db"), url);
+    await restore(join(folder, "backup.db"), () => url);
     const environment = { ...setUp.environment, DATABASE_URL: url };
     let db = await openDatabase(url);
     onTestFinished(() => db.destroy());

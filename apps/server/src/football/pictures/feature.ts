@@ -26,7 +26,9 @@ function createPictureLoader(context: Context): (id: string) => Promise<Picture>
     const picture = await downloadPicture(context, source).catch((err: unknown) =>
       log.warn({ err }, "a picture could not be fetched"),
     );
-    const outcome = picture ?? { retryAt: now() + RETRY_AFTER };
+    const outcome = picture
+      ? { type: picture.type, base64: picture.bytes.toString("base64") }
+      : { retryAt: now() + RETRY_AFTER };
     await db.updateTable("pictures").set(outcome).where("id", "=", id).execute();
     if (!picture) throw notFound("picture");
     return picture;
@@ -34,7 +36,8 @@ function createPictureLoader(context: Context): (id: string) => Promise<Picture>
 
   return async (id) => {
     const row = await db.selectFrom("pictures").selectAll().where("id", "=", id).executeTakeFirst();
-    if (row?.type && row.bytes) return { type: row.type, bytes: new Uint8Array(row.bytes) };
+    if (row?.type && row.base64)
+      return { type: row.type, bytes: Buffer.from(row.base64, "base64") };
     if (!row || now() < (row.retryAt ?? 0)) throw notFound("picture");
     return fetchAndStore(id, row.source);
   };

@@ -1,6 +1,6 @@
 export interface Picture {
   type: string;
-  bytes: Uint8Array<ArrayBuffer>;
+  bytes: Buffer<ArrayBuffer>;
 }
 
 declare module "../../platform/database/schema" {
@@ -11,7 +11,8 @@ declare module "../../platform/database/schema" {
       source: string;
       /** Both null until someone has asked for it and it has been fetched. */
       type: string | null;
-      bytes: Uint8Array | null;
+      /** Text, because the two databases' drivers give bytes in different forms. */
+      base64: string | null;
       /** When a source that failed may be asked again. */
       retryAt: number | null;
     };

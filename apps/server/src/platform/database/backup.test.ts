@@ -3,6 +3,7 @@ import { HOUR } from "@football/domain/time";
 import { expect, it, onTestFinished } from "vitest";
 import { dumpTables } from "../../../test/dump-tables";
 import { describeOnEachDatabase, describeOnPostgres, startTestServer } from "../../../test/harness";
+import { detailOf } from "../../../test/match-day";
 import { createScratchDatabase } from "../../../test/scratch-database";
 import type { TestServer } from "../../../test/test-server";
 import { backUp, restore } from "./backup";
@@ -15,6 +16,8 @@ async function fill(server: TestServer) {
     .publisher({ name: "Gazette", language: "pt" })
     .publish({ title: "São Paulo vence o clássico" });
   await server.runJobs();
+  const { homeTeam } = await detailOf(server, match);
+  expect((await fetch(homeTeam.badgeUrl ?? "")).status).toBe(200);
   const fan = await server.signIn({ displayName: "Zoë" });
   const params = { matchId: String(match.id) };
   await fan.call("PUT /predictions/:matchId", { params, body: { homeGoals: 2, awayGoals: 1 } });
@@ -29,7 +32,7 @@ async function fill(server: TestServer) {
 async function restoreInto(engine: Engine, file: string) {
   const target = await createScratchDatabase(engine);
   onTestFinished(target.remove);
-  await restore(file, target.url);
+  await restore(file, () => target.url);
   const db = await openDatabase(target.url);
   return dumpTables(db).finally(() => db.destroy());
 }
@@ -48,8 +51,8 @@ describeOnEachDatabase("a backup", (start, engine) => {
     const [url, file] = [context.settings.databaseUrl, join(folder, "backup.db")];
     await backUp(url, file);
     await expect(backUp(url, file)).rejects.toThrow("exists already");
-    await expect(restore(file, url)).rejects.toThrow("in use already");
-    await expect(restore(`${file}.typo`, url)).rejects.toThrow("no database at");
+    await expect(restore(file, () => url)).rejects.toThrow("in use already");
+    await expect(restore(`${file}.typo`, () => url)).rejects.toThrow("no database at");
   });
 });
 

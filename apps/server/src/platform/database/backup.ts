@@ -2,22 +2,26 @@ import { existsSync } from "node:fs";
 import { chmod, mkdtemp, rename, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import type { Mode } from "@football/domain/api/health";
 import { OperatorError } from "../operator-error";
 import { copyDatabase, type OpenDatabase } from "./copy-database";
 import { copyFileDatabase, hasJobLock } from "./libsql";
-import { createJobLock, engineOf, openDatabase } from "./open-database";
+import {
+  createJobLock,
+  engineOf,
+  nameDatabase,
+  openDatabase,
+  openExistingDatabase,
+} from "./open-database";
 import { readState } from "./state";
 
 async function using<Result>(
   url: string,
   work: (database: OpenDatabase) => Promise<Result>,
+  version?: string,
 ): Promise<Result> {
-  const db = await openDatabase(url);
-  try {
-    return await work({ db, engine: engineOf(url) });
-  } finally {
-    await db.destroy();
-  }
+  const db = await openDatabase(url, version);
+  return work({ db, engine: engineOf(url) }).finally(() => db.destroy());
 }
 
 /** The folder is for its owner's eyes only, and goes when the work ends. */
@@ -40,24 +44,36 @@ function snapshot(file: string, copy: string): void {
   }
 }
 
-/** Writes a consistent copy to an embedded database file, while servers go on using the original. */
-export async function backUp(url: string, file: string): Promise<void> {
+/**
+ * Writes a consistent copy to an embedded database file, while servers go on using the original.
+ * It runs no migration, so a copy taken before an upgrade still opens in the release before.
+ */
+export async function backUp(url: string, file: string): Promise<Mode> {
   if (existsSync(file)) throw new OperatorError(`${file} exists already. Name a new file.`);
   // Moved into place at the end, so that a backup cut short never looks like a whole one.
-  await inScratchFolder(`${file}.partial-`, async (folder) => {
-    const embedded = engineOf(url) === "libsql" ? url : join(folder, "staging.db");
-    if (embedded !== url) {
-      await using(url, (source) => using(embedded, (target) => copyDatabase(source, target)));
+  return inScratchFolder(`${file}.partial-`, async (folder) => {
+    const { db, mode, version } = await openExistingDatabase(url);
+    const engine = engineOf(url);
+    const embedded = engine === "libsql" ? url : join(folder, "staging.db");
+    try {
+      if (embedded !== url)
+        await using(embedded, (target) => copyDatabase({ db, engine }, target), version);
+    } finally {
+      await db.destroy();
     }
     const whole = join(folder, "whole.db");
     snapshot(embedded, whole);
     await chmod(whole, 0o600);
     await rename(whole, file);
+    return mode;
   });
 }
 
-/** Fills a database that no server has used yet from an embedded one. Gives the number of rows. */
-export async function restore(file: string, url: string): Promise<number> {
+/** Fills a database that no server has used yet from an embedded one. Which may depend on its data. */
+export async function restore(
+  file: string,
+  targetFor: (mode: Mode) => string,
+): Promise<{ url: string; mode: Mode; rows: number }> {
   if (engineOf(file) !== "libsql") throw new OperatorError("The source must be a database file.");
   const lock = createJobLock(file);
   if (hasJobLock(file) && !(await lock.hold())) {
@@ -70,12 +86,16 @@ export async function restore(file: string, url: string): Promise<number> {
     const copy = join(folder, "source.db");
     snapshot(file, copy);
     return using(copy, async (source) => {
-      if (!(await readState(source.db, "mode"))) throw new OperatorError(`${file} holds no data.`);
+      const mode = await readState<Mode>(source.db, "mode");
+      if (!mode) throw new OperatorError(`${file} holds no data.`);
+      const url = targetFor(mode);
       return using(url, async (target) => {
         if (await readState(target.db, "mode")) {
-          throw new OperatorError("The target database is in use already. Name an empty one.");
+          throw new OperatorError(
+            `${nameDatabase(url)} is in use already. Name an empty database.`,
+          );
         }
-        return copyDatabase(source, target);
+        return { url, mode, rows: await copyDatabase(source, target) };
       });
     });
   }).finally(lock.release);

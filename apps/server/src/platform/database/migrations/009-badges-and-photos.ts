@@ -53,7 +53,7 @@ export async function up(db: AnyDatabase): Promise<void> {
     .addColumn("id", "text", primaryKey)
     .addColumn("source", "text", required)
     .addColumn("type", "text")
-    .addColumn("bytes", "bytea")
+    .addColumn("base64", "text")
     .addColumn("retryAt", "bigint")
     .execute();
   const { rows } = await sql`select 1 from state where key = 'mode' and value = '"live"'`.execute(
