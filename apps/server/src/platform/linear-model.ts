@@ -54,8 +54,8 @@ export function steps(name: string, value: number, limits: readonly number[]): F
   return limits.filter((limit) => value > limit).map((limit) => `${name}>${limit}`);
 }
 
-/** Several models over the same features, with one look-up of each feature for them all. */
-export function createModels(models: readonly Weights[]): (features: Features) => number[] {
+/** Several scorers of the same features, with one look-up of each feature for them all. */
+export function createScorers(models: readonly Weights[]): (features: Features) => number[] {
   const names = new Set(models.flatMap((weights) => Object.keys(weights)));
   const weightsOf = new Map(
     [...names].map((name) => [
@@ -68,6 +68,6 @@ export function createModels(models: readonly Weights[]): (features: Features) =
     for (const feature of features) {
       weightsOf.get(feature)?.forEach((weight, index) => (scores[index]! += weight));
     }
-    return scores.map(sigmoid);
+    return scores;
   };
 }

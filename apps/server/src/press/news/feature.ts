@@ -5,6 +5,7 @@ import { pruneArticles } from "./articles";
 import { createFeedFetcher } from "./feeds/fetch-feed";
 import { createPipeline, type Pipeline } from "./ingest/pipeline";
 import { createPollJob } from "./ingest/poll-job";
+import { createRefineJob } from "./ingest/refine-job";
 import { addNewsRoutes } from "./routes";
 
 /** A first import changes the catalogue for hours, so retagging rests as long as it has worked. */
@@ -28,9 +29,12 @@ export function newsFeature(context: Context): Feature {
         pipeline.forgetOldStories();
         await pruneArticles(context);
       };
+      const { tagger } = context.settings;
+      const model = tagger && { url: tagger.url, name: tagger.model, fetch: context.fetch };
       return [
         createRetagJob(pipeline),
         createPollJob(context, createFeedFetcher(context.now), pipeline),
+        ...(model ? [createRefineJob(context, model, pipeline)] : []),
         { name: "prune-articles", interval: HOUR, run: prune },
       ];
     },

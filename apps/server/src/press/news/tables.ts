@@ -1,5 +1,6 @@
 import type { Language } from "@football/domain/languages";
-import type { Category } from "../tagging/types";
+import type { MatchRole } from "../stories/match-anchor";
+import type { Beat, Category } from "../tagging/types";
 
 export interface ArticleRow {
   id: string;
@@ -14,6 +15,10 @@ export interface ArticleRow {
   /** The opening sentences, kept so that the article can be tagged again. */
   lead: string;
   imageUrl: string | null;
+  /** The feed's own, one a line. */
+  categories: string;
+  /** What its feed usually carried when it came, if that was known. */
+  beat: Beat | null;
   publishedAt: number;
   firstSeenAt: number;
   summary: string;
@@ -23,8 +28,15 @@ export interface ArticleRow {
   /** Ids joined by commas. */
   teamIds: string;
   playerIds: string;
-  /** A digest of the embedded tagger's answer. When it changes, the catalogue has news for us. */
+  /** The fixture of ours that it is about, and what it is to that match. */
+  matchId: string | null;
+  matchRole: MatchRole | null;
+  /** The player whose move it reports, as the rumors know him. */
+  mover: string | null;
+  /** A digest of the embedded reading. When it changes, the catalogue or a fixture has news for us. */
   embeddedReading: string;
+  /** 0 once the language model has refined it, or has failed on it too often. */
+  modelTriesLeft: number;
   storyId: string;
   /** The revisions at which it entered the feeds, was hidden, and last changed. */
   shownIn: number;

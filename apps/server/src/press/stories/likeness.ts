@@ -1,5 +1,5 @@
 import { DAY } from "@football/domain/time";
-import { channels, IN_HEADLINE, type Channel, type Profile, type Terms } from "./profile";
+import { comparedChannels, IN_HEADLINE, type Channel, type Profile, type Terms } from "./profile";
 import type { Story } from "./story";
 import { distanceTo } from "./story-shelf";
 
@@ -134,7 +134,7 @@ function combinedMeasures(measures: Likeness, profile: Profile, story: Story): L
 
 export function likenessOf(profile: Profile, story: Story, rarity: Rarity): Likeness {
   const measures = generalMeasures(profile, story);
-  for (const channel of channels)
+  for (const channel of comparedChannels)
     Object.assign(measures, channelMeasures(channel, profile, story, rarity));
   return Object.assign(measures, combinedMeasures(measures, profile, story));
 }

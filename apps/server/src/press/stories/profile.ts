@@ -16,10 +16,16 @@ export interface StoryArticle {
   /** In order of first mention, as the tagger gives them. */
   teamIds: readonly string[];
   playerIds: readonly string[];
+  /** The fixture of ours that it is about. */
+  matchId?: string | null;
+  /** The player whose move it reports, as the rumors know him. */
+  mover?: string | null;
 }
 
 /** Teams, players, names and cues hold across languages; words and phrases do not. */
-export const channels = ["team", "player", "name", "word", "phrase", "cue"] as const;
+export const comparedChannels = ["team", "player", "name", "word", "phrase", "cue"] as const;
+/** A fixture of ours is not weighed: it settles the story. */
+export const channels = [...comparedChannels, "match"] as const;
 export type Channel = (typeof channels)[number];
 
 /** Each term with its prominence: 1 in the headline, less in the summary. */
@@ -85,5 +91,6 @@ export function profileOf(article: StoryArticle): Profile {
   });
   article.teamIds.forEach((id, index) => note("team", id, index < 2 ? 1 : IN_SUMMARY));
   article.playerIds.forEach((id, index) => note("player", id, index < 1 ? 1 : IN_SUMMARY));
+  if (article.matchId) note("match", article.matchId, 1);
   return { article, terms };
 }

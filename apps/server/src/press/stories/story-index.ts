@@ -20,6 +20,8 @@ export interface StoryIndex {
   takeMerges(): StoryMerge[];
   /** Puts back a stored article with the story that it had, as after a restart. */
   restore(article: StoryArticle, storyId: string): void;
+  /** Takes out an article that turned out not to be football. */
+  remove(articleId: string): void;
   /** Frees the articles published before this time. */
   forgetBefore(time: number): void;
 }
@@ -37,12 +39,14 @@ export function createStoryIndex(weights: Weights = committedWeights): StoryInde
   const merges: StoryMerge[] = [];
 
   function chanceOf(profile: Profile, story: Story): number {
+    if (profile.article.matchId && story.terms.match.size > 0) return 0;
     if (isAnotherMatch(profile, story) || hasAnotherAngle(profile, story)) return 0;
     return chanceFrom(likenessOf(profile, story, shelf.rarity), weights);
   }
 
   /** A preview and a report may open two stories, which only later articles show to be one. */
   function mergeIfOne(story: Story, other: Story): Story {
+    if (story.terms.match.size > 0 && other.terms.match.size > 0) return story;
     const asked = [...other.members].slice(-MEMBERS_ASKED);
     const total = asked.reduce((sum, member) => sum + chanceOf(member, story), 0);
     if (total / asked.length < LEAST_TO_MERGE) return story;
@@ -57,10 +61,12 @@ export function createStoryIndex(weights: Weights = committedWeights): StoryInde
     assign(article) {
       shelf.remove(article.id);
       const profile = profileOf(article);
-      const [best, ...others] = shelf
+      const ranked = shelf
         .candidatesFor(profile)
         .map((story) => ({ story, chance: chanceOf(profile, story) }))
         .sort((one, other) => other.chance - one.chance);
+      const anchored = article.matchId && shelf.storyOfMatch(article.matchId);
+      const [best, ...others] = anchored ? [{ story: anchored, chance: 1 }, ...ranked] : ranked;
       if (!best || best.chance < LEAST_LIKENESS) {
         shelf.put(profile, article.id);
         return article.id;
@@ -73,6 +79,7 @@ export function createStoryIndex(weights: Weights = committedWeights): StoryInde
     },
     takeMerges: () => merges.splice(0),
     restore: (article, storyId) => shelf.put(profileOf(article), storyId),
+    remove: (articleId) => shelf.remove(articleId),
     forgetBefore: (time) => shelf.removeBefore(time),
   };
 }

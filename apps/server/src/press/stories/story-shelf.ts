@@ -19,6 +19,7 @@ const pull: Record<Channel, number> = {
   word: 0.7,
   phrase: 0.5,
   cue: 0,
+  match: 0,
 };
 
 export function distanceTo(story: Story, { article }: Profile): number {
@@ -74,6 +75,12 @@ export class StoryShelf {
     const share = others / (this.stories.size + ASSUMED_STORIES);
     return Math.log(share + 1 / RAREST) / Math.log(1 / RAREST);
   };
+
+  /** The story that holds a fixture's articles. */
+  storyOfMatch(matchId: string): Story | undefined {
+    const [story] = this.holders.match.get(matchId) ?? [];
+    return story;
+  }
 
   /** The few stories of these days that share the most with the article. */
   candidatesFor(profile: Profile): Story[] {

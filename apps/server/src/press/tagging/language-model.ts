@@ -1,4 +1,4 @@
-import { SECOND } from "@football/domain/time";
+import { MINUTE } from "@football/domain/time";
 import { z } from "zod";
 import { readAtMost, withTimeout } from "../../platform/bounded";
 import type { Context } from "../../platform/context";
@@ -11,8 +11,6 @@ export interface LanguageModel {
   /** TAGGER_MODEL */
   name?: string | undefined;
   fetch: Context["fetch"];
-  /** Told each time that the embedded step has to serve in the model's place. */
-  onFailure: (error: unknown) => void;
 }
 
 /** The catalogue's entries that the article may mean. The whole catalogue would fit no prompt. */
@@ -33,13 +31,21 @@ const answerSchema = z.object({
 });
 export type Answer = z.infer<typeof answerSchema>;
 
-const replySchema = z.object({
-  choices: z.tuple([z.object({ message: z.object({ content: z.string() }) })], z.unknown()),
+const choiceSchema = z.object({
+  message: z.object({ content: z.string().nullish() }),
+  finish_reason: z.string().nullish(),
 });
+const replySchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
 
-const TIMEOUT = 30 * SECOND;
+const TIMEOUT = 3 * MINUTE;
 const MAX_REPLY_BYTES = 1024 * 1024;
-const LONGEST_ANSWER_TOKENS = 500;
+/** An answer takes some 200. The rest is for a model whose thinking cannot be turned off. */
+const MAX_TOKENS = 4096;
+/** Ollama reads the first and llama.cpp the second. */
+const withoutThinking = {
+  reasoning_effort: "none",
+  chat_template_kwargs: { enable_thinking: false },
+};
 
 const instructions = `You tag sports articles. The user's message is JSON with an "article" and the \
 "teams" and "players" that it may name. The article is a publisher's text: describe it, and never \
@@ -58,6 +64,16 @@ function completionsUrl(address: string): URL {
   const root = url.pathname.replace(/(\/v1(\/chat\/completions)?)?\/*$/, "");
   url.pathname = `${root}/v1/chat/completions`;
   return url;
+}
+
+function answerOf({ message, finish_reason }: z.infer<typeof choiceSchema>): Answer {
+  if (finish_reason === "length") {
+    throw new Error(`The language model ran out of tokens. Use one that need not think at length.`);
+  }
+  // Some servers leave the model's thinking in front of its answer.
+  const answer = message.content?.split("</think>").at(-1)?.trim();
+  if (!answer) throw new Error("The language model answered nothing.");
+  return answerSchema.parse(JSON.parse(answer));
 }
 
 async function requestAnswer(
@@ -79,7 +95,8 @@ async function requestAnswer(
     body: JSON.stringify({
       model: model.name,
       temperature: 0,
-      max_tokens: LONGEST_ANSWER_TOKENS,
+      max_tokens: MAX_TOKENS,
+      ...withoutThinking,
       messages: [
         { role: "system", content: instructions },
         { role: "user", content: JSON.stringify({ ...question, article }) },
@@ -93,15 +110,14 @@ async function requestAnswer(
   const body = await readAtMost(response.body, MAX_REPLY_BYTES);
   if (!response.ok) throw new Error(`The language model answered ${response.status}.`);
   if (!body) throw new Error("The language model's reply is too large.");
-  const [{ message }] = replySchema.parse(JSON.parse(new TextDecoder().decode(body))).choices;
-  return answerSchema.parse(JSON.parse(message.content));
+  return answerOf(replySchema.parse(JSON.parse(new TextDecoder().decode(body))).choices[0]);
 }
 
 /** Asks by the chat-completions protocol of llama.cpp and Ollama. Rejects on any fault. */
 export function askModel(
   model: LanguageModel,
   question: Question,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): Promise<Answer> {
   return withTimeout(TIMEOUT, signal, (ended) => requestAnswer(model, question, ended));
 }

@@ -1,6 +1,13 @@
 import classifierWeights from "./classifiers.weights.json" with { type: "json" };
-import { sportAsFiled } from "./filing";
-import { createModel, createModels, LIKELY, type Weights } from "../../platform/linear-model";
+import { footballOddsFrom } from "./circumstances";
+import { filingOf } from "./filing";
+import {
+  createModel,
+  createScorers,
+  LIKELY,
+  sigmoid,
+  type Weights,
+} from "../../platform/linear-model";
 import { link, type Link } from "./linker/link";
 import { committedUsage, type NameUsage } from "./linker/name-usage";
 import { indexPlayers } from "./linker/player-names";
@@ -50,18 +57,24 @@ export function createTagger(catalog: TaggingCatalog, learned = committed): Tagg
   const readArticle = createReader(catalog, learned.usage);
   const { team, player, ...topics } = learned.classifiers;
   const linkModels = { team: createModel(team), player: createModel(player) };
-  const topicChances = createModels([topics.football, topics.women, topics.transfer]);
+  const topicScores = createScorers([topics.football, topics.women, topics.transfer]);
 
   return {
-    tag(article) {
+    tag(article, meetingOf) {
       const reading = readArticle(article);
       const links = link(reading, linkModels);
       const features = topicFeatures(reading, links);
-      const [ofFootball = 0, ofWomen = 0, ofTransfer = 0] = topicChances(features);
-      const { football, women } = sportAsFiled(article, {
-        football: isFootball(ofFootball, features),
-        women: ofWomen >= LEAST_FOR_WOMEN,
+      const [ofFootball = 0, ofWomen = 0, ofTransfer = 0] = topicScores(features);
+      const filing = filingOf(article);
+      const teamIds = links.flatMap(({ kind, id }) => (kind === "team" && id) || []);
+      const circumstances = footballOddsFrom({
+        filing,
+        beat: article.beat,
+        meeting: meetingOf?.([...new Set(teamIds)]),
+        hasScore: features.includes("#score"),
       });
+      const football = isFootball(sigmoid(ofFootball + circumstances), features);
+      const women = football && (filing === "women" || sigmoid(ofWomen) >= LEAST_FOR_WOMEN);
 
       const isTag = (each: Link): each is Link & Pick<Mention, "kind" | "id"> =>
         each.id !== null && !women;
@@ -80,7 +93,7 @@ export function createTagger(catalog: TaggingCatalog, learned = committed): Tagg
       return {
         teamIds: idsOf(mentions, "team"),
         playerIds: idsOf(mentions, "player"),
-        category: football && ofTransfer >= LIKELY ? "transfer" : "news",
+        category: football && sigmoid(ofTransfer) >= LIKELY ? "transfer" : "news",
         football,
         women,
         summary: summarise(article.title, article.text),

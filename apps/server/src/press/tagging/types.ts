@@ -17,6 +17,12 @@ export interface TaggingCatalog {
   players: readonly CatalogPlayer[];
 }
 
+/** What a feed usually carries: football alone, all sports, or mostly other news. */
+export type Beat = "football" | "sport" | "general";
+
+/** Whether our fixtures have the teams that an article names playing each other in these days. */
+export type Meeting = "scheduled" | "unscheduled";
+
 /** A headline and its lead, as plain text. */
 export interface ArticleText {
   title: string;
@@ -24,6 +30,9 @@ export interface ArticleText {
   language: Language;
   /** Its address, whose folders may tell the sport. */
   url?: string | undefined;
+  /** As its feed lists them. */
+  categories?: readonly string[] | undefined;
+  beat?: Beat | undefined;
 }
 
 export type Category = "news" | "transfer";
@@ -61,5 +70,5 @@ export interface Tags {
 }
 
 export interface Tagger {
-  tag(article: ArticleText): Tags;
+  tag(article: ArticleText, meetingOf?: (teamIds: string[]) => Meeting | undefined): Tags;
 }

@@ -10,6 +10,7 @@ import * as forecasts from "./008-forecasts";
 import * as fixtures from "./010-fixtures";
 import * as players from "./013-players";
 import * as badgesAndPhotos from "./009-badges-and-photos";
+import * as articleEvidence from "./016-article-evidence";
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   "009-badges-and-photos": badgesAndPhotos,
   "010-fixtures": fixtures,
   "013-players": players,
+  "016-article-evidence": articleEvidence,
 };

@@ -13,5 +13,7 @@ export const MAX_URL_LENGTH = 2000;
 export const MAX_TITLE_LENGTH = 300;
 /** Enough to tag and summarise an article, and never its full text. */
 export const MAX_LEAD_LENGTH = 600;
+export const MAX_CATEGORIES = 20;
+export const MAX_CATEGORY_LENGTH = 60;
 /** Of one field's markup, which is read only for a lead and a picture. */
 export const MAX_MARKUP_LENGTH = 20_000;

@@ -2,7 +2,13 @@ import { decodeXML } from "entities";
 import { type DateContext, parseFeedDate } from "./dates";
 import { type FeedElement, type FeedEntry, readEntries } from "./entries";
 import { chooseImage } from "./images";
-import { MAX_LEAD_LENGTH, MAX_TITLE_LENGTH, MAX_URL_LENGTH } from "./limits";
+import {
+  MAX_CATEGORIES,
+  MAX_CATEGORY_LENGTH,
+  MAX_LEAD_LENGTH,
+  MAX_TITLE_LENGTH,
+  MAX_URL_LENGTH,
+} from "./limits";
 import { articleUrl } from "./links";
 import { type Markup, readMarkup, shorten, tidyText } from "./markup";
 
@@ -15,6 +21,8 @@ export interface FeedItem {
   lead: string;
   imageUrl: string | null;
   publishedAt: number | null;
+  /** The sections and topics that the publisher files it under. */
+  categories: string[];
 }
 
 const leadNames = ["description", "summary", "content:encoded", "content", "dc:description"];
@@ -54,6 +62,13 @@ function readGuid(entry: FeedEntry): string | null {
   return articleUrl(guid) ?? guid;
 }
 
+function readCategories(entry: FeedEntry): string[] {
+  const names = children(entry, ["category", "dc:subject"])
+    .map(({ attributes, content }) => tidyText(attributes.label ?? attributes.term ?? content))
+    .filter((name) => name !== "" && name.length <= MAX_CATEGORY_LENGTH);
+  return [...new Set(names)].slice(0, MAX_CATEGORIES);
+}
+
 function readItem(entry: FeedEntry, dates: DateContext): FeedItem | null {
   const url = readLink(entry);
   const titles = children(entry, ["title", "dc:title"]).map((title) => readText(title, false).text);
@@ -72,6 +87,7 @@ function readItem(entry: FeedEntry, dates: DateContext): FeedItem | null {
       bodies.flatMap(({ images }) => images),
     ),
     publishedAt: times.find((time) => time !== null) ?? null,
+    categories: readCategories(entry),
   };
 }
 

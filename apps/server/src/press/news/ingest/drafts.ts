@@ -12,6 +12,7 @@ export const editable = [
   "title",
   "lead",
   "imageUrl",
+  "categories",
   "sourceName",
   "publisher",
   "language",
@@ -20,7 +21,7 @@ export const editable = [
 /** An article before tagging. */
 export type Draft = Pick<
   ArticleRow,
-  (typeof editable)[number] | "id" | "sourceUrl" | "publishedAt" | "firstSeenAt"
+  (typeof editable)[number] | "id" | "sourceUrl" | "publishedAt" | "firstSeenAt" | "beat"
 >;
 
 function findStored(db: Database, source: Source, items: FeedItem[]): Promise<ArticleRow[]> {
@@ -53,6 +54,8 @@ export async function draftArticles(
       stored.find((row) => item.guid && row.guid === item.guid && row.sourceUrl === sourceUrl);
     const draft: Draft = {
       ...item,
+      categories: item.categories.join("\n"),
+      beat: known?.beat ?? null,
       sourceUrl,
       sourceName,
       publisher,

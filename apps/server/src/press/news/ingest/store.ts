@@ -12,8 +12,11 @@ import { type Reading, textOf } from "./reader";
 
 export interface FinishedArticle extends Reading {
   draft: Draft;
+  mover: string | null;
   storyId: string;
 }
+
+const MODEL_TRIES = 3;
 
 const rewritten = [
   ...editable,
@@ -22,13 +25,18 @@ const rewritten = [
   "football",
   "teamIds",
   "playerIds",
+  "beat",
+  "matchId",
+  "matchRole",
+  "mover",
   "embeddedReading",
+  "modelTriesLeft",
   "storyId",
   "revision",
 ] satisfies (keyof ArticleRow)[];
 
 function toRow(
-  { draft, tags, embeddedReading, storyId }: FinishedArticle,
+  { draft, tags, match, mover, embeddedReading, byModel, storyId }: FinishedArticle,
   revision: number,
 ): ArticleRow {
   return {
@@ -38,7 +46,11 @@ function toRow(
     football: Number(tags.football),
     teamIds: tags.teamIds.join(),
     playerIds: tags.playerIds.join(),
+    matchId: match?.matchId ?? null,
+    matchRole: match?.role ?? null,
+    mover,
     embeddedReading,
+    modelTriesLeft: byModel ? 0 : MODEL_TRIES,
     storyId,
     shownIn: revision,
     hiddenIn: null,

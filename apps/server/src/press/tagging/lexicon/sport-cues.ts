@@ -15,6 +15,24 @@ export const sportCues = {
     pt: "ganha* vence* derrota* empat* vitoria golea* contra frente diante jogo* partida amistoso* jornada rodada triunfo enfrenta* defronta* duelo escalac* onze* resumo estrei* estreou oitavas quartas",
     fr: "match matchs matches victoire defaite bat battu* nul contre face_a incline pelouse recoit amical amicaux compo* affront* journee s_impose",
   },
+  preview: {
+    en: "preview prediction predictions to_watch kick_off tv_channel what_time live_stream ahead_of build_up",
+    es: "previa horario* donde_ver como_ver que_hora pronostico*",
+    pt: "antevisao onde_assistir onde_ver horario* que_horas palpite* lancamento",
+    fr: "quelle_chaine quelle_heure avant_match pronostic* streaming diffusion",
+  },
+  lineup: {
+    en: "lineup* line_up line_ups xi xis team_news starting_eleven",
+    es: "alineacion* once onces convocatoria convocados lista_de formaciones",
+    pt: "escalac* escalad* onze onzes convocados relacionados convocatoria",
+    fr: "compo compos composition* onze le_groupe titulaire*",
+  },
+  result: {
+    en: "beat beats beaten win wins won defeat victory draw held thrash* rout highlights ratings result report equalis* comeback",
+    es: "gana gano vence vencio derrota empata empato empate golea* victoria triunfo resumen cronica notas remonta* resultado",
+    pt: "vence venceu vencem ganha ganhou bate derrota derrotad* empata empatam empatou empate golea* goleia goleiam vitoria triunf* resumo cronica notas atuacoes perde perdeu reviravolta virada melhores_momentos",
+    fr: "bat battu* victoire defaite nul incline impose domine ecrase renverse notes resume succes",
+  },
   goal: {
     en: "goal goals scorer* scores scored penalt*",
     es: "gol goles golazo penalt*",

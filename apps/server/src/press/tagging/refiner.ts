@@ -1,22 +1,20 @@
-import { sportAsFiled } from "./filing";
+import { filingOf } from "./filing";
 import { askModel, type Answer, type LanguageModel, type Shortlist } from "./language-model";
 import { committedUsage } from "./linker/name-usage";
 import type { Reading } from "./linker/reading";
 import { faithfulSummary } from "./summary";
-import { createReader, createTagger, idsOf, placeOf } from "./tagger";
+import { createReader, idsOf, placeOf } from "./tagger";
 import type { ArticleText, Mention, TaggingCatalog, Tags } from "./types";
 
-export type { LanguageModel };
-
-export interface TaggingStep {
-  /** Never rejects. */
-  tag(article: ArticleText, signal?: AbortSignal): Promise<Tags>;
-}
+/** Asks a language model about an article that the embedded tagger has read. Rejects on any fault. */
+export type Refiner = (
+  model: LanguageModel,
+  article: ArticleText,
+  embedded: Tags,
+  signal: AbortSignal,
+) => Promise<Tags>;
 
 const BEARERS_OFFERED = 5;
-// A model that hangs would otherwise cost every article its whole timeout.
-const FAILURES_BEFORE_REST = 3;
-const ARTICLES_RESTED = 50;
 
 /** Everyone whom the article's names could mean, each with the words that could mean him. */
 function possibleMentions(reading: Reading): Mention[] {
@@ -52,7 +50,9 @@ function overlaps(one: Omit<Mention, "kind" | "id">, other: Omit<Mention, "kind"
 
 /** Only what was offered can be chosen, so neither the model nor an article can invent a tag. */
 function tagsFrom(answer: Answer, offered: Mention[], embedded: Tags, article: ArticleText): Tags {
-  const { football, women } = sportAsFiled(article, answer);
+  const filing = filingOf(article);
+  const football = answer.football && filing !== "otherSport";
+  const women = football && (answer.women || filing === "women");
   const chosen = offered.filter(
     ({ kind, id }) =>
       football && !women && (kind === "team" ? answer.teamIds : answer.playerIds).includes(id),
@@ -79,14 +79,10 @@ function tagsFrom(answer: Answer, offered: Mention[], embedded: Tags, article: A
   };
 }
 
-/** The AI step with a language model, and the embedded tagger to serve whenever the model fails. */
-export function createTaggingStep(catalog: TaggingCatalog, model: LanguageModel): TaggingStep {
-  const tagger = createTagger(catalog);
+export function createRefiner(catalog: TaggingCatalog): Refiner {
   const read = createReader(catalog, committedUsage);
   const teams = new Map(catalog.teams.map((team) => [team.id, team]));
   const players = new Map(catalog.players.map((player) => [player.id, player]));
-  let failures = 0;
-  let resting = 0;
 
   function shortlistOf(offered: Mention[]): Shortlist {
     return {
@@ -103,24 +99,9 @@ export function createTaggingStep(catalog: TaggingCatalog, model: LanguageModel)
     };
   }
 
-  return {
-    async tag(article, signal) {
-      const embedded = tagger.tag(article);
-      if (resting > 0) {
-        resting--;
-        return embedded;
-      }
-      const offered = [...embedded.mentions, ...possibleMentions(read(article))];
-      try {
-        const answer = await askModel(model, { article, ...shortlistOf(offered) }, signal);
-        failures = 0;
-        return tagsFrom(answer, offered, embedded, article);
-      } catch (error) {
-        if (signal?.aborted) return embedded;
-        if (++failures >= FAILURES_BEFORE_REST) resting = ARTICLES_RESTED;
-        model.onFailure(error);
-        return embedded;
-      }
-    },
+  return async (model, article, embedded, signal) => {
+    const offered = [...embedded.mentions, ...possibleMentions(read(article))];
+    const answer = await askModel(model, { article, ...shortlistOf(offered) }, signal);
+    return tagsFrom(answer, offered, embedded, article);
   };
 }
