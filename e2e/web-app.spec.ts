@@ -110,3 +110,40 @@ test("the browser's Back closes a sheet with its screen", async ({ page, server,
   await expect(page.getByRole("heading", { name: "For you" })).toBeVisible();
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });
+
+test("the keyboard's focus follows a change of screen, and comes back", async ({
+  page,
+  server,
+  open,
+}) => {
+  const match = server.standIn.match();
+  await server.runJobs();
+  await open("/matches");
+  const row = page.getByTestId(`match-row-${match.id}`);
+  await row.press("Enter");
+  await expect(page.getByRole("heading", { level: 1 })).toBeFocused();
+  await page.getByRole("tab", { name: "Facts" }).press("Space");
+  await expect(page.getByRole("tab", { name: "Facts" })).toHaveAttribute("aria-selected", "true");
+  await page.getByRole("button", { name: "Back" }).press("Enter");
+  await expect(row).toBeFocused();
+});
+
+test("in a wide window the wheel scrolls over the margins too", async ({ page, server, open }) => {
+  for (let count = 0; count < 15; count++) server.standIn.match();
+  await server.runJobs();
+  await page.setViewportSize({ width: 1400, height: 500 });
+  await open("/matches");
+  for (const [tab, first] of [
+    ["Matches", page.getByTestId(/^match-row/).first()],
+    ["Profile", page.getByRole("button", { name: "Sign in" })],
+  ] as const) {
+    await page.getByRole("tab", { name: tab }).click();
+    await expect(first).toBeInViewport();
+    const { x, y, width } = (await first.boundingBox())!;
+    expect(x).toBeGreaterThanOrEqual(380);
+    expect(x + width).toBeLessThanOrEqual(1020);
+    await page.mouse.move(100, 350);
+    await page.mouse.wheel(0, 120);
+    await expect.poll(async () => (await first.boundingBox())?.y).toBeLessThan(y - 50);
+  }
+});

@@ -32,6 +32,13 @@
       #root {
         display: flex;
       }
+      /* Inside the control, where no card can clip it. */
+      [tabindex="0"]:focus-visible {
+        outline-offset: -2px;
+      }
+      [aria-level="1"]:focus {
+        outline: none;
+      }
       button {
         text-align: start;
       }

@@ -1,6 +1,7 @@
-import { Pressable } from "./pressable";
+import { styled } from "@tamagui/core";
+import type { ReactNode } from "react";
+import { Pressable, type PressableProps } from "./pressable";
 import { Column } from "./stack";
-import { styled } from "./styling/styled";
 
 const surface = {
   backgroundColor: "$card",
@@ -18,8 +19,16 @@ const variants = {
 
 export const Card = styled(Column, { ...surface, variants });
 
-export const PressableCard = styled(Pressable, {
-  ...surface,
-  pressStyle: { opacity: 0.85, scale: 0.98 },
-  variants,
-});
+type PressableCardProps = PressableProps & Partial<Record<keyof typeof variants, boolean>>;
+
+export function PressableCard({ navy, flush, ...props }: PressableCardProps): ReactNode {
+  return (
+    <Pressable
+      {...surface}
+      {...(navy && variants.navy.true)}
+      {...(flush && variants.flush.true)}
+      pressStyle={{ opacity: 0.85, scale: 0.98 }}
+      {...props}
+    />
+  );
+}

@@ -1,32 +1,71 @@
-import { type GetProps, isWeb } from "@tamagui/core";
-import { Column } from "./stack";
-import { styled } from "./styling/styled";
+import { type StackStyleBase, useStyle, type WithThemeValues } from "@tamagui/core";
+import type { ReactNode, Ref } from "react";
+import {
+  Pressable as NativePressable,
+  type PressableProps as NativeProps,
+  type View,
+  type ViewStyle,
+} from "react-native";
+import { missingKeys } from "./missing-keys";
+import type {} from "./tamagui-config";
 
-// A real button brings keyboard use with it, and the browser's styling, which is undone here.
-const platformDefaults = isWeb
-  ? ({
-      render: "button",
-      cursor: "pointer",
-      backgroundColor: "transparent",
-      borderWidth: 0,
-      padding: 0,
-      focusVisibleStyle: {
-        outlineColor: "$action",
-        outlineStyle: "solid",
-        outlineWidth: 2,
-        outlineOffset: -2,
-      },
-    } as const)
-  : { accessible: true };
+type Behaviour = Pick<
+  NativeProps,
+  | "aria-busy"
+  | "aria-checked"
+  | "aria-expanded"
+  | "aria-hidden"
+  | "aria-label"
+  | "aria-selected"
+  | "onLayout"
+  | "role"
+  | "tabIndex"
+  | "testID"
+>;
 
-/** Anything that can be tapped. Never put one inside another. */
-export const Pressable = styled(Column, {
-  ...platformDefaults,
-  role: "button",
-  minHeight: "$tap",
-  justifyContent: "center",
-  pressStyle: { opacity: 0.65 },
-  disabledStyle: { opacity: 0.45, cursor: "default" },
-});
+export interface PressableProps extends Behaviour, WithThemeValues<StackStyleBase> {
+  children?: ReactNode;
+  ref?: Ref<View>;
+  disabled?: boolean;
+  /** How it looks under the finger. */
+  pressStyle?: { opacity: number; scale?: number };
+  onPress?: () => void;
+}
 
-export type PressableProps = GetProps<typeof Pressable>;
+const BEHAVIOUR = /^(aria-|on[A-Z]|(children|disabled|ref|role|tabIndex|testID)$)/;
+
+function split(props: object): { behaviour: NativeProps; looks: object } {
+  const entries = Object.entries(props);
+  return {
+    behaviour: Object.fromEntries(entries.filter(([name]) => BEHAVIOUR.test(name))),
+    looks: Object.fromEntries(entries.filter(([name]) => !BEHAVIOUR.test(name))),
+  };
+}
+
+/**
+ * Anything that can be tapped. Never put one inside another. It is React Native's, since on phones
+ * Tamagui's own `onPress` fires even after the finger has slid off.
+ */
+export function Pressable({
+  role = "button",
+  pressStyle = { opacity: 0.65 },
+  ...props
+}: PressableProps): ReactNode {
+  const { behaviour, looks } = split(props);
+  const resting: ViewStyle = useStyle<object>({
+    minHeight: "$tap",
+    justifyContent: "center",
+    ...looks,
+    ...(props.disabled && { opacity: 0.45 }),
+  });
+  const { opacity, scale } = pressStyle;
+  const held = scale ? { opacity, transform: [{ scale }] } : { opacity };
+  return (
+    <NativePressable
+      role={role}
+      {...behaviour}
+      {...missingKeys(role, props.disabled ? undefined : props.onPress)}
+      style={({ pressed }) => (pressed ? [resting, held] : resting)}
+    />
+  );
+}

@@ -2,6 +2,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode, Ref } from "react";
 import { RefreshControl, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CentredColumn, useMargin } from "./centred-column";
 import { IconButton } from "./icon-button";
 import { useRefresh } from "./refresh";
 import { Column, Row } from "./stack";
@@ -52,8 +53,10 @@ export function Screen({ children, ...header }: HeaderProps & { children: ReactN
   const insets = useSafeAreaInsets();
   return (
     <Column flex={1} backgroundColor="$background" paddingBottom={header.back ? insets.bottom : 0}>
-      <Header {...header} />
-      <Column flex={1}>{children}</Column>
+      <CentredColumn>
+        <Header {...header} />
+        <Column flex={1}>{children}</Column>
+      </CentredColumn>
     </Column>
   );
 }
@@ -65,23 +68,27 @@ interface ScrollBodyProps {
 
 /** A scrolling column with the page's padding and the gap between cards. */
 export function ScrollBody({ children, ref }: ScrollBodyProps): ReactNode {
+  const margin = useMargin();
   return (
-    <ScrollView
-      ref={ref}
-      // Lets a keyboard scroll content that has no control of its own.
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      // The refresh control wraps the view, and takes this style to fill the screen.
-      style={{ flex: 1 }}
-      refreshControl={<RefreshControl {...useRefresh()} />}
-      contentContainerStyle={{
-        flexGrow: 1,
-        gap: space.md,
-        padding: space.lg,
-        paddingTop: space.sm,
-      }}
-    >
-      {children}
-    </ScrollView>
+    <Column flex={1} marginHorizontal={-margin}>
+      <ScrollView
+        ref={ref}
+        // Lets a keyboard scroll content that has no control of its own.
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        // The refresh control wraps the view, and takes this style to fill the screen.
+        style={{ flex: 1 }}
+        refreshControl={<RefreshControl {...useRefresh()} />}
+        contentContainerStyle={{
+          flexGrow: 1,
+          gap: space.md,
+          paddingHorizontal: margin + space.lg,
+          paddingTop: space.sm,
+          paddingBottom: space.lg,
+        }}
+      >
+        {children}
+      </ScrollView>
+    </Column>
   );
 }

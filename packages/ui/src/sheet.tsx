@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from "react";
 import { KeyboardAvoidingView, Modal, Platform, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./icon-button";
+import { Pressable } from "./pressable";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
 import { COLUMN_WIDTH, space } from "./theme";
@@ -33,13 +34,6 @@ export function Sheet({ open, title, closeLabel, onClose, children }: SheetProps
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Column
-        aria-hidden
-        position="absolute"
-        inset={0}
-        backgroundColor="$scrim"
-        onPress={onClose}
-      />
       <KeyboardAvoidingView
         behavior="padding"
         style={{
@@ -74,6 +68,17 @@ export function Sheet({ open, title, closeLabel, onClose, children }: SheetProps
           </ScrollView>
         </Column>
       </KeyboardAvoidingView>
+      {/* Last, since a browser gives the focus to what comes first. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        position="absolute"
+        inset={0}
+        zIndex={-1}
+        backgroundColor="$scrim"
+        pressStyle={{ opacity: 1 }}
+        onPress={onClose}
+      />
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
+import { styled } from "@tamagui/core";
 import type { ReactNode } from "react";
 import { Column, Row } from "./stack";
-import { styled } from "./styling/styled";
 
 /** A grey block that stands where content will be. */
 export const Skeleton = styled(Column, {

@@ -1,5 +1,4 @@
-import { type GetProps, View } from "@tamagui/core";
-import { styled } from "./styling/styled";
+import { type GetProps, styled, View } from "@tamagui/core";
 import type {} from "./tamagui-config";
 
 /** Unlike in React Native, the parent of an absolute child needs `position="relative"`. */

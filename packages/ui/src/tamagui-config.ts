@@ -1,5 +1,5 @@
+import { createAnimations } from "@tamagui/animations-react-native";
 import { createFont, createTamagui, createTokens, type GenericFont, isWeb } from "@tamagui/core";
-import { animations } from "./motion/driver";
 import { fontFamilies, radius, space, TAP_SIZE, themes } from "./theme";
 
 /** Phones cannot pick a weight within one family, so each weight is a font of its own. */
@@ -20,7 +20,11 @@ export const tamaguiConfig = createTamagui({
     zIndex: { true: 0 },
   }),
   fonts: { body: font("regular"), semibold: font("semibold"), bold: font("bold") },
-  animations,
+  // The two that Tamagui's toast asks for.
+  animations: createAnimations({
+    "200ms": { type: "timing", duration: 200 },
+    "400ms": { type: "timing", duration: 400 },
+  }),
   settings: { defaultFont: "body", disableSSR: true, styleCompat: "react-native" },
 });
 

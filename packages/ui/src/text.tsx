@@ -1,5 +1,4 @@
-import { type GetProps, Text as TamaguiText } from "@tamagui/core";
-import { styled } from "./styling/styled";
+import { type GetProps, styled, Text as TamaguiText } from "@tamagui/core";
 import type {} from "./tamagui-config";
 
 export const Text = styled(TamaguiText, {

@@ -118,3 +118,5 @@ export const fontFamilies = {
 export const TAP_SIZE = 44;
 /** On a wide window the app is a centred column of this width. */
 export const COLUMN_WIDTH = 640;
+/** What the column grows to for a pitch, a grid or a bracket. */
+export const WIDE_COLUMN_WIDTH = 1080;

@@ -1,5 +1,4 @@
 import { Column } from "@football/ui/stack";
-import { COLUMN_WIDTH } from "@football/ui/theme";
 import { SplashScreen, usePathname } from "expo-router";
 import { type ReactNode, startTransition, useEffect, useState } from "react";
 import { KeyboardAvoidingView } from "react-native";
@@ -20,11 +19,7 @@ function Frame(): ReactNode {
   return (
     <Column flex={1} paddingTop={top} backgroundColor="$background">
       <StatusBanners />
-      <KeyboardAvoidingView
-        role="main"
-        behavior="padding"
-        style={{ flex: 1, alignSelf: "center", width: "100%", maxWidth: COLUMN_WIDTH }}
-      >
+      <KeyboardAvoidingView role="main" behavior="padding" style={{ flex: 1 }}>
         <StackNavigator />
       </KeyboardAvoidingView>
     </Column>

@@ -2,6 +2,8 @@ import { Icon } from "@football/ui/icon";
 import { Pressable } from "@football/ui/pressable";
 import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
+import { COLUMN_WIDTH } from "@football/ui/theme";
+import type { BottomTabBarProps } from "expo-router/js-tabs";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleUser from "lucide-react-native/icons/circle-user";
 import Newspaper from "lucide-react-native/icons/newspaper";
@@ -9,7 +11,7 @@ import Target from "lucide-react-native/icons/target";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowDimensions } from "react-native";
 
 const tabs = [
   { name: "index", label: "tabs.forYou", icon: Newspaper },
@@ -19,18 +21,10 @@ const tabs = [
   { name: "profile", label: "tabs.profile", icon: CircleUser },
 ] as const;
 
-interface TabBarProps {
-  state: { index: number; routes: { key: string; name: string; params?: object }[] };
-  navigation: {
-    emit(event: { type: "tabPress"; target?: string; canPreventDefault: true }): unknown;
-    navigate(name: string, params?: object): void;
-  };
-}
-
 /** Tabs are as wide as their labels need, where the stock bar would cut "Competiciones" short. */
-export function TabBar({ state, navigation }: TabBarProps): ReactNode {
-  const insets = useSafeAreaInsets();
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
 
   function open(name: string): void {
     const route = state.routes.find((each) => each.name === name);
@@ -43,6 +37,7 @@ export function TabBar({ state, navigation }: TabBarProps): ReactNode {
     <Row
       role="tablist"
       aria-label={t("tabs.label")}
+      paddingHorizontal={Math.max(0, (width - COLUMN_WIDTH) / 2)}
       paddingBottom={insets.bottom}
       borderTopWidth={1}
       borderColor="$divider"

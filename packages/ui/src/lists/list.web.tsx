@@ -1,11 +1,13 @@
 // In a browser FlashList lays the page out twice for each row that it recycles, within one frame,
 // and leaves the rows out of order for keyboards and screen readers. Here they stay in the flow.
 import { type ReactNode, useDeferredValue, useImperativeHandle, useRef } from "react";
+import { useMargin } from "../centred-column";
 import type { LongListProps } from "./props";
 import { Rows } from "./rows";
 
 export function LongList<Item>(props: LongListProps<Item>): ReactNode {
-  const { ref, testID, inset, header, footer, refresh: _, ...content } = props;
+  const { ref, testID, inset, header, footer, ...content } = props;
+  const margin = useMargin();
   const scroller = useRef<HTMLDivElement>(null);
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scroller.current?.scrollTo({ top: 0, behavior: "smooth" }),
@@ -20,7 +22,8 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
         flex: "1 1 0",
         overflow: "hidden auto",
         willChange: "scroll-position",
-        paddingInline: inset?.paddingHorizontal,
+        marginInline: -margin,
+        paddingInline: margin + (inset?.paddingHorizontal ?? 0),
         paddingTop: inset?.paddingTop,
         paddingBottom: inset?.paddingBottom,
       }}

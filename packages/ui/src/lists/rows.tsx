@@ -9,10 +9,17 @@ const ROWS_IN_BLOCK = 20;
 /** Titles and tabs take the rest. */
 const SHARE_OF_WINDOW = 0.7;
 
-function End({ nearness, onNear }: { nearness: Nearness; onNear?: () => void }): ReactNode {
+interface EndProps {
+  items: readonly unknown[];
+  nearness: Nearness;
+  onNear?: () => void;
+}
+
+/** It looks again at each change of the items, since a page may only add to rows that are there. */
+function End({ items, nearness, onNear }: EndProps): ReactNode {
   const element = useRef<HTMLDivElement>(null);
   const moved = useEffectEvent((near: boolean) => near && onNear?.());
-  useEffect(() => nearness.watch(element.current!, (near) => moved(near)), [nearness]);
+  useEffect(() => nearness.watch(element.current!, (near) => moved(near)), [nearness, items]);
   return <div ref={element} />;
 }
 
@@ -56,8 +63,7 @@ export function Rows<Item>(props: RowsProps<Item>): ReactNode {
   return (
     <>
       {inGroupsOf(ROWS_IN_BLOCK, items).map((rows, place) => block(rows, place * ROWS_IN_BLOCK))}
-      {/* A longer list has a new end to reach. */}
-      <End key={items.length} nearness={ahead} onNear={onEndReached} />
+      <End items={items} nearness={ahead} onNear={onEndReached} />
     </>
   );
 }

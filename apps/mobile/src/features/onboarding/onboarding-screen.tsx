@@ -1,4 +1,5 @@
 import { Button } from "@football/ui/button";
+import { CentredColumn } from "@football/ui/centred-column";
 import { IconButton } from "@football/ui/icon-button";
 import { Column, Row } from "@football/ui/stack";
 import { Redirect } from "expo-router";
@@ -66,33 +67,35 @@ export function OnboardingScreen(): ReactNode {
   if (onboarded || !Step) return <Redirect href="/" />;
   return (
     <Column flex={1} paddingBottom={insets.bottom} backgroundColor="$background">
-      <Row minHeight={56} gap="$sm" paddingLeft={index > 0 ? "$xs" : "$lg"} paddingRight="$xs">
-        {index > 0 && (
-          <IconButton
-            icon={ChevronLeft}
-            label={t("common:back")}
-            onPress={() => setIndex(index - 1)}
+      <CentredColumn>
+        <Row minHeight={56} gap="$sm" paddingLeft={index > 0 ? "$xs" : "$lg"} paddingRight="$xs">
+          {index > 0 && (
+            <IconButton
+              icon={ChevronLeft}
+              label={t("common:back")}
+              onPress={() => setIndex(index - 1)}
+            />
+          )}
+          <Progress index={index} />
+          <Button label={t("skip")} variant="ghost" onPress={next} />
+        </Row>
+        <Column flex={1}>
+          <Step />
+        </Column>
+        <Column
+          paddingHorizontal="$lg"
+          paddingVertical="$md"
+          borderTopWidth={1}
+          borderColor="$divider"
+        >
+          <Button
+            label={last ? t("alerts:permission.allow") : t("continue")}
+            minHeight={52}
+            borderRadius="$pill"
+            onPress={last ? () => void ask().finally(next) : next}
           />
-        )}
-        <Progress index={index} />
-        <Button label={t("skip")} variant="ghost" onPress={next} />
-      </Row>
-      <Column flex={1}>
-        <Step />
-      </Column>
-      <Column
-        paddingHorizontal="$lg"
-        paddingVertical="$md"
-        borderTopWidth={1}
-        borderColor="$divider"
-      >
-        <Button
-          label={last ? t("alerts:permission.allow") : t("continue")}
-          minHeight={52}
-          borderRadius="$pill"
-          onPress={last ? () => void ask().finally(next) : next}
-        />
-      </Column>
+        </Column>
+      </CentredColumn>
     </Column>
   );
 }

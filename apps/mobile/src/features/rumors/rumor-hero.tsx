@@ -2,8 +2,8 @@ import type { MoveParty, Rumor } from "@football/domain/api/rumors";
 import { Avatar, TeamBadge } from "@football/ui/avatar";
 import { Card } from "@football/ui/card";
 import { Icon } from "@football/ui/icon";
-import { Pressable } from "@football/ui/pressable";
-import { Column, Row, type StackProps } from "@football/ui/stack";
+import { Pressable, type PressableProps } from "@football/ui/pressable";
+import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import type { ReactNode } from "react";
@@ -18,7 +18,10 @@ function PartyLink({
   kind,
   id,
   ...frame
-}: Omit<StackProps, "id"> & { kind: "team" | "player"; id: string | null }): ReactNode {
+}: Omit<PressableProps, "ref" | "tabIndex"> & {
+  kind: "team" | "player";
+  id: string | null;
+}): ReactNode {
   return id === null ? (
     <Column {...frame} />
   ) : (

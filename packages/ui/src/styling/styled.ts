@@ -1,1 +1,0 @@
-export { styled } from "@tamagui/core";
