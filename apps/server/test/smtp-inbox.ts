@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 import { type ParsedMail, simpleParser } from "mailparser";
-import { SMTPServer } from "smtp-server";
+import { SMTPServer, type SMTPServerOptions } from "smtp-server";
 
 /** The link and the code in a sign-in mail's text. */
 export function readSignInMail(text = "") {
@@ -13,9 +13,14 @@ export function readSignInMail(text = "") {
   };
 }
 
-/** A real SMTP server on loopback that keeps what it receives. */
-export async function startSmtpInbox() {
-  const inbox = { mails: [] as ParsedMail[], refusing: false };
+/** A real SMTP server on loopback that keeps what it receives. `options` can make it misbehave. */
+export async function startSmtpInbox(options: SMTPServerOptions = {}) {
+  const inbox = {
+    mails: [] as ParsedMail[],
+    refusing: false,
+    /** A mail is in `mails` at once, but its sender hears so only when this has settled. */
+    accepting: Promise.resolve(),
+  };
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ["STARTTLS"],
@@ -26,9 +31,10 @@ export async function startSmtpInbox() {
     onData(stream, _session, done) {
       void simpleParser(stream).then((mail) => {
         inbox.mails.push(mail);
-        done();
+        void inbox.accepting.then(() => done());
       });
     },
+    ...options,
   });
   const socket = smtp.listen(0, "127.0.0.1");
   await once(socket, "listening");

@@ -48,13 +48,11 @@ export async function startServer(
   });
 
   const publicUrl = settings.publicUrl ?? url;
-  const from =
-    settings.mail.from ?? `Football News Scores <no-reply@${new URL(publicUrl).hostname}>`;
-  const sendMail = options.sendMail ?? createMailer(settings.mail.smtpUrl, from);
+  const mailer = createMailer({ ...data, publicUrl }, options.sendMail);
   const context: Context = {
     ...data,
     publicUrl,
-    sendMail,
+    mailer,
     fetch: options.fetch ?? fetch,
     metrics: createMetrics(),
   };
@@ -95,6 +93,7 @@ export async function startServer(
   async function close(): Promise<void> {
     stopping.abort();
     await Promise.all([stopListening(http), metricsServer?.close(), ...background]);
+    mailer.close();
     await data.db.destroy();
   }
 

@@ -4,7 +4,7 @@ import type { Database, Engine } from "./database/schema";
 import type { Router } from "./http/router";
 import type { Job } from "./jobs/job";
 import type { Log } from "./log";
-import type { SendMail } from "./mailer";
+import type { Mailer } from "./mailer";
 import type { Metrics } from "./metrics";
 import type { Settings } from "./settings";
 
@@ -21,7 +21,7 @@ export interface DataContext {
 
 export interface Context extends DataContext {
   publicUrl: string;
-  sendMail: SendMail;
+  mailer: Mailer;
   fetch: typeof fetch;
   metrics: Metrics;
 }

@@ -37,3 +37,13 @@ it("reports every bad setting together, without their values", () => {
   }
   expect(read).not.toThrow("secret");
 });
+
+it("mails no fan a link to the server's own machine", () => {
+  const live = { PROVIDER_KEY: "key", SMTP_URL: "smtp://127.0.0.1:25" };
+  const standIn = { PROVIDER_URL: "http://127.0.0.1:4000" };
+  for (const environment of [live, { ...live, ...standIn, SMTP_URL: "smtps://mail.example" }]) {
+    expect(() => readSettings(environment)).toThrow("PUBLIC_URL is required");
+    expect(readSettings({ ...environment, PUBLIC_URL: "https://scores.example" })).toBeDefined();
+  }
+  expect(readSettings({ ...live, ...standIn }).publicUrl).toBeUndefined();
+});

@@ -92,6 +92,15 @@ interface ReadOptions {
   sendsMail?: boolean;
 }
 
+function isOnThisMachine(url = ""): boolean {
+  return URL.canParse(url) && /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
+}
+
+/** False for printed mails, and for a rehearsal whose provider and mail server are both local. */
+function mailsFans({ SMTP_URL = "console", PROVIDER_URL }: Environment): boolean {
+  return SMTP_URL !== "console" && !(isOnThisMachine(SMTP_URL) && isOnThisMachine(PROVIDER_URL));
+}
+
 /** Reads the settings once, and reports every bad one together. Durations become milliseconds. */
 export function readSettings(environment: Environment, options: ReadOptions = {}): Settings {
   const given: Environment = Object.fromEntries(
@@ -103,6 +112,9 @@ export function readSettings(environment: Environment, options: ReadOptions = {}
     parsed.error?.issues.map(({ path, message }) => `${path.join(".")} ${message}`) ?? [];
   if (mode === "live" && options.sendsMail !== false && !given.SMTP_URL) {
     problems.push("SMTP_URL is required when PROVIDER_KEY is set: smtp://… or console");
+  }
+  if (mode === "live" && options.sendsMail !== false && !given.PUBLIC_URL && mailsFans(given)) {
+    problems.push("PUBLIC_URL is required to send mail: the https address that its links lead to");
   }
   if (!parsed.success || problems.length > 0) {
     throw new OperatorError(["These settings need fixing:", ...problems].join("\n  "));

@@ -135,23 +135,29 @@ describe.concurrent("users get", () => {
   });
 
   describe("a clear refusal, until it is back,", () => {
-    itSurvives("when the mail server", async (fault, { expect, onTestFinished }) => {
-      const inbox = await startSmtpInbox();
-      const relay = await startFaultyRelay(inbox.url);
-      const server = await createTestServer({ environment: { SMTP_URL: relay.url } });
-      onTestFinished(() => server.close().then(relay.close).then(inbox.close));
-      const askForMail = () =>
-        server.call("POST /auth/email-link", { body: { email: "ana@example.com" } });
+    // One that hangs cannot be told from a slow one, which has a test of its own.
+    it.for(["refuses", "returns rubbish"] as const)(
+      "when the mail server %s",
+      async (fault, { expect, onTestFinished }) => {
+        const inbox = await startSmtpInbox();
+        const relay = await startFaultyRelay(inbox.url);
+        const server = await createTestServer({ environment: { SMTP_URL: relay.url } });
+        onTestFinished(() => server.close().then(relay.close).then(inbox.close));
+        const askForMail = () =>
+          server.call("POST /auth/email-link", { body: { email: "ana@example.com" } });
 
-      relay.fail(fault);
-      // More tries than an address may have mails: those that never left must not lock it out.
-      for (const tries of [3, 3]) {
-        const asked = Array.from({ length: tries }, askForMail);
-        await Promise.all(asked.map((ask) => expect(ask).rejects.toThrow("503 mail_unavailable")));
-      }
-      relay.recover();
-      await askForMail();
-      expect(inbox.mails).toHaveLength(1);
-    });
+        relay.fail(fault);
+        // More tries than an address may have mails: those that never left must not lock it out.
+        for (const tries of [3, 3]) {
+          const asked = Array.from({ length: tries }, askForMail);
+          await Promise.all(
+            asked.map((ask) => expect(ask).rejects.toThrow("503 mail_unavailable")),
+          );
+        }
+        relay.recover();
+        await askForMail();
+        expect(inbox.mails).toHaveLength(1);
+      },
+    );
   });
 });

@@ -19,7 +19,10 @@ export const accountRoutes = {
     summary: "Mail a sign-in link and a six-digit code",
     access: "public",
     body: z.object({ email: emailSchema, language: localeSchema.default("en") }),
-    response: doneSchema,
+    response: doneSchema.extend({
+      /** The mail server has yet to say that it took the mail. */
+      delayed: z.boolean().optional(),
+    }),
   },
   "POST /auth/verify": {
     summary: "Trade a mailed link or code for a session",

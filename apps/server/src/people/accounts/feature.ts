@@ -1,9 +1,10 @@
 import { MINUTE } from "@football/domain/time";
 import type { Context, Feature } from "../../platform/context";
 import { deleteAccount, type ForgetUser } from "./delete-account";
+import { sendSignIn } from "./send-sign-in";
 import { closeSession } from "./sessions";
-import { mailSignIn, verifySignIn } from "./sign-in";
 import { readProfile, updateProfile } from "./users";
+import { verifySignIn } from "./verify-sign-in";
 
 async function pruneExpired({ db, now }: Context): Promise<void> {
   await db.deleteFrom("signIns").where("expiresAt", "<=", now()).execute();
@@ -13,11 +14,8 @@ async function pruneExpired({ db, now }: Context): Promise<void> {
 export function accountsFeature(context: Context, forgetUser: ForgetUser): Feature {
   return {
     routes({ route }) {
-      route("POST /auth/email-link", async ({ body, client }) => {
-        await mailSignIn(context, body, client);
-        return { ok: true };
-      });
-      route("POST /auth/verify", ({ body, client }) => verifySignIn(context, body, client));
+      route("POST /auth/email-link", ({ body, client }) => sendSignIn(context, body, client));
+      route("POST /auth/verify", ({ body }) => verifySignIn(context, body));
       route("POST /auth/sign-out", async ({ session }) => {
         await closeSession(context, session);
         return { ok: true };

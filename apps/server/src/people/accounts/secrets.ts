@@ -11,3 +11,7 @@ export function newCode(): string {
 export function hashSecret(secret: string): string {
   return hash("sha256", secret, "base64url");
 }
+
+export function hashCode(email: string, code: string): string {
+  return hashSecret(`${email} ${code}`);
+}

@@ -1,8 +1,9 @@
 import { DAY, MINUTE } from "@football/domain/time";
-import { LRUCache } from "lru-cache";
+import { cachedByKey, cachedValue } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
 import { prepared } from "../../platform/database/prepared";
 import type { Database } from "../../platform/database/schema";
+import { ApiError } from "../../platform/http/api-error";
 import type { FindSession, Session } from "../../platform/http/router";
 import { hashSecret, newToken } from "./secrets";
 
@@ -25,46 +26,36 @@ export async function closeSession({ db, changes }: DataContext, session: Sessio
   await changes.announce("sessions");
 }
 
-function createSessionLoader({
-  db,
-  now,
-  log,
-}: DataContext): (tokenHash: string) => Promise<Session | undefined> {
-  const sessionsWith = prepared(db, ({ tokenHash }: { tokenHash: string }) =>
+const sessionQuery = cachedValue([], async ({ db }) =>
+  prepared(db, ({ tokenHash }: { tokenHash: string }) =>
     db.selectFrom("sessions").select(["userId", "expiresAt"]).where("tokenHash", "=", tokenHash),
-  );
-  return async (tokenHash) => {
-    const [row] = await sessionsWith({ tokenHash });
-    if (!row || row.expiresAt <= now()) return undefined;
-    const expiresAt = now() + IDLE_LIFETIME;
-    if (expiresAt - row.expiresAt > RENEW_EVERY) {
-      await db
-        .updateTable("sessions")
-        .set({ expiresAt })
-        .where("tokenHash", "=", tokenHash)
-        .execute()
-        // A full disk must not keep the user from reading. The next look-up tries again.
-        .catch((err: unknown) => log.warn({ err }, "could not renew a session"));
-    }
-    return { userId: row.userId, tokenHash };
-  };
+  ),
+);
+
+async function loadSession(context: DataContext, tokenHash: string): Promise<Session> {
+  const { db, now, log } = context;
+  const [row] = await (await sessionQuery(context))({ tokenHash });
+  // Thrown, so that made-up tokens take no room in the cache.
+  if (!row || row.expiresAt <= now()) throw new ApiError(401, "unauthorized", "Sign in again.");
+  const expiresAt = now() + IDLE_LIFETIME;
+  if (expiresAt - row.expiresAt > RENEW_EVERY) {
+    await db
+      .updateTable("sessions")
+      .set({ expiresAt })
+      .where("tokenHash", "=", tokenHash)
+      .execute()
+      // A full disk must not keep the user from reading. The next look-up tries again.
+      .catch((err: unknown) => log.warn({ err }, "could not renew a session"));
+  }
+  return { userId: row.userId, tokenHash };
 }
 
-/** Looks a bearer token up, from memory until any session is revoked. */
+// Any sign-out empties it, which costs each active session one read by primary key.
+const sessionByHash = cachedByKey<string, Session>(
+  { topics: ["sessions"], maxAge: RECHECK_EVERY, keyOf: (tokenHash) => tokenHash, limit: 100_000 },
+  loadSession,
+);
+
 export function createSessionFinder(context: DataContext): FindSession {
-  const loadSession = createSessionLoader(context);
-  const known = new LRUCache<string, { session: Session; version: number; checkedAt: number }>({
-    max: 100_000,
-  });
-  return async (token) => {
-    const tokenHash = hashSecret(token);
-    const version = context.changes.version(["sessions"]);
-    const entry = known.get(tokenHash);
-    if (entry?.version === version && context.now() - entry.checkedAt < RECHECK_EVERY) {
-      return entry.session;
-    }
-    const session = await loadSession(tokenHash);
-    if (session) known.set(tokenHash, { session, version, checkedAt: context.now() });
-    return session;
-  };
+  return (token) => sessionByHash(context, hashSecret(token));
 }

@@ -6,7 +6,7 @@ import proxyAddress from "proxy-addr";
 import type { Settings } from "../settings";
 import { tooManyRequests } from "./api-error";
 
-/** Requests from the server's own machine, which no per-address limit counts. */
+/** Requests from the server's own machine, which no limit on clients counts. */
 export const LOCAL_CLIENT = "local";
 
 const WINDOW_SECONDS = 10;
@@ -21,19 +21,20 @@ function clientAt(address: string): string {
 
 /**
  * Names the client behind a request, and refuses one that floods this process.
- * A forwarded-for header counts only when it comes from a trusted proxy.
+ * A forwarded-for header counts only when it comes from this machine or a trusted proxy.
  */
 export function createClientGate(
   { trustedProxies, requestsPerSecond }: Settings,
   now: () => number,
 ): (request: IncomingMessage) => string {
-  const trusted = trustedProxies.length > 0 ? proxyAddress.compile(trustedProxies) : undefined;
+  const trusted = proxyAddress.compile(["loopback", ...trustedProxies]);
   const clients = new LRUCache<string, string>({ max: 50_000, memoMethod: clientAt });
   const counts = new Map<string, number>();
   let windowEnd = 0;
 
   return (request) => {
-    const address = trusted ? proxyAddress(request, trusted) : request.socket.remoteAddress;
+    const forwarded = request.headers["x-forwarded-for"] !== undefined;
+    const address = forwarded ? proxyAddress(request, trusted) : request.socket.remoteAddress;
     const client = clients.get(address ?? "") ?? clients.memo(address ?? "");
     if (client === LOCAL_CLIENT) return client;
     if (now() >= windowEnd) {

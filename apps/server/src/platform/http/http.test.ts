@@ -67,14 +67,14 @@ async function statusesOfFlood(environment: object, forwardedFor: (index: number
   return [statuses.at(-2), statuses.at(-1), await ask(0)];
 }
 
-it("limits each client behind a trusted proxy, and believes no other forwarded-for header", async () => {
-  const proxy = { TRUSTED_PROXIES: "127.0.0.1" };
-  expect(await statusesOfFlood(proxy, (index) => `192.0.2.${index}, 203.0.113.7`)).toEqual([
-    200, 429, 200,
-  ]);
-  expect(await statusesOfFlood(proxy, (index) => `2001:db8::${index + 1}`)).toEqual([
-    200, 429, 200,
-  ]);
-  expect(await statusesOfFlood(proxy, (index) => `203.0.113.${index}`)).toEqual([200, 200, 200]);
-  expect(await statusesOfFlood({}, () => "203.0.113.7")).toEqual([200, 200, 200]);
+it("limits each client behind a proxy, and believes only what a trusted one forwards", async () => {
+  const [limited, free] = [
+    [200, 429, 200],
+    [200, 200, 200],
+  ];
+  expect(await statusesOfFlood({}, (index) => `192.0.2.${index}, 203.0.113.7`)).toEqual(limited);
+  expect(await statusesOfFlood({}, (index) => `2001:db8::${index + 1}`)).toEqual(limited);
+  expect(await statusesOfFlood({}, (index) => `203.0.113.${index}`)).toEqual(free);
+  const farProxy = { TRUSTED_PROXIES: "203.0.113.7" };
+  expect(await statusesOfFlood(farProxy, (index) => `192.0.2.${index}, 203.0.113.7`)).toEqual(free);
 });

@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import { SECOND } from "@football/domain/time";
 import type { DataContext } from "../context";
 import { tooManyRequests } from "./api-error";
+import { LOCAL_CLIENT } from "./clients";
 
 export interface RateLimit {
   name: string;
@@ -10,31 +11,49 @@ export interface RateLimit {
   period: number;
 }
 
+/** A limit and whom it counts: a user, an address or a client. */
+export type Use = readonly [limit: RateLimit, subject: string];
+
 function keyOf(limit: RateLimit, subject: string): string {
   return hash("sha256", `${limit.name} ${subject}`, "base64url");
 }
 
-/** Counts one use by a subject (a user, address or client) across all servers, and refuses past the limit. */
+/** Counts one use by a subject across all servers. Past the limit it refuses, and counts nothing. */
 export async function spend(
-  { db, now }: DataContext,
+  context: DataContext,
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
+  if (subject === LOCAL_CLIENT) return;
+  const { db, now } = context;
   const key = keyOf(limit, subject);
   await db
     .deleteFrom("rateLimits")
     .where("key", "=", key)
     .where("expiresAt", "<=", now())
     .execute();
-  const { count, expiresAt } = await db
+  const counted = await db
     .insertInto("rateLimits")
     .values({ key, count: 1, expiresAt: now() + limit.period })
     .onConflict((conflict) =>
-      conflict.column("key").doUpdateSet((eb) => ({ count: eb("rateLimits.count", "+", 1) })),
+      conflict
+        .column("key")
+        .doUpdateSet((eb) => ({ count: eb("rateLimits.count", "+", 1) }))
+        .where("rateLimits.count", "<", limit.count),
     )
-    .returning(["count", "expiresAt"])
-    .executeTakeFirstOrThrow();
-  if (count > limit.count) throw tooManyRequests(Math.ceil((expiresAt - now()) / SECOND));
+    .returning("count")
+    .executeTakeFirst();
+  if (counted) return;
+  await refuseIfSpent(context, limit, subject);
+  // A refund or the end of the period came in between.
+  throw tooManyRequests(1);
+}
+
+/** Counts all of the uses or, if one is refused, none. */
+export async function spendTogether(context: DataContext, uses: readonly Use[]): Promise<void> {
+  await context.db.transaction().execute(async (db) => {
+    for (const [limit, subject] of uses) await spend({ ...context, db }, limit, subject);
+  });
 }
 
 /** Refuses a subject who has used up the limit, without counting a use. */
@@ -63,6 +82,7 @@ export async function refund(
     .updateTable("rateLimits")
     .set((eb) => ({ count: eb("count", "-", 1) }))
     .where("key", "=", keyOf(limit, subject))
+    .where("count", ">", 0)
     .execute();
 }
 
