@@ -1,12 +1,15 @@
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { serverNow } from "@football/client/server-clock";
 import type { Alert } from "@football/domain/api/alerts";
 import type { MatchDetail } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
 import * as Notifications from "expo-notifications";
+import { router } from "expo-router";
 import { AppState, Linking, Platform } from "react-native";
 import { scheduleReminders } from "../src/device/notifications";
 import { ALERT_POLL_INTERVAL } from "../src/features/alerts/local-gateway";
 import { MatchBell } from "../src/features/alerts/match-bell";
+import type { ApiTable } from "./support/fake-api";
 import { followedTeam } from "./support/follows";
 import { renderApp } from "./support/render-app";
 
@@ -24,6 +27,8 @@ const goal: Alert = {
   eventId: "g1",
   matchId: "7",
   type: "goal",
+  detail: null,
+  shootOut: null,
   homeTeam: team("42", "Arsenal"),
   awayTeam: team("49", "Chelsea"),
   homeScore: 1,
@@ -109,6 +114,69 @@ test("the final whistle tells the user's pick and points", async () => {
   expect(raised().map(({ content }) => [content.title, content.body])).toEqual([
     ["🏁 Arsenal 3–2 Chelsea", "Full time · Your pick 2–1 · 3 points"],
   ]);
+});
+
+test("an own goal, an overturned red card and a shoot-out say what happened", async () => {
+  const red: Alert = { ...goal, eventId: "r", type: "red_card" };
+  const log = logOf(
+    { ...goal, detail: "own_goal" },
+    red,
+    { ...red, eventId: "c", type: "correction", detail: "red_card", correctedEventId: "r" },
+    {
+      ...goal,
+      eventId: "f",
+      type: "full_time",
+      detail: "shoot_out",
+      shootOut: { home: 2, away: 4 },
+      teamId: null,
+      playerName: null,
+    },
+  );
+  await renderApp(null, { api: log, follows });
+  await nextPoll();
+
+  expect(raised().map(({ content }) => content.body)).toEqual([
+    "Own goal! · Tom Vale (Chelsea)",
+    "Red card · Tom Vale (Arsenal)",
+    "Correction: red card overturned · Tom Vale (Arsenal)",
+    "Chelsea win 4–2 on penalties",
+  ]);
+});
+
+test("No spoilers holds a goal for its delay, through a restart, and raises it once", async () => {
+  const log: Alert[] = [];
+  const api: ApiTable = {
+    "GET /alerts": ({ query }) => ({
+      items: log.slice(Number(query?.after ?? log.length)),
+      cursor: String(log.length),
+    }),
+  };
+  await renderApp("/profile", { api, follows });
+  fireEvent.press(await screen.findByRole("tab", { name: /^60/ }));
+  log.push({ ...goal, detectedAt: new Date(serverNow()).toISOString() });
+  await nextPoll();
+  screen.unmount();
+  await renderApp(null, { api, restart: true });
+  await act(() => jest.advanceTimersByTimeAsync(40_000));
+  expect(raised()).toEqual([]);
+
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  expect(raised().map(({ identifier }) => identifier)).toEqual(["7/g1"]);
+});
+
+test("a tap on an alert stays on its match if that is open, and stacks any other", async () => {
+  await renderApp("/profile");
+  const tapOn = (path: string) =>
+    act(async () =>
+      system.addNotificationResponseReceivedListener.mock.lastCall?.[0]({
+        notification: { request: { content: { data: { path } } } },
+      } as never),
+    );
+  for (const path of ["/match/7", "/match/8", "/match/8", "/match/8?tab=lineups"]) await tapOn(path);
+  expect(screen).toHavePathname("/match/8");
+
+  act(() => router.back());
+  expect(screen).toHavePathname("/match/7");
 });
 
 test("the bell brings the alerts of a match that the user does not follow", async () => {

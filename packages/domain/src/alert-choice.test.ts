@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { alertKey, chooseAlerts } from "./alert-choice";
 import type { Alert } from "./api/alerts";
+import { releaseAlerts } from "./spoiler-delay";
 
 const team = (id: string) => ({ id, name: id, shortName: id, badgeUrl: null, national: false });
 
@@ -10,6 +11,8 @@ function alert(eventId: string, changes: Partial<Alert> = {}): Alert {
     eventId,
     matchId: "1",
     type: "goal",
+    detail: null,
+    shootOut: null,
     homeTeam: team("42"),
     awayTeam: team("49"),
     homeScore: 1,
@@ -62,6 +65,13 @@ describe("chooseAlerts", () => {
     expect(chooseAlerts([goal, correction], fan)).toEqual([goal, correction]);
   });
 
+  it("corrects a red card by the red cards' toggle", () => {
+    const overturned = { ...correction, detail: "red_card" as const };
+    const heard = (changes: object) =>
+      chooseAlerts([overturned], { ...fan, prefs: { ...prefs, ...changes }, raised: ["1/g1"] });
+    expect([heard({ goal: false }), heard({ redCard: false })]).toEqual([[overturned], []]);
+  });
+
   it("raises each alert once, however polls repeat and overlap", () => {
     const anyAlert = fc
       .tuple(fc.constantFrom("1", "2"), fc.constantFrom("a", "b", "c"))
@@ -75,5 +85,21 @@ describe("chooseAlerts", () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe("releaseAlerts", () => {
+  const after = (seconds: number) => Date.parse(goal.detectedAt) + seconds * 1000;
+
+  it("counts the delay from when the server saw it, and holds no lineups", () => {
+    const lineups = alert("l", { type: "lineups" });
+    expect(releaseAlerts([goal, lineups], 60, after(8))).toEqual({ due: [lineups], wait: 52_000 });
+    expect(releaseAlerts([goal], 60, after(60))).toEqual({ due: [goal], wait: null });
+    expect(releaseAlerts([goal], 0, after(-3600))).toEqual({ due: [goal], wait: null });
+  });
+
+  it("drops a goal that is disallowed while it waits, and delays the correction of a shown one", () => {
+    expect(releaseAlerts([goal, correction], 120, after(130))).toEqual({ due: [], wait: null });
+    expect(releaseAlerts([correction], 30, after(10))).toEqual({ due: [], wait: 20_000 });
   });
 });

@@ -17,14 +17,18 @@ interface Listener extends Interests {
   raised: readonly string[];
 }
 
-const toggles: Record<Alert["type"], keyof NotificationPrefs> = {
+const toggles: Record<Exclude<Alert["type"], "correction">, keyof NotificationPrefs> = {
   goal: "goal",
-  correction: "goal",
   red_card: "redCard",
   kickoff: "kickoff",
   full_time: "fullTime",
   lineups: "lineups",
 };
+
+function toggleOf({ type, detail }: Alert): keyof NotificationPrefs {
+  if (type !== "correction") return toggles[type];
+  return detail === "red_card" ? "redCard" : "goal";
+}
 
 export function alertKey({ matchId, eventId }: Pick<Alert, "matchId" | "eventId">): string {
   return `${matchId}/${eventId}`;
@@ -43,7 +47,7 @@ export function chooseAlerts(log: readonly Alert[], listener: Listener): Alert[]
   return log.filter((alert) => {
     const { matchId, type, homeTeam, awayTeam, correctedEventId } = alert;
     const wanted =
-      listener.prefs[toggles[type]] &&
+      listener.prefs[toggleOf(alert)] &&
       isBellOn(matchId, [homeTeam.id, awayTeam.id], listener) &&
       !raised.has(alertKey(alert)) &&
       (type !== "correction" || raised.has(alertKey({ matchId, eventId: correctedEventId ?? "" })));

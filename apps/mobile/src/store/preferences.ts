@@ -1,5 +1,6 @@
 import type { NotificationPrefs } from "@football/domain/api/alerts";
 import type { Language } from "@football/domain/languages";
+import type { SpoilerDelay } from "@football/domain/spoiler-delay";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 export interface Preferences {
@@ -8,6 +9,7 @@ export interface Preferences {
   theme: "system" | "light" | "dark";
   onboarded: boolean;
   alerts: NotificationPrefs;
+  spoilerDelay: SpoilerDelay;
   /** Remind before a followed team's match that has no pick yet. */
   reminders: boolean;
   /** The competition, or the followed teams, last chosen for picking a round. */
@@ -19,6 +21,7 @@ const initialState: Preferences = {
   theme: "system",
   onboarded: false,
   alerts: { goal: true, redCard: true, kickoff: true, fullTime: true, lineups: true },
+  spoilerDelay: 0,
   reminders: true,
   roundScope: null,
 };

@@ -89,6 +89,24 @@ export class ScriptedMatch {
     return this.set({ status: "NS", minute: null, kickoff });
   }
 
+  /** Lists the away team as the home one. Each keeps its goals, events and lineup. */
+  swapSides(): this {
+    const { state, details } = this;
+    const turned = <Value>({ home, away }: Partial<Record<Side, Value>>): object => ({
+      home: away,
+      away: home,
+    });
+    Object.assign(state, turned(state));
+    for (const score of ["goals", "halftime", "fulltime", "penalty"] as const) {
+      Object.assign(state, { [score]: state[score] && turned(state[score]) });
+    }
+    for (const sided of [details.lineups, details.statistics, details.figures]) {
+      Object.assign(sided, turned<unknown>(sided));
+    }
+    for (const item of [...details.events, ...this.absences]) item.side = otherSide(item.side);
+    return this;
+  }
+
   /** A goal for `side`, by its number 10 unless told. The score rises with it. */
   goal(side: Side, script: EventScript = {}): MatchEvent {
     const scorers = this.state[script.detail === "Own Goal" ? otherSide(side) : side].players;

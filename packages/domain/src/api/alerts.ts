@@ -1,22 +1,26 @@
 import { z } from "zod";
 import { teamSummarySchema } from "./catalog";
 import { doneSchema, idSchema, languageSchema, type RouteTable, timeSchema } from "./common";
+import { scoreSchema } from "./matches";
 
 const alertSchema = z.object({
   /** Unique within its match. */
   eventId: z.string(),
   matchId: idSchema,
   type: z.enum(["goal", "correction", "red_card", "kickoff", "full_time", "lineups"]),
+  /** What kind of goal, what a correction takes back if not a goal, or how the match ended. */
+  detail: z.enum(["own_goal", "red_card", "extra_time", "shoot_out"]).nullable(),
   homeTeam: teamSummarySchema,
   awayTeam: teamSummarySchema,
   homeScore: z.int(),
   awayScore: z.int(),
+  shootOut: scoreSchema.nullable(),
   minute: z.int().nullable(),
   addedMinute: z.int().nullable(),
-  /** The team that scored or lost a player. */
+  /** The team that gained the goal or lost a player. */
   teamId: idSchema.nullable(),
   playerName: z.string().nullable(),
-  /** For a correction, the goal alert that it takes back. */
+  /** For a correction, the alert that it takes back. */
   correctedEventId: z.string().nullable(),
   detectedAt: timeSchema,
 });

@@ -12,6 +12,7 @@ import { openSystemSettings } from "../../device/notifications";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { preferencesChanged } from "../../store/preferences";
 import { AlertToggles } from "./alert-toggles";
+import { SpoilerSetting } from "./spoiler-setting";
 import { usePermission } from "./use-permission";
 
 function PermissionNotice(): ReactNode {
@@ -57,6 +58,7 @@ export function AlertSettings(): ReactNode {
           onChange={(on) => dispatch(preferencesChanged({ reminders: on }))}
         />
       </Card>
+      <SpoilerSetting />
       <Text variant="caption" muted>
         {t("onlyWhileOpen")}
       </Text>

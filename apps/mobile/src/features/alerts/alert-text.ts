@@ -1,9 +1,10 @@
 import type { Alert } from "@football/domain/api/alerts";
 import { writeMinute } from "@football/domain/match-clock";
 import { scoreText } from "@football/domain/score-text";
+import type { TFunction } from "i18next";
 import type { DeviceNotification } from "../../device/notification";
 import { i18n } from "../../i18n/i18n";
-import { createNames } from "../../i18n/names";
+import { createNames, type Names } from "../../i18n/names";
 import { matchPath } from "../../navigation/links";
 
 const symbols: Record<Alert["type"], string> = {
@@ -15,11 +16,33 @@ const symbols: Record<Alert["type"], string> = {
   lineups: "📋",
 };
 
+function whatHappened(t: TFunction<"alerts">, names: Names, alert: Alert): string {
+  const { type, detail, shootOut } = alert;
+  if (!shootOut || shootOut.home === shootOut.away) {
+    return detail ? t(`detail.${detail}`) : t(`event.${type}`);
+  }
+  const kicks = [shootOut.home, shootOut.away];
+  return t("wonOnPenalties", {
+    team: names.team(shootOut.home > shootOut.away ? alert.homeTeam : alert.awayTeam),
+    score: scoreText({ home: Math.max(...kicks), away: Math.min(...kicks) }),
+  });
+}
+
+/** The player with his own club, or else the team. */
+function whoDidIt(names: Names, alert: Alert): string | null {
+  const { homeTeam, awayTeam, teamId, playerName, detail } = alert;
+  const teams = [homeTeam, awayTeam];
+  const index = teams.findIndex(({ id }) => id === teamId);
+  const team = teams[detail === "own_goal" ? 1 - index : index];
+  if (!team) return playerName;
+  return playerName ? `${playerName} (${names.team(team)})` : names.team(team);
+}
+
 /** An alert in the language on screen, with a line on the user's pick if there is one. */
 export function describeAlert(alert: Alert, pickLine: string | null): DeviceNotification {
   const t = i18n.getFixedT(null, "alerts");
   const names = createNames(i18n.getFixedT(null, "names"));
-  const { type, homeTeam, awayTeam, homeScore, awayScore, teamId, playerName, matchId } = alert;
+  const { type, homeTeam, awayTeam, homeScore, awayScore, matchId } = alert;
 
   const beforePlay = type === "lineups" || type === "kickoff";
   const middle = beforePlay ? "–" : scoreText({ home: homeScore, away: awayScore });
@@ -27,10 +50,7 @@ export function describeAlert(alert: Alert, pickLine: string | null): DeviceNoti
   const minute = timed ? ` (${writeMinute(alert)})` : "";
   const title = `${symbols[type]} ${names.team(homeTeam)} ${middle} ${names.team(awayTeam)}${minute}`;
 
-  const team = [homeTeam, awayTeam].find(({ id }) => id === teamId);
-  const teamName = team && names.team(team);
-  const who = playerName && teamName ? `${playerName} (${teamName})` : (playerName ?? teamName);
-  const parts = [t(`event.${type}`), who, pickLine];
+  const parts = [whatHappened(t, names, alert), whoDidIt(names, alert), pickLine];
 
   const path = matchPath(matchId, type === "lineups" ? type : undefined);
   return { title, body: parts.filter(Boolean).join(" · "), path };

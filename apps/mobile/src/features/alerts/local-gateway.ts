@@ -1,7 +1,8 @@
 import { call } from "@football/client/call";
+import { serverNow } from "@football/client/server-clock";
 import { alertKey, chooseAlerts } from "@football/domain/alert-choice";
-import type { Alert } from "@football/domain/api/alerts";
 import type { Language } from "@football/domain/languages";
+import { type Release, releaseAlerts } from "@football/domain/spoiler-delay";
 import { SECOND } from "@football/domain/time";
 import { readPermission } from "../../device/notifications";
 import { alertLogRead } from "../../store/alerts";
@@ -22,18 +23,21 @@ export function createLocalGateway(store: AppStore): PushGateway {
     await call("PUT /devices/:deviceId", { params: { deviceId }, body: { ...rest, prefs } });
   }
 
-  async function readLog(signal: AbortSignal): Promise<Alert[]> {
+  async function readLog(signal: AbortSignal): Promise<Release> {
     const after = store.getState().alerts.cursor ?? undefined;
     const { items, cursor } = await call("GET /alerts", { query: { after } }, signal);
-    const { alerts, bells, follows } = store.getState();
+    const { alerts, bells, follows, preferences } = store.getState();
     const chosen = chooseAlerts(items, {
       prefs,
       teamIds: selectFollowedIds(follows, "team"),
       bells: bells.items,
       raised: alerts.raised,
     });
-    store.dispatch(alertLogRead({ cursor, raised: chosen.map(alertKey) }));
-    return chosen;
+    const { due, wait } = releaseAlerts(chosen, preferences.spoilerDelay, serverNow());
+    // The cursor stays before a held alert, so the log itself keeps it through a restart.
+    const readTo = wait === null ? cursor : (after ?? cursor);
+    store.dispatch(alertLogRead({ cursor: readTo, raised: due.map(alertKey) }));
+    return { due, wait };
   }
 
   return {
@@ -55,10 +59,10 @@ export function createLocalGateway(store: AppStore): PushGateway {
 
       async function poll(): Promise<void> {
         // After a failure the cursor is where it was, so the next poll misses nothing.
-        const chosen = await readLog(stopping.signal).catch(() => []);
+        const { due, wait } = await readLog(stopping.signal).catch(() => ({ due: [], wait: null }));
         if (stopping.signal.aborted) return;
-        timer = setTimeout(() => void poll(), ALERT_POLL_INTERVAL);
-        for (const alert of chosen) await handler(alert);
+        timer = setTimeout(() => void poll(), Math.min(wait ?? Infinity, ALERT_POLL_INTERVAL));
+        for (const alert of due) await handler(alert);
       }
 
       void poll();

@@ -24,7 +24,7 @@ export async function raiseAlert(
 
   if (AppState.currentState !== "background" && !(granted && bannersOverApp)) {
     const { title, body, path } = notification;
-    showToast(title, { tone: "info", detail: body, onPress: () => router.push(path) });
+    showToast(title, { tone: "info", detail: body, onPress: () => router.navigate(path) });
   }
   if (granted) await showNotification(alertKey(alert), notification);
 }

@@ -47,5 +47,6 @@ export function useAlerts(): void {
   useEffect(() => void nameChannel(t("channel")), [t]);
   useEffect(() => void gateway.setPrefs(prefs).catch(tryLater), [gateway, prefs]);
   useEffect(() => gateway.onReceive((alert) => receive(alert)), [gateway]);
-  useEffect(() => onNotificationOpened((path) => router.push(path)), []);
+  // Unlike `push`, this stays on the screen if it is open already.
+  useEffect(() => onNotificationOpened((path) => router.navigate(path)), []);
 }

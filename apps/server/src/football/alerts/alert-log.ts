@@ -1,6 +1,7 @@
 import type { RouteOutput } from "@football/domain/api";
 import { DAY, isoTime, MINUTE } from "@football/domain/time";
 import { readTeamSummaries } from "../catalog/teams";
+import { scoreOf } from "../matches/match-state";
 import type { DataContext } from "../../platform/context";
 import type { Database } from "../../platform/database/schema";
 import type { RaisedAlert } from "./tables";
@@ -32,7 +33,15 @@ export async function appendAlerts(
   const first = (await latestCursor(trx)) + 1;
   await trx
     .insertInto("alerts")
-    .values(alerts.map((alert, index) => ({ ...alert, detectedAt, cursor: first + index })))
+    .values(
+      alerts.map(({ shootOut, ...alert }, index) => ({
+        ...alert,
+        shootOutHomeScore: shootOut?.home ?? null,
+        shootOutAwayScore: shootOut?.away ?? null,
+        detectedAt,
+        cursor: first + index,
+      })),
+    )
     .execute();
 }
 
@@ -50,19 +59,20 @@ export async function readAlerts(
     .where("cursor", ">", after)
     .where("cursor", "<=", cursor)
     .where("detectedAt", ">=", now() - ALERT_LIFE)
+    .where("detectedAt", "<=", now() + ALERT_LIFE)
     .orderBy("cursor")
     .execute();
   const teams = await readTeamSummaries(
     db,
     rows.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]),
   );
-  const items = rows.flatMap(
-    ({ cursor: _cursor, homeTeamId, awayTeamId, detectedAt, ...alert }) => {
-      const [homeTeam, awayTeam] = [teams.get(homeTeamId), teams.get(awayTeamId)];
-      if (!homeTeam || !awayTeam) return [];
-      return { ...alert, homeTeam, awayTeam, detectedAt: isoTime(detectedAt) };
-    },
-  );
+  const items = rows.flatMap(({ cursor: _cursor, homeTeamId, awayTeamId, ...row }) => {
+    const [homeTeam, awayTeam] = [teams.get(homeTeamId), teams.get(awayTeamId)];
+    if (!homeTeam || !awayTeam) return [];
+    const { shootOutHomeScore, shootOutAwayScore, detectedAt, ...alert } = row;
+    const shootOut = scoreOf(shootOutHomeScore, shootOutAwayScore);
+    return { ...alert, homeTeam, awayTeam, shootOut, detectedAt: isoTime(detectedAt) };
+  });
   return { items, cursor: String(cursor) };
 }
 

@@ -146,7 +146,7 @@ describe("goal alerts", () => {
       match.goal(side, { detail: "Own Goal", player: defender, minute: 10 });
 
       const score = { homeScore: Number(side === "home"), awayScore: Number(side === "away") };
-      expect(await next()).toMatchObject([{ type: "goal", ...score }]);
+      expect(await next()).toMatchObject([{ type: "goal", detail: "own_goal", ...score }]);
       const detail = await detailOf(server, match);
       expect(detail).toMatchObject(score);
       expect(
@@ -195,14 +195,47 @@ describe("goal alerts", () => {
     expect([...(await heard()), ...(await heard(MINUTE))]).toEqual([]);
   });
 
-  it("raises nothing for a missed penalty or the kicks of a shoot-out", async () => {
+  it("tells of a goal that takes a disallowed one's place before the correction is due", async () => {
     const { match, heard } = await watchMatch(await startTestServer());
+    const scoreBy = (shirt: number, minute: number) =>
+      match.goal("home", { minute, player: match.state.home.shirt(shirt) });
+    const swapped = ["correction 0-0", "goal 1-0"];
+    let goal = scoreBy(9, 10);
+    await heard();
+
+    // By another player, and then by the same one.
+    for (const minute of [11, 12]) {
+      match.disallow(goal);
+      expect(await heard()).toEqual([]);
+      goal = scoreBy(11, minute);
+      expect(await heard()).toEqual(swapped);
+    }
+    match.disallow(goal);
+    goal = scoreBy(7, 16);
+    expect(await heard()).toEqual(swapped);
+
+    Object.assign(goal, { minute: 15, player: match.state.home.shirt(8) });
+    expect([...(await heard()), ...(await heard(MINUTE))]).toEqual([]);
+  });
+
+  it("says nothing when home and away are swapped during play", async () => {
+    const { match, heard } = await watchMatch(await startTestServer());
+    match.goal("home", { minute: 10 });
+    await heard();
+    match.swapSides();
+    expect([...(await heard()), ...(await heard(MINUTE))]).toEqual([]);
+  });
+
+  it("raises nothing for a missed penalty or the kicks of a shoot-out", async () => {
+    const { match, heard, next } = await watchMatch(await startTestServer());
     match.event("home", "Goal", { detail: "Missed Penalty", minute: 20 });
     match.playTo(120).set({ status: "P", penalty: { home: 1, away: 0 } });
     match.event("home", "Goal", { detail: "Penalty", comments: "Penalty Shootout" });
     expect(await heard()).toEqual([]);
     match.finish({ home: 0, away: 0 }, { home: 4, away: 2 });
-    expect(await heard()).toEqual(["full_time 0-0"]);
+    expect(await next()).toMatchObject([
+      { type: "full_time", homeScore: 0, detail: "shoot_out", shootOut: { home: 4, away: 2 } },
+    ]);
   });
 });
 
@@ -222,6 +255,27 @@ describe("other alerts", () => {
     match.details.events.push(...listed);
     expect(await heard()).toEqual([]);
   });
+
+  it.for(["leaves the list", "stays beside the ruling"])(
+    "corrects an overturned red card that %s, and alerts again if it is upheld",
+    async (how) => {
+      const { match, next, heard } = await watchMatch(await startTestServer());
+      const red = match.card("away", "Red", { minute: 70 });
+      const [announced] = await next();
+      match.event("away", "Var", { detail: "Red card cancelled", minute: 72, player: red.player });
+      if (how === "leaves the list") match.details.events.shift();
+      expect(await heard()).toEqual([]);
+      expect(await next(20 * SECOND)).toMatchObject([
+        { type: "correction", detail: "red_card", correctedEventId: announced?.eventId },
+      ]);
+      expect(await heard(MINUTE)).toEqual([]);
+
+      match.details.events = [red];
+      const [again] = await next();
+      expect(again).toMatchObject({ type: "red_card" });
+      expect(again?.eventId).not.toBe(announced?.eventId);
+    },
+  );
 
   it("raises nothing that a first import finds", async () => {
     const server = await startTestServer();

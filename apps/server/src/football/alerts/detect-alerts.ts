@@ -1,15 +1,19 @@
 import { isInPlay } from "@football/domain/match-polling";
+import { pairingChange } from "@football/domain/pairing";
 import { HOUR } from "@football/domain/time";
 import { byMinute } from "../matches/events/event-order";
 import type { TrackedEvent } from "../matches/events/identity";
-import { isInPlayOrOver } from "../matches/match-state";
+import { isInPlayOrOver, scoreOf } from "../matches/match-state";
 import type { ReportedColumns } from "../matches/tables";
-import { followScore, type GoalTally, type MatchMoment, startTally } from "./goal-alerts";
+import { announce, type MatchMoment } from "./announce";
+import { followCards, type SendingsOff } from "./card-alerts";
+import { followScore, type GoalTally, startTally, swapSides } from "./goal-alerts";
 import type { RaisedAlert } from "./tables";
 
 /** What has been said about a match. It is stored with the match, so it survives a restart. */
 export interface AlertMemory {
   tally: GoalTally;
+  sendingsOff?: SendingsOff;
   fullTime: boolean;
 }
 
@@ -30,39 +34,29 @@ function momentOf({ match, events }: MatchSnapshot): MatchMoment {
   return { match, events: events.filter(({ hidden }) => !hidden) };
 }
 
-function announce(type: RaisedAlert["type"], match: ReportedColumns): RaisedAlert {
-  return {
-    eventId: type,
-    type,
-    homeScore: match.homeScore ?? 0,
-    awayScore: match.awayScore ?? 0,
-    minute: match.minute,
-    addedMinute: match.addedMinute,
-    teamId: null,
-    playerName: null,
-    correctedEventId: null,
-  };
+/** Those that are new, and those that were announced and may have been withdrawn since. */
+function watchedCards({ before, after, memory }: MatchChange): TrackedEvent[] {
+  if (!memory && before.match.playSeenAt !== null) return [];
+  return after.events.filter(
+    ({ id, kind }) =>
+      kind === "red" &&
+      (memory?.sendingsOff?.[id] !== undefined || !before.events.some((known) => known.id === id)),
+  );
 }
 
-function newRedCards({ before, after, memory }: MatchChange): RaisedAlert[] {
-  if (!memory && before.match.playSeenAt !== null) return [];
-  return after.events
-    .filter(({ id, kind }) => kind === "red" && !before.events.some((known) => known.id === id))
-    .map(({ id, minute, addedMinute, teamId, playerName }) => ({
-      ...announce("red_card", after.match),
-      eventId: id,
-      minute,
-      addedMinute,
-      teamId,
-      playerName,
-    }));
+function finalWhistle(match: ReportedColumns): RaisedAlert {
+  const { detail, shootOutHomeScore, shootOutAwayScore } = match;
+  return announce("full_time", match, {
+    detail: detail === "extra_time" || detail === "shoot_out" ? detail : null,
+    shootOut: scoreOf(shootOutHomeScore, shootOutAwayScore),
+  });
 }
 
 function openingAlerts({ before, after: { match }, memory }: MatchChange): RaisedAlert[] {
   if (before.match.playSeenAt !== null) return [];
   if (isInPlay(match)) {
-    const start = { ...match, homeScore: 0, awayScore: 0, minute: null, addedMinute: null };
-    return [announce("kickoff", start)];
+    const start = { homeScore: 0, awayScore: 0, minute: null, addedMinute: null };
+    return [announce("kickoff", match, start)];
   }
   const cameOut = memory && match.lineupsOut > before.match.lineupsOut;
   return cameOut && match.status === "scheduled" ? [announce("lineups", match)] : [];
@@ -79,35 +73,46 @@ function restarted({ before, after }: MatchChange): boolean {
   return before.match.homeScore === null && after.match.homeScore === 0 && !after.match.awayScore;
 }
 
+/** Goals stay with their teams when home and away are swapped. */
+function recall({ before, after, memory }: MatchChange): AlertMemory {
+  const known = memory ?? {
+    tally: startTally(momentOf(before)),
+    fullTime: before.match.status === "finished",
+  };
+  const isSwap = pairingChange(before.match, after.match) === "swapped";
+  return isSwap ? { ...known, tally: swapSides(known.tally) } : known;
+}
+
 /** The alerts that one report on a known match raises, in the order that things happened. */
 export function detectAlerts(
   change: MatchChange,
   now: number,
 ): { alerts: RaisedAlert[]; memory: AlertMemory } {
-  const { before, after } = change;
-  const { match } = after;
-  const known = change.memory ?? {
-    tally: startTally(momentOf(before)),
-    fullTime: before.match.status === "finished",
-  };
+  const moment = momentOf(change.after);
+  const { match } = moment;
+  const known = recall(change);
   if (!isInPlayOrOver(match) || match.homeScore === null) {
     return { alerts: openingAlerts(change), memory: known };
   }
 
   const ended = match.status === "finished";
   const fullTime = known.fullTime || ended;
-  const afresh = (): GoalTally => startTally(momentOf(after), known.tally.counted);
+  const afresh = (): GoalTally => startTally(moment, known.tally.counted);
   if (isHistory(change, now)) return { alerts: [], memory: { tally: afresh(), fullTime } };
 
   const soFar = restarted(change) ? afresh() : known.tally;
-  const { tally, alerts: goals } = followScore(soFar, momentOf(after), now);
-  const reds = newRedCards(change);
+  const goals = followScore(soFar, moment, now);
+  const cards = followCards(known.sendingsOff ?? {}, watchedCards(change), moment, now);
+  const incidents = [...goals.alerts, ...cards.alerts];
+  const corrections = incidents.filter(({ type }) => type === "correction");
+  const news = incidents.filter(({ type }) => type !== "correction");
   return {
     alerts: [
       ...openingAlerts(change),
-      ...(reds.length > 0 ? [...goals, ...reds].sort(byMinute) : goals),
-      ...(ended && !known.fullTime ? [announce("full_time", match)] : []),
+      ...corrections,
+      ...news.sort(byMinute),
+      ...(ended && !known.fullTime ? [finalWhistle(match)] : []),
     ],
-    memory: { tally, fullTime },
+    memory: { tally: goals.tally, sendingsOff: cards.sendingsOff, fullTime },
   };
 }

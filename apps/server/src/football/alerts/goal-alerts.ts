@@ -1,20 +1,11 @@
-import { SECOND } from "@football/domain/time";
+import type { Side } from "@football/domain/match-result";
 import { byMinute, isGoal } from "../matches/events/event-order";
 import type { TrackedEvent } from "../matches/events/identity";
-import type { ReportedColumns } from "../matches/tables";
+import { announce, correct, type MatchMoment, staysGone } from "./announce";
+import { type CountedGoal, findReplaced, unclaimedOf } from "./counted-goals";
 import type { RaisedAlert } from "./tables";
 
-/** A score that falls for less than this is the provider flickering. */
-const CORRECTION_DELAY = 20 * SECOND;
-
 const sides = ["home", "away"] as const;
-type Side = (typeof sides)[number];
-
-interface CountedGoal extends Pick<RaisedAlert, "minute" | "addedMinute" | "playerName"> {
-  alertId: string;
-  /** Null if the score rose before its event was reported. */
-  eventId: string | null;
-}
 
 /** The score as fans were last told it. */
 export interface GoalTally {
@@ -25,29 +16,28 @@ export interface GoalTally {
   counted: number;
 }
 
-export interface MatchMoment {
-  match: ReportedColumns;
-  /** The visible ones, in time order. */
-  events: TrackedEvent[];
-}
-
 function goalEvents({ match, events }: MatchMoment, side: Side): TrackedEvent[] {
   return events.filter((event) => isGoal(event) && event.teamId === match[`${side}TeamId`]);
 }
 
+/** The goals that fans were told of and that still stand. */
+function toldScore(
+  { goals }: GoalTally,
+  { match }: MatchMoment,
+): Pick<RaisedAlert, "homeScore" | "awayScore"> {
+  return {
+    homeScore: Math.min(goals.home.length, match.homeScore ?? 0),
+    awayScore: Math.min(goals.away.length, match.awayScore ?? 0),
+  };
+}
+
 function countNewGoals(tally: GoalTally, moment: MatchMoment): RaisedAlert[] {
   const { match } = moment;
-  const score = { home: 0, away: 0 };
   const fresh = sides.flatMap((side) => {
     const counted = tally.goals[side];
-    const current = match[`${side}Score`] ?? 0;
-    score[side] = Math.min(counted.length, current);
-    const events = goalEvents(moment, side);
-    const unclaimed = events.filter(({ id }) => !counted.some(({ eventId }) => eventId === id));
-    // The earliest of those belong to goals that were counted before they had an event.
-    const latest = unclaimed.slice(counted.length - (events.length - unclaimed.length));
-    return Array.from({ length: current - score[side] }, (_, index) => {
-      const event = latest[index];
+    const unclaimed = unclaimedOf(goalEvents(moment, side), counted);
+    return Array.from({ length: (match[`${side}Score`] ?? 0) - counted.length }, (_, index) => {
+      const event = unclaimed[index];
       const { minute, addedMinute } = event ?? match;
       return { side, minute, addedMinute, event };
     });
@@ -57,48 +47,42 @@ function countNewGoals(tally: GoalTally, moment: MatchMoment): RaisedAlert[] {
     const alertId = `goal-${++tally.counted}`;
     const goal = { minute, addedMinute, playerName: event?.playerName ?? null };
     tally.goals[side].push({ ...goal, alertId, eventId: event?.id ?? null });
-    score[side] += 1;
-    return {
+    return announce("goal", match, {
       ...goal,
+      ...toldScore(tally, moment),
       eventId: alertId,
-      type: "goal",
-      homeScore: score.home,
-      awayScore: score.away,
+      detail: event?.kind === "own_goal" ? "own_goal" : null,
       teamId: match[`${side}TeamId`],
-      correctedEventId: null,
-    };
+    });
   });
 }
 
-function takeBackGoals(
-  tally: GoalTally,
-  moment: MatchMoment,
-  side: Side,
-  now: number,
-): RaisedAlert[] {
-  const { match } = moment;
+/** The goals that a side's score has been without for long enough. Doubted ones go first. */
+function findFallen(tally: GoalTally, side: Side, score: number, now: number): CountedGoal[] {
   const counted = tally.goals[side];
-  const surplus = counted.length - (match[`${side}Score`] ?? 0);
+  const surplus = counted.length - score;
   const fellAt = surplus > 0 ? (tally.fellAt[side] ?? now) : null;
-  const lasts = fellAt !== null && now - fellAt >= CORRECTION_DELAY;
+  const lasts = staysGone(fellAt, now);
   tally.fellAt[side] = lasts ? null : fellAt;
-  if (!lasts) return [];
+  const doubt = ({ isDoubted, eventId }: CountedGoal): number =>
+    isDoubted ? 1 + Number(eventId !== null) : 0;
+  return lasts ? counted.toSorted((a, b) => doubt(a) - doubt(b)).slice(-surplus) : [];
+}
 
-  const standing = new Set(goalEvents(moment, side).map(({ id }) => id));
-  const isGone = ({ eventId }: CountedGoal): boolean => eventId !== null && !standing.has(eventId);
-  const lost = counted.toSorted((a, b) => Number(isGone(a)) - Number(isGone(b))).slice(-surplus);
-  tally.goals[side] = counted.filter((goal) => !lost.includes(goal));
-  return lost.map(({ alertId, minute, addedMinute, playerName }) => ({
-    eventId: `${alertId}-correction`,
-    type: "correction",
-    homeScore: match.homeScore ?? 0,
-    awayScore: match.awayScore ?? 0,
-    minute,
-    addedMinute,
-    teamId: match[`${side}TeamId`],
-    playerName,
-    correctedEventId: alertId,
-  }));
+function takeBackGoals(tally: GoalTally, moment: MatchMoment, now: number): RaisedAlert[] {
+  const { match } = moment;
+  const lost = sides.flatMap((side) => {
+    const score = match[`${side}Score`] ?? 0;
+    const gone = [
+      ...findReplaced(tally.goals[side], goalEvents(moment, side), score),
+      ...findFallen(tally, side, score, now),
+    ];
+    tally.goals[side] = tally.goals[side].filter((goal) => !gone.includes(goal));
+    return [...new Set(gone)].map((goal) => ({ ...goal, teamId: match[`${side}TeamId`] }));
+  });
+  return lost.map(({ alertId, minute, addedMinute, teamId, playerName }) =>
+    correct(alertId, match, { ...toldScore(tally, moment), minute, addedMinute, teamId, playerName }),
+  );
 }
 
 /** A tally of the score as it stands, for a match whose earlier goals need no alert. */
@@ -108,13 +92,21 @@ export function startTally(moment: MatchMoment, counted = 0): GoalTally {
   return tally;
 }
 
-/** Goal alerts follow the score and never the events, which may run ahead of it or behind. */
+export function swapSides({ goals, fellAt, counted }: GoalTally): GoalTally {
+  return {
+    goals: { home: goals.away, away: goals.home },
+    fellAt: { home: fellAt.away, away: fellAt.home },
+    counted,
+  };
+}
+
+/** Goal alerts follow the score, since the events may run ahead of it or behind. */
 export function followScore(
   before: GoalTally,
   moment: MatchMoment,
   now: number,
 ): { tally: GoalTally; alerts: RaisedAlert[] } {
   const tally = structuredClone(before);
-  const corrections = sides.flatMap((side) => takeBackGoals(tally, moment, side, now));
+  const corrections = takeBackGoals(tally, moment, now);
   return { tally, alerts: [...corrections, ...countNewGoals(tally, moment)] };
 }

@@ -5,10 +5,12 @@ export type RaisedAlert = Omit<Alert, "matchId" | "homeTeam" | "awayTeam" | "det
 
 declare module "../../platform/database/schema" {
   interface Tables {
-    alerts: RaisedAlert & {
+    alerts: Omit<RaisedAlert, "shootOut"> & {
       /** Rises by one in the order of commits, so a reader that holds one misses nothing after it. */
       cursor: number;
       matchId: string;
+      shootOutHomeScore: number | null;
+      shootOutAwayScore: number | null;
       detectedAt: number;
     };
     devices: {

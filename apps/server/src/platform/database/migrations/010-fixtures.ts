@@ -43,6 +43,14 @@ async function tiePicksToTeams(db: Kysely<unknown>): Promise<void> {
   await addTeamsToScoring(db);
 }
 
+async function addAlertDetails(db: Kysely<unknown>): Promise<void> {
+  const alerts = db.schema.alterTable("alerts");
+  await alerts.addColumn("detail", "text").execute();
+  await alerts.addColumn("shootOutHomeScore", "integer").execute();
+  await alerts.addColumn("shootOutAwayScore", "integer").execute();
+}
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   await tiePicksToTeams(db);
+  await addAlertDetails(db);
 }
