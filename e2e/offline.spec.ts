@@ -51,6 +51,7 @@ test("while the provider fails, stored scores show with a notice", async ({
   server.standIn.match({ away, kickoff: Date.now() - 60_000 }).kickOff();
   await server.runJobs();
   server.standIn.fail(500);
+  server.clock.advance(3 * 60_000);
   await server.runJobs().catch(() => {});
   await open("/matches");
 

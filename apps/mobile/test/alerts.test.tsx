@@ -172,7 +172,8 @@ test("a tap on an alert stays on its match if that is open, and stacks any other
         notification: { request: { content: { data: { path } } } },
       } as never),
     );
-  for (const path of ["/match/7", "/match/8", "/match/8", "/match/8?tab=lineups"]) await tapOn(path);
+  for (const path of ["/match/7", "/match/8", "/match/8", "/match/8?tab=lineups"])
+    await tapOn(path);
   expect(screen).toHavePathname("/match/8");
 
   act(() => router.back());

@@ -35,6 +35,8 @@ describe.concurrent("users get", () => {
         const match = standIn.match({ kickoff: Date.now() - MINUTE }).kickOff();
         const gazette = standIn.publisher({ name: "Gazette", language: "en" });
         gazette.publish({ title: "Striker scores twice in the derby" });
+        // The last good poll is older than the grace that would cover a failure.
+        server.clock.advance(-3 * MINUTE);
         await server.runJobs();
         const { host } = new URL(standIn.providerUrl);
         const relayed = (text: string) => text.replaceAll(host, new URL(relay.url).host);

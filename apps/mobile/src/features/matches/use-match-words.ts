@@ -12,6 +12,7 @@ type Phase =
   | "awarded"
   | "toBeConfirmed"
   | "extraTime"
+  | "extraTimeBreak"
   | "shootOut"
   | "afterExtraTime"
   | "afterShootOut";
@@ -19,7 +20,7 @@ type Phase =
 const detailedPhases: Record<MatchStatus, Partial<Record<StatusDetail, Phase>>> = {
   scheduled: { time_to_be_confirmed: "toBeConfirmed" },
   live: { extra_time: "extraTime", shoot_out: "shootOut", suspended: "suspended" },
-  halftime: {},
+  halftime: { extra_time: "extraTimeBreak" },
   finished: { extra_time: "afterExtraTime", shoot_out: "afterShootOut" },
   postponed: {},
   cancelled: { abandoned: "abandoned", awarded: "awarded" },

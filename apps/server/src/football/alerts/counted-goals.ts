@@ -36,13 +36,13 @@ export function findReplaced(
   score: number,
 ): CountedGoal[] {
   const unclaimed = unclaimedOf(events, goals);
-  // The latest are owed to a rise in the score.
-  const spare = unclaimed.slice(0, Math.max(0, unclaimed.length - (score - goals.length)));
-  const hasFallen = score < goals.length;
+  const rise = score - goals.length;
   return goals.filter((goal) => {
     const own = events.find(({ id }) => id === goal.eventId);
-    const event = own ?? (hasFallen ? undefined : spare.shift());
-    if (!event) goal.isDoubted ||= hasFallen;
+    // The earliest events go to goals that never had one, and the latest to a rise in the score.
+    const mayClaim = rise >= 0 && (goal.eventId === null || unclaimed.length > rise);
+    const event = own ?? (mayClaim ? unclaimed.shift() : undefined);
+    if (!event) goal.isDoubted ||= rise < 0;
     else if (isAnotherGoal(goal, event)) return true;
     else {
       const { id: eventId, minute, addedMinute, playerName } = event;

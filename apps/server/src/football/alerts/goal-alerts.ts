@@ -81,7 +81,13 @@ function takeBackGoals(tally: GoalTally, moment: MatchMoment, now: number): Rais
     return [...new Set(gone)].map((goal) => ({ ...goal, teamId: match[`${side}TeamId`] }));
   });
   return lost.map(({ alertId, minute, addedMinute, teamId, playerName }) =>
-    correct(alertId, match, { ...toldScore(tally, moment), minute, addedMinute, teamId, playerName }),
+    correct(alertId, match, {
+      ...toldScore(tally, moment),
+      minute,
+      addedMinute,
+      teamId,
+      playerName,
+    }),
   );
 }
 

@@ -59,7 +59,8 @@ export function liveScoresJob(polling: Polling): Job {
         polling.inPlay = new Map();
         failures.live += 1;
         log.warn({ err }, "live scores are unavailable");
-        await recordFreshness(db, { trustedUntil: null });
+        // The last good poll's grace runs on. If there was none, nothing is trusted from now.
+        await recordFreshness(db, {});
       }
     },
   };

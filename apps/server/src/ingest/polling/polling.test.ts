@@ -126,6 +126,9 @@ describe("polling", () => {
       match.goal("home");
       await importAll(server);
       expect(await matchesAroundNow(server)).toMatchObject([{ status: "live", homeScore }]);
+      expect(await healthOf(server)).toMatchObject({ available: true });
+      server.clock.advance(3 * MINUTE);
+      await poll(server);
       expect(await healthOf(server)).toMatchObject({ available: false });
 
       server.standIn.recover();
