@@ -9,7 +9,7 @@ import { openEnvelope, type Page, ProviderError } from "./wire/envelope";
 
 const TIMEOUT = 15 * SECOND;
 /** The largest real reply, twenty matches with all details, is about 3 MB. */
-const MAX_REPLY_BYTES = 16 * 1024 * 1024;
+export const MAX_REPLY_BYTES = 16 * 1024 * 1024;
 
 export type Get = (path: string, signal: AbortSignal) => Promise<Page>;
 

@@ -1,6 +1,5 @@
 import { supportedCompetitions } from "@football/domain/competitions";
 import { z } from "zod";
-import type { Log } from "../platform/log";
 import { createBreather } from "../platform/turns";
 import type { Get } from "./connection";
 import type {
@@ -48,14 +47,18 @@ function inSeason({ competitionId, season }: Season): string {
   return `league=${competitionId}&season=${season}`;
 }
 
+interface Listeners {
+  onUnreadable: (reply: { path: string; skipped: number; problems: string[] }) => void;
+  /** Sees every list of reports before the caller does, and may edit them. */
+  onReports?: (reports: unknown[]) => Promise<void>;
+}
+
 /** API-Football v3, for the supported competitions. Every method may throw a `ProviderError`. */
 export class Provider {
   constructor(
     private readonly get: Get,
-    private readonly log: Pick<Log, "warn">,
     private readonly signal: AbortSignal,
-    /** Sees every list of reports before the caller does, and may edit them. */
-    private readonly onReports?: (reports: unknown[]) => Promise<void>,
+    private readonly listeners: Listeners,
   ) {}
 
   /** The plan and what is left of it today. Asking costs no quota. */
@@ -159,8 +162,8 @@ export class Provider {
       await breathe(this.signal);
     }
     const skipped = items.length - reports.length;
-    if (skipped > 0) this.log.warn({ path, skipped, problems }, "skipped unreadable provider data");
-    await this.onReports?.(reports);
+    if (skipped > 0) this.listeners.onUnreadable({ path, skipped, problems });
+    await this.listeners.onReports?.(reports);
     return reports;
   }
 }

@@ -29,7 +29,7 @@ export function startPolling(context: Context): Polling {
   return {
     context,
     pace,
-    provider: (signal) => new Provider(get, context.log, signal, rehost),
+    provider: (signal) => new Provider(get, signal, { onUnreadable: (reply) => context.log.warn(reply, "skipped unreadable provider data"), onReports: rehost }),
     writer: new Writer(context),
     inPlay: new Map(),
     failures: { live: 0, details: 0, lists: 0 },
