@@ -29,7 +29,11 @@ export function startPolling(context: Context): Polling {
   return {
     context,
     pace,
-    provider: (signal) => new Provider(get, signal, { onUnreadable: (reply) => context.log.warn(reply, "skipped unreadable provider data"), onReports: rehost }),
+    provider: (signal) =>
+      new Provider(get, signal, {
+        onUnreadable: (reply) => context.log.warn(reply, "skipped unreadable provider data"),
+        onReports: rehost,
+      }),
     writer: new Writer(context),
     inPlay: new Map(),
     failures: { live: 0, details: 0, lists: 0 },
