@@ -70,7 +70,7 @@ test("a scanner does not spend the link; the user's press does, once, and leads 
   await request.get(link);
   const scanner = await browser.newPage();
   await scanner.goto(link);
-  await expect(button(scanner, "Open in the phone app")).toBeVisible();
+  await expect(button(scanner, "Open in the app")).toBeVisible();
   server.clock.advance(120_000);
 
   const tab = await context.newPage();

@@ -3,6 +3,7 @@ import type { Prediction } from "@football/domain/api/predictions";
 import { DAY, HOUR, isoTime } from "@football/domain/time";
 import { selectionAsync } from "expo-haptics";
 import { scheduleNotificationAsync } from "expo-notifications";
+import { Platform } from "react-native";
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
 import { StyleSheet } from "react-native";
@@ -161,9 +162,10 @@ test.each([
   const scheduled = () =>
     jest.mocked(scheduleNotificationAsync).mock.calls.map(([request]) => request);
   await waitFor(() => expect(scheduled().map(({ content }) => content.title)).toEqual(titles));
-  for (const { trigger } of scheduled()) {
-    expect(Math.abs(Number((trigger as { date: Date }).date) - (kickoff - HOUR))).toBeLessThan(
-      5000,
-    );
+  // Android may deliver an hour late, which must still be before the lock.
+  const due = kickoff - (Platform.OS === "android" ? 1.5 * HOUR : HOUR);
+  for (const { trigger, content } of scheduled()) {
+    expect(Math.abs(Number((trigger as { date: Date }).date) - due)).toBeLessThan(5000);
+    expect(content.body).toContain(`lock at ${new Date(kickoff).toISOString().slice(11, 16)}`);
   }
 });

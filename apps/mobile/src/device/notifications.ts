@@ -1,3 +1,4 @@
+import { HOUR } from "@football/domain/time";
 import * as Device from "expo-device";
 import * as Linking from "expo-linking";
 import * as Notifications from "expo-notifications";
@@ -15,6 +16,10 @@ const CHANNEL = "matches";
 export const bannersOverApp: boolean = true;
 export const systemName: string = Device.osName ?? Platform.OS;
 export const openSystemSettings: (() => Promise<void>) | null = () => Linking.openSettings();
+/** How late a reminder may come. Android keeps exact alarms for apps that the user has allowed them. */
+export const reminderLateness: number = Platform.OS === "android" ? HOUR : 0;
+/** Whether notifications need the web app to be on the home screen first. */
+export const needsHomeScreen: boolean = false;
 
 Notifications.setNotificationHandler({
   handleNotification: () =>

@@ -10,10 +10,13 @@ export const bannersOverApp: boolean = false;
 export const systemName: string = "web";
 /** A page cannot open the browser's settings. */
 export const openSystemSettings: (() => Promise<void>) | null = null;
+export const reminderLateness: number = 0;
+/** Only iOS has `standalone`, and it has no notifications until the app is on the home screen. */
+export const needsHomeScreen: boolean =
+  "standalone" in navigator && navigator.standalone === false && !("Notification" in window);
 
 const permissions = { granted: "granted", default: "askable", denied: "denied" } as const;
 
-// Safari on iOS has notifications only once the app is on the home screen.
 function currentPermission(): Permission {
   return "Notification" in window ? permissions[Notification.permission] : "denied";
 }

@@ -1,10 +1,17 @@
-import { type Language, languages, type Locale } from "@football/domain/languages";
+import {
+  type Language,
+  languageOf,
+  languages,
+  type Locale,
+  locales,
+} from "@football/domain/languages";
 import type { DeviceLocale } from "../device/region-settings";
 
-const americas = new Set(
-  "419 AR BO BR BZ CA CL CO CR CU DO EC GT HN MX NI PA PE PR PY SV US UY VE".split(" "),
-);
-const europeanPortuguese = new Set("PT AO CH CV GW LU MO MZ ST TL".split(" "));
+/** The regions that read each overlay. */
+const overlays: Record<Exclude<Locale, Language>, string[]> = {
+  "es-419": "419 AR BO BR BZ CA CL CO CR CU DO EC GT HN MX NI PA PE PR PY SV US UY VE".split(" "),
+  "pt-PT": "PT AO CH CV GW LU MO MZ ST TL".split(" "),
+};
 
 function isLanguage(code: string | null): code is Language {
   return languages.some((language) => language === code);
@@ -18,7 +25,7 @@ export function chooseLocale(choice: Language | null, device: readonly DeviceLoc
     device.find(({ languageCode }) => languageCode === language)?.regionCode ??
     device[0]?.regionCode;
   if (!region) return language;
-  if (language === "es" && americas.has(region)) return "es-419";
-  if (language === "pt" && europeanPortuguese.has(region)) return "pt-PT";
-  return language;
+  const fits = (locale: Locale): boolean =>
+    !isLanguage(locale) && languageOf(locale) === language && overlays[locale].includes(region);
+  return locales.find(fits) ?? language;
 }

@@ -1,5 +1,13 @@
-import type { Locale } from "@football/domain/languages";
+import type { Language, Locale } from "@football/domain/languages";
+import type english from "@football/locales/en/app";
 import type { Locale as DateLocale } from "date-fns";
 
-/** All that one language needs: its texts, its overlay's, and its names of days and months. */
-export type LanguagePack = Partial<Record<Locale, { texts: object; dates: DateLocale }>>;
+export interface Wording<Texts = object> {
+  texts: Texts;
+  /** The names of days and months. */
+  dates: DateLocale;
+}
+
+/** All that one language needs: every text that English has, and each of its overlays. */
+export type LanguagePack<Of extends Language> = Record<Of, Wording<typeof english>> &
+  Record<Extract<Locale, `${Of}-${string}`>, Wording>;

@@ -1,7 +1,7 @@
 import type { Language } from "@football/domain/languages";
-import type { LanguagePack } from "./language-pack";
+import type { LanguagePack, Wording } from "./language-pack";
 
-const loaders = {
+const loaders: { [Each in Language]: () => Promise<{ pack: LanguagePack<Each> }> } = {
   en: () => import("./packs/en"),
   es: () => import("./packs/es"),
   pt: () => import("./packs/pt"),
@@ -9,6 +9,6 @@ const loaders = {
 };
 
 /** A browser downloads only the language in use. */
-export async function loadPack(language: Language): Promise<LanguagePack> {
+export async function loadPack(language: Language): Promise<Record<string, Wording>> {
   return (await loaders[language]()).pack;
 }

@@ -6,6 +6,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { OpenInApp } from "../../components/open-in-app";
 import { useErrorMessage } from "../../components/use-error-message";
 import { openInPhoneApp } from "../../device/phone-app";
 import { FormIntro } from "./form-intro";
@@ -42,12 +43,7 @@ export function LinkConfirmation({ token, verification }: LinkConfirmationProps)
       <Button label={t("link.confirm")} busy={isPending} onPress={() => mutate({ token })} />
       {openInPhoneApp && (
         <>
-          <Button
-            label={t("link.openApp")}
-            variant="outline"
-            icon={Smartphone}
-            onPress={() => openInPhoneApp?.(`/sign-in?token=${encodeURIComponent(token)}`)}
-          />
+          <OpenInApp path={`/sign-in?token=${encodeURIComponent(token)}`} />
           <Notice icon={Smartphone} tone="neutral" message={t("link.codeWorksToo")} />
         </>
       )}

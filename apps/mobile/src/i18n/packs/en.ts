@@ -2,4 +2,4 @@ import texts from "@football/locales/en/app";
 import { enGB } from "date-fns/locale/en-GB";
 import type { LanguagePack } from "../language-pack";
 
-export const pack: LanguagePack = { en: { texts, dates: enGB } };
+export const pack: LanguagePack<"en"> = { en: { texts, dates: enGB } };

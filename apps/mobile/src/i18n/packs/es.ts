@@ -3,7 +3,7 @@ import texts from "@football/locales/es/app";
 import { es } from "date-fns/locale/es";
 import type { LanguagePack } from "../language-pack";
 
-export const pack: LanguagePack = {
+export const pack: LanguagePack<"es"> = {
   es: { texts, dates: es },
   "es-419": { texts: overlay, dates: es },
 };
