@@ -44,6 +44,7 @@ function detail(overrides?: Partial<Match>): MatchDetail {
   const nobody = { playerId: null, otherPlayerId: null, otherPlayerName: null };
   return {
     ...match(overrides),
+    referee: null,
     venue: null,
     events: [
       {
@@ -149,6 +150,7 @@ it("leads from a table to a team, its squad and a player", async () => {
             ...record,
             competitionId: "94",
             group: null,
+            zone: null,
             teamId: porto.id,
             team: porto,
             position: 1,

@@ -3,9 +3,11 @@ import type { Match } from "./api/matches";
 export type Side = "home" | "away";
 export type TeamResult = "win" | "draw" | "loss";
 
-/** Who went through a finished match as its winner, a shoot-out included. */
-export function winnerOf({ status, homeScore, awayScore, shootOut }: Match): Side | undefined {
-  if (status !== "finished") return undefined;
+/** Who won a finished match, a shoot-out included. In a second leg, who went through. */
+export function winnerOf(match: Match): Side | undefined {
+  const { status, homeScore, awayScore, shootOut, leg, tieWinnerId } = match;
+  if (tieWinnerId) return tieWinnerId === match.homeTeamId ? "home" : "away";
+  if (status !== "finished" || leg === 2) return undefined;
   const margin = shootOut ? shootOut.home - shootOut.away : (homeScore ?? 0) - (awayScore ?? 0);
   if (margin === 0) return undefined;
   return margin > 0 ? "home" : "away";

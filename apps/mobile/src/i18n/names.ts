@@ -2,6 +2,7 @@
 import type { Position } from "@football/domain/api/catalog";
 import { supportedCompetitions } from "@football/domain/competitions";
 import { countryKey, nameKey } from "@football/domain/country-key";
+import { localTeamName } from "@football/domain/local-names";
 import type { TFunction } from "i18next";
 
 export interface Names {
@@ -10,8 +11,8 @@ export interface Names {
   /** For where the country has no place of its own: three countries have a Premier League. */
   distinctCompetition: (competitionId: string) => string;
   country: (name: string) => string;
-  /** A national team in the reader's language, a club as it is. */
-  team: (team: { name: string; national: boolean }) => string;
+  /** As the reader's language calls it. Every team on screen is named through these two. */
+  team: (team: { name: string; national?: boolean }) => string;
   shortTeam: (team: { name: string; shortName: string; national: boolean }) => string;
   round: (round: string) => string;
   group: (group: string) => string;
@@ -55,8 +56,9 @@ export function createNames(t: TFunction<"names">): Names {
     competitionCountry,
     distinctCompetition: (id) =>
       hasNamesake(id) ? `${competition(id)} · ${competitionCountry(id)}` : competition(id),
-    team: ({ name, national }) => (national ? country(name) : name),
-    shortTeam: ({ name, shortName, national }) => (national ? country(name) : shortName),
+    team: (team) => localTeamName(team, lookUp),
+    shortTeam: ({ name, shortName, national }) =>
+      localTeamName({ name: national ? name : shortName, national }, lookUp),
     round: (round) =>
       round
         .replace(/^Regular Season - /i, "")

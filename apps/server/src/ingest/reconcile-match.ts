@@ -9,6 +9,8 @@ import { replaceEvents } from "../football/matches/events/event-store";
 import type { TrackedEvent } from "../football/matches/events/identity";
 import { reconcileEvents } from "../football/matches/events/reconcile-events";
 import { nextMatchState } from "../football/matches/match-state";
+import { countRedCards } from "../football/matches/red-cards";
+import { noteReading } from "../football/matches/stat-readings";
 import type { MatchRow } from "../football/matches/tables";
 
 interface Known {
@@ -60,9 +62,12 @@ export async function reconcileMatch(
   const eventsChanged = listsDiffer(events, known.events);
   if (eventsChanged) await replaceEvents(trx, report.id, events);
 
+  await noteReading(trx, { stored, match: state }, stats, now);
+
   const fullSheets = sheets.filter(isComplete);
   const content = {
     ...state,
+    ...countRedCards(state, events),
     lineupsOut: fullSheets.length === 2 ? 1 : (stored?.lineupsOut ?? 0),
     stats: stats.length > 0 ? JSON.stringify(stats) : (stored?.stats ?? null),
   };

@@ -1,3 +1,4 @@
+import { isInPlay } from "@football/domain/match-polling";
 import { appendAlerts } from "../football/alerts/alert-log";
 import type { RaisedAlert } from "../football/alerts/tables";
 import { addUnknownTeams } from "../football/catalog/store-teams";
@@ -87,6 +88,8 @@ export async function reconcileMatches(
     }
     raised.push(...alerts.map((alert) => ({ ...alert, matchId: match.id })));
     if (changed) topics.add("matches");
+    if (changed && !(known.match && isInPlay(known.match) && isInPlay(match)))
+      topics.add("fixtures");
     if (lineupsChanged) topics.add("lineups");
     if (changed && [match.status, known.match?.status].includes("finished")) {
       topics.add("results");

@@ -34,6 +34,12 @@ export class Spacer {
   }
 }
 
+/** Lets those who await it through one at a time, with a turn of the event loop between them. */
+export function createTurnstile(): () => Promise<void> {
+  let last = Promise.resolve();
+  return () => (last = last.then(() => setImmediate()));
+}
+
 /** Awaited between the steps of long work, it lets the rest of the server run after each slice of time. */
 export function createBreather(timeSlice: number): (signal: AbortSignal) => Promise<void> {
   let sliceStart = performance.now();

@@ -15,16 +15,11 @@ import type {
 } from "./reports";
 import { wireAbsence } from "./wire/absences";
 import { type AccountReport, wireAccount } from "./wire/account";
-import {
-  wirePlayerProfile,
-  wireSeason,
-  wireSquad,
-  wireStandings,
-  wireTeamProfile,
-} from "./wire/catalog";
+import { wirePlayerProfile, wireSeason, wireSquad, wireTeamProfile } from "./wire/catalog";
 import { type CoverageReport, wireCoverage } from "./wire/coverage";
 import { ProviderError } from "./wire/envelope";
 import { wireLeagueOfMatch, wireMatch } from "./wire/match";
+import { wireStandings } from "./wire/standings";
 import { wireTransfers } from "./wire/transfers";
 
 export const MAX_IDS_PER_REQUEST = 20;

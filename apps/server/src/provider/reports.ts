@@ -1,6 +1,6 @@
 // What the provider tells us, in our own terms. Ids are strings, times are epoch milliseconds and
 // names are plain text. Nothing outside this folder sees the provider's format.
-import type { Position } from "@football/domain/api/catalog";
+import type { Place, Position, Tally } from "@football/domain/api/catalog";
 import type { AbsenceReason, Figures } from "@football/domain/api/lineups";
 import type { MatchStat, MatchStatus, Score, StatusDetail } from "@football/domain/api/matches";
 
@@ -45,17 +45,13 @@ export interface PlayerProfileReport {
   birthDate: string | null;
 }
 
-export interface StandingReport {
+export interface StandingReport extends Place {
   group: string | null;
   team: TeamReport;
-  position: number;
-  played: number;
-  won: number;
-  drawn: number;
-  lost: number;
-  goalsFor: number;
-  goalsAgainst: number;
-  points: number;
+  /** The last results, newest first, as in "WDL". */
+  form: string | null;
+  home: Tally | null;
+  away: Tally | null;
 }
 
 export type VarDecision =
@@ -154,6 +150,7 @@ export interface MatchReport {
   /** When the first half really began. */
   startedAt: number | null;
   venue: string | null;
+  referee: string | null;
   /** Null for a status code that we do not know. */
   state: MatchState | null;
   minute: number | null;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { MAX_SEARCH_LENGTH } from "../limits";
-import { idParams, idSchema, listOf, type RouteTable } from "./common";
+import { idListSchema, idParams, idSchema, listOf, type RouteTable } from "./common";
 
 const competitionSchema = z.object({
   id: idSchema,
@@ -48,21 +48,77 @@ export type Player = z.infer<typeof playerSchema>;
 const squadMemberSchema = playerSchema.extend({ number: z.int().nullable() });
 export type SquadMember = z.infer<typeof squadMemberSchema>;
 
-const standingSchema = z.object({
+const zoneSchema = z.enum([
+  "champions_league",
+  "champions_league_qualifying",
+  "europa_league",
+  "europa_league_qualifying",
+  "conference_league",
+  "conference_league_qualifying",
+  "libertadores",
+  "libertadores_qualifying",
+  "sudamericana",
+  "championship_round",
+  "knockouts",
+  "play_offs",
+  "promotion",
+  "relegation_play_offs",
+  "relegation",
+]);
+/** What a place in a table leads to. */
+export type Zone = z.infer<typeof zoneSchema>;
+
+/** A figure that the provider did not send is null. */
+const tallySchema = z.object({
+  played: z.int().nullable(),
+  won: z.int().nullable(),
+  drawn: z.int().nullable(),
+  lost: z.int().nullable(),
+  goalsFor: z.int().nullable(),
+  goalsAgainst: z.int().nullable(),
+});
+export type Tally = z.infer<typeof tallySchema>;
+
+const placeSchema = tallySchema.extend({
+  position: z.int(),
+  points: z.int().nullable(),
+  zone: zoneSchema.nullable(),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+const standingSchema = placeSchema.extend({
   competitionId: idSchema,
   group: z.string().nullable(),
   teamId: idSchema,
   team: teamSummarySchema,
-  position: z.int(),
-  played: z.int(),
-  won: z.int(),
-  drawn: z.int(),
-  lost: z.int(),
-  goalsFor: z.int(),
-  goalsAgainst: z.int(),
-  points: z.int(),
+  /** Points per match, in a table that is ordered by them. */
+  average: z.number().optional(),
+  /** The last results, newest first. */
+  form: z.array(z.enum(["win", "draw", "loss"])).optional(),
+  /** Given where the two add up to the whole row. */
+  home: tallySchema.optional(),
+  away: tallySchema.optional(),
+  /** The row as it stands with the matches in play, and those just over, that it does not count. */
+  live: placeSchema
+    .extend({ inPlay: z.object({ scored: z.int(), conceded: z.int() }).optional() })
+    .optional(),
 });
 export type Standing = z.infer<typeof standingSchema>;
+
+const scorerSchema = z.object({
+  playerId: idSchema,
+  name: z.string(),
+  photoUrl: z.string().nullable(),
+  /** Whether he is in the catalogue, and so has a page. */
+  listed: z.boolean(),
+  /** The team for which he last scored or assisted. */
+  team: teamSummarySchema,
+  goals: z.int(),
+  /** Those of his goals that were penalties. */
+  penalties: z.int(),
+  assists: z.int(),
+});
+export type Scorer = z.infer<typeof scorerSchema>;
 
 export const catalogRoutes = {
   "GET /competitions": {
@@ -71,15 +127,32 @@ export const catalogRoutes = {
     response: listOf(competitionSchema),
   },
   "GET /competitions/:id/standings": {
-    summary: "The current season's tables in the provider's order; empty before it starts",
+    summary: "The current season's tables, those being played first; empty before it starts",
     access: "public",
     params: idParams,
     response: listOf(standingSchema),
+  },
+  "GET /competitions/:id/scorers": {
+    summary: "The current season's leading scorers, and its leading providers under `assists`",
+    access: "public",
+    params: idParams,
+    response: listOf(scorerSchema).extend({
+      assists: z.array(scorerSchema),
+      matchesPlayed: z.int(),
+      /** Those of them whose goals are all on record. */
+      matchesCounted: z.int(),
+    }),
   },
   "GET /competitions/:id/teams": {
     summary: "The teams of the current season, by name",
     access: "public",
     params: idParams,
+    response: listOf(teamSchema),
+  },
+  "GET /teams": {
+    summary: "Some teams, leaving out unknown ids",
+    access: "public",
+    query: z.object({ ids: idListSchema }),
     response: listOf(teamSchema),
   },
   "GET /teams/:id": {
@@ -95,9 +168,13 @@ export const catalogRoutes = {
     response: playerSchema,
   },
   "GET /search": {
-    summary: "Teams and players by name or nickname, ignoring case and accents",
+    summary: "Competitions, teams and players by name or nickname, ignoring case and accents",
     access: "public",
     query: z.object({ q: z.string().trim().min(1).max(MAX_SEARCH_LENGTH) }),
-    response: z.object({ teams: z.array(teamSchema), players: z.array(playerSchema) }),
+    response: z.object({
+      competitionIds: z.array(idSchema),
+      teams: z.array(teamSchema),
+      players: z.array(playerSchema),
+    }),
   },
 } satisfies RouteTable;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_MATCH_RANGE_DAYS } from "../limits";
+import { statTypes } from "../match-stats";
 import { DAY } from "../time";
 import { teamSummarySchema } from "./catalog";
 import { idParams, idSchema, listOf, localeSchema, type RouteTable, timeSchema } from "./common";
@@ -57,6 +58,14 @@ export const matchSchema = z.object({
   /** After 90 minutes plus stoppage time, once that is known. */
   regularScore: scoreSchema.nullable(),
   shootOut: scoreSchema.nullable(),
+  /** Players sent off, if there are any. */
+  redCards: scoreSchema.optional(),
+  /** In a tie of two legs. */
+  leg: z.literal([1, 2]).optional(),
+  /** In a second leg, both legs' goals so far, for this match's home and away team. */
+  aggregate: scoreSchema.optional(),
+  /** Who went through, on a second leg or on a knockout match that was decided off the pitch. */
+  tieWinnerId: idSchema.optional(),
   /** True for good from the first sign of play. */
   playSeen: z.boolean(),
   lineupsOut: z.boolean(),
@@ -80,11 +89,15 @@ const matchEventSchema = z.object({
   otherPlayerId: idSchema.nullable(),
   otherPlayerName: z.string().nullable(),
   text: z.string(),
+  /** What a `commentary` line that comes from the statistics is about. */
+  subject: z.enum(["shot", "save", "corner", "summary"]).optional(),
+  /** True for the lines that tell the match in brief. */
+  keyMoment: z.boolean().optional(),
 });
 export type MatchEvent = z.infer<typeof matchEventSchema>;
 
 const matchStatSchema = z.object({
-  type: z.enum(["possession", "shots", "shotsOnTarget", "corners", "yellowCards", "redCards"]),
+  type: z.enum(statTypes),
   home: z.number(),
   away: z.number(),
 });
@@ -110,6 +123,7 @@ export type MatchFacts = z.infer<typeof matchFactsSchema>;
 
 const matchDetailSchema = matchSchema.extend({
   venue: z.string().nullable(),
+  referee: z.string().nullable(),
   /** Oldest first. */
   events: z.array(matchEventSchema),
   lineups: z.array(lineupSchema),
@@ -155,5 +169,11 @@ export const matchRoutes = {
     access: "public",
     params: idParams,
     response: z.object({ upcoming: z.array(matchSchema), results: z.array(matchSchema) }),
+  },
+  "GET /teams/:id/fixtures": {
+    summary: "All of a team's matches in its competitions' current seasons, by kickoff",
+    access: "public",
+    params: idParams,
+    response: listOf(matchSchema),
   },
 } satisfies RouteTable;

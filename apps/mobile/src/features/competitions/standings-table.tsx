@@ -16,7 +16,7 @@ const POSITION_WIDTH = 30;
 const NARROW_WINDOW = 360;
 
 function goalDifference({ goalsFor, goalsAgainst }: Standing): string {
-  const difference = goalsFor - goalsAgainst;
+  const difference = (goalsFor ?? 0) - (goalsAgainst ?? 0);
   return difference > 0 ? `+${difference}` : String(difference).replace("-", "−");
 }
 

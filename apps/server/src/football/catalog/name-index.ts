@@ -1,10 +1,14 @@
 import { foldText } from "@football/domain/fold-text";
 import { addTo } from "@football/domain/groups";
+import { clubAffixes } from "./known-teams/known-teams";
+import { wordSet } from "./words";
 
 export interface Named<Item> {
   item: Item;
   /** The usual name first. */
   names: string[];
+  /** Where only the first letter of a given name is known, as in "E. Haaland". */
+  initial?: string;
   /** Among equal matches, the lower comes first. */
   obscurity: number;
 }
@@ -21,6 +25,21 @@ function searchable(text: string): string {
     .trim();
 }
 
+/** What people put around a name: "the Gunners", "l'OM", "FC Bayern". */
+const articles = wordSet("the el la los las o a os as le les l de do da");
+
+function bareWords(text: string): string[] {
+  const words = searchable(text.replace(/^l['’]/i, "")).split(" ");
+  return words.filter((word) => !articles.has(word) && !clubAffixes.has(word));
+}
+
+/** A given name stands for its initial, if another word is really there. */
+function fits({ words, initial }: Entry<unknown>, terms: string[]): boolean {
+  const [missing, ...others] = terms.filter((term) => !words.includes(term));
+  if (missing === undefined) return true;
+  return others.length === 0 && terms.length > 1 && missing.charAt(1) === initial;
+}
+
 /** Lower is better: a whole name, then the usual name before others, and whole words first. */
 function misfit({ names, words }: Entry<unknown>, query: string, terms: string[]): number {
   if (names.includes(query)) return 0;
@@ -35,9 +54,15 @@ export class NameIndex<Item> {
   /** Under the first letter, and the first two letters, of each of their words. */
   readonly #entries = new Map<string, Entry<Item>[]>();
 
-  add({ item, names, obscurity }: Named<Item>): void {
+  add({ item, names, obscurity, initial }: Named<Item>): void {
     const folded = names.map(searchable);
-    const entry = { item, obscurity, names: folded, words: ` ${folded.join(" ")} ` };
+    const entry = {
+      item,
+      obscurity,
+      initial: initial && foldText(initial),
+      names: folded,
+      words: ` ${folded.join(" ")} `,
+    };
     const words = entry.words.trim().split(" ");
     for (const key of new Set(words.flatMap((word) => [word.slice(0, 1), word.slice(0, 2)]))) {
       addTo(this.#entries, key, entry);
@@ -45,18 +70,24 @@ export class NameIndex<Item> {
   }
 
   find(text: string, limit: number): Item[] {
-    const query = searchable(text);
+    const queries = new Set([searchable(text), bareWords(text).join(" ")]);
+    const found = [...queries]
+      .flatMap((query, stripped) => this.#search(query, stripped / 2))
+      .sort((a, b) => a.misfit - b.misfit || a.entry.obscurity - b.entry.obscurity);
+    return [...new Set(found.map(({ entry }) => entry.item))].slice(0, limit);
+  }
+
+  #search(query: string, handicap: number): { entry: Entry<Item>; misfit: number }[] {
     if (!query) return [];
     const words = query.split(" ");
     const terms = words.map((word) => ` ${word}`);
-    const [candidates = []] = words
+    // One word may stand for an initial, so a match is under at least one of any two.
+    const candidates = words
       .map((word) => this.#entries.get(word.slice(0, 2)) ?? [])
-      .sort((a, b) => a.length - b.length);
+      .sort((a, b) => a.length - b.length)
+      .slice(0, 2);
     return candidates
-      .filter((entry) => terms.every((term) => entry.words.includes(term)))
-      .map((entry) => ({ entry, misfit: misfit(entry, query, terms) }))
-      .sort((a, b) => a.misfit - b.misfit || a.entry.obscurity - b.entry.obscurity)
-      .slice(0, limit)
-      .map(({ entry }) => entry.item);
+      .flatMap((entries) => entries.filter((entry) => fits(entry, terms)))
+      .map((entry) => ({ entry, misfit: misfit(entry, query, terms) + handicap }));
   }
 }

@@ -1,17 +1,34 @@
 import type { RouteOutput } from "@football/domain/api";
 import type { Team } from "@football/domain/api/catalog";
-import { supportedCompetitions } from "@football/domain/competitions";
+import { type CompetitionId, supportedCompetitions } from "@football/domain/competitions";
+import { locales } from "@football/domain/languages";
+import { cachedValue } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
 import { inBatches } from "../../platform/database/batches";
 import { teamAliases } from "./known-teams/team-aliases";
 import { type Catalog, catalogOf } from "./catalog";
+import { competitionNameIn, teamNameIn } from "./local-names";
 import { NameIndex } from "./name-index";
 import { type PlayerRow, toPlayer } from "./players";
 
 const MAX_RESULTS = 20;
-const INDEXED_PER_BATCH = 300;
+const TEAMS_PER_BATCH = 50;
+const PLAYERS_PER_BATCH = 300;
+
+/** What fans call a competition, besides its name in each language. */
+const competitionAliases: Partial<Record<CompetitionId, string[]>> = {
+  "2": ["UCL", "Champions", "LDC"],
+  "3": ["UEL", "Liga Europa", "Ligue Europa"],
+  "39": ["EPL", "English Premier League"],
+  "71": ["Brasileirão", "Campeonato Brasileiro"],
+  "94": ["Liga Portugal"],
+  "128": ["Liga Profesional Argentina"],
+  "140": ["La Liga", "Primera División"],
+  "144": ["Jupiler Pro League"],
+};
 
 interface Indexes {
+  competitions: NameIndex<string>;
   teams: NameIndex<Team>;
   players: NameIndex<PlayerRow>;
   catalog: Catalog;
@@ -28,41 +45,63 @@ function obscurityOf(competitionIds: string[]): number {
   return 2 * bestRank("league") + bestRank("cup");
 }
 
+function indexCompetitions(): NameIndex<string> {
+  const index = new NameIndex<string>();
+  for (const [obscurity, { id, name }] of supportedCompetitions.entries()) {
+    const localNames = locales.map((locale) => competitionNameIn(locale, id));
+    index.add({
+      item: id,
+      names: [name, ...localNames, ...(competitionAliases[id] ?? [])],
+      obscurity,
+    });
+  }
+  return index;
+}
+
 async function buildIndexes(catalog: Catalog): Promise<Indexes> {
   const { teams, players } = catalog;
-  const indexes: Indexes = { teams: new NameIndex(), players: new NameIndex(), catalog };
+  const indexes: Indexes = {
+    competitions: indexCompetitions(),
+    teams: new NameIndex(),
+    players: new NameIndex(),
+    catalog,
+  };
   const obscurities = new Map<string | null, number>();
-  await inBatches([...teams.values()], INDEXED_PER_BATCH, async (batch) => {
+  await inBatches([...teams.values()], TEAMS_PER_BATCH, async (batch) => {
     for (const team of batch) {
       const obscurity = obscurityOf(team.competitionIds);
       obscurities.set(team.id, obscurity);
-      const names = [team.name, team.shortName, ...teamAliases(team)];
+      const localNames = locales.map((locale) => teamNameIn(locale, team));
+      const names = [...new Set([team.name, team.shortName, ...localNames, ...teamAliases(team)])];
       indexes.teams.add({ item: team, names, obscurity });
     }
   });
 
   const unattached = obscurityOf([]);
-  await inBatches([...players.values()], INDEXED_PER_BATCH, async (batch) => {
+  await inBatches([...players.values()], PLAYERS_PER_BATCH, async (batch) => {
     for (const item of batch) {
       const { name, fullName, teamId } = item;
       const names = fullName ? [name, fullName] : [name];
-      indexes.players.add({ item, names, obscurity: obscurities.get(teamId) ?? unattached });
+      const initial = fullName ? undefined : /^(\p{L})\. /u.exec(name)?.[1];
+      const obscurity = obscurities.get(teamId) ?? unattached;
+      indexes.players.add({ item, names, initial, obscurity });
     }
   });
   return indexes;
 }
 
-export function createSearch(
+const indexesOf = cachedValue(["catalog"], async (context) =>
+  buildIndexes(await catalogOf(context)),
+);
+
+export async function search(
   context: DataContext,
-): (text: string) => Promise<RouteOutput<"GET /search">> {
-  const currentIndexes = context.changes.derive<Indexes>(["catalog"], async () =>
-    buildIndexes(await catalogOf(context)),
-  );
-  return async (text) => {
-    const { teams, players, catalog } = await currentIndexes();
-    return {
-      teams: teams.find(text, MAX_RESULTS),
-      players: players.find(text, MAX_RESULTS).map((row) => toPlayer(row, catalog.teams)),
-    };
+  text: string,
+): Promise<RouteOutput<"GET /search">> {
+  const { competitions, teams, players, catalog } = await indexesOf(context);
+  return {
+    competitionIds: competitions.find(text, MAX_RESULTS),
+    teams: teams.find(text, MAX_RESULTS),
+    players: players.find(text, MAX_RESULTS).map((row) => toPlayer(row, catalog.teams)),
   };
 }

@@ -1,6 +1,8 @@
-import type { Standing } from "@football/domain/api/catalog";
+import type { Standing, Tally, TeamSummary } from "@football/domain/api/catalog";
+import { groupBy } from "@football/domain/groups";
+import type { TeamResult } from "@football/domain/match-result";
 import { listsDiffer } from "../../platform/database/rows";
-import type { Database } from "../../platform/database/schema";
+import type { Database, Tables } from "../../platform/database/schema";
 import type { Season, StandingReport } from "../../provider/reports";
 import { readTeamSummaries } from "./teams";
 
@@ -11,9 +13,11 @@ export async function storeStandings(
   reports: StandingReport[],
 ): Promise<boolean> {
   // Before a season the provider sends either nothing or a table of zeros.
-  if (!reports.some(({ played }) => played > 0)) return false;
-  const rows = reports.map(({ team, ...figures }, rowNumber) => ({
+  if (!reports.some(({ played }) => played)) return false;
+  const rows = reports.map(({ team, home, away, ...figures }, rowNumber) => ({
     ...figures,
+    home: home && JSON.stringify(home),
+    away: away && JSON.stringify(away),
     competitionId,
     season,
     rowNumber,
@@ -32,13 +36,37 @@ export async function storeStandings(
   return true;
 }
 
+const results: Record<string, TeamResult> = { W: "win", D: "draw", L: "loss" };
+
+function toStanding(row: Tables["standings"], team: TeamSummary): Standing {
+  const { season: _season, rowNumber: _rowNumber, form, home, away, ...figures } = row;
+  const { points, played, won } = figures;
+  const read = (json: string | null): Tally | undefined =>
+    json === null ? undefined : (JSON.parse(json) as Tally);
+  return {
+    ...figures,
+    team,
+    average: won === null && points !== null && played ? points / played : undefined,
+    form: form?.split("").flatMap((letter) => results[letter] ?? []),
+    home: read(home),
+    away: read(away),
+  };
+}
+
+/** Argentina's tables all repeat one record at home and away, which takes in the play-offs. */
+function withSoundHalves(table: Standing[]): Standing[] {
+  const addUp = table.every(
+    ({ home, away, played }) => (home?.played ?? NaN) + (away?.played ?? NaN) === played,
+  );
+  return addUp ? table : table.map((row) => ({ ...row, home: undefined, away: undefined }));
+}
+
 /** Order, rank and points are the provider's, since they include deductions and tie-breaks. */
-export async function readStandings(db: Database, competitionId: string): Promise<Standing[]> {
+export async function readTables(db: Database, competitionId: string): Promise<Standing[][]> {
   const rows = await db
     .selectFrom("standings")
     .innerJoin("seasons", "seasons.competitionId", "standings.competitionId")
-    .select(["group", "teamId", "position", "played", "won", "drawn", "lost"])
-    .select(["goalsFor", "goalsAgainst", "points"])
+    .selectAll("standings")
     .where("standings.competitionId", "=", competitionId)
     .whereRef("standings.season", "=", "seasons.season")
     .orderBy("rowNumber")
@@ -47,8 +75,9 @@ export async function readStandings(db: Database, competitionId: string): Promis
     db,
     rows.map(({ teamId }) => teamId),
   );
-  return rows.flatMap((row) => {
+  const standings = rows.flatMap((row) => {
     const team = teams.get(row.teamId);
-    return team ? { competitionId, ...row, team } : [];
+    return team ? toStanding(row, team) : [];
   });
+  return [...groupBy(standings, ({ group }) => group).values()].map(withSoundHalves);
 }

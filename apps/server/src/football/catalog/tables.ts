@@ -31,12 +31,15 @@ declare module "../../platform/database/schema" {
     };
     /** A player can be in his club's squad and his country's. */
     squadPlaces: { teamId: string; playerId: string; number: number | null; joinedAt: number };
-    standings: Omit<StandingReport, "team"> & {
+    standings: Omit<StandingReport, "team" | "home" | "away"> & {
       competitionId: string;
       season: string;
       /** The provider's order, across all of the competition's tables. */
       rowNumber: number;
       teamId: string;
+      /** A `Tally` each, as JSON. */
+      home: string | null;
+      away: string | null;
     };
   }
 }

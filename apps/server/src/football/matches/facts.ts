@@ -1,48 +1,28 @@
 import type { MatchFacts } from "@football/domain/api/matches";
 import { resultFor, type TeamResult } from "@football/domain/match-result";
-import type { Database } from "../../platform/database/schema";
+import type { DataContext } from "../../platform/context";
 import { type CalendarEntry, resultsOf, teamCalendar } from "./queries";
+import { countScorers, leadersBy } from "./scorers";
 import { loadFirst } from "./served";
 
 const FORM_LENGTH = 5;
 const MEETINGS = 10;
 const SCORERS_PER_TEAM = 3;
 
-async function readScorers(
-  db: Database,
+async function leadingScorers(
+  context: DataContext,
   teamId: string,
-  matches: CalendarEntry[],
+  newestFirst: CalendarEntry[],
 ): Promise<MatchFacts["scorers"]> {
-  if (matches.length === 0) return [];
-  const scorers = await db
-    .selectFrom("matchEvents")
-    .leftJoin("players", "players.id", "matchEvents.playerId")
-    .select(({ fn }) => [
-      "playerId",
-      fn.max(fn.coalesce("players.name", "playerName")).as("name"),
-      fn.countAll<number>().as("goals"),
-    ])
-    .where(
-      "matchId",
-      "in",
-      matches.map(({ id }) => id),
-    )
-    .where("matchEvents.teamId", "=", teamId)
-    .where("kind", "in", ["goal", "penalty_goal"])
-    .where("hidden", "=", 0)
-    .groupBy("playerId")
-    .orderBy("goals", "desc")
-    .orderBy("playerId")
-    .execute();
-  return scorers
-    .flatMap(({ playerId, name, goals }) =>
-      playerId && name ? { teamId, playerId, name, goals } : [],
-    )
-    .slice(0, SCORERS_PER_TEAM);
+  const { scorers } = await countScorers(context, newestFirst.toReversed(), teamId);
+  return leadersBy("goals", scorers)
+    .slice(0, SCORERS_PER_TEAM)
+    .map(({ playerId, name, goals }) => ({ teamId, playerId, name, goals }));
 }
 
 /** What was known of the two teams going into the match. */
-export async function readFacts(db: Database, match: CalendarEntry): Promise<MatchFacts> {
+export async function readFacts(context: DataContext, match: CalendarEntry): Promise<MatchFacts> {
+  const { db } = context;
   const { homeTeamId, awayTeamId } = match;
   const home = resultsOf(await teamCalendar(db, homeTeamId), match.kickoff);
   const away = resultsOf(await teamCalendar(db, awayTeamId), match.kickoff);
@@ -67,8 +47,8 @@ export async function readFacts(db: Database, match: CalendarEntry): Promise<Mat
     homeForm: await loadFirst(db, FORM_LENGTH, home),
     awayForm: await loadFirst(db, FORM_LENGTH, away),
     scorers: [
-      ...(await readScorers(db, homeTeamId, home.filter(isThisSeason))),
-      ...(await readScorers(db, awayTeamId, away.filter(isThisSeason))),
+      ...(await leadingScorers(context, homeTeamId, home.filter(isThisSeason))),
+      ...(await leadingScorers(context, awayTeamId, away.filter(isThisSeason))),
     ],
   };
 }

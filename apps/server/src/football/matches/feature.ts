@@ -1,37 +1,57 @@
-import { supportedId } from "../catalog/seasons";
-import { readTeamSummaries } from "../catalog/teams";
+import { supportedCompetitions } from "@football/domain/competitions";
+import { HOUR } from "@football/domain/time";
+import { cachedByKey } from "../../platform/cache";
 import type { Context, Feature } from "../../platform/context";
-import { notFound } from "../../platform/http/api-error";
+import { supportedId } from "../catalog/seasons";
+import { readTables } from "../catalog/standings";
+import { matchList, seasonList } from "./lists";
 import { createMatchDetailReader, type ReadLineups } from "./match-detail";
-import { matchesBetween, resultsOf, seasonMatches, teamCalendar, upcomingOf } from "./queries";
-import { loadFirst, matchTopics, serveMatches } from "./served";
+import { matchesBetween } from "./queries";
+import { readScorers } from "./scorers";
+import { matchReplies, matchTopics } from "./served";
+import { arrangeStandings } from "./standings/standings";
+import { pruneReadings } from "./stat-readings";
+import { nextAndLastMatches, teamFixtures } from "./team-matches";
 
-const TEAM_LIST_LENGTH = 5;
+const standings = { ...matchReplies, topics: [...matchTopics, "standings"] } as const;
+const scorers = { ...matchReplies, topics: ["results", "catalog"], maxAge: HOUR } as const;
 
-const matchData = { topics: matchTopics };
+const rangeList = matchList(matchesBetween);
+
+const tablesOf = cachedByKey(
+  { topics: ["standings", "catalog"], keyOf: String, limit: supportedCompetitions.length },
+  ({ db }, competitionId: string) => readTables(db, competitionId),
+);
 
 export function matchesFeature(context: Context, readLineups: ReadLineups): Feature {
-  const { db, now } = context;
   const readMatchDetail = createMatchDetailReader(context, readLineups);
   return {
-    routes(router) {
-      router.cached("GET /matches", matchData, async ({ query }) => ({
-        items: await serveMatches(db, await matchesBetween(db, query)),
+    routes({ cached }) {
+      cached("GET /matches", matchReplies, async ({ query }) => ({
+        items: await rangeList(context, query),
       }));
-      router.cached("GET /matches/:id", matchData, ({ params, query }) =>
+      cached("GET /matches/:id", matchReplies, ({ params, query }) =>
         readMatchDetail(params.id, query.language),
       );
-      router.cached("GET /competitions/:id/matches", matchData, async ({ params }) => ({
-        items: await serveMatches(db, await seasonMatches(db, supportedId(params.id))),
+      cached("GET /competitions/:id/matches", matchReplies, async ({ params }) => ({
+        items: await seasonList(context, supportedId(params.id)),
       }));
-      router.cached("GET /teams/:id/matches", matchData, async ({ params }) => {
-        if ((await readTeamSummaries(db, [params.id])).size === 0) throw notFound("team");
-        const calendar = await teamCalendar(db, params.id);
+      cached("GET /competitions/:id/standings", standings, async ({ params }) => {
+        const id = supportedId(params.id);
         return {
-          upcoming: await loadFirst(db, TEAM_LIST_LENGTH, upcomingOf(calendar, now())),
-          results: await loadFirst(db, TEAM_LIST_LENGTH, resultsOf(calendar)),
+          items: arrangeStandings(await tablesOf(context, id), await seasonList(context, id)),
         };
       });
+      cached("GET /competitions/:id/scorers", scorers, async ({ params }) =>
+        readScorers(context, await seasonList(context, supportedId(params.id))),
+      );
+      cached("GET /teams/:id/matches", matchReplies, ({ params }) =>
+        nextAndLastMatches(context, params.id),
+      );
+      cached("GET /teams/:id/fixtures", matchReplies, async ({ params }) => ({
+        items: await teamFixtures(context, params.id),
+      }));
     },
+    jobs: () => [{ name: "prune-readings", interval: HOUR, run: () => pruneReadings(context) }],
   };
 }

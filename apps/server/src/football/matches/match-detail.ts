@@ -1,6 +1,7 @@
-import type { MatchDetail, MatchFacts, MatchStat } from "@football/domain/api/matches";
+import type { MatchDetail } from "@football/domain/api/matches";
 import type { Locale } from "@football/domain/languages";
-import { LRUCache } from "lru-cache";
+import { MINUTE } from "@football/domain/time";
+import { cachedByKey } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
 import type { Database } from "../../platform/database/schema";
 import { notFound } from "../../platform/http/api-error";
@@ -11,9 +12,10 @@ import type { TrackedEvent } from "./events/identity";
 import { readFacts } from "./facts";
 import { findMatch } from "./queries";
 import { serveMatches } from "./served";
+import { statsOf } from "./stat-readings";
 import type { MatchRow } from "./tables";
 
-const MAX_KEPT_BYTES = 16 * 1024 * 1024;
+const MAX_KEPT_BYTES = 8 * 1024 * 1024;
 
 /** The lineups feature builds on matches, so the wiring passes its reader in. */
 export type ReadLineups = (
@@ -22,12 +24,28 @@ export type ReadLineups = (
   events: TrackedEvent[],
 ) => Promise<MatchDetail["lineups"]>;
 
-async function readDetail(
-  { db, readLineups }: { db: Database; readLineups: ReadLineups },
-  row: MatchRow,
-  facts: MatchFacts,
-  locale: Locale,
-): Promise<MatchDetail> {
+interface Wanted {
+  row: MatchRow;
+  locale: Locale;
+  readLineups: ReadLineups;
+}
+
+// A tie rests on its other leg, and the facts on earlier results.
+const topics = ["results", "catalog", "forecasts"] as const;
+
+const factsOf = cachedByKey(
+  {
+    topics,
+    keyOf: ({ id, kickoff, homeTeamId, awayTeamId }: MatchRow) =>
+      [id, kickoff, homeTeamId, awayTeamId].join(),
+    limit: 300,
+  },
+  readFacts,
+);
+
+async function readDetail(context: DataContext, wanted: Wanted): Promise<MatchDetail> {
+  const { db } = context;
+  const { row, locale, readLineups } = wanted;
   const [match] = await serveMatches(db, [row]);
   if (!match) throw notFound("match");
   const { homeTeam, awayTeam } = match;
@@ -35,43 +53,34 @@ async function readDetail(
   return {
     ...match,
     venue: row.venue,
+    referee: row.referee,
     events: writeCommentary({ ...row, homeTeam, awayTeam }, events, locale),
     lineups: await readLineups(db, row, events),
-    stats: JSON.parse(row.stats ?? "[]") as MatchStat[],
-    facts,
+    stats: statsOf(row),
+    facts: await factsOf(context, row),
   };
 }
 
-/**
- * Any live minute outdates every cached reply about matches. With sixty in play, this spares the
- * other fifty-nine from being written again, and the one that changed from recounting its facts.
- */
+/** Kept by revision, so that a minute in one match spares the others from being written again. */
+const detailOf = cachedByKey<Wanted, JsonText>(
+  {
+    topics,
+    maxAge: 5 * MINUTE,
+    keyOf: ({ row, locale }) => [row.id, row.revision, locale].join(),
+    limit: MAX_KEPT_BYTES,
+    sizeOf: ({ text }) => text.length,
+  },
+  async (context, wanted) =>
+    new JsonText(Buffer.from(JSON.stringify(await readDetail(context, wanted)))),
+);
+
 export function createMatchDetailReader(
-  { db, changes }: DataContext,
+  context: DataContext,
   readLineups: ReadLineups,
 ): (id: string, locale: Locale) => Promise<JsonText> {
-  const currentMemory = changes.derive(["results", "catalog", "forecasts"], async () => ({
-    facts: new LRUCache<string, MatchFacts>({ max: 300 }),
-    details: new LRUCache<string, { revision: number; json: JsonText }>({
-      maxSize: MAX_KEPT_BYTES,
-      sizeCalculation: ({ json }) => json.text.length,
-    }),
-  }));
-
   return async (id, locale) => {
-    const memory = await currentMemory();
-    const row = await findMatch(db, id);
+    const row = await findMatch(context.db, id);
     if (!row) throw notFound("match");
-    const kept = memory.details.get(`${id} ${locale}`);
-    if (kept?.revision === row.revision) return kept.json;
-
-    const factsKey = [id, row.kickoff, row.homeTeamId, row.awayTeamId].join();
-    const facts = memory.facts.get(factsKey) ?? (await readFacts(db, row));
-    memory.facts.set(factsKey, facts);
-    const json = new JsonText(
-      Buffer.from(JSON.stringify(await readDetail({ db, readLineups }, row, facts, locale))),
-    );
-    memory.details.set(`${id} ${locale}`, { revision: row.revision, json });
-    return json;
+    return detailOf(context, { row, locale, readLineups });
   };
 }

@@ -125,6 +125,7 @@ export function nextMatchState(stored: Stored, report: MatchReport, now: number)
     awayTeamId: report.awayTeam.id,
     kickoff: report.kickoff,
     venue: report.venue ?? stored?.venue ?? null,
+    referee: report.referee ?? stored?.referee ?? null,
     ...state,
     ...nextClock(stored, report, state),
     ...nextScores(stored, report, state),

@@ -29,6 +29,10 @@ export function matchesBetween(
     .execute();
 }
 
+export function matchesInPlay(db: Database): Promise<MatchRow[]> {
+  return db.selectFrom("matches").selectAll().where("status", "in", inPlayStatuses).execute();
+}
+
 export function seasonMatches(db: Database, competitionId: string): Promise<MatchRow[]> {
   const current = db
     .selectFrom("seasons")

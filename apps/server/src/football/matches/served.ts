@@ -7,19 +7,24 @@ import type { Database } from "../../platform/database/schema";
 import { scoreOf } from "./match-state";
 import { readMatches } from "./queries";
 import type { MatchRow } from "./tables";
+import { readTies, type Tie } from "./ties";
 
 /** What a served match is made from. */
 export const matchTopics = ["matches", "catalog", "forecasts"] as const;
+
+/** The rule for a cached reply that holds matches. One poll can outdate hundreds of them. */
+export const matchReplies = { topics: matchTopics, takesTurns: true } as const;
 
 function toMatch(
   row: MatchRow,
   homeTeam: TeamSummary,
   awayTeam: TeamSummary,
-  probabilities: Probabilities | null,
+  { probabilities, tie }: { probabilities: Probabilities | null; tie: Tie | undefined },
 ): Match {
   const inPlay = isInPlay(row);
   // A suspended match keeps its score for when it resumes, but shows none while it is postponed.
   const showsScore = row.status !== "postponed";
+  const redCards = { home: row.homeRedCards, away: row.awayRedCards };
   return {
     id: row.id,
     competitionId: row.competitionId,
@@ -38,6 +43,8 @@ function toMatch(
     awayScore: showsScore ? row.awayScore : null,
     regularScore: scoreOf(row.regularHomeScore, row.regularAwayScore),
     shootOut: scoreOf(row.shootOutHomeScore, row.shootOutAwayScore),
+    redCards: showsScore && redCards.home + redCards.away > 0 ? redCards : undefined,
+    ...tie,
     playSeen: row.playSeenAt !== null,
     lineupsOut: row.lineupsOut === 1,
     probabilities,
@@ -63,9 +70,11 @@ export async function serveMatches(db: Database, rows: MatchRow[]): Promise<Matc
     rows.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]),
   );
   const forecasts = await readForecasts(db, rows);
+  const ties = await readTies(db, rows);
   return rows.flatMap((row) => {
     const [home, away] = [teams.get(row.homeTeamId), teams.get(row.awayTeamId)];
-    return home && away ? toMatch(row, home, away, forecasts.get(row.id) ?? null) : [];
+    const context = { probabilities: forecasts.get(row.id) ?? null, tie: ties.get(row.id) };
+    return home && away ? toMatch(row, home, away, context) : [];
   });
 }
 

@@ -13,6 +13,7 @@ export interface ReportedColumns {
   awayTeamId: string;
   kickoff: number;
   venue: string | null;
+  referee: string | null;
   status: MatchStatus;
   detail: StatusDetail | null;
   suspendedAt: number | null;
@@ -37,6 +38,8 @@ declare module "../../platform/database/schema" {
     matches: ReportedColumns & {
       /** 1 once both teams have named eleven starters. */
       lineupsOut: Generated<number>;
+      homeRedCards: Generated<number>;
+      awayRedCards: Generated<number>;
       /** `MatchStat[]` as JSON. */
       stats: string | null;
       /** `AlertMemory` as JSON. */
@@ -55,6 +58,18 @@ declare module "../../platform/database/schema" {
       position: number;
       /** 1 for an event that was withdrawn. Readers must leave these out. */
       hidden: Generated<number>;
+    };
+    /** A match's statistics each time that they changed during play. */
+    statReadings: {
+      matchId: string;
+      position: number;
+      minute: number;
+      addedMinute: number | null;
+      /** `step`: soon after the last look. `late`: after a gap. `break`: at half-time. */
+      kind: "step" | "late" | "break";
+      /** `Figures` as JSON. */
+      figures: string;
+      readAt: number;
     };
   }
 }

@@ -5,6 +5,8 @@ export const allTopics = [
   "alerts",
   "articles",
   "catalog",
+  // Announced with `matches`, unless the match was in play and still is.
+  "fixtures",
   "forecasts",
   "leaderboard",
   "lineups",

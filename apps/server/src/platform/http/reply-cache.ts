@@ -2,6 +2,7 @@ import { MINUTE } from "@football/domain/time";
 import { LRUCache } from "lru-cache";
 import type { CacheRule } from "../cache";
 import type { DataContext } from "../context";
+import { createTurnstile } from "../turns";
 import { ApiError } from "./api-error";
 import { withinDeadline } from "./deadline";
 import type { Reply } from "./reply";
@@ -9,6 +10,11 @@ import type { Reply } from "./reply";
 const MAX_KEPT_BYTES = 24 * 1024 * 1024;
 /** About what an entry takes besides its text. */
 const ENTRY_BYTES = 1024;
+
+export interface ReplyRule extends CacheRule {
+  /** For replies that are outdated by the hundred: other requests are served between their rebuilds. */
+  takesTurns?: boolean;
+}
 
 interface Entry {
   reply: Reply;
@@ -19,7 +25,7 @@ interface Entry {
 export interface ReplyCache {
   fresh: (url: string, rule: CacheRule) => Reply | undefined;
   /** Builds the reply once for all who ask meanwhile. If the database fails, the old one serves. */
-  rebuild: (url: string, rule: CacheRule, build: () => Promise<Reply>) => Promise<Reply>;
+  rebuild: (url: string, rule: ReplyRule, build: () => Promise<Reply>) => Promise<Reply>;
 }
 
 export function createReplyCache({ changes, now, log }: DataContext): ReplyCache {
@@ -28,6 +34,8 @@ export function createReplyCache({ changes, now, log }: DataContext): ReplyCache
     sizeCalculation: ({ reply }, url) => reply.size + url.length + ENTRY_BYTES,
   });
   const building = new Map<string, Promise<Reply>>();
+
+  const nextTurn = createTurnstile();
 
   async function store(url: string, version: number, build: () => Promise<Reply>): Promise<Reply> {
     const builtAt = now();
@@ -49,11 +57,12 @@ export function createReplyCache({ changes, now, log }: DataContext): ReplyCache
       const usable = entry?.version === changes.version(topics) && now() - entry.builtAt < maxAge;
       return usable ? entry.reply : undefined;
     },
-    rebuild(url, { topics }, build) {
+    rebuild(url, { topics, takesTurns }, build) {
       const version = changes.version(topics);
       const key = `${version} ${url}`;
+      const buildInTurn = takesTurns ? () => nextTurn().then(build) : build;
       const reply =
-        building.get(key) ?? store(url, version, build).finally(() => building.delete(key));
+        building.get(key) ?? store(url, version, buildInTurn).finally(() => building.delete(key));
       building.set(key, reply);
       return reply;
     },

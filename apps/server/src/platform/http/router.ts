@@ -8,14 +8,13 @@ import {
 import type { RouteDefinition } from "@football/domain/api/common";
 import type { HttpBindings } from "@hono/node-server";
 import type { Hono } from "hono";
-import type { CacheRule } from "../cache";
 import type { DataContext } from "../context";
 import { ApiError } from "./api-error";
 import { createClientGate } from "./clients";
 import { withinDeadline } from "./deadline";
 import { type Exchange, readInput } from "./read-input";
 import { type CachePolicy, type Json, JsonText, Reply } from "./reply";
-import { createReplyCache } from "./reply-cache";
+import { createReplyCache, type ReplyRule } from "./reply-cache";
 
 export type App = Hono<{ Bindings: HttpBindings }>;
 
@@ -49,7 +48,7 @@ export interface Router {
   /** The same for a reply that everyone shares, kept as bytes until one of its topics changes or, by default, for a minute. */
   cached: <R extends PublicRead>(
     route: R,
-    rule: CacheRule,
+    rule: ReplyRule,
     handler: Handler<R, ParsedInput<R>>,
   ) => void;
   /** A public address outside the API and its table, such as a picture's. */
@@ -108,7 +107,7 @@ export function createRouter(app: App, context: DataContext, options: RouterOpti
       register(route, (exchange) => withinDeadline(serve(exchange)));
     },
 
-    cached<R extends PublicRead>(route: R, rule: CacheRule, handler: Handler<R, ParsedInput<R>>) {
+    cached<R extends PublicRead>(route: R, rule: ReplyRule, handler: Handler<R, ParsedInput<R>>) {
       register(route, (exchange) => {
         const { incoming } = exchange.env;
         const { url = "" } = incoming;

@@ -3,21 +3,9 @@ import type {
   PlayerProfileReport,
   SeasonReport,
   SquadMemberReport,
-  StandingReport,
   TeamProfileReport,
 } from "../reports";
-import {
-  count,
-  countOrZero,
-  id,
-  imageUrl,
-  optional,
-  position,
-  readable,
-  season,
-  team,
-  text,
-} from "./fields";
+import { count, id, imageUrl, optional, position, readable, season, text } from "./fields";
 
 /** A competition's current season, if it has one. */
 export const wireSeason = z
@@ -76,36 +64,3 @@ export const wirePlayerProfile = z
     lastName: lastname,
     birthDate: birth?.date ?? null,
   }));
-
-const standing = z
-  .object({
-    rank: count,
-    team,
-    group: optional(text),
-    // Deductions can take a team below zero.
-    points: z.int().min(-999).max(9999).nullable(),
-    all: z.object({
-      played: countOrZero,
-      win: countOrZero,
-      draw: countOrZero,
-      lose: countOrZero,
-      goals: optional(z.object({ for: countOrZero, against: countOrZero })),
-    }),
-  })
-  .transform(({ rank, team, group, points, all }): StandingReport => ({
-    group,
-    team,
-    position: rank,
-    played: all.played,
-    won: all.win,
-    drawn: all.draw,
-    lost: all.lose,
-    goalsFor: all.goals?.for ?? 0,
-    goalsAgainst: all.goals?.against ?? 0,
-    points: points ?? 0,
-  }));
-
-/** The rows of all of a competition's tables, in the provider's order. */
-export const wireStandings = z
-  .object({ league: z.object({ standings: readable(readable(standing)) }) })
-  .transform(({ league }) => league.standings.flat());

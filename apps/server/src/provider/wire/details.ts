@@ -1,5 +1,4 @@
 import type { Figure, Figures } from "@football/domain/api/lineups";
-import type { MatchStat } from "@football/domain/api/matches";
 import { z } from "zod";
 import type {
   KitReport,
@@ -8,7 +7,8 @@ import type {
   MatchDetailsReport,
   PlayerFiguresReport,
 } from "../reports";
-import { count, figure, id, imageUrl, keyword, optional, position, readable, text } from "./fields";
+import { count, figure, id, imageUrl, optional, position, readable, text } from "./fields";
+import { readStats, type WireTeamStats } from "./statistics";
 
 const slot = z
   .string()
@@ -139,37 +139,6 @@ export const wireTeamFigures = z
   .transform(({ team, players }): PlayerFiguresReport[] =>
     players.map((figures) => ({ teamId: team.id, ...figures })),
   );
-
-export const wireTeamStats = z.object({
-  team: z.object({ id }),
-  statistics: readable(z.object({ type: keyword, value: optional(figure) })),
-});
-type WireTeamStats = z.output<typeof wireTeamStats>;
-
-const statNames: [MatchStat["type"], string][] = [
-  ["possession", "ball possession"],
-  ["shots", "total shots"],
-  ["shotsOnTarget", "shots on goal"],
-  ["corners", "corner kicks"],
-  ["yellowCards", "yellow cards"],
-  ["redCards", "red cards"],
-];
-
-function readStats(teams: WireTeamStats[], teamIds: string[]): MatchStat[] {
-  const sides = teamIds.map((teamId) => teams.find(({ team }) => team.id === teamId));
-  const stats = statNames.map(([type, name]) => {
-    const [home = null, away = null] = sides.map(
-      (side) => side?.statistics.find((stat) => stat.type === name)?.value,
-    );
-    return { type, home, away };
-  });
-  const isKnown = ({ home, away }: (typeof stats)[number]): boolean => (home ?? away) !== null;
-  if (sides.includes(undefined) || !stats.some(isKnown)) return [];
-  // Null on both sides means zero for cards, and unknown for anything else.
-  return stats
-    .filter((stat) => isKnown(stat) || stat.type.endsWith("Cards"))
-    .map(({ type, home, away }) => ({ type, home: home ?? 0, away: away ?? 0 }));
-}
 
 interface WireDetails {
   lineups: LineupReport[] | null;

@@ -36,7 +36,6 @@ export const keyword = text.transform((word) => word.toLowerCase());
 /** An unknown id is null in some replies and 0 in others. */
 export const id = z.int().positive().transform(String);
 export const count = z.int().min(0).max(9999);
-export const countOrZero = count.catch(0);
 export const season = z.int().min(1900).max(2100).transform(String);
 export const imageUrl = optional(z.string().regex(/^(https?:\/)?\/[!-~]{1,500}$/));
 

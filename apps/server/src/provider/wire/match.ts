@@ -1,9 +1,10 @@
 import type { Score } from "@football/domain/api/matches";
 import { z } from "zod";
 import type { MatchReport, MatchState } from "../reports";
-import { readDetails, wireLineup, wireTeamFigures, wireTeamStats } from "./details";
+import { readDetails, wireLineup, wireTeamFigures } from "./details";
 import { readEvents, wireEvent } from "./events";
 import { count, id, instant, keyword, optional, readable, season, team, text } from "./fields";
+import { wireTeamStats } from "./statistics";
 
 const states = new Map<string | null, MatchState>([
   ["tbd", { status: "scheduled", detail: "time_to_be_confirmed" }],
@@ -38,6 +39,7 @@ const fixture = z.object({
   fixture: z.object({
     id,
     timestamp: instant,
+    referee: optional(text),
     periods: optional(z.object({ first: optional(instant) })),
     venue: optional(z.object({ name: text })),
     status: optional(
@@ -77,6 +79,8 @@ export const wireMatch = fixture.transform((wire): MatchReport => {
     kickoff: fixture.timestamp,
     startedAt: fixture.periods?.first ?? null,
     venue: fixture.venue?.name ?? null,
+    // His country often follows his name.
+    referee: fixture.referee?.split(",")[0] || null,
     state,
     minute: fixture.status?.elapsed ?? null,
     addedMinute: fixture.status?.extra || null,

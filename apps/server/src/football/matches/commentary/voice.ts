@@ -1,10 +1,10 @@
 import type { TeamSummary } from "@football/domain/api/catalog";
 import type { Score } from "@football/domain/api/matches";
-import { countryKey } from "@football/domain/country-key";
 import type { Locale } from "@football/domain/languages";
 import { scoreText } from "@football/domain/score-text";
 import type { TFunction } from "i18next";
 import { translator } from "../../../platform/translate";
+import { teamNameIn } from "../../catalog/local-names";
 import type { MatchRow } from "../tables";
 
 export type DescribedMatch = MatchRow & { homeTeam: TeamSummary; awayTeam: TeamSummary };
@@ -23,10 +23,7 @@ export interface Voice {
 
 export function createVoice(match: DescribedMatch, locale: Locale): Voice {
   const t = translator(locale, "commentary");
-  const names = translator(locale, "names");
-  const nameOf = ({ name, national }: TeamSummary): string =>
-    national ? names(`country.${countryKey(name)}`, { defaultValue: name }) : name;
-  const [home, away] = [nameOf(match.homeTeam), nameOf(match.awayTeam)];
+  const [home, away] = [teamNameIn(locale, match.homeTeam), teamNameIn(locale, match.awayTeam)];
   return {
     match,
     t,
