@@ -21,6 +21,7 @@ const defaults: ApiTable = {
     mode: "live",
     time: new Date().toISOString(),
     mailsPrinted: false,
+    mail: { problem: null, failingSince: null },
     provider: {
       available: true,
       quota: { state: "ample", limit: null, remaining: null },

@@ -6,6 +6,7 @@ import { addNewsCommands } from "./news-commands";
 import { OperatorError } from "../platform/operator-error";
 import { startServer } from "./server";
 import { readSettings } from "../platform/settings";
+import { addCheckCommand } from "./check/command";
 import { addReplayCommand } from "./replay";
 import { serve } from "./serve";
 import { startDemoServer } from "./stand-in-server";
@@ -25,6 +26,7 @@ program
     return serve(settings, settings.mode === "demo" ? startDemoServer : startServer);
   });
 
+addCheckCommand(program);
 addReplayCommand(program);
 addNewsCommands(program);
 addDatabaseCommands(program);

@@ -1,12 +1,12 @@
 import { Counter, Histogram, Registry } from "prom-client";
 
-/** What this process counts as it works. `cli/metrics-server.ts` serves it. */
+/** What this process counts as it works. `cli/health/metrics-server.ts` serves it. */
 export interface Metrics {
   registry: Registry;
   requestSeconds: Histogram<"method" | "route" | "status">;
   providerSeconds: Histogram<"outcome">;
   jobSeconds: Histogram<"job" | "outcome">;
-  mails: Counter<"outcome">;
+  mails: Counter<"lane" | "outcome">;
 }
 
 export function createMetrics(): Metrics {
@@ -37,8 +37,8 @@ export function createMetrics(): Metrics {
     }),
     mails: new Counter({
       name: "football_mails_total",
-      help: "Mails handed to the mail server",
-      labelNames: ["outcome"],
+      help: "Mails handed to the mail server; the outcome is ok or the kind of failure",
+      labelNames: ["lane", "outcome"],
       registers,
     }),
   };

@@ -39,6 +39,8 @@ const healthSchema = z.object({
   time: timeSchema,
   /** True when sign-in mails are printed in the server's terminal and not sent. */
   mailsPrinted: z.boolean(),
+  /** Null unless this server's last mail failed. `problem` is the kind, such as `EAUTH`; the log has the reply. */
+  mail: z.object({ problem: z.string().nullable(), failingSince: timeSchema.nullable() }),
   provider: providerHealthSchema,
   feeds: feedHealthSchema,
 });

@@ -1,0 +1,31 @@
+export interface Finding {
+  /** A fault keeps the app from working. A warning does not, and deserves a look. */
+  verdict: "ok" | "warning" | "fault";
+  subject: string;
+  /** What was seen and, unless all is well, what to change. */
+  message: string;
+}
+
+type Say = (message: string) => Finding;
+
+export function about(subject: string): Record<Finding["verdict"], Say> {
+  return {
+    ok: (message) => ({ verdict: "ok", subject, message }),
+    warning: (message) => ({ verdict: "warning", subject, message }),
+    fault: (message) => ({ verdict: "fault", subject, message }),
+  };
+}
+
+/** The innermost cause, since `fetch` and its like say only that they failed. */
+export function reasonOf(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  if (error.cause) return reasonOf(error.cause);
+  return error.message || ("code" in error ? String(error.code) : error.name);
+}
+
+const labels = { ok: "ok     ", warning: "warning", fault: "FAULT  " } as const;
+
+export function printFinding({ verdict, subject, message }: Finding): string {
+  // Other machines wrote parts of it, and a terminal obeys control characters.
+  return `${labels[verdict]}  ${subject}: ${message}`.replace(/\p{Cc}+/gu, " ");
+}
