@@ -41,9 +41,9 @@ it("passes sound settings, sends the test mail, and fails bad ones without showi
     ["check", "--mail-to", "olga@example.com"],
     environment,
   );
-  expect(output).toMatch(/^ok +Premier League \(England\): season \d+, 2 teams, 1 matches/m);
-  expect(output).toMatch(/^warning +LaLiga \(Spain\): .*0 matches/m);
-  expect(output).toMatch(/^ok +Feed Gazette \(en\): 1 recent/m);
+  expect(output).toMatch(/^ok +Premier League \(England\): season \d+, teams: 2, matches: 1/m);
+  expect(output).toMatch(/^warning +LaLiga \(Spain\): .*matches: 0/m);
+  expect(output).toMatch(/^ok +Feed Gazette \(en\): recent articles: 1/m);
   expect(output).toMatch(/^ok +Public address: .* reaches a live server/m);
   expect(output).not.toContain("operator@example.com");
   expect([status, inbox.mails.length]).toEqual([0, 1]);

@@ -33,7 +33,7 @@ async function checkSeason(
     ]);
     const lacking =
       season.lacking.length > 0 ? `; the provider has no ${season.lacking.join(", ")}` : "";
-    const summary = `season ${season.season}, ${teams.length} teams, ${matches.length} matches${lacking}`;
+    const summary = `season ${season.season}, teams: ${teams.length}, matches: ${matches.length}${lacking}`;
     return {
       finding:
         matches.length > 0

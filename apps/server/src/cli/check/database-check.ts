@@ -54,7 +54,11 @@ async function judgeContents(url: string): Promise<Finding> {
     );
   } catch (error) {
     if (error instanceof NoDatabase) return ok(`${name} is made at the first start`);
-    return fault(`${(error as Error).message} (DATABASE_URL)`);
+    const { message } = error as Error;
+    const remedy = message.includes("certificate")
+      ? "Name its authority's file with sslrootcert= in DATABASE_URL."
+      : "Check DATABASE_URL.";
+    return fault(`${message.replace(/\.$/, "")}. ${remedy}`);
   }
 }
 

@@ -21,7 +21,7 @@ async function checkFeed(fetcher: FeedFetcher, source: Source): Promise<Finding>
       ({ publishedAt }) => publishedAt === null || Date.now() - publishedAt < SHOWN_FOR,
     );
     return recent.length > 0
-      ? ok(`${recent.length} recent articles`)
+      ? ok(`recent articles: ${recent.length}`)
       : trouble("no article from the last 14 days");
   } catch (error) {
     return trouble(reasonOf(error));
