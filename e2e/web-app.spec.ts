@@ -147,3 +147,39 @@ test("in a wide window the wheel scrolls over the margins too", async ({ page, s
     await expect.poll(async () => (await first.boundingBox())?.y).toBeLessThan(y - 50);
   }
 });
+
+test("a badge that failed without a connection loads once there is one", async ({
+  page,
+  context,
+  server,
+  open,
+}) => {
+  const match = server.standIn.match();
+  await server.runJobs();
+  let reachable = false;
+  await page.route("**/*", (route) =>
+    route.request().resourceType() === "image" && !reachable ? route.abort() : route.fallback(),
+  );
+  const failed = page.waitForEvent("requestfailed");
+  await open("/matches");
+  await failed;
+  const badges = page.getByTestId(`match-row-${match.id}`).locator("img");
+  await expect(badges).toHaveCount(0);
+
+  await context.setOffline(true);
+  await expect(page.getByText(/offline/i)).toBeVisible();
+  reachable = true;
+  await context.setOffline(false);
+  await expect(badges.first()).toHaveJSProperty("naturalWidth", 1);
+  await expect(badges.last()).toHaveJSProperty("naturalWidth", 1);
+});
+
+test("Safari on an iPhone is sent to the home screen for notifications", async ({ page, open }) => {
+  await page.addInitScript(() => {
+    Reflect.deleteProperty(window, "Notification");
+    Reflect.set(navigator, "standalone", false);
+  });
+  await open("/profile");
+  await expect(page.getByText("Add to Home Screen")).toBeVisible();
+  await expect(page.getByText("site settings")).toHaveCount(0);
+});

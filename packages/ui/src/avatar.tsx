@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { RemoteImage } from "./remote-image";
 import { Column } from "./stack";
 import { Text } from "./text";
@@ -22,35 +22,26 @@ function Picture({
   size = 40,
   round,
 }: AvatarProps & { round: boolean }): ReactNode {
-  // The address is kept, not a flag, because a recycled list row moves on to another picture.
-  const [failedUrl, setFailedUrl] = useState<string>();
   const { infoFill } = useColors();
-  if (imageUrl && imageUrl !== failedUrl) {
-    const shape = round
-      ? ({ objectFit: "cover", borderRadius: size / 2, backgroundColor: infoFill } as const)
-      : ({ objectFit: "contain", borderRadius: 0 } as const);
-    return (
-      <RemoteImage
-        url={imageUrl}
-        style={{ width: size, height: size, ...shape }}
-        onError={() => setFailedUrl(imageUrl)}
-      />
-    );
-  }
+  const shape = round
+    ? ({ objectFit: "cover", borderRadius: size / 2, backgroundColor: infoFill } as const)
+    : ({ objectFit: "contain", borderRadius: 0 } as const);
   return (
-    <Column
-      aria-hidden
-      width={size}
-      height={size}
-      alignItems="center"
-      justifyContent="center"
-      borderRadius="$round"
-      backgroundColor="$infoFill"
-    >
-      <Text weight="bold" color="$info" fontSize={size * 0.38} lineHeight={size * 0.5}>
-        {initials(name)}
-      </Text>
-    </Column>
+    <RemoteImage url={imageUrl} style={{ width: size, height: size, ...shape }}>
+      <Column
+        aria-hidden
+        width={size}
+        height={size}
+        alignItems="center"
+        justifyContent="center"
+        borderRadius="$round"
+        backgroundColor="$infoFill"
+      >
+        <Text weight="bold" color="$info" fontSize={size * 0.38} lineHeight={size * 0.5}>
+          {initials(name)}
+        </Text>
+      </Column>
+    </RemoteImage>
   );
 }
 

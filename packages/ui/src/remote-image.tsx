@@ -1,8 +1,11 @@
 import { Image } from "expo-image";
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, use, useState } from "react";
+
+/** A count that rises when the connection returns. Pictures that had failed then try again. */
+export const Reconnections = createContext(0);
 
 interface RemoteImageProps {
-  url: string;
+  url: string | null | undefined;
   style: {
     width: number | `${number}%`;
     maxWidth?: number;
@@ -14,15 +17,20 @@ interface RemoteImageProps {
     backgroundColor?: string;
     opacity?: number;
   };
-  onError: () => void;
+  /** Stands for a picture that is missing or does not load. */
+  children: ReactNode;
 }
 
-/** A picture from another host. It is decoration: put what it shows in words beside it. */
+/** It is decoration: put what it shows in words beside it. */
 export function RemoteImage({
   url,
   style: { objectFit, ...style },
-  onError,
+  children,
 }: RemoteImageProps): ReactNode {
+  // It holds the address, because a recycled list row moves on to another picture.
+  const attempt = `${use(Reconnections)} ${url}`;
+  const [failed, setFailed] = useState<string>();
+  if (!url || failed === attempt) return children;
   return (
     <Image
       source={url}
@@ -31,7 +39,7 @@ export function RemoteImage({
       contentFit={objectFit}
       draggable={false}
       style={style}
-      onError={onError}
+      onError={() => setFailed(attempt)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { Reconnections } from "@football/ui/remote-image";
 import { ThemeProvider } from "@football/ui/theme-provider";
 import { ToastHost } from "@football/ui/toast";
 import { QueryClientProvider } from "@tanstack/react-query";
@@ -14,6 +15,7 @@ import { chooseLocale } from "../i18n/choose-locale";
 import { switchLocale } from "../i18n/i18n";
 import { FormatProvider } from "../i18n/use-format";
 import { useAppSelector } from "../store/hooks";
+import { useReconnections } from "./use-reconnections";
 
 function Preferred({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +24,7 @@ function Preferred({ children }: { children: ReactNode }): ReactNode {
   const theme = chosenTheme === "system" ? systemTheme : chosenTheme;
   const language = useAppSelector((state) => state.preferences.language);
   const locale = chooseLocale(language, useDeviceLocales());
+  const reconnections = useReconnections();
 
   useEffect(() => void switchLocale(locale), [locale]);
   useEffect(() => describePage(locale, theme), [locale, theme]);
@@ -29,7 +32,9 @@ function Preferred({ children }: { children: ReactNode }): ReactNode {
   return (
     <ThemeProvider theme={theme}>
       <StatusBar style={theme === "dark" ? "light" : "dark"} />
-      <FormatProvider>{children}</FormatProvider>
+      <Reconnections value={reconnections}>
+        <FormatProvider>{children}</FormatProvider>
+      </Reconnections>
       <ToastHost label={t("notices")} />
     </ThemeProvider>
   );

@@ -15,6 +15,7 @@ import { followsFeature } from "../people/follows/feature";
 import type { Context, Feature } from "../platform/context";
 import { newsFeature } from "../press/news/feature";
 import { rumorsFeature } from "../press/rumors/feature";
+import { appLinksFeature } from "./app-links/feature";
 import { healthFeature } from "./health/feature";
 
 /** In the order that data flows, so one pass over their jobs brings everything up to date. */
@@ -34,6 +35,7 @@ export function createFeatures(context: Context): Feature[] {
     predictionsFeature(context),
     leaderboardFeature(context),
     leaguesFeature(context),
+    appLinksFeature(context),
     healthFeature(context),
   ];
 }

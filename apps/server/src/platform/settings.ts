@@ -25,6 +25,7 @@ function isAddressRange(range: string): boolean {
 }
 
 const port = numberBetween(0, 65_535).int("must be a whole number");
+const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
 const variables = z.object({
   HOST: z.string().default("127.0.0.1"),
@@ -55,9 +56,23 @@ const variables = z.object({
     .optional(),
   TAGGER_URL: httpUrl.optional(),
   TAGGER_MODEL: z.string().optional(),
-  TRUSTED_PROXIES: z
+  IOS_APP_ID: z
     .string()
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/, "must be a team id, a dot and the bundle identifier")
+    .optional(),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, "must be a package name, such as com.example.scores")
+    .optional(),
+  ANDROID_CERT_SHA256: list
+    .refine(
+      (prints) =>
+        prints.length > 0 && prints.every((print) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/i.test(print)),
+      "must list SHA-256 fingerprints, each 32 bytes joined by colons",
+    )
+    .transform((prints) => prints.map((print) => print.toUpperCase()))
+    .optional(),
+  TRUSTED_PROXIES: list
     .refine((ranges) => ranges.every(isAddressRange), "must list IP addresses or ranges")
     .default([]),
   REQUESTS_PER_SECOND: numberBetween(1, 1_000_000).default(1000),
@@ -78,6 +93,11 @@ export interface Settings {
   news: { sourcesFile: string | undefined; pollInterval: number };
   mail: { smtpUrl: string; from: string | undefined };
   tagger: { url: string; model: string | undefined } | undefined;
+  /** The installed apps that the server's links may open. */
+  phoneApps: {
+    ios: { appId: string } | undefined;
+    android: { packageName: string; fingerprints: string[] } | undefined;
+  };
   trustedProxies: string[];
   requestsPerSecond: number;
   metrics: { host: string; port: number } | undefined;
@@ -116,6 +136,9 @@ export function readSettings(environment: Environment, options: ReadOptions = {}
   if (mode === "live" && options.sendsMail !== false && !given.PUBLIC_URL && mailsFans(given)) {
     problems.push("PUBLIC_URL is required to send mail: the https address that its links lead to");
   }
+  if (!given.ANDROID_PACKAGE !== !given.ANDROID_CERT_SHA256) {
+    problems.push("ANDROID_PACKAGE and ANDROID_CERT_SHA256 must be set together");
+  }
   if (!parsed.success || problems.length > 0) {
     throw new OperatorError(["These settings need fixing:", ...problems].join("\n  "));
   }
@@ -136,6 +159,12 @@ export function readSettings(environment: Environment, options: ReadOptions = {}
     news: { sourcesFile: values.NEWS_SOURCES, pollInterval: values.NEWS_POLL_SECONDS * SECOND },
     mail: { smtpUrl: values.SMTP_URL ?? "console", from: values.MAIL_FROM },
     tagger: values.TAGGER_URL ? { url: values.TAGGER_URL, model: values.TAGGER_MODEL } : undefined,
+    phoneApps: {
+      ios: values.IOS_APP_ID ? { appId: values.IOS_APP_ID } : undefined,
+      android: values.ANDROID_PACKAGE
+        ? { packageName: values.ANDROID_PACKAGE, fingerprints: values.ANDROID_CERT_SHA256 ?? [] }
+        : undefined,
+    },
     trustedProxies: values.TRUSTED_PROXIES,
     requestsPerSecond: values.REQUESTS_PER_SECOND,
     metrics:

@@ -8,7 +8,7 @@ import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { openSystemSettings } from "../../device/notifications";
+import { needsHomeScreen, openSystemSettings } from "../../device/notifications";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { preferencesChanged } from "../../store/preferences";
 import { AlertToggles } from "./alert-toggles";
@@ -27,7 +27,8 @@ function PermissionNotice(): ReactNode {
     );
   }
   if (permission !== "denied") return null;
-  const message = t(openSystemSettings ? "permission.offHint" : "permission.offInBrowser");
+  const inBrowser = needsHomeScreen ? "permission.addToHomeScreen" : "permission.offInBrowser";
+  const message = t(openSystemSettings ? "permission.offHint" : inBrowser);
   return (
     <Notice icon={BellOff} tone="warning" title={t("permission.off")} message={message}>
       {openSystemSettings && (

@@ -5,7 +5,7 @@ import { RemoteImage } from "@football/ui/remote-image";
 import { Row } from "@football/ui/stack";
 import { useColors } from "@football/ui/theme-provider";
 import Newspaper from "lucide-react-native/icons/newspaper";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 interface ArticleImageProps {
   article: Article;
@@ -24,7 +24,6 @@ const shapes = {
 export function ArticleImage(props: ArticleImageProps): ReactNode {
   const { article, large = false, borderRadius = 0, faded } = props;
   const { imageUrl, teams } = article;
-  const [failedUrl, setFailedUrl] = useState<string>();
   const backgroundColor = useColors()[large ? "navy" : "track"];
   const frame = {
     ...shapes[large ? "large" : "small"],
@@ -32,24 +31,17 @@ export function ArticleImage(props: ArticleImageProps): ReactNode {
     backgroundColor,
     opacity: faded ? 0.5 : 1,
   };
-  if (imageUrl !== null && imageUrl !== failedUrl) {
-    return (
-      <RemoteImage
-        url={imageUrl}
-        style={{ ...frame, objectFit: "cover" }}
-        onError={() => setFailedUrl(imageUrl)}
-      />
-    );
-  }
   const badges = teams.filter(({ badgeUrl }) => badgeUrl).slice(0, large ? 2 : 1);
   return (
-    <Row aria-hidden justifyContent="center" gap="$xl" {...frame}>
-      {badges.map(({ id, name, badgeUrl }) => (
-        <TeamBadge key={id} name={name} imageUrl={badgeUrl} size={large ? 72 : 42} />
-      ))}
-      {badges.length === 0 && (
-        <Icon icon={Newspaper} size={large ? 56 : 28} color={large ? "onNavyMuted" : "outline"} />
-      )}
-    </Row>
+    <RemoteImage url={imageUrl} style={{ ...frame, objectFit: "cover" }}>
+      <Row aria-hidden justifyContent="center" gap="$xl" {...frame}>
+        {badges.map(({ id, name, badgeUrl }) => (
+          <TeamBadge key={id} name={name} imageUrl={badgeUrl} size={large ? 72 : 42} />
+        ))}
+        {badges.length === 0 && (
+          <Icon icon={Newspaper} size={large ? 56 : 28} color={large ? "onNavyMuted" : "outline"} />
+        )}
+      </Row>
+    </RemoteImage>
   );
 }
