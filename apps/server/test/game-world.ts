@@ -1,5 +1,6 @@
 import { HOUR } from "@football/domain/time";
 import type { Updateable } from "kysely";
+import { recheckResults } from "../src/game/leaderboard/recheck";
 import type { Tables } from "../src/platform/database/schema";
 import type { TestServer } from "./test-server";
 
@@ -36,6 +37,7 @@ export async function importMatches(server: TestServer, count: number, competiti
 
 export async function changeMatch(server: TestServer, id: string, change: MatchChange) {
   await server.db.updateTable("matches").set(change).where("id", "=", id).execute();
+  await recheckResults(server.db, [id]);
   await server.context.changes.announce("matches");
 }
 

@@ -1,5 +1,7 @@
 import { DAY, isoTime } from "@football/domain/time";
 import type { Locale } from "@football/domain/languages";
+import { fixtures } from "../src/ingest/polling/match-refreshes";
+import { startPolling } from "../src/ingest/polling/polling";
 import type { TestServer } from "./test-server";
 
 /** One poll of the live scores and the watched matches, without the season's lists. */
@@ -7,6 +9,15 @@ export const poll = (server: TestServer) => server.runJobs("live-scores", "match
 
 export const importAll = (server: TestServer) =>
   server.runJobs("live-scores", "match-details", "provider-refresh");
+
+/** One reading of the Premier League's fixtures, without the other refreshes. */
+export async function readSeasonList({ context, standIn }: TestServer) {
+  const polling = startPolling(context);
+  const provider = polling.provider(new AbortController().signal);
+  await context.changes.announce(
+    ...((await fixtures(polling, provider).run([`39/${standIn.season}`])) ?? []),
+  );
+}
 
 export function detailOf(server: TestServer, { id }: { id: number | string }, language?: Locale) {
   return server.call("GET /matches/:id", { params: { id: String(id) }, query: { language } });

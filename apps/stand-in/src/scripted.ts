@@ -25,6 +25,8 @@ export interface ScriptedStandIn extends StandIn {
   season: number;
   team: ScriptedWorld["addTeam"];
   match: ScriptedWorld["addMatch"];
+  withdraw: ScriptedWorld["withdraw"];
+  reissue: ScriptedWorld["reissue"];
   standings: ScriptedWorld["setStandings"];
   transfer: ScriptedWorld["addTransfer"];
   /** A publisher to write articles for: the one of that name, or a new one. */
@@ -93,6 +95,8 @@ export async function startScriptedStandIn(
     publisher,
     team: world.addTeam.bind(world),
     match: world.addMatch.bind(world),
+    withdraw: world.withdraw.bind(world),
+    reissue: world.reissue.bind(world),
     standings: world.setStandings.bind(world),
     transfer: world.addTransfer.bind(world),
     fail: providerFaults.add.bind(providerFaults),

@@ -79,6 +79,8 @@ export async function reconcileMatch(
     detailsAt: report.details ? now : detailsAt,
     updatedAt: changed || !stored ? now : stored.updatedAt,
     revision: (stored?.revision ?? 0) + Number(changed),
+    providerId: stored?.providerId ?? null,
+    missedLists: stored?.missedLists ?? 0,
     alertMemory: null,
   };
   const { alerts, alertMemory } = watchForAlerts(known, { match, events }, report, now);

@@ -1,4 +1,5 @@
 import { isInPlay } from "@football/domain/match-polling";
+import { pairingChange } from "@football/domain/pairing";
 import { appendAlerts } from "../football/alerts/alert-log";
 import type { RaisedAlert } from "../football/alerts/tables";
 import { addUnknownTeams } from "../football/catalog/store-teams";
@@ -8,6 +9,7 @@ import type { Database } from "../platform/database/schema";
 import type { MatchReport } from "../provider/reports";
 import { readTrackedEvents } from "../football/matches/events/event-store";
 import { isBeingReported, nextMatchState } from "../football/matches/match-state";
+import { isFrozen } from "./missing-matches";
 import { reconcileMatch } from "./reconcile-match";
 import type { MatchRow, ReportedColumns } from "../football/matches/tables";
 
@@ -16,12 +18,15 @@ export interface Origin {
   askedAt: number;
   /** A `list` is a day, a season or a head to head. */
   source: "live" | "details" | "list";
+  isWholeSeason?: boolean;
 }
 
 export interface Reconciled {
   topics: Set<Topic>;
   /** Known matches whose result came in or changed. */
   newResults: ReportedColumns[];
+  /** Known matches that changed in any way, and are or were finished. */
+  touchedResultIds: string[];
 }
 
 /** The live list is the newest word on a match. Any other reply must not turn its score back. */
@@ -38,7 +43,7 @@ function isNews(
   now: number,
 ): boolean {
   if (!stored) return true;
-  if (isOutdated(stored, origin, now)) return false;
+  if (isOutdated(stored, origin, now) || isFrozen(stored, report, now)) return false;
   // Most of a list says nothing new, and is passed over without reading its events.
   return origin.source !== "list" || differs(nextMatchState(stored, report, now), stored);
 }
@@ -67,6 +72,7 @@ export async function reconcileMatches(
 
   const topics = new Set<Topic>();
   const newResults: ReportedColumns[] = [];
+  const touchedResultIds: string[] = [];
   const teams = news.flatMap(({ homeTeam, awayTeam, competitionId }) =>
     [homeTeam, awayTeam].map((team) => ({ ...team, competitionId })),
   );
@@ -86,6 +92,11 @@ export async function reconcileMatches(
     else if (differs(match, known.match)) {
       await trx.updateTable("matches").set(match).where("id", "=", match.id).execute();
     }
+    // It is made again within seconds.
+    if (known.match && pairingChange(known.match, match)) {
+      await trx.deleteFrom("forecasts").where("matchId", "=", match.id).execute();
+      topics.add("forecasts").add("fixtures");
+    }
     raised.push(...alerts.map((alert) => ({ ...alert, matchId: match.id })));
     if (changed) topics.add("matches");
     if (changed && !(known.match && isInPlay(known.match) && isInPlay(match)))
@@ -93,13 +104,14 @@ export async function reconcileMatches(
     if (lineupsChanged) topics.add("lineups");
     if (changed && [match.status, known.match?.status].includes("finished")) {
       topics.add("results");
+      if (known.match) touchedResultIds.push(match.id);
       if (known.match && !hasSameResult(match, known.match)) newResults.push(match);
     }
   }
   if (added.length > 0) await trx.insertInto("matches").values(added).execute();
   await appendAlerts(trx, raised, now);
   if (raised.length > 0) topics.add("alerts");
-  return { topics, newResults };
+  return { topics, newResults, touchedResultIds };
 }
 
 function hasSameResult(a: ReportedColumns, b: ReportedColumns): boolean {

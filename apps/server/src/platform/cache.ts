@@ -1,5 +1,6 @@
 // Every cache is declared here or in `http/reply-cache.ts`, once for its module. Each server holds
 // its own copy, which ends when any server announces one of its topics.
+import { hasPassed } from "@football/domain/time";
 import { LRUCache } from "lru-cache";
 import type { DataContext } from "./context";
 import type { Changes, Topic } from "./database/changes";
@@ -76,20 +77,22 @@ export function cachedByKey<Input, Value>(
   const entriesOf = cachedValue(
     topics,
     async (server) =>
-      new LRUCache<string, { value: Value }, { input: Input }>({
+      new LRUCache<string, { value: Value; loadedAt: number }, { input: Input }>({
         maxSize: limit,
         sizeCalculation: ({ value }) => sizeOf?.(value) ?? 1,
-        ttl: maxAge,
-        ttlResolution: 0,
-        perf: { now: server.now },
         ignoreFetchAbort: true,
         fetchMethod: async (_key, _old, { context }) => ({
+          loadedAt: server.now(),
           value: await load(server, context.input),
         }),
       }),
   );
   return async (context, input) => {
     const entries = await entriesOf(context);
-    return (await entries.forceFetch(keyOf(input), { context: { input } })).value;
+    const key = keyOf(input);
+    const known = entries.peek(key);
+    if (maxAge !== undefined && known && hasPassed(maxAge, known.loadedAt, context.now()))
+      entries.delete(key);
+    return (await entries.forceFetch(key, { context: { input } })).value;
   };
 }

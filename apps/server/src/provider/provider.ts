@@ -18,7 +18,7 @@ import { type AccountReport, wireAccount } from "./wire/account";
 import { wirePlayerProfile, wireSeason, wireSquad, wireTeamProfile } from "./wire/catalog";
 import { type CoverageReport, wireCoverage } from "./wire/coverage";
 import { ProviderError } from "./wire/envelope";
-import { wireLeagueOfMatch, wireMatch } from "./wire/match";
+import { wireIdOfMatch, wireLeagueOfMatch, wireMatch } from "./wire/match";
 import { wireStandings } from "./wire/standings";
 import { wireTransfers } from "./wire/transfers";
 
@@ -92,8 +92,18 @@ export class Provider {
     return this.matches(`/fixtures?date=${day}`);
   }
 
-  seasonMatches(season: Season): Promise<MatchReport[]> {
-    return this.matches(`/fixtures?${inSeason(season)}`);
+  async seasonMatches(season: Season): Promise<MatchReport[]> {
+    return (await this.seasonList(season)).reports;
+  }
+
+  /** A match that cannot be read is still among `listedIds`. */
+  async seasonList(season: Season): Promise<{ reports: MatchReport[]; listedIds: Set<string> }> {
+    const path = `/fixtures?${inSeason(season)}`;
+    const { items } = await this.get(path, this.signal);
+    return {
+      reports: await this.parse(path, items.filter(isWanted), wireMatch),
+      listedIds: new Set(items.flatMap((item) => wireIdOfMatch.safeParse(item).data ?? [])),
+    };
   }
 
   meetings(teamIds: string[]): Promise<MatchReport[]> {

@@ -9,8 +9,8 @@ import { backUp, restore } from "../../src/platform/database/backup";
 import { inBatches } from "../../src/platform/database/batches";
 import { openDatabase } from "../../src/platform/database/open-database";
 import type { Database } from "../../src/platform/database/schema";
-import { findDueMatches } from "../../src/game/leaderboard/due-matches";
 import { readScoringState } from "../../src/game/leaderboard/scoring-state";
+import { recheckResults } from "../../src/game/leaderboard/recheck";
 import { storeRevisions } from "../../src/game/predictions/save-picks";
 import { createCaller, Refusal } from "../api-caller";
 import { type Fan, importMatches, pick } from "../game-world";
@@ -64,6 +64,7 @@ async function setResult(db: Database, id: string, home: number) {
     })
     .where("id", "=", id)
     .execute();
+  await recheckResults(db, [id]);
 }
 
 /** Saves one pick after another until the server is gone. */
@@ -141,7 +142,8 @@ describeOnEachDatabase("a server killed during saves and scoring", (start, engin
     }
 
     const server = await program.serve(environment);
-    await expect.poll(() => findDueMatches(db, Date.now(), 1), { timeout: 60_000 }).toEqual([]);
+    const unchecked = () => db.selectFrom("settlements").selectAll().where("unchecked", ">", 0);
+    await expect.poll(() => unchecked().execute(), { timeout: 60_000 }).toEqual([]);
     await expect.poll(async () => (await readScoringState(db)).staleBoardIds).toEqual([]);
     await server.stop("SIGTERM");
 

@@ -34,6 +34,7 @@ export class ScriptedWorld implements World {
   readonly scriptedMatches = new Map<number, ScriptedMatch>();
   private readonly teams = new Map<number, { team: ScriptedTeam; competition: number }>();
   private readonly standings: (Table & { competition: number; season: number })[] = [];
+  private matchCount = 0;
   private readonly moves: Transfer[] = [];
 
   /** Where its pictures are served. */
@@ -55,7 +56,7 @@ export class ScriptedWorld implements World {
     const newTeam = (label: string): ScriptedTeam =>
       this.addTeam({ name: `${label} ${this.teams.size + 1}`, competition });
     const match = new ScriptedMatch({
-      id: 1_000_001 + this.scriptedMatches.size,
+      id: 1_000_001 + this.matchCount++,
       competition: competitionById(competition),
       season: this.season,
       round: "Regular Season - 1",
@@ -67,6 +68,19 @@ export class ScriptedWorld implements World {
     });
     this.scriptedMatches.set(match.id, match);
     return match;
+  }
+
+  /** The provider stops listing the match and answering for it. Gives a way to bring it back. */
+  withdraw(match: ScriptedMatch): () => void {
+    this.scriptedMatches.delete(match.id);
+    return () => void this.scriptedMatches.set(match.id, match);
+  }
+
+  /** The same match goes on under a new id, and the old one is gone. */
+  reissue(match: ScriptedMatch): void {
+    const listAgain = this.withdraw(match);
+    match.set({ id: 1_000_001 + this.matchCount++ });
+    listAgain();
   }
 
   /** Adds a table, or replaces the one of the same group. */

@@ -6,6 +6,7 @@ import { supportedId } from "../catalog/seasons";
 import { readTables } from "../catalog/standings";
 import { matchList, seasonList } from "./lists";
 import { createMatchDetailReader, type ReadLineups } from "./match-detail";
+import { ownMatchId } from "./own-id";
 import { matchesBetween } from "./queries";
 import { readScorers } from "./scorers";
 import { matchReplies, matchTopics } from "./served";
@@ -30,8 +31,8 @@ export function matchesFeature(context: Context, readLineups: ReadLineups): Feat
       cached("GET /matches", matchReplies, async ({ query }) => ({
         items: await rangeList(context, query),
       }));
-      cached("GET /matches/:id", matchReplies, ({ params, query }) =>
-        readMatchDetail(params.id, query.language),
+      cached("GET /matches/:id", matchReplies, async ({ params, query }) =>
+        readMatchDetail(await ownMatchId(context, params.id), query.language),
       );
       cached("GET /competitions/:id/matches", matchReplies, async ({ params }) => ({
         items: await seasonList(context, supportedId(params.id)),

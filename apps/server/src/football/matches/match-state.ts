@@ -3,6 +3,7 @@ import { isInPlay } from "@football/domain/match-polling";
 import { HOUR, MINUTE } from "@football/domain/time";
 import type { MatchReport, MatchState } from "../../provider/reports";
 import { isGoal } from "./events/event-order";
+import { beforePlay, inPlay, type Play } from "./start-of-play";
 import type { ReportedColumns } from "./tables";
 
 const LONGEST_SUSPENSION = 3 * HOUR;
@@ -23,11 +24,20 @@ export function isBeingReported(
   match: { status: MatchStatus; updatedAt: number },
   now: number,
 ): boolean {
-  return isInPlay(match) && now - match.updatedAt < LONGEST_SILENCE;
+  return isInPlay(match) && Math.abs(now - match.updatedAt) < LONGEST_SILENCE;
 }
 
 export function scoreOf(home: number | null, away: number | null): Score | null {
   return home === null || away === null ? null : { home, away };
+}
+
+/** A match that stays stopped for long is postponed. */
+export function suspension(
+  suspendedAt: number,
+  now: number,
+): Columns<"status" | "detail" | "suspendedAt"> {
+  const lasts = now - suspendedAt >= LONGEST_SUSPENSION;
+  return { status: lasts ? "postponed" : "live", detail: "suspended", suspendedAt };
 }
 
 function nextStatus(
@@ -40,9 +50,7 @@ function nextStatus(
   if (detail !== "suspended") return { status, detail, suspendedAt: null };
   // If we did not see the match stop, it cannot have gone on for longer than a match lasts.
   const stoppedBy = stored && isInPlay(stored) ? now : report.kickoff + USUAL_DURATION;
-  const suspendedAt = stored?.suspendedAt ?? Math.min(now, stoppedBy);
-  const lasts = now - suspendedAt >= LONGEST_SUSPENSION;
-  return { status: lasts ? "postponed" : "live", detail, suspendedAt };
+  return suspension(stored?.suspendedAt ?? Math.min(now, stoppedBy), now);
 }
 
 function showsPlay({ state, score, minute, events }: MatchReport): boolean {
@@ -53,26 +61,10 @@ function showsPlay({ state, score, minute, events }: MatchReport): boolean {
   return hasGoals || (minute ?? 0) > 0 || (events ?? []).some(isGoal);
 }
 
-/** The date of a postponed or unconfirmed match says nothing about when it is played. */
-function isPlaceholder(stored: Stored, kickoff: number): boolean {
-  const undated = stored?.status === "postponed" || stored?.detail === "time_to_be_confirmed";
-  return undated && stored.kickoff === kickoff;
-}
-
-/** The game's lock rests on these: neither is ever cleared, and the start only moves earlier. */
-function nextPlay(
-  stored: Stored,
-  report: MatchReport,
-  now: number,
-): Columns<"playSeenAt" | "startedAt"> {
-  const { playSeenAt = null, startedAt = null } = stored ?? {};
-  if (!showsPlay(report)) return { playSeenAt, startedAt };
-  const kickoffIsNews = playSeenAt === null || report.kickoff !== stored?.kickoff;
-  const kickoff = kickoffIsNews && !isPlaceholder(stored, report.kickoff) ? report.kickoff : now;
-  return {
-    playSeenAt: playSeenAt ?? now,
-    startedAt: Math.min(startedAt ?? now, report.startedAt ?? kickoff),
-  };
+function nextPlay(stored: Stored, report: MatchReport, now: number): Play {
+  const { playSeenAt = null, startedAt = null, plannedKickoffs = null } = stored ?? {};
+  const next = showsPlay(report) ? inPlay : beforePlay;
+  return next({ playSeenAt, startedAt, plannedKickoffs }, report, now);
 }
 
 function nextClock(
@@ -86,7 +78,7 @@ function nextClock(
   return { minute, addedMinute };
 }
 
-/** A missing score keeps the stored one. */
+/** A missing score keeps the stored one, unless the sides have changed. */
 function nextScores(
   stored: Stored,
   report: MatchReport,
@@ -96,7 +88,7 @@ function nextScores(
   const running = counts || (state.detail === "abandoned" && showsPlay(report));
   const trusted = running && (report.state !== null || state.status !== "finished");
   const reported = trusted ? report : undefined;
-  const kept = running ? stored : undefined;
+  const kept = running && stored?.homeTeamId === report.homeTeam.id ? stored : undefined;
   // The 90-minute score is carried only within one phase, so a false full time leaves none behind.
   const samePhase = kept?.status === state.status && kept.detail === state.detail;
   const result = samePhase || (kept?.detail && state.detail) ? kept : undefined;

@@ -29,13 +29,19 @@ export interface ReportedColumns {
   shootOutAwayScore: number | null;
   /** When we first saw a sign of play. Never cleared. */
   playSeenAt: number | null;
-  /** Our best knowledge of when play really began. */
+  /** When play began, if the provider gave a time that was never planned. Later picks do not count. */
   startedAt: number | null;
+  /** The kickoffs that it was listed with ahead of play, joined by commas. */
+  plannedKickoffs: string | null;
 }
 
 declare module "../../platform/database/schema" {
   interface Tables {
     matches: ReportedColumns & {
+      /** The id that the provider has issued it under since, if any. */
+      providerId: Generated<string | null>;
+      /** How many of its season's lists have left it out since it was last reported. */
+      missedLists: Generated<number>;
       /** 1 once both teams have named eleven starters. */
       lineupsOut: Generated<number>;
       homeRedCards: Generated<number>;

@@ -1,81 +1,55 @@
+import { isDeepStrictEqual } from "node:util";
 import { pairingOf } from "@football/domain/pairing";
 import { sql } from "kysely";
+import { scoreOf } from "../../football/matches/match-state";
+import { readMatches } from "../../football/matches/queries";
+import { byKey } from "../../platform/database/rows";
 import type { Database } from "../../platform/database/schema";
 import type { Fixture } from "../predictions/counted-picks";
 import { boardsOfMatch } from "./board-ids";
+import { markChecked } from "./recheck";
 import type { Rescoring, Verdict } from "./scoring-state";
 
-const hasResult = sql<boolean>`(matches.status = 'finished'
-  and matches."regularHomeScore" is not null and matches."regularAwayScore" is not null)`;
-
-const verdictDiffers = sql<boolean>`(settlements.scored = 0
-  or settlements."homeScore" <> matches."regularHomeScore"
-  or settlements."awayScore" <> matches."regularAwayScore"
-  or settlements."homeTeamId" <> matches."homeTeamId"
-  or settlements."awayTeamId" <> matches."awayTeamId"
-  or settlements."startedAt" is distinct from matches."startedAt"
-  or settlements.kickoff <> matches.kickoff
-  or settlements.season <> matches.season)`;
+const CHECKED_AT_ONCE = 500;
 
 interface Facts extends Fixture {
   competitionId: string;
-  home: number | null;
-  away: number | null;
   kickoff: number | null;
   season: string | null;
 }
 
-function verdictOf(facts: Facts, now: number): Verdict | null {
-  const { competitionId, home, away, startedAt, kickoff, season } = facts;
-  if (home === null || away === null || kickoff === null || season === null) return null;
+function verdictOf(facts: Facts, result: Verdict["result"] | null, now: number): Verdict | null {
+  const { competitionId, startedAt, kickoff, season } = facts;
+  if (!result || kickoff === null || season === null) return null;
   const boardIds = boardsOfMatch({ competitionId, season, kickoff }, now);
-  return { ...pairingOf(facts), result: { home, away }, startedAt, kickoff, season, boardIds };
+  return { ...pairingOf(facts), result, startedAt, kickoff, season, boardIds };
 }
 
 /**
- * Picked matches whose stored facts differ from what the totals were scored on. Comparing state,
- * not following events, is what lets scoring catch up after any downtime.
+ * Picked matches whose stored facts differ from what the totals were scored on. Only those marked
+ * as changed are compared, and the mark is stored, so scoring catches up after any downtime.
  */
-export async function findDueMatches(
-  db: Database,
-  now: number,
-  limit: number,
-): Promise<Rescoring[]> {
-  const rows = await db
+export async function findDueMatches(db: Database, now: number): Promise<Rescoring[]> {
+  const settlements = await db
     .selectFrom("settlements")
-    .innerJoin("matches", "matches.id", "settlements.matchId")
-    .selectAll("settlements")
-    .select([
-      "matches.competitionId",
-      "matches.status",
-      "matches.regularHomeScore",
-      "matches.regularAwayScore",
-      "matches.homeTeamId as homeTeamIdNow",
-      "matches.awayTeamId as awayTeamIdNow",
-      "matches.startedAt as startedAtNow",
-      "matches.kickoff as kickoffNow",
-      "matches.season as seasonNow",
-    ])
-    .where(sql<boolean>`case when ${hasResult} then ${verdictDiffers} else scored = 1 end`)
-    .limit(limit)
+    .selectAll()
+    .where("unchecked", ">", sql.lit(0))
+    .limit(CHECKED_AT_ONCE)
     .execute();
+  const matchIds = settlements.map(({ matchId }) => matchId);
+  const matches = byKey(await readMatches(db, matchIds), "id");
 
-  return rows.map((row) => {
-    const settled = { ...row, home: row.homeScore, away: row.awayScore };
-    const current = {
-      competitionId: row.competitionId,
-      home: row.regularHomeScore,
-      away: row.regularAwayScore,
-      homeTeamId: row.homeTeamIdNow,
-      awayTeamId: row.awayTeamIdNow,
-      startedAt: row.startedAtNow,
-      kickoff: row.kickoffNow,
-      season: row.seasonNow,
-    };
-    return {
-      matchId: row.matchId,
-      undo: row.scored ? verdictOf(settled, now) : null,
-      apply: row.status === "finished" ? verdictOf(current, now) : null,
-    };
-  });
+  const due: Rescoring[] = [];
+  for (const settled of settlements) {
+    const { matchId } = settled;
+    const match = matches.get(matchId);
+    const scored = settled.scored ? scoreOf(settled.homeScore, settled.awayScore) : null;
+    const isOver = match?.status === "finished";
+    const result = isOver ? scoreOf(match.regularHomeScore, match.regularAwayScore) : null;
+    const undo = match ? verdictOf({ ...match, ...settled }, scored, now) : null;
+    const apply = match ? verdictOf(match, result, now) : null;
+    if (isDeepStrictEqual(undo, apply)) await markChecked(db, settled);
+    else due.push({ matchId, undo, apply });
+  }
+  return due;
 }

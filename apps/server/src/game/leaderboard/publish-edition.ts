@@ -3,6 +3,7 @@ import { isSameScore } from "@football/domain/points";
 import type { Database } from "../../platform/database/schema";
 import { resultsFor } from "../predictions/settled-results";
 import type { BoardCount } from "./count-board";
+import { recheckResults } from "./recheck";
 import {
   lockScoringState,
   type Rescoring,
@@ -69,6 +70,9 @@ export async function publishEdition(
     if (!isCurrent) return;
 
     for (const rescoring of state.matches) await recordSettlement(transaction, rescoring);
+    // A match may have changed back while it was being scored, and been found to agree.
+    const matchIds = state.matches.map(({ matchId }) => matchId);
+    await recheckResults(transaction, matchIds);
     for (const count of counts) await storeCount(transaction, count);
     await saveScoringState(transaction, {
       published: state.published + 1,

@@ -1,6 +1,7 @@
 import type { BoardQuery } from "@football/domain/api/leaderboard";
 import { type RawBuilder, sql } from "kysely";
 import { readSeasons } from "../../football/catalog/seasons";
+import { cachedValue } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
 import { boardOfQuery } from "./board-ids";
 import { readScoringState } from "./scoring-state";
@@ -20,18 +21,17 @@ export function publishedValue(
     then ${sql.ref(`totals.${column}Before`)} else ${sql.ref(`totals.${column}`)} end`;
 }
 
-export function createEditionFinder({
-  db,
-  changes,
-  now,
-}: DataContext): (query: BoardQuery) => Promise<BoardEdition> {
-  const scoring = changes.derive(["leaderboard"], () => readScoringState(db));
-  const currentSeasons = changes.derive(["catalog"], async () => {
-    const seasons = await readSeasons(db);
-    return new Map(seasons.map(({ competitionId, season }) => [competitionId, season]));
-  });
+const scoringStateOf = cachedValue(["leaderboard"], ({ db }) => readScoringState(db));
+const currentSeasonsOf = cachedValue(["catalog"], async ({ db }) => {
+  const seasons = await readSeasons(db);
+  return new Map(seasons.map(({ competitionId, season }) => [competitionId, season]));
+});
+
+export function createEditionFinder(
+  context: DataContext,
+): (query: BoardQuery) => Promise<BoardEdition> {
   return async (query) => ({
-    boardId: boardOfQuery(query, now(), await currentSeasons()),
-    published: (await scoring()).published,
+    boardId: boardOfQuery(query, context.now(), await currentSeasonsOf(context)),
+    published: (await scoringStateOf(context)).published,
   });
 }

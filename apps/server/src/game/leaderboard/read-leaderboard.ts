@@ -1,10 +1,8 @@
 import type { BoardQuery, Leaderboard } from "@football/domain/api/leaderboard";
 import { type Ladder, rankOnLadder, withRanks } from "@football/domain/player-rank";
-import { LRUCache } from "lru-cache";
+import { cachedByKey } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
 import { prepared } from "../../platform/database/prepared";
-import type { Database } from "../../platform/database/schema";
-import { JsonText } from "../../platform/http/reply";
 import { type BoardEdition, createEditionFinder, publishedValue } from "./published-totals";
 
 type OwnPlace = Leaderboard["me"];
@@ -12,13 +10,12 @@ type OwnPlace = Leaderboard["me"];
 interface Board {
   ladder: Ladder;
   placesOfLeaders: Map<string, OwnPlace>;
-  /** The reply up to the value of `me`, which is the same for everyone. */
-  replyStart: Buffer;
+  shared: Omit<Leaderboard, "me">;
 }
 
 const unranked: OwnPlace = { rank: null, points: 0, exactScores: 0, index: null };
 
-async function loadBoard(db: Database, boardId: string): Promise<Board> {
+async function loadBoard({ db }: DataContext, boardId: string): Promise<Board> {
   const stored = await db
     .selectFrom("boards")
     .select("ladder")
@@ -34,7 +31,7 @@ async function loadBoard(db: Database, boardId: string): Promise<Board> {
       .execute(),
   );
   const ladder = JSON.parse(stored?.ladder ?? "[]") as Ladder;
-  const shared: Omit<Leaderboard, "me"> = {
+  const shared = {
     items: leaders.map(({ rank, displayName, points, exactScores }) => ({
       rank,
       displayName,
@@ -45,7 +42,7 @@ async function loadBoard(db: Database, boardId: string): Promise<Board> {
   };
   return {
     ladder,
-    replyStart: Buffer.from(`${JSON.stringify(shared).slice(0, -1)},"me":`),
+    shared,
     placesOfLeaders: new Map(
       leaders.map(({ userId, rank, points, exactScores }, index) => [
         userId,
@@ -55,22 +52,14 @@ async function loadBoard(db: Database, boardId: string): Promise<Board> {
   };
 }
 
+const boardOf = cachedByKey({ topics: ["leaderboard"], keyOf: String, limit: 100 }, loadBoard);
+
 /** The top 100 and the ladder come from memory, so a request reads one row: the user's total. */
 export function createLeaderboardReader(
   context: DataContext,
-): (query: BoardQuery, userId: string) => Promise<JsonText> {
-  const { db, changes } = context;
+): (query: BoardQuery, userId: string) => Promise<Leaderboard> {
+  const { db } = context;
   const editionOf = createEditionFinder(context);
-  const loadedBoards = changes.derive(
-    ["leaderboard"],
-    async () =>
-      new LRUCache<string, Board>({
-        max: 100,
-        ignoreFetchAbort: true,
-        fetchMethod: (boardId) => loadBoard(db, boardId),
-      }),
-  );
-
   const totalOf = prepared(
     db,
     ({ boardId, userId, published }: BoardEdition & { userId: string }) =>
@@ -92,10 +81,8 @@ export function createLeaderboardReader(
 
   return async (query, userId) => {
     const edition = await editionOf(query);
-    const { ladder, placesOfLeaders, replyStart } = await (
-      await loadedBoards()
-    ).forceFetch(edition.boardId);
+    const { ladder, placesOfLeaders, shared } = await boardOf(context, edition.boardId);
     const me = placesOfLeaders.get(userId) ?? (await placeOf(userId, edition, ladder));
-    return new JsonText(Buffer.concat([replyStart, Buffer.from(`${JSON.stringify(me)}}`)]));
+    return { ...shared, me };
   };
 }

@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import type { DataContext } from "../../platform/context";
-import type { Database } from "../../platform/database/schema";
+import type { Database, Engine } from "../../platform/database/schema";
 import { letRequestsIn, nextRange } from "../predictions/player-ranges";
 import { addPoints } from "./add-points";
 import { type BoardCount, countBoard } from "./count-board";
@@ -13,10 +13,10 @@ import {
   saveScoringState,
 } from "./scoring-state";
 
-// A step holds the embedded database for about twenty milliseconds.
-const PLAYERS_PER_STEP = 2500;
-// Reading a total costs about a tenth of scoring a pick.
-const COUNT_SPEEDUP = 10;
+// A step holds the embedded database for about twenty milliseconds. On PostgreSQL it holds up no
+// reader, but each of its round trips waits its turn among the requests.
+const PLAYERS_PER_STEP: Record<Engine, number> = { libsql: 2500, postgres: 25_000 };
+const PLAYERS_PER_COUNT = 25_000;
 // Small matches share an edition, and so one count of the boards. Big ones do not keep them waiting.
 const STEPS_PER_EDITION = 200;
 
@@ -81,7 +81,7 @@ async function writeEdition(
 
   const { published, cursor } = await readScoringState(db);
   if (cursor !== null) await finishMatch();
-  for (const rescoring of await findDueMatches(db, now(), STEPS_PER_EDITION)) {
+  for (const rescoring of await findDueMatches(db, now())) {
     if (signal.aborted || steps >= STEPS_PER_EDITION) return;
     await beginMatch(db, rescoring, published);
     await finishMatch();
@@ -94,7 +94,7 @@ async function writeEdition(
  */
 export async function settleMatches(
   context: DataContext,
-  { signal, playersPerStep = PLAYERS_PER_STEP }: SettleOptions,
+  { signal, playersPerStep = PLAYERS_PER_STEP[context.engine] }: SettleOptions,
 ): Promise<void> {
   const { db, changes } = context;
   for (;;) {
@@ -105,7 +105,7 @@ export async function settleMatches(
     const counts: BoardCount[] = [];
     for (const boardId of new Set(state.staleBoardIds)) {
       if (signal.aborted) return;
-      counts.push(await countBoard(db, boardId, playersPerStep * COUNT_SPEEDUP));
+      counts.push(await countBoard(db, boardId, Math.min(10 * playersPerStep, PLAYERS_PER_COUNT)));
     }
     await publishEdition(db, state, counts);
     await changes.announce("leaderboard");

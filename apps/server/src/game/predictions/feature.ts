@@ -4,6 +4,7 @@ import type { Context, Feature } from "../../platform/context";
 import { prepared } from "../../platform/database/prepared";
 import { notFound } from "../../platform/http/api-error";
 import type { Router } from "../../platform/http/router";
+import { ownMatchId } from "../../football/matches/own-id";
 import { matchTopics } from "../../football/matches/served";
 import { readCrowd } from "./crowd";
 import { createHistoryReader } from "./history";
@@ -31,12 +32,13 @@ function servePicks(router: Router, context: Context): void {
     return picks.map((pick) => toPrediction(userId, pick, now()));
   }
 
-  router.route("PUT /predictions/:matchId", async ({ params, body, session: { userId } }) =>
-    openPrediction(userId, await savePick({ ...body, matchId: params.matchId, userId })),
-  );
+  router.route("PUT /predictions/:matchId", async ({ params, body, session: { userId } }) => {
+    const matchId = await ownMatchId(context, params.matchId);
+    return openPrediction(userId, await savePick({ ...body, matchId, userId }));
+  });
 
   router.route("GET /predictions/:matchId", async ({ params, session: { userId } }) => {
-    const [pick] = await onePick({ userId, matchId: params.matchId });
+    const [pick] = await onePick({ userId, matchId: await ownMatchId(context, params.matchId) });
     if (!pick) throw notFound("prediction");
     return toPrediction(userId, pick, now());
   });

@@ -27,6 +27,8 @@ interface SettlementRow extends SettledResults {
   startedAt: number | null;
   kickoff: number | null;
   season: string | null;
+  /** How often the match has changed since it was last found to agree with this row. */
+  unchecked: Generated<number>;
 }
 
 declare module "../../platform/database/schema" {

@@ -1,5 +1,5 @@
 import { isInPlay } from "@football/domain/match-polling";
-import { DAY, HOUR, MINUTE } from "@football/domain/time";
+import { DAY, hasPassed, HOUR, MINUTE } from "@football/domain/time";
 import { inBatches } from "../../platform/database/batches";
 import type { Job } from "../../platform/jobs/job";
 import { inPlayStatuses, isBeingReported } from "../../football/matches/match-state";
@@ -7,6 +7,8 @@ import type { MatchRow } from "../../football/matches/tables";
 import { MAX_IDS_PER_REQUEST, type Provider } from "../../provider/provider";
 import type { MatchReport } from "../../provider/reports";
 import { ProviderError } from "../../provider/wire/envelope";
+import { byProviderId } from "../fixture-ids";
+import { suspendSilent } from "../missing-matches";
 import { backedOff, type Polling } from "./polling";
 
 /** A match is watched for this long before and after its kickoff. */
@@ -16,7 +18,15 @@ const MATCH_DAY = 6 * HOUR;
 /** More would delay the next run, which may have a final whistle to fetch. */
 const MAX_MATCHES_PER_RUN = 5 * MAX_IDS_PER_REQUEST;
 
-const watchedColumns = ["id", "status", "detail", "kickoff", "updatedAt", "detailsAt"] as const;
+const watchedColumns = [
+  "id",
+  "providerId",
+  "status",
+  "detail",
+  "kickoff",
+  "updatedAt",
+  "detailsAt",
+] as const;
 type Watched = Pick<MatchRow, (typeof watchedColumns)[number]>;
 
 function ticksBetweenRequests(match: Watched, isListedLive: boolean, now: number): number {
@@ -44,8 +54,13 @@ async function dueMatchIds({ context, pace, inPlay }: Polling): Promise<string[]
     )
     .execute();
   return watched
-    .map((match) => ({ ...match, ticks: ticksBetweenRequests(match, inPlay.has(match.id), now) }))
-    .filter(({ detailsAt, ticks }) => detailsAt === null || now - detailsAt >= ticks * pace.tick)
+    .map((match) => ({
+      ...match,
+      ticks: ticksBetweenRequests(match, inPlay.has(match.providerId ?? match.id), now),
+    }))
+    .filter(
+      ({ detailsAt, ticks }) => detailsAt === null || hasPassed(ticks * pace.tick, detailsAt, now),
+    )
     .sort((a, b) => a.ticks - b.ticks || (a.detailsAt ?? 0) - (b.detailsAt ?? 0))
     .slice(0, MAX_MATCHES_PER_RUN)
     .map(({ id }) => id);
@@ -68,11 +83,13 @@ export async function fetchDetails(
 ): Promise<void> {
   const { db, now } = polling.context;
   const askedAt = now();
-  const reports = await provider.matchDetails(matchIds);
-  await polling.writer.storeMatches(
-    reports.map((report) => withLiveScore(report, polling.inPlay.get(report.id))),
+  const replies = await provider.matchDetails([...(await byProviderId(db, matchIds)).keys()]);
+  const reports = await polling.writer.storeMatches(
+    replies.map((report) => withLiveScore(report, polling.inPlay.get(report.id))),
     { askedAt, source: "details" },
   );
+  const asked = { askedIds: matchIds, answeredIds: new Set(reports.map(({ id }) => id)) };
+  await polling.writer.changeFixtures((trx) => suspendSilent(trx, asked, now()));
 
   // Without this, a match that the provider says nothing about would be asked for without end.
   const answered = new Set(reports.filter(({ details }) => details).map(({ id }) => id));

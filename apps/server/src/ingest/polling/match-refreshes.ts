@@ -3,6 +3,8 @@ import { inferEntrants } from "../../football/catalog/store-teams";
 import { storeAbsences } from "../../football/lineups/store";
 import { MAX_IDS_PER_REQUEST, type Provider } from "../../provider/provider";
 import type { MatchReport } from "../../provider/reports";
+import { byProviderId } from "../fixture-ids";
+import { withdrawUnlisted } from "../missing-matches";
 import { seasonIn, seasonSubject } from "../schedule";
 import { fetchDetails } from "./match-details";
 import type { Polling } from "./polling";
@@ -34,7 +36,7 @@ export function today(polling: Polling, provider: Provider): Refresh {
 
 /** Whole seasons, since a match that leaves a day's list has not been cancelled. */
 export function fixtures(polling: Polling, provider: Provider): Refresh {
-  const { context, pace } = polling;
+  const { context, pace, writer } = polling;
   return {
     kind: "fixtures",
     period: 120 * pace.tick,
@@ -42,8 +44,11 @@ export function fixtures(polling: Polling, provider: Provider): Refresh {
     subjects: () => currentSeasons(context),
     async run([subject]) {
       const season = seasonIn(subject);
-      await storeList(polling, () => provider.seasonMatches(season));
-      return polling.writer.store("catalog", (trx) => inferEntrants(trx, season));
+      const origin = { askedAt: context.now(), source: "list", isWholeSeason: true } as const;
+      const { reports, listedIds } = await provider.seasonList(season);
+      await writer.storeMatches(reports, origin);
+      await writer.changeFixtures((trx) => withdrawUnlisted(trx, season, listedIds, context.now()));
+      return writer.store("catalog", (trx) => inferEntrants(trx, season));
     },
   };
 }
@@ -103,7 +108,11 @@ export function absences({ context, pace }: Polling, provider: Provider): Refres
     perRequest: MAX_IDS_PER_REQUEST,
     subjects: async () => (await comingMatches(context, 3 * DAY)).map(({ id }) => id),
     async run(matchIds) {
-      const reports = await provider.absences(matchIds);
+      const ourIds = await byProviderId(context.db, matchIds);
+      const reports = (await provider.absences([...ourIds.keys()])).map((report) => ({
+        ...report,
+        matchId: ourIds.get(report.matchId) ?? report.matchId,
+      }));
       const changed = await storeAbsences(context.db, { matchIds, absences: reports });
       return changed.length > 0 ? ["lineups"] : [];
     },

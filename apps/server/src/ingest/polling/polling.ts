@@ -15,7 +15,7 @@ export interface Polling {
   pace: Pace;
   provider: (signal: AbortSignal) => Provider;
   writer: Writer;
-  /** The matches in the latest live reply; none if that poll failed. */
+  /** The matches in the latest live reply, by the provider's ids; none if that poll failed. */
   inPlay: Map<string, MatchReport>;
   /** How many requests in a row have failed. */
   failures: { live: number; details: number; lists: number };

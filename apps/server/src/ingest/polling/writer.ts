@@ -1,7 +1,10 @@
+import { recheckResults } from "../../game/leaderboard/recheck";
 import type { DataContext } from "../../platform/context";
 import { inBatches } from "../../platform/database/batches";
 import type { Topic } from "../../platform/database/changes";
 import type { Database } from "../../platform/database/schema";
+import { underOurIds } from "../fixture-ids";
+import { noteReported } from "../missing-matches";
 import { type Origin, reconcileMatches } from "../reconcile";
 import { createQueue } from "../../platform/turns";
 import type { MatchReport } from "../../provider/reports";
@@ -22,14 +25,34 @@ export class Writer {
     return (await this.#inTurn(write)) ? [topic] : [];
   }
 
-  async storeMatches(reports: MatchReport[], origin: Origin): Promise<void> {
+  /** For a change that fans must see at once. */
+  async changeFixtures(write: (trx: Database) => Promise<boolean>): Promise<void> {
+    if (await this.#inTurn(write)) await this.context.changes.announce("matches", "fixtures");
+  }
+
+  /** Gives the reports that it used, under our ids. */
+  async storeMatches(reported: MatchReport[], origin: Origin): Promise<MatchReport[]> {
+    if (reported.length === 0) return [];
     const { changes, now } = this.context;
+    const { reports, isReissued } = await this.#inTurn((trx) =>
+      underOurIds(trx, reported, !!origin.isWholeSeason),
+    );
     const size = origin.source === "list" ? LISTED_PER_TRANSACTION : POLLED_PER_TRANSACTION;
-    const changed: Topic[] = [];
+    const changed: Topic[] = isReissued ? ["fixtures"] : [];
     try {
       await inBatches(reports, size, async (batch) => {
         const topics = await this.#inTurn(async (trx) => {
-          const { topics, newResults } = await reconcileMatches(trx, batch, origin, now());
+          const { topics, newResults, touchedResultIds } = await reconcileMatches(
+            trx,
+            batch,
+            origin,
+            now(),
+          );
+          await noteReported(
+            trx,
+            batch.map(({ id }) => id),
+          );
+          await recheckResults(trx, touchedResultIds);
           await makeDue(trx, "standings", newResults.map(seasonSubject));
           return topics;
         });
@@ -38,6 +61,7 @@ export class Writer {
     } finally {
       await changes.announce(...changed);
     }
+    return reports;
   }
 
   #inTurn<Result>(work: (trx: Database) => Promise<Result>): Promise<Result> {

@@ -1,5 +1,5 @@
 import type { IncomingMessage } from "node:http";
-import { SECOND } from "@football/domain/time";
+import { hasPassed, SECOND } from "@football/domain/time";
 import ipaddr from "ipaddr.js";
 import { LRUCache } from "lru-cache";
 import proxyAddress from "proxy-addr";
@@ -30,21 +30,21 @@ export function createClientGate(
   const trusted = proxyAddress.compile(["loopback", ...trustedProxies]);
   const clients = new LRUCache<string, string>({ max: 50_000, memoMethod: clientAt });
   const counts = new Map<string, number>();
-  let windowEnd = 0;
+  let windowStart = 0;
 
   return (request) => {
     const forwarded = request.headers["x-forwarded-for"] !== undefined;
     const address = forwarded ? proxyAddress(request, trusted) : request.socket.remoteAddress;
     const client = clients.get(address ?? "") ?? clients.memo(address ?? "");
     if (client === LOCAL_CLIENT) return client;
-    if (now() >= windowEnd) {
+    if (hasPassed(WINDOW_SECONDS * SECOND, windowStart, now())) {
       counts.clear();
-      windowEnd = now() + WINDOW_SECONDS * SECOND;
+      windowStart = now();
     }
     const count = (counts.get(client) ?? 0) + 1;
     counts.set(client, count);
     if (count > requestsPerSecond * WINDOW_SECONDS) {
-      throw tooManyRequests(Math.ceil((windowEnd - now()) / SECOND));
+      throw tooManyRequests(Math.ceil(WINDOW_SECONDS - (now() - windowStart) / SECOND));
     }
     return client;
   };

@@ -30,7 +30,8 @@ export async function spend(
   await db
     .deleteFrom("rateLimits")
     .where("key", "=", key)
-    .where("expiresAt", "<=", now())
+    // Twice the period is no skew between servers, but a clock that has stepped back.
+    .where((eb) => eb("expiresAt", "<=", now()).or("expiresAt", ">", now() + 2 * limit.period))
     .execute();
   const counted = await db
     .insertInto("rateLimits")

@@ -1,4 +1,4 @@
-import { MINUTE } from "@football/domain/time";
+import { hasPassed, MINUTE } from "@football/domain/time";
 import { LRUCache } from "lru-cache";
 import type { CacheRule } from "../cache";
 import type { DataContext } from "../context";
@@ -54,7 +54,8 @@ export function createReplyCache({ changes, now, log }: DataContext): ReplyCache
   return {
     fresh(url, { topics, maxAge = MINUTE }) {
       const entry = entries.get(url);
-      const usable = entry?.version === changes.version(topics) && now() - entry.builtAt < maxAge;
+      const usable =
+        entry?.version === changes.version(topics) && !hasPassed(maxAge, entry.builtAt, now());
       return usable ? entry.reply : undefined;
     },
     rebuild(url, { topics, takesTurns }, build) {

@@ -56,6 +56,7 @@ export interface SourceRow {
   error: string | null;
   /** The last poll that succeeded. */
   readAt: number | null;
+  polledAt: number | null;
   nextPollAt: number;
 }
 

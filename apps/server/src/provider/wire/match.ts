@@ -93,6 +93,10 @@ export const wireMatch = fixture.transform((wire): MatchReport => {
   };
 });
 
+export const wireIdOfMatch = z
+  .object({ fixture: z.object({ id }) })
+  .transform(({ fixture }) => fixture.id);
+
 export const wireLeagueOfMatch = z
   .object({ league: z.object({ id }) })
   .transform(({ league }) => league.id);

@@ -50,7 +50,39 @@ async function addAlertDetails(db: Kysely<unknown>): Promise<void> {
   await alerts.addColumn("shootOutAwayScore", "integer").execute();
 }
 
+async function markUncheckedSettlements(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .alterTable("settlements")
+    .addColumn("unchecked", "integer", (column) => column.notNull().defaultTo(1))
+    .execute();
+  await db.schema
+    .createIndex("settlementsUnchecked")
+    .on("settlements")
+    .column("unchecked")
+    .where("unchecked", ">", 0)
+    .execute();
+}
+
+async function followFixtures(db: Kysely<unknown>): Promise<void> {
+  const matches = db.schema.alterTable("matches");
+  await matches.addColumn("providerId", "text").execute();
+  await matches.addColumn("plannedKickoffs", "text").execute();
+  await matches
+    .addColumn("missedLists", "integer", (column) => column.notNull().defaultTo(0))
+    .execute();
+  await sql`update matches set "plannedKickoffs" = cast(kickoff as text)`.execute(db);
+  await db.schema
+    .createIndex("matchesByProviderId")
+    .on("matches")
+    .column("providerId")
+    .where("providerId", "is not", null)
+    .execute();
+}
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   await tiePicksToTeams(db);
   await addAlertDetails(db);
+  await markUncheckedSettlements(db);
+  await followFixtures(db);
+  await db.schema.alterTable("newsSources").addColumn("polledAt", "bigint").execute();
 }

@@ -56,6 +56,7 @@ export function createPollJob(context: Context, fetcher: FeedFetcher, pipeline: 
         failures: 0,
         error: null,
         readAt: now(),
+        polledAt: now(),
         nextPollAt,
       });
     } catch (err) {
@@ -66,7 +67,12 @@ export function createPollJob(context: Context, fetcher: FeedFetcher, pipeline: 
       else log.error({ err, source: name }, "a source's articles could not be stored");
       const failures = state.failures + 1;
       const nextPollAt = now() + Math.round(retryDelay(pollInterval, failures, problem.retryAfter));
-      await saveSourceState(db, url, { failures, error: problem.message, nextPollAt });
+      await saveSourceState(db, url, {
+        failures,
+        error: problem.message,
+        polledAt: now(),
+        nextPollAt,
+      });
     }
   }
 

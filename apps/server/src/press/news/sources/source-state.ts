@@ -28,8 +28,13 @@ export async function registerSources(db: Database, sources: Source[]): Promise<
   }
 }
 
+/** A poll that lies ahead was timed by a clock that has since stepped back. */
 export function findDueSources(db: Database, now: number): Promise<SourceRow[]> {
-  return db.selectFrom("newsSources").selectAll().where("nextPollAt", "<=", now).execute();
+  return db
+    .selectFrom("newsSources")
+    .selectAll()
+    .where((eb) => eb("nextPollAt", "<=", now).or("polledAt", ">", now))
+    .execute();
 }
 
 export async function saveSourceState(
