@@ -16,6 +16,7 @@ import { labelsOf, scoreTags } from "../tagging/scores";
 interface Options {
   score?: boolean;
   labels?: string;
+  textOnly?: boolean;
   initials?: "with-full-names" | "alone";
 }
 
@@ -35,7 +36,7 @@ function evaluate(catalogFile: string, files: string[], options: Options): void 
   const { initials } = options;
   const tagger = createTagger(initials ? abbreviated(catalog, initials !== "alone") : catalog);
   const outcomes = readRows(files, options).map((expected) => {
-    const article = textOf(expected);
+    const article = textOf(options.textOnly ? { ...expected, url: null } : expected);
     const tags = tagger.tag(article);
     const move = printedMove(readMove(article, tags));
     return { expected, found: { id: expected.id, ...labelsOf(tags), summary: tags.summary, move } };
@@ -60,6 +61,7 @@ export async function run(args: string[]): Promise<void> {
     .argument("<articles...>", "JSON lines with id, lang, title and text")
     .option("--score", "print the measures against the articles' labels instead")
     .option("--labels <table>", "take only the articles in this table, and their labels from it")
+    .option("--text-only", "leave out the articles' addresses")
     .addOption(
       new Option("--initials <kind>", 'list players as the provider does: "M. Neuer"').choices([
         "with-full-names",

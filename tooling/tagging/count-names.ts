@@ -56,7 +56,7 @@ function clubsIn({ spans }: Reading): string[] {
 
 /** Counts how the press writes words and names. It needs no labels and no catalogue. */
 export function countNames(articles: readonly ArticleText[]): NameCounts {
-  const commonWords = { en: "", es: "", pt: "", fr: "" };
+  const commonWords: Record<Language, string> = { en: "", es: "", pt: "", fr: "" };
   for (const language of languages) commonWords[language] = commonWordsOf(articles, language);
 
   const read = createReader({ teams: [], players: [] }, readNameUsage({ commonWords, names: {} }));

@@ -3,6 +3,7 @@ import { link, linkTeams } from "@football/server/press/tagging/linker/link";
 import type { NameUsage } from "@football/server/press/tagging/linker/name-usage";
 import { playerCandidates } from "@football/server/press/tagging/linker/player-evidence";
 import type { Reading } from "@football/server/press/tagging/linker/reading";
+import { EVENT_PREFIX, SPORT_PREFIX } from "@football/server/press/tagging/sport";
 import { teamCandidates } from "@football/server/press/tagging/linker/team-evidence";
 import { createReader, type Learned } from "@football/server/press/tagging/tagger";
 import { LOOSE_PAIR, NAME_PREFIX, topicFeatures } from "@football/server/press/tagging/topic";
@@ -19,6 +20,16 @@ const topicFitting: Fitting = {
   // Words are many and each is rare, so they are trusted less than the "#" signs that sum them up.
   penaltyOf: (name) => (name.includes(LOOSE_PAIR) ? 8 : name.startsWith("#") ? 2 : 5),
 };
+
+const sportFitting: Fitting = {
+  ...topicFitting,
+  // The priors know more of the signs than a few hundred articles on other sports can teach.
+  penaltyOf: (name) =>
+    name.startsWith(SPORT_PREFIX) && !name.startsWith(SPORT_PREFIX + EVENT_PREFIX) ? 10 : 5,
+  priors: priors.football,
+};
+/** Chosen by cross-validation over days, to hide about 1.5% of football. */
+const OTHER_NEWS_WEIGHT = 2.5;
 
 /**
  * Eases the penalty on a feature that is far commoner on one side, as naive Bayes would measure it,
@@ -65,18 +76,22 @@ export function fitClassifiers(
   const linked = rows.filter(({ teams, football, women }) => teams && football && !women);
 
   const team = fitLogistic(
-    linked.flatMap((row) => teamExamples(read(textOf(row)), row)),
+    [...linked, ...rows.filter(({ general }) => general)].flatMap((row) =>
+      teamExamples(read(textOf(row)), row),
+    ),
     { ...linkFitting, priors: priors.team },
   );
   const teamModel = createModel(team);
   const player = fitLogistic(
-    linked.flatMap((row) => [
-      ...playerExamples(read(textOf(row)), row, teamModel),
-      // Only a catalogue of initials shows what "M. Neuer" beside "Manuel Neuer" is worth.
-      ...playerExamples(readAbbreviated(textOf(row)), row, teamModel).filter(({ features }) =>
-        features.includes("whole before:initial"),
-      ),
-    ]),
+    linked
+      .filter(({ players }) => players)
+      .flatMap((row) => [
+        ...playerExamples(read(textOf(row)), row, teamModel),
+        // Only a catalogue of initials shows what "M. Neuer" beside "Manuel Neuer" is worth.
+        ...playerExamples(readAbbreviated(textOf(row)), row, teamModel).filter(({ features }) =>
+          features.includes("whole before:initial"),
+        ),
+      ]),
     { ...linkFitting, priors: priors.player },
   );
 
@@ -85,23 +100,29 @@ export function fitClassifiers(
     const reading = read(textOf(row));
     return { row, features: topicFeatures(reading, link(reading, models)) };
   });
-  const examplesOf = (labelOf: (row: ArticleRow) => boolean | undefined): Example[] =>
+  const examplesOf = (
+    labelOf: (row: ArticleRow) => boolean | undefined,
+    ...ignored: string[]
+  ): Example[] =>
     topics.flatMap(({ row, features }) => {
       const positive = labelOf(row);
-      return positive === undefined ? [] : { features, positive };
+      const kept = features.filter((each) => !ignored.some((prefix) => each.startsWith(prefix)));
+      return positive === undefined ? [] : { features: kept, positive };
     });
-  const sports = examplesOf(({ football }) => football);
-  const sides = examplesOf(({ football, women }) => (football ? women : undefined));
-  const categories = examplesOf(({ football, category }) =>
-    football === false || !category ? undefined : category === "transfer",
-  ).map(({ features, positive }) => ({
-    features: features.filter((each) => !each.startsWith(NAME_PREFIX)),
-    positive,
-  }));
+  const sports = examplesOf(({ football, sportHeldOut }) =>
+    sportHeldOut ? undefined : football,
+  ).map((example) => ({ ...example, weight: example.positive ? 1 : OTHER_NEWS_WEIGHT }));
+  const sides = examplesOf(({ football, women }) => (football ? women : undefined), SPORT_PREFIX);
+  const categories = examplesOf(
+    ({ football, category }) =>
+      football === false || !category ? undefined : category === "transfer",
+    SPORT_PREFIX,
+    NAME_PREFIX,
+  );
   return {
     team,
     player,
-    football: fitLogistic(sports, { ...topicFitting, priors: priors.football }),
+    football: fitLogistic(sports, sportFitting),
     women: fitLogistic(sides, { ...topicFitting, priors: priors.women }),
     transfer: fitLogistic(categories, {
       ...topicFitting,

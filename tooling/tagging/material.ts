@@ -27,6 +27,10 @@ export interface ArticleRow extends Partial<Labels> {
   otherSport?: boolean;
   /** The recorded feed that it comes from, if any. */
   feed?: string;
+  /** No sport at all, so that a town in it is no club. */
+  general?: boolean;
+  /** Kept from the sport classifier, to measure it. */
+  sportHeldOut?: boolean;
 }
 
 const named = z.object({ id: z.string(), name: z.string() });
@@ -79,25 +83,30 @@ export function readTable<Column extends string>(file: string | URL): Record<Col
     columns: true,
     bom: true,
     trim: true,
+    quote: false,
     relax_column_count: true,
   });
 }
 
-/** Labels by article id. An empty cell is not labelled, and "-" is an empty list. */
-export function readLabels(file: string | URL): Map<string, Partial<Labels>> {
+type LabelCells = Partial<Record<"category" | "sport" | "teams" | "players", string>>;
+
+/** An empty cell is not labelled, and "-" is an empty list. */
+export function labelsIn({ category, sport, teams, players }: LabelCells): Partial<Labels> {
   const idsOf = (cell = ""): string[] | undefined =>
     cell ? cell.split(" ").filter((id) => id !== "-") : undefined;
-  return new Map(
-    readTable<"id" | "category" | "sport" | "teams" | "players">(file).map((row) => [
-      row.id,
-      {
-        ...(row.category && { category: row.category === "transfer" ? "transfer" : "news" }),
-        ...(row.sport && { football: row.sport !== "other", women: row.sport === "women" }),
-        teams: idsOf(row.teams),
-        players: idsOf(row.players),
-      },
-    ]),
-  );
+  return {
+    ...(category && { category: category === "transfer" ? "transfer" : "news" }),
+    ...(sport && { football: sport !== "other" && sport !== "general" }),
+    // "football" leaves open whose it is.
+    ...(sport && sport !== "football" && { women: sport === "women" }),
+    teams: idsOf(teams),
+    players: idsOf(players),
+  };
+}
+
+/** Labels by article id. */
+export function readLabels(file: string | URL): Map<string, Partial<Labels>> {
+  return new Map(readTable<"id" | "sport">(file).map((row) => [row.id, labelsIn(row)]));
 }
 
 /** The same players as the provider lists them: "M. Neuer", with or without his name in full. */

@@ -28,7 +28,8 @@ export const priors: Record<ClassifierName, Weights> = {
     -1: nation name, club shortened, alsoPlayer, insideName, youthNearby, club title:youth
     -2: doubtful name, commonWord, commonOpening, personElsewhere
     -3: doubtful nickname, insidePerson
-    -5: otherSide, venue
+    -5: otherSide, venue, place inside, place institution
+    -2: place offPitch
     1: club es<el, club es<del, club es<al, club pt<o, club pt<do, club pt<ao, club pt<pelo
     -3: club es<en, club pt<em
     -1.5: club en<in, club es<a, club es<de, club es<hacia, club es<desde, club pt<de
@@ -56,9 +57,17 @@ export const priors: Record<ClassifierName, Weights> = {
     -3: nonPlayerSurname
     -4: anothersName, venue`),
   football: weightsOf(`
-    1.5: #football>0, #player>0, #team>0, #coach>0
-    -2: #otherSport>0, #otherSport>1, #title otherSport, #otherAthlete>0
-    -1: #onlyOtherSport, #offPitch>0, #offPitch>1, #noSportCue`),
+    2: %football>0
+    1.5: %turf>0, %footballPerson>0, %footballClubs>0, %clubAffairs
+    1: %smallClub>0, %people>0, %playerAtHisClub, %perhapsPlayer
+    0.7: %turf>1, %footballClubs>1, %surePlayer, %knownName, %personInFull, %score football
+    -0.7: %podium>0, %podium>2, %unproven club stranger, %unproven nations
+    -1: %title otherSport, %podium>1, %unproven, %unproven podium, %the europeus, %offPitch>0, %offPitch>1
+    -1.5: %otherAthlete>1, %otherClub>1, %unproven offPitch, %score futsal, %silent lead
+    -2: %otherSport>1, %the volta, %the mundiais
+    -2.5: %otherClub>0
+    -4: %otherSport>0, %otherAthlete>0, %score tennis
+    -5: %score handball`),
   women: weightsOf(`
     3: #women>0
     1.5: #title women, #women>1, #womansName>0, #title womansName

@@ -28,6 +28,7 @@ const aspects: Record<string, (labels: Partial<Labels>) => string[] | undefined>
   teams: ({ teams }) => teams,
   players: ({ players }) => players,
   transfer: ({ category }) => category && (category === "transfer" ? [category] : []),
+  football: ({ football }) => (football === undefined ? undefined : football ? ["football"] : []),
   otherSport: ({ football }) => (football === undefined ? undefined : football ? [] : ["other"]),
   women: ({ women }) => (women === undefined ? undefined : women ? ["women"] : []),
 };

@@ -16,14 +16,14 @@ function isLabelled({ category, football }: ArticleRow): boolean {
 }
 
 /** Tags each labelled article with classifiers that did not see it: the figures to tune on. */
-function crossValidate({ catalog, training }: Corpus): Outcome[] {
+function crossValidate({ catalog, training, invented }: Corpus): Outcome[] {
   const usage = readNameUsage(countNames(training.map(textOf)));
   const rows = training.filter(isLabelled);
   return Array.from({ length: FOLDS }).flatMap((_, fold) => {
     const seen = rows.filter((_, index) => index % FOLDS !== fold);
     const tagger = createTagger(catalog, {
       usage,
-      classifiers: fitClassifiers(seen, catalog, usage),
+      classifiers: fitClassifiers([...seen, ...invented], catalog, usage),
     });
     return rows
       .filter((_, index) => index % FOLDS === fold)
@@ -35,10 +35,10 @@ function crossValidate({ catalog, training }: Corpus): Outcome[] {
   });
 }
 
-function train({ catalog, training }: Corpus): void {
+function train({ catalog, training, invented }: Corpus): void {
   const names = countNames(training.map(textOf));
   const usage = readNameUsage(names);
-  const classifiers = fitClassifiers(training.filter(isLabelled), catalog, usage);
+  const classifiers = fitClassifiers([...training.filter(isLabelled), ...invented], catalog, usage);
   saveWeights("press/tagging/names", names);
   saveWeights("press/tagging/classifiers", classifiers);
 

@@ -15,7 +15,7 @@ import { read, type Reading } from "./linker/reading";
 import type { Range } from "./linker/spans";
 import { indexTeams } from "./linker/team-names";
 import { summarise } from "./summary";
-import { isFootball, topicFeatures } from "./topic";
+import { topicFeatures } from "./topic";
 import type { ArticleText, Mention, OtherName, Tagger, TaggingCatalog } from "./types";
 
 export type ClassifierName = "team" | "player" | "football" | "women" | "transfer";
@@ -73,7 +73,7 @@ export function createTagger(catalog: TaggingCatalog, learned = committed): Tagg
         meeting: meetingOf?.([...new Set(teamIds)]),
         hasScore: features.includes("#score"),
       });
-      const football = isFootball(sigmoid(ofFootball + circumstances), features);
+      const football = sigmoid(ofFootball + circumstances) >= LIKELY;
       const women = football && (filing === "women" || sigmoid(ofWomen) >= LEAST_FOR_WOMEN);
 
       const isTag = (each: Link): each is Link & Pick<Mention, "kind" | "id"> =>

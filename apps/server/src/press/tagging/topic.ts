@@ -1,7 +1,8 @@
 import type { Cue } from "./lexicon/cues";
-import { LIKELY, present, SURE, steps, type Features } from "../../platform/linear-model";
+import { present, SURE, steps, type Features } from "../../platform/linear-model";
 import type { Link } from "./linker/link";
 import type { Reading } from "./linker/reading";
+import { sportSigns, sportTellingCues } from "./sport";
 import type { Word } from "../../football/catalog/words";
 
 const STEM_LENGTH = 6;
@@ -16,7 +17,6 @@ const moveCues: readonly Cue[] = [
   "exit",
   "future",
 ];
-const pitchCues: readonly Cue[] = ["football", "role", "match", "goal", "market", "newcomer"];
 /** Marks the words of unknown names, which tell the sport but not the category. */
 export const NAME_PREFIX = "@";
 /** Joins two cues that may be far apart, which is weak evidence. */
@@ -38,7 +38,8 @@ function addCounts(features: Gathered, { words }: Reading, links: readonly Link[
   }
 }
 
-function addPairs(features: Gathered, cues: readonly Cue[], joint: string): void {
+function addPairs(features: Gathered, found: readonly Cue[], joint: string): void {
+  const cues = found.filter((cue) => !sportTellingCues.has(cue));
   for (const cue of cues)
     for (const other of cues) if (cue < other) features.add(cue + joint + other);
 }
@@ -96,7 +97,7 @@ function addOutline(features: Gathered, terms: readonly Term[]): void {
   });
 }
 
-function shapeFeatures({ words, title, cueCounts }: Reading, links: readonly Link[]): Features {
+function shapeFeatures({ words, title }: Reading, links: readonly Link[]): Features {
   const teams = links.flatMap(({ kind, club }) => (kind === "team" && club) || []);
   const players = links.filter(({ kind }) => kind === "player");
   const surePlayer = players.some(({ probability }) => probability > SURE);
@@ -104,8 +105,6 @@ function shapeFeatures({ words, title, cueCounts }: Reading, links: readonly Lin
     "#club": teams.length > 0,
     "#clubs": new Set(teams).size > 1,
     "#surePlayer": surePlayer,
-    "#onlyOtherSport": cueCounts.has("otherSport") && !cueCounts.has("football") && !surePlayer,
-    "#noSportCue": !pitchCues.some((cue) => cueCounts.has(cue)),
     "#quote": /[:.] *["“«'‘]|^["“«'‘]/.test(title),
     "#score": /\d ?[-x–] ?\d/.test(title),
     "#question": title.includes("?"),
@@ -116,16 +115,6 @@ function shapeFeatures({ words, title, cueCounts }: Reading, links: readonly Lin
   });
 }
 
-const anchors: ReadonlySet<string> = new Set(["#club", "#surePlayer", "#coach>0", "#football>0"]);
-/** Chosen by cross-validation: a higher bar hides more football than it keeps out other news. */
-const WITHOUT_ANCHOR = 0.7;
-
-/** With no club, player, coach or football word, an article is football only on good evidence. */
-export function isFootball(chance: number, features: Features): boolean {
-  if (features.some((feature) => anchors.has(feature))) return chance >= LIKELY;
-  return chance >= (features.includes("#offPitch>0") ? SURE : WITHOUT_ANCHOR);
-}
-
 /**
  * What the article is about, for the classifiers. Names are masked, so that they learn how a
  * transfer is worded and not who was for sale.
@@ -133,6 +122,7 @@ export function isFootball(chance: number, features: Features): boolean {
 export function topicFeatures(reading: Reading, links: readonly Link[]): Features {
   const terms = termsOf(reading, links);
   const features = new Set(shapeFeatures(reading, links));
+  addAll(features, sportSigns(reading, links));
   addCounts(features, reading, links);
   addCues(features, reading);
   addWording(features, terms);

@@ -1,4 +1,8 @@
-import type { CueWords } from "../../../football/catalog/known-teams/notation";
+import type { CueWords } from "./cue-words";
+import { footballPeopleCues } from "./football-people";
+import { footballCues } from "./football-words";
+import { otherAthleteCues } from "./other-athletes";
+import { otherSportCues } from "./other-sports";
 
 /** Words for play on the pitch, for who is playing, and for other sports. */
 export const sportCues = {
@@ -101,43 +105,8 @@ export const sportCues = {
       sandra selma sheila silvia sophia sophie stina sydney tabitha tamires telma teresa vanessa
       vania vivianne yasmim kayla mathilde viviane`,
   },
-  football: {
-    all: `football futbol futebol foot soccer fifa uefa premier_league laliga la_liga ligue_1
-      ligue_2 l_1 l_2 serie_a bundesliga champions_league des_champions brasileirao libertadores
-      i_liga ii_liga liga_europa conference efl fa_cup mls var cbf fff lfp rfef footballer*
-      futbolist* futebolist* footballeur* ballon_d balon_de mercato europa_league betclic
-      eredivisie league_one league_two conmebol sudamericana sul_americana dncg carabao wsl`,
-  },
-  otherSport: {
-    all: `rugby cricket tennis tenis tenista* wimbledon roland atp wta us_open golf pga ryder nba
-      nfl nhl mlb mvp all_star basket* basquet* eurobasket euroliga euroleague euroligue hockey
-      futsal volley* volei* f_1 gp grand_prix motogp nascar ferrari mclaren ufc mma judo surf
-      ski olympics padel baseball wnba ncaa fiba ehf fih indycar wrc moto_2 moto_3 wwe lpga giro
-      badminton snowboard* triathlon paralymp* eurovolley masters_1000 grand_slam red_sox
-      superbike*`,
-    en: "wicket* innings bowler batter odi ashes t_20 formula cycling boxing boxer heavyweight snooker darts racecourse jockey horse athletics swim* netball softball quarterback super_giants hull_kr warrington six_nations batting bowling_attack bowlers rounder test_series test_match the_hundred county_championship scrum* fly_half all_blacks springboks wallabies touchdown* linebacker wide_receiver super_bowl pitcher homer birdie* solheim qualifying_lap pole_position paddock peloton marathon gymnast* rowing title_fight knockout_win welterweight middleweight lightweight racing_tips cricketer* golfer* boxers olympic* commonwealth_games super_league st_helens davis_cup test_captain grands_prix group_one",
-    es: "baloncesto acb endesa palau balonmano asobal futbol_sala formula piloto* ciclis* boxeo atletismo natacion alero pivot vi_naciones canasta* triples rebotes escolta ala_pivot basquetbol waterpolo voleibol golfista boxeador* atleta_olimpico maraton escuderia etapa_del parquet olimpicos",
-    pt: "andebol handebol hoquei formula piloto* rali ciclis* pelotao etapa boxe atletismo natacao canoagem triatlo de_praia basquetebol* voleibol* andebolista hoquista patins pavilhao modalidades o_base base_norte ressaltos raguebi judoca surfista nadador* maratona golfe ginast* olimpicos automobilismo camisola_amarela pugilis* vela velejador* vuelta aquaticos",
-    fr: "top_14 pro_d xv federale asvel jeep_elite handball formule pilote* rallye cycli* peloton tour_de boxe athletisme natation biathlon jo voile escalade patinage pivot pilier talonneur demi_de troisieme_ligne rugbym* ovalie melee ouvreur deuxieme_ligne trois_quarts ubb stade_toulousain stade_francais racing_92 section_paloise asm_clermont rct lnr ffr lnb lnh starligue handballeu* basketteu* meneur_americain ecurie_de moto coureur* grand_chelem maillot_jaune dauphine judoka nageu* skieu* escrime perchiste golfeu* boxeu* olympiques hippi* quinte navigateur*",
-  },
-  offPitch: {
-    all: "trump putin biden netflix iphone google nasa oscars grammy* bitcoin",
-    en: `album singer actor actress film movie novel museum minister* parliament senat* congress
-      government election* voters brexit shares stocks inflation tax economy scientist* climate
-      murder* troops earthquake smartphone app royal`,
-    es: `album cantante actor actriz pelicula cine museo ministr* parlamento senad* congreso gobierno
-      diputad* ibex inflacion impuesto* economia cientific* asesin* ejercito terremoto`,
-    pt: `album cantor* ator atriz filme cinema ministr* parlamento senad* congresso governo deputad*
-      dow_jones ibovespa inflacao imposto* economia cientist* homicid* exercito sismo`,
-    fr: `album chanteu* chanson acteur actrice film cinema roman musee ministre* parlement senat*
-      gouvernement depute* cac_40 inflation impot* scientifique* meurtre* seisme`,
-  },
-  otherAthlete: {
-    all: `alaphilippe alcaraz antonelli baskonia celtics djokovic doncic federer froome fury
-      hamilton joventut knicks lakers lebron leclerc littler mcgregor mcilroy nadal norris
-      piastri pinot pogacar quartararo raducanu sabalenka scheffler sinner swiatek unicaja usyk
-      verstappen vettel vingegaard warriors wembanyama antetokounmpo ayuso bagnaia canelo curry
-      evenepoel gasly gasquet gauff kyrgios marc_marquez medvedev monfils ocon pegula ricciardo
-      sainz_jr sharapova stokes tsitsipas tsonga valentino_rossi yankees zarco zverev`,
-  },
+  ...footballCues,
+  ...footballPeopleCues,
+  ...otherSportCues,
+  ...otherAthleteCues,
 } satisfies Record<string, CueWords>;

@@ -30,14 +30,16 @@ export interface NameUsage {
 const unknown: NameUse = { count: 0, clubs: [] };
 
 /** Clubs' names that are everyday words too, though too rare in sports news for training to see it. */
-const uncountedWords: Partial<Record<Language, string>> = { en: "nice lens angers reading" };
+const uncountedWords: Record<Language, string> = {
+  en: "nice lens angers reading",
+  es: "",
+  pt: "",
+  fr: "",
+};
 
 export function readNameUsage(counts: NameCounts): NameUsage {
   const common = new Map(
-    languages.map((code) => [
-      code,
-      wordSet(`${counts.commonWords[code]} ${uncountedWords[code] ?? ""}`),
-    ]),
+    languages.map((code) => [code, wordSet(`${counts.commonWords[code]} ${uncountedWords[code]}`)]),
   );
   const alone = new Map<string, NameUse>();
   const bySurname = new Map<string, (NameUse & { given: string })[]>();

@@ -2,6 +2,7 @@ import type { Language } from "@football/domain/languages";
 import { cuesOf, type Cue } from "../lexicon/cues";
 import type { Features } from "../../../platform/linear-model";
 import type { ArticleText } from "../types";
+import { inAnyLanguage } from "../lexicon/cue-words";
 import { continuesName, wordSet, wordsOf, type Word } from "../../../football/catalog/words";
 import type { NameUsage } from "./name-usage";
 import { particles } from "./player-names";
@@ -11,6 +12,7 @@ import { findSpans, type Names, type Range, type Span } from "./spans";
 export interface Reading {
   language: Language;
   title: string;
+  text: string;
   /** The title's words, then the text's. */
   words: Word[];
   cues: (readonly Cue[])[];
@@ -27,11 +29,10 @@ export interface Reading {
 export const LONGEST_FIELD = 1500;
 
 export function read(article: ArticleText, names: Names, usage: NameUsage): Reading {
-  const { title, text, language } = article;
-  const words = [
-    ...wordsOf(title.slice(0, LONGEST_FIELD), "title"),
-    ...wordsOf(text.slice(0, LONGEST_FIELD), "text"),
-  ];
+  const { language } = article;
+  const title = article.title.slice(0, LONGEST_FIELD);
+  const text = article.text.slice(0, LONGEST_FIELD);
+  const words = [...wordsOf(title, "title"), ...wordsOf(text, "text")];
   const spans = findSpans(words, names, language);
   const spanAt = words.map((): Span | undefined => undefined);
   for (const span of spans) spanAt.fill(span, span.from, span.to);
@@ -46,7 +47,8 @@ export function read(article: ArticleText, names: Names, usage: NameUsage): Read
   });
   return {
     language,
-    title: title.slice(0, LONGEST_FIELD),
+    title,
+    text,
     words,
     cues,
     cueCounts,
@@ -100,9 +102,13 @@ export function besideOf({ words, spanAt }: Reading, range: Range, side: -1 | 1)
   return mark || word.key;
 }
 
-const venueWords = wordSet(
-  "estadio stade stadium arena academia aeroporto aeropuerto cidade ciudad ville trofeo trofeu trophee premio",
-);
+const venueWords = inAnyLanguage({
+  all: "arena",
+  en: "stadium",
+  es: "estadio academia aeropuerto ciudad trofeo premio",
+  pt: "estadio academia aeroporto cidade trofeu premio",
+  fr: "stade ville trophee",
+});
 
 const venueEndings = wordSet("arena stadium park airport");
 

@@ -1,7 +1,8 @@
 import { addTo } from "@football/domain/groups";
 import { clubAffixes, speaks } from "../../../football/catalog/known-teams/known-teams";
 import { present, steps, type Features } from "../../../platform/linear-model";
-import { wordSet } from "../../../football/catalog/words";
+import { inAnyLanguage } from "../lexicon/cue-words";
+import { placeSigns } from "./places";
 import { besideOf, cuesAround, looksLikeName, namesVenue, type Reading } from "./reading";
 import type { Span } from "./spans";
 import type { Team, TeamName } from "./team-names";
@@ -23,9 +24,13 @@ interface Setting {
   topics: Features;
 }
 
-const sideWords = wordSet(
-  "b ii c u sub women ladies femenino femeni feminino feminin feminines juvenil academy youth espoirs under",
-);
+const sideWords = inAnyLanguage({
+  all: "b ii c u sub",
+  en: "women ladies academy youth under",
+  es: "femenino femeni juvenil",
+  pt: "feminino",
+  fr: "feminin feminines espoirs",
+});
 
 function settingOf({ spans, cueCounts, titleCues, usage }: Reading): Setting {
   const plainlyNamed = new Map<Team, Span[]>();
@@ -162,6 +167,7 @@ export function teamCandidates(reading: Reading): Map<Span, TeamCandidate> {
       ...(team.national
         ? [...steps("nations", setting.nationCount, [1, 2]), ...setting.nationalCues]
         : [
+            ...placeSigns(reading, span),
             ...steps("rank", team.rank, [1, 2]),
             ...present({
               hasSquad: team.hasSquad,
