@@ -12,7 +12,7 @@ import { followedTeam } from "./support/follows";
 import { renderApp, testProfile } from "./support/render-app";
 
 const arsenal = followedTeam("42", "Arsenal");
-const porto = followedTeam("212", "Porto");
+const harbour = followedTeam("212", "Harbour Town");
 
 function account(...follows: Followed[]): ApiTable {
   const list = { items: follows as Follow[] };
@@ -40,14 +40,17 @@ test("a link signs in only after a press, merges follows and keeps the token in 
     path: `${makeRedirectUri({ path: "sign-in" })}?token=abc&utm=mail`,
   });
   expect(path).toBe("/sign-in?token=abc");
-  const { requests } = await renderApp(path, { api: account(arsenal, porto), follows: [arsenal] });
+  const { requests } = await renderApp(path, {
+    api: account(arsenal, harbour),
+    follows: [arsenal],
+  });
   const sent = (route: string) => requests.filter((request) => request.route === route);
   const confirm = await screen.findByText("Sign in here");
   expect(sent("POST /auth/verify")).toEqual([]);
 
   fireEvent.press(confirm);
 
-  expect(await screen.findByText("Porto")).toBeOnTheScreen();
+  expect(await screen.findByText("Harbour Town")).toBeOnTheScreen();
   expect(sent("POST /follows/merge")).toMatchObject([
     {
       authorization: "Bearer fresh-token",
@@ -69,13 +72,13 @@ test("a refused token returns to the prompt and keeps the follows", async () => 
 
 test("an unfollow during an outage survives a restart and is sent by itself", async () => {
   const failing = {
-    ...account(arsenal, porto),
+    ...account(arsenal, harbour),
     "DELETE /follows/:targetType/:targetId": refuse(503),
   };
   await renderApp("/profile", { api: failing, signedIn: true });
-  fireEvent.press(await screen.findByRole("button", { name: "Unfollow Porto" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Unfollow Harbour Town" }));
   await act(() => jest.advanceTimersByTimeAsync(10_000));
-  expect(screen.queryByText("Porto")).toBeNull();
+  expect(screen.queryByText("Harbour Town")).toBeNull();
   screen.unmount();
 
   const api: ApiTable = {
@@ -93,8 +96,8 @@ test("an unfollow during an outage survives a restart and is sent by itself", as
 });
 
 test("signing out revokes the token and leaves nothing of the account on the device", async () => {
-  const { requests } = await renderApp("/profile", { api: account(porto), signedIn: true });
-  await screen.findByText("Porto");
+  const { requests } = await renderApp("/profile", { api: account(harbour), signedIn: true });
+  await screen.findByText("Harbour Town");
 
   fireEvent.press(screen.getByText("Sign out"));
   await screen.findByRole("button", { name: "Sign in" });
@@ -105,6 +108,6 @@ test("signing out revokes the token and leaves nothing of the account on the dev
   );
   expect(await readToken()).toBeNull();
   expect(await everythingStored()).not.toMatch(
-    new RegExp(`Porto|${testProfile.email}|${testProfile.id}`),
+    new RegExp(`Harbour Town|${testProfile.email}|${testProfile.id}`),
   );
 });

@@ -19,6 +19,11 @@ export function errorStatus(error: unknown): number | undefined {
   return error instanceof ApiError ? error.status : undefined;
 }
 
+/** The server said no, and would say so again. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && !isOutage(error) && error.status !== 429;
+}
+
 /** The server was not reached or broke, so a write may or may not have happened. */
 export function isOutage(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 0 || error.status >= 500);

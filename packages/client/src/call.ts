@@ -1,7 +1,7 @@
 import type { Route, RouteInput, RouteOutput } from "@football/domain/api";
 import { SECOND } from "@football/domain/time";
 import axios, { type AxiosAdapter, type AxiosResponse } from "axios";
-import { ApiError, isOutage } from "./api-error";
+import { ApiError, errorStatus, isOutage } from "./api-error";
 import { setOnline } from "./connection";
 
 const TIMEOUT = 10 * SECOND;
@@ -22,6 +22,10 @@ export function configureClient(changes: Partial<ClientSettings>): void {
   Object.assign(settings, changes);
 }
 
+export function currentSessionToken(): string | undefined {
+  return settings.sessionToken;
+}
+
 interface Input {
   params?: Record<string, string>;
   query?: unknown;
@@ -33,8 +37,13 @@ function refusal({ status, data }: AxiosResponse<unknown>): ApiError {
   return new ApiError(error?.code ?? "server_error", error?.message ?? `HTTP ${status}`, status);
 }
 
-async function send(route: Route, input: Input, signal?: AbortSignal): Promise<unknown> {
-  const { serverUrl, sessionToken, adapter } = settings;
+async function send(
+  sessionToken: string | undefined,
+  route: Route,
+  input: Input,
+  signal?: AbortSignal,
+): Promise<unknown> {
+  const { serverUrl, adapter } = settings;
   const [method, path = ""] = route.split(" ");
   const response = await axios
     .request<unknown>({
@@ -56,28 +65,44 @@ async function send(route: Route, input: Input, signal?: AbortSignal): Promise<u
       throw new ApiError(error.code === "ECONNABORTED" ? "timeout" : "network", error.message, 0);
     });
 
-  // A late refusal of an older token must not end the session that replaced it.
-  if (response.status === 401 && sessionToken && sessionToken === settings.sessionToken) {
-    settings.onSessionRefused?.();
-  }
   if (response.status >= 400) throw refusal(response);
   // A hotel's Wi-Fi login page answers 200 as well.
   if (typeof response.data !== "object") throw new ApiError("network", "The reply is not JSON", 0);
   return response.data;
 }
 
-/** One request to a route of the table. It fails with an `ApiError`. */
-export async function call<R extends Route>(
+/** `call` under a given token or none, whatever becomes of the current session. */
+export async function callAs<R extends Route>(
+  sessionToken: string | undefined,
   route: R,
   input: RouteInput<R>,
   signal?: AbortSignal,
 ): Promise<RouteOutput<R>> {
   try {
-    const reply = await send(route, input as Input, signal);
+    const reply = await send(sessionToken, route, input as Input, signal);
     setOnline(true);
     return reply as RouteOutput<R>;
   } catch (error) {
     if (error instanceof ApiError) setOnline(!isOutage(error));
     throw error;
   }
+}
+
+/** One request to a route of the table, as the current user. It fails with an `ApiError`. */
+export async function call<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  signal?: AbortSignal,
+): Promise<RouteOutput<R>> {
+  const { sessionToken } = settings;
+  const hasEnded = (): boolean =>
+    sessionToken !== undefined && sessionToken !== settings.sessionToken;
+  const reply = await callAs(sessionToken, route, input, signal).catch((error: unknown) => {
+    // A late refusal of an older token must not end the session that replaced it.
+    if (errorStatus(error) === 401 && sessionToken && !hasEnded()) settings.onSessionRefused?.();
+    throw error;
+  });
+  // Nor may a late reply to one user reach the next.
+  if (hasEnded()) throw new ApiError("session_ended", "The session ended meanwhile", 401);
+  return reply;
 }

@@ -17,6 +17,8 @@ async function fetchOtherScreens(): Promise<void> {
 /** The mailed link signs in in a new tab. An older tab must not save its stale state over that. */
 function reloadAfterOtherTabs(): void {
   window.addEventListener("storage", ({ key }) => {
+    // At once, since this tab would go on storing the replies of the account that left.
+    if (key === "session-token") window.location.reload();
     if (/^persist:(session|follows|preferences|drafts|bells)$/.test(key ?? "")) {
       window.addEventListener("focus", () => window.location.reload(), { once: true });
     }

@@ -1,5 +1,6 @@
 import { type ReactNode, useDeferredValue } from "react";
-import { useProfileSync } from "../features/accounts/use-session";
+import { useDepartures } from "../features/accounts/departures";
+import { useProfileSync } from "../features/accounts/use-profile-sync";
 import { useAlerts } from "../features/alerts/use-alerts";
 import { useConnectionWatcher } from "../features/connection/use-connection-watcher";
 import { useFollowSync } from "../features/follows/use-follow-sync";
@@ -8,6 +9,7 @@ import { usePickReminders } from "../features/predictions/use-pick-reminders";
 function Watchers(): null {
   useConnectionWatcher();
   useProfileSync();
+  useDepartures();
   useFollowSync();
   useAlerts();
   usePickReminders();

@@ -2,7 +2,6 @@ import { configureClient } from "@football/client/call";
 import { prefetchFeed } from "@football/client/news";
 import { createQueryClient } from "@football/client/query-client";
 import { languageOf } from "@football/domain/languages";
-import { persistStore } from "redux-persist";
 import { deviceLocales } from "../device/region";
 import { serverUrl } from "../device/server-url";
 import { type AppData, resumeSession } from "../features/accounts/session";
@@ -10,7 +9,7 @@ import { chooseFeed } from "../features/feed/feed-choice";
 import { chooseLocale } from "../i18n/choose-locale";
 import { switchLocale } from "../i18n/i18n";
 import { persistQueries } from "../store/query-cache";
-import { createStore } from "../store/store";
+import { openStore } from "../store/store";
 
 export interface RunningApp extends AppData {
   stop: () => void;
@@ -19,9 +18,8 @@ export interface RunningApp extends AppData {
 /** Reads what the device has stored: all that the screen at `path` needs. It waits for no reply. */
 export async function startApp(path: string): Promise<RunningApp> {
   configureClient({ serverUrl });
-  const store = createStore();
+  const store = await openStore();
   const queryClient = createQueryClient();
-  await new Promise<void>((resolve) => persistStore(store, null, resolve));
   const stopPersisting = persistQueries(store, queryClient);
   const { preferences, follows } = store.getState();
   const locale = chooseLocale(preferences.language, deviceLocales());

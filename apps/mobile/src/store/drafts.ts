@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { signedOut } from "./session";
 
 export interface DraftPick {
   homeGoals: number;
@@ -23,7 +22,6 @@ export const draftsSlice = createSlice({
       delete state.byMatch[matchId];
     },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
 export const { draftChanged, draftCleared } = draftsSlice.actions;

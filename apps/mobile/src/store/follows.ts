@@ -1,6 +1,6 @@
 import type { Follow, FollowTarget } from "@football/domain/api/follows";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { signedIn, signedOut } from "./session";
+import { signedIn } from "./session";
 
 /** A followed team or player, with enough to draw it offline. */
 export interface Followed extends FollowTarget {
@@ -25,6 +25,16 @@ interface FollowsState {
 
 const initialState: FollowsState = { items: [], accountId: null, needsMerge: false, unsent: [] };
 
+export function targetOf({ targetType, targetId }: FollowTarget): FollowTarget {
+  return { targetType, targetId };
+}
+
+export function followRoute(
+  following: boolean,
+): `${"PUT" | "DELETE"} /follows/:targetType/:targetId` {
+  return `${following ? "PUT" : "DELETE"} /follows/:targetType/:targetId`;
+}
+
 export function sameTarget(a: FollowTarget, b: FollowTarget): boolean {
   return a.targetType === b.targetType && a.targetId === b.targetId;
 }
@@ -39,9 +49,8 @@ export function selectFollowedIds(state: FollowsState, type: FollowTarget["targe
 
 function queue(state: FollowsState, target: FollowTarget, following: boolean): void {
   if (state.accountId === null) return;
-  const { targetType, targetId } = target;
   state.unsent = state.unsent.filter((change) => !sameTarget(change, target));
-  state.unsent.push({ targetType, targetId, following });
+  state.unsent.push({ ...targetOf(target), following });
 }
 
 export const followsSlice = createSlice({
@@ -76,11 +85,9 @@ export const followsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(signedIn, (state, { payload: { id } }) =>
-        state.accountId === id ? state : { ...state, accountId: id, needsMerge: true, unsent: [] },
-      )
-      .addCase(signedOut, () => initialState),
+    builder.addCase(signedIn, (state, { payload: { id } }) =>
+      state.accountId === id ? state : { ...state, accountId: id, needsMerge: true, unsent: [] },
+    ),
 });
 
 export const { followed, unfollowed, followChangeSent, followsMerged, accountFollowsLoaded } =

@@ -1,13 +1,26 @@
 import type { UserProfile } from "@football/domain/api/accounts";
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-interface SessionState {
-  profile: UserProfile | null;
-  /** Where sign-in was opened. It is stored, since the mailed link may start the app afresh. */
-  returnTo: string | null;
+export interface AwaitedMail {
+  email: string;
+  /** By the device's clock. */
+  sentAt: number;
+  /** The mail server had yet to take it. */
+  delayed: boolean;
 }
 
-const initialState: SessionState = { profile: null, returnTo: null };
+// Reading the mail may end the app, and its link may start it afresh, so all of this is stored.
+interface SessionState {
+  profile: UserProfile | null;
+  /** Where sign-in was opened. */
+  returnTo: string | null;
+  awaitedMail: AwaitedMail | null;
+}
+
+const initialState: SessionState = { profile: null, returnTo: null, awaitedMail: null };
+
+/** Empties every personal part of the store. */
+export const personLeft = createAction("personLeft");
 
 export const sessionSlice = createSlice({
   name: "session",
@@ -16,18 +29,19 @@ export const sessionSlice = createSlice({
     signInOpened(state, { payload }: PayloadAction<string>) {
       state.returnTo = payload;
     },
+    mailAwaited(state, { payload }: PayloadAction<AwaitedMail | null>) {
+      state.awaitedMail = payload;
+    },
     signedIn(state, { payload }: PayloadAction<UserProfile>) {
       state.profile = payload;
+      state.awaitedMail = null;
     },
     profileChanged(state, { payload }: PayloadAction<UserProfile>) {
       if (state.profile?.id === payload.id) state.profile = payload;
     },
-    /** The server refused the token. Follows and drafts stay for the next sign-in. */
-    sessionExpired: () => initialState,
-    /** The user left. The other slices drop the account's data too. */
-    signedOut: () => initialState,
+    sessionEnded: () => initialState,
   },
 });
 
-export const { signInOpened, signedIn, profileChanged, sessionExpired, signedOut } =
+export const { signInOpened, mailAwaited, signedIn, profileChanged, sessionEnded } =
   sessionSlice.actions;

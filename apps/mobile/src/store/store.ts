@@ -5,15 +5,17 @@ import {
   type EnhancedStore,
   type Reducer,
 } from "@reduxjs/toolkit";
-import { persistReducer } from "redux-persist";
+import { persistReducer, persistStore } from "redux-persist";
+import { accountSlice } from "./account";
 import { alertsSlice } from "./alerts";
 import { bellsSlice } from "./bells";
 import { cacheReducer } from "./cache";
+import { departuresSlice } from "./departures";
 import { draftsSlice } from "./drafts";
 import { followsSlice } from "./follows";
 import { preferencesSlice } from "./preferences";
 import { readArticlesSlice } from "./read-articles";
-import { sessionSlice } from "./session";
+import { personLeft, sessionSlice } from "./session";
 
 /**
  * Each part has its own storage key, so one that cannot be read (Android refuses a value over
@@ -25,24 +27,52 @@ function persisted(key: string, reducer: Reducer): Reducer {
   return persistReducer(config, reducer);
 }
 
-const parts = {
+/** What stays when another person takes the device. */
+const deviceParts = {
   session: sessionSlice.reducer,
+  departures: departuresSlice.reducer,
   preferences: preferencesSlice.reducer,
+  alerts: alertsSlice.reducer,
+};
+
+/**
+ * What tells anything of a person. A guest's passes to the account that signs in, and an account's
+ * is emptied at sign-out, at deletion and when another signs in. Its slices need do nothing.
+ */
+const personalParts = {
+  account: accountSlice.reducer,
   follows: followsSlice.reducer,
   drafts: draftsSlice.reducer,
   readArticles: readArticlesSlice.reducer,
-  alerts: alertsSlice.reducer,
   bells: bellsSlice.reducer,
   cache: cacheReducer,
 };
 
-export type AppState = StateFromReducersMapObject<typeof parts>;
-export type AppStore = EnhancedStore<AppState>;
+function personal(reducer: Reducer): Reducer {
+  return (state, action) => reducer(personLeft.match(action) ? undefined : state, action);
+}
 
-export function createStore(): AppStore {
-  const stored = Object.entries(parts).map(([key, part]) => [key, persisted(key, part as Reducer)]);
-  return configureStore({
-    reducer: Object.fromEntries(stored) as typeof parts,
+type Parts = typeof deviceParts & typeof personalParts;
+export type AppState = StateFromReducersMapObject<Parts>;
+export type AppStore = EnhancedStore<AppState> & {
+  /** Writes every change to the device now. */
+  flush: () => Promise<unknown>;
+};
+
+/** The store, filled with what the device has kept. */
+export function openStore(): Promise<AppStore> {
+  const parts = Object.entries({ ...deviceParts, ...personalParts }) as [string, Reducer][];
+  const stored = parts.map(([key, part]) => [
+    key,
+    persisted(key, key in personalParts ? personal(part) : part),
+  ]);
+  const store = configureStore({
+    reducer: Object.fromEntries(stored) as Parts,
     middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
+  });
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, () =>
+      resolve({ ...store, flush: () => persistor.flush() }),
+    );
   });
 }

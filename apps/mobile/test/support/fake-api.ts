@@ -12,7 +12,9 @@ export interface ApiRequest {
 
 /** A reply for each route, or a function that gives one or throws an `ApiError`. */
 export type ApiTable = {
-  [R in Route]?: RouteOutput<R> | ((request: ApiRequest) => RouteOutput<R>);
+  [R in Route]?:
+    | RouteOutput<R>
+    | ((request: ApiRequest) => RouteOutput<R> | Promise<RouteOutput<R>>);
 };
 
 const defaults: ApiTable = {
@@ -60,7 +62,7 @@ export function answerApi(table: ApiTable): ApiRequest[] {
       try {
         const reply = replies[request.route];
         if (!reply) throw new ApiError("not_found", request.route, 404);
-        const data: unknown = typeof reply === "function" ? reply(request) : reply;
+        const data: unknown = typeof reply === "function" ? await reply(request) : reply;
         return { ...response, status: 200, data };
       } catch (error) {
         if (!(error instanceof ApiError) || error.status === 0) throw error;

@@ -1,8 +1,14 @@
 import { z } from "zod";
 import { isDisplayName, tidyDisplayName } from "../display-name";
+import { canonicalEmail } from "../email-address";
 import { doneSchema, languageSchema, localeSchema, type RouteTable, timeSchema } from "./common";
 
-const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+const emailSchema = z
+  .string()
+  .trim()
+  .max(254)
+  .transform(canonicalEmail)
+  .pipe(z.string({ error: "must be an e-mail address" }).max(254));
 
 const profileSchema = z.object({
   id: z.uuid(),
@@ -51,7 +57,7 @@ export const accountRoutes = {
     body: z.object({
       displayName: z
         .string()
-        .max(200)
+        .max(400)
         .transform(tidyDisplayName)
         .refine(isDisplayName, "must be 3 to 20 visible characters")
         .optional(),

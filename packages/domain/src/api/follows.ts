@@ -23,7 +23,7 @@ export const followRoutes = {
     response: listOf(followSchema),
   },
   "POST /follows/merge": {
-    summary: "Add a guest's follows to the account, without duplicates",
+    summary: "Add a guest's follows to the account, without duplicates and as far as they fit",
     access: "user",
     body: z.object({ follows: z.array(followTargetSchema).max(MAX_FOLLOWS) }),
     response: listOf(followSchema),

@@ -1,30 +1,18 @@
-import { errorCode, errorStatus } from "@football/client/api-error";
 import { Button } from "@football/ui/button";
 import { TextField } from "@football/ui/text-field";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useErrorMessage } from "../../components/use-error-message";
 import { FormIntro } from "./form-intro";
-import { useMailRequest } from "./use-mail-request";
+import { useMailProblem, useMailRequest } from "./use-mail-request";
 
-interface EmailFormProps {
-  email: string;
-  onSent: (email: string) => void;
-}
-
-export function EmailForm({ email: lastEmail, onSent }: EmailFormProps): ReactNode {
+export function EmailForm({ lastEmail }: { lastEmail: string }): ReactNode {
   const { t } = useTranslation("accounts");
-  const errorMessage = useErrorMessage();
+  const problem = useMailProblem();
   const [email, setEmail] = useState(lastEmail);
   const { mutate, reset, isPending, error } = useMailRequest();
 
-  function problem(): string {
-    if (errorCode(error) === "mail_unavailable") return t("email.notSent");
-    return errorStatus(error) === 400 ? t("email.invalid") : errorMessage(error);
-  }
-
   function send(): void {
-    if (!isPending) mutate(email, { onSuccess: () => onSent(email.trim()) });
+    if (!isPending) mutate(email);
   }
 
   return (
@@ -33,7 +21,7 @@ export function EmailForm({ email: lastEmail, onSent }: EmailFormProps): ReactNo
       <TextField
         label={t("email.label")}
         value={email}
-        error={error ? problem() : undefined}
+        error={error ? problem(error) : undefined}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -10,7 +10,7 @@ import { TextField } from "@football/ui/text-field";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useErrorMessage } from "../../components/use-error-message";
-import { useProfileChange } from "./use-session";
+import { useRename } from "./use-session";
 
 const lengths = { min: MIN_DISPLAY_NAME_LENGTH, max: MAX_DISPLAY_NAME_LENGTH };
 
@@ -24,20 +24,17 @@ interface NameFormProps {
 export function NameForm({ name, onChange, onSaved }: NameFormProps): ReactNode {
   const { t } = useTranslation(["accounts", "common"]);
   const errorMessage = useErrorMessage();
-  const { mutate, isPending } = useProfileChange();
+  const { mutate, isPending } = useRename();
   const [problem, setProblem] = useState<string>();
 
   function save(): void {
     const displayName = tidyDisplayName(name);
     if (!isDisplayName(displayName)) return setProblem(t("name.invalid", lengths));
-    mutate(
-      { displayName },
-      {
-        onSuccess: onSaved,
-        onError: (error) =>
-          setProblem(errorCode(error) === "name_taken" ? t("name.taken") : errorMessage(error)),
-      },
-    );
+    mutate(displayName, {
+      onSuccess: onSaved,
+      onError: (error) =>
+        setProblem(errorCode(error) === "name_taken" ? t("name.taken") : errorMessage(error)),
+    });
   }
 
   return (

@@ -1,11 +1,11 @@
 import { EmptyState } from "@football/ui/empty-state";
 import { router, useUnstableGlobalHref } from "expo-router";
 import Trophy from "lucide-react-native/icons/trophy";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "../../store/hooks";
 import { signInOpened } from "../../store/session";
-import { useSignedIn } from "./use-profile";
+import { useProfile } from "./use-profile";
 
 /** Opens sign-in, which comes back to the current screen. */
 export function useOpenSignIn(): () => void {
@@ -40,5 +40,7 @@ export function SignInGate({
   hint,
   children,
 }: SignInPromptProps & { children: ReactNode }): ReactNode {
-  return useSignedIn() ? children : <SignInPrompt hint={hint} />;
+  const profile = useProfile();
+  // What one user typed or opened here goes with him.
+  return profile ? <Fragment key={profile.id}>{children}</Fragment> : <SignInPrompt hint={hint} />;
 }

@@ -1,4 +1,5 @@
 import { useHealth } from "@football/client/health";
+import { SIGN_IN_LIFETIME } from "@football/domain/sign-in";
 import { Button } from "@football/ui/button";
 import { Notice } from "@football/ui/notice";
 import { Screen, ScrollBody } from "@football/ui/screen";
@@ -6,8 +7,10 @@ import { router, useLocalSearchParams } from "expo-router";
 import Terminal from "lucide-react-native/icons/terminal";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Loading } from "../../components/loading";
 import { useBack } from "../../navigation/use-back";
-import { useAppSelector } from "../../store/hooks";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { mailAwaited } from "../../store/session";
 import { CodeForm } from "./code-form";
 import { EmailForm } from "./email-form";
 import { FormIntro } from "./form-intro";
@@ -19,20 +22,25 @@ import { useVerification, type Verification } from "./use-session";
 function MailForms({ verification }: { verification: Verification }): ReactNode {
   const { t } = useTranslation("accounts");
   const mailsPrinted = useHealth()?.mailsPrinted;
-  const [{ email, sent }, setMail] = useState({ email: "", sent: false });
+  const dispatch = useAppDispatch();
+  const stored = useAppSelector((state) => state.session.awaitedMail);
+  const [openedAt] = useState(Date.now);
+  const awaited = stored && openedAt - stored.sentAt < SIGN_IN_LIFETIME ? stored : null;
+  const [lastEmail, setLastEmail] = useState("");
 
   function changeAddress(): void {
     verification.reset();
-    setMail({ email, sent: false });
+    setLastEmail(awaited?.email ?? "");
+    dispatch(mailAwaited(null));
   }
 
   return (
     <>
       {mailsPrinted && <Notice icon={Terminal} message={t("mailsPrinted")} />}
-      {sent ? (
-        <CodeForm email={email} verification={verification} onChangeAddress={changeAddress} />
+      {awaited ? (
+        <CodeForm awaited={awaited} verification={verification} onChangeAddress={changeAddress} />
       ) : (
-        <EmailForm email={email} onSent={(address) => setMail({ email: address, sent: true })} />
+        <EmailForm lastEmail={lastEmail} />
       )}
     </>
   );
@@ -70,6 +78,7 @@ export function SignInScreen(): ReactNode {
       return <Welcome givenName={verified.profile.displayName} onDone={leave} />;
     }
     if (token) return <LinkConfirmation token={token} verification={verification} />;
+    if (signedIn) return <Loading />;
     return <MailForms verification={verification} />;
   }
 

@@ -1,3 +1,4 @@
+import { isOutage } from "@football/client/api-error";
 import { Button } from "@football/ui/button";
 import { ConfirmDialog } from "@football/ui/confirm-dialog";
 import { SectionTitle } from "@football/ui/section-title";
@@ -5,7 +6,8 @@ import LogOut from "lucide-react-native/icons/log-out";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useErrorMessage } from "../../components/use-error-message";
-import { useAccountDeletion, useSignOut } from "../accounts/use-session";
+import { useAccountDeletion } from "../accounts/use-account-deletion";
+import { useSignOut } from "../accounts/use-session";
 
 export function AccountActions(): ReactNode {
   const { t } = useTranslation(["profile", "common"]);
@@ -13,6 +15,9 @@ export function AccountActions(): ReactNode {
   const signOut = useSignOut();
   const deletion = useAccountDeletion();
   const [confirming, setConfirming] = useState(false);
+  const problem = isOutage(deletion.error)
+    ? t("deletion.unconfirmed")
+    : errorMessage(deletion.error);
 
   function cancel(): void {
     setConfirming(false);
@@ -41,7 +46,7 @@ export function AccountActions(): ReactNode {
         confirmLabel={t("deletion.confirm")}
         cancelLabel={t("common:cancel")}
         busy={deletion.isPending}
-        error={deletion.error ? errorMessage(deletion.error) : undefined}
+        error={deletion.error ? problem : undefined}
         onConfirm={() => deletion.mutate()}
         onCancel={cancel}
       />

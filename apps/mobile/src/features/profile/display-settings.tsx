@@ -7,24 +7,21 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { languageOptions } from "../../i18n/language-names";
 import { useLanguage } from "../../i18n/use-locale";
+import { languageChosen } from "../../store/account";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { preferencesChanged } from "../../store/preferences";
-import { useSignedIn } from "../accounts/use-profile";
-import { useProfileChange } from "../accounts/use-session";
 
 const themeChoices = ["system", "light", "dark"] as const;
 
 export function DisplaySettings(): ReactNode {
   const { t } = useTranslation("profile");
   const dispatch = useAppDispatch();
-  const signedIn = useSignedIn();
-  const profileChange = useProfileChange();
   const language = useLanguage();
   const theme = useAppSelector((state) => state.preferences.theme);
 
   function chooseLanguage(chosen: Language): void {
     dispatch(preferencesChanged({ language: chosen }));
-    if (signedIn) profileChange.mutate({ language: chosen });
+    dispatch(languageChosen(chosen));
   }
 
   return (

@@ -18,11 +18,11 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen title={t("tabs.profile")}>
       <ScrollBody ref={body}>
-        {profile ? <IdentityCard profile={profile} /> : <GuestCard />}
+        {profile ? <IdentityCard key={profile.id} profile={profile} /> : <GuestCard />}
         <FollowList />
         <DisplaySettings />
         <AlertSettings />
-        {profile && <AccountActions />}
+        {profile && <AccountActions key={`${profile.id} actions`} />}
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,5 @@
 import type { DataContext } from "../../platform/context";
 import type { Database } from "../../platform/database/schema";
-import { readProfile } from "./users";
 
 /** Removes what other features hold of a user, in the transaction that deletes the account. */
 export type ForgetUser = (transaction: Database, userId: string) => Promise<void>;
@@ -12,7 +11,7 @@ export async function deleteAccount(
   forgetUser: ForgetUser,
 ): Promise<void> {
   await db.transaction().execute(async (transaction) => {
-    const { email } = await readProfile(transaction, userId);
+    const email = transaction.selectFrom("users").select("email").where("id", "=", userId);
     await forgetUser(transaction, userId);
     await transaction.deleteFrom("signIns").where("email", "=", email).execute();
     await transaction.deleteFrom("users").where("id", "=", userId).execute();

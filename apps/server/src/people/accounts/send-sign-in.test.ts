@@ -78,6 +78,16 @@ describe("over SMTP", () => {
     expect(server.logLines.join()).not.toMatch(new RegExp(`${email}|${token}`));
   });
 
+  it("reaches an address that is not plain ASCII, as one account under any spelling", async () => {
+    const { inbox, server, ask } = await startWithRelay();
+    await ask("José@München.example");
+    expect(inbox.mails[0]?.to).toMatchObject({ value: [{ address: "josé@münchen.example" }] });
+    const { code } = readSignInMail(inbox.mails[0]?.text);
+    const body = { email: "jose\u0301@xn--mnchen-3ya.example", code };
+    const { profile } = await server.call("POST /auth/verify", { body });
+    expect(profile.email).toBe("josé@münchen.example");
+  });
+
   it.each([
     [550, "5.1.1 <ana@example.com>: no such user", "400 address_refused"],
     [554, "5.7.1 <ana@example.com>: relay access denied", "503 mail_unavailable"],

@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from "node:crypto";
+import { domainToUnicode } from "node:url";
 import type { UserProfile } from "@football/domain/api/accounts";
 import { foldText } from "@football/domain/fold-text";
 import type { Language } from "@football/domain/languages";
@@ -19,7 +20,8 @@ export async function readProfile(db: Database, userId: string): Promise<UserPro
     .where("id", "=", userId)
     .executeTakeFirst();
   if (!user) throw new ApiError(401, "unauthorized", "This account was deleted.");
-  return { ...user, createdAt: isoTime(user.createdAt) };
+  const email = user.email.replace(/[^@]+$/, (domain) => domainToUnicode(domain) || domain);
+  return { ...user, email, createdAt: isoTime(user.createdAt) };
 }
 
 /** Makes one user's transactions take turns, so that two cannot pass a limit together. */

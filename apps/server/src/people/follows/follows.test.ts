@@ -20,13 +20,17 @@ describeOnEachDatabase("follows", (start) => {
     await expect(server.call("GET /follows")).rejects.toThrow("401");
   });
 
-  it("refuses to pass the limit, and changes nothing", async () => {
+  it("merges as many as fit, and then refuses a new follow but not a repeated one", async () => {
     const user = await (await start()).signIn();
     const follows = Array.from({ length: MAX_FOLLOWS - 1 }, (_, id) => team(id));
     await user.call("POST /follows/merge", { body: { follows } });
-    await expect(
-      user.call("POST /follows/merge", { body: { follows: [team(900), team(901)] } }),
-    ).rejects.toThrow("409 too_many_follows");
-    expect((await user.call("GET /follows")).items).toHaveLength(MAX_FOLLOWS - 1);
+    const body = { follows: [team(1), team(901), team(900)] };
+    const { items } = await user.call("POST /follows/merge", { body });
+    expect(items).toHaveLength(MAX_FOLLOWS);
+    expect(items).toContainEqual(expect.objectContaining(team(901)));
+    const follow = (id: number) =>
+      user.call("PUT /follows/:targetType/:targetId", { params: team(id) });
+    await expect(follow(900)).rejects.toThrow("409 too_many_follows");
+    await follow(901);
   });
 });

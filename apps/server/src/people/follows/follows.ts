@@ -6,7 +6,6 @@ import { lockUser } from "../accounts/users";
 import type { DataContext } from "../../platform/context";
 import { prepared } from "../../platform/database/prepared";
 import type { Database } from "../../platform/database/schema";
-import { ApiError } from "../../platform/http/api-error";
 
 export function createFollowsReader(db: Database): (userId: string) => Promise<Follow[]> {
   const followsOf = prepared(db, ({ userId }: { userId: string }) =>
@@ -36,32 +35,27 @@ export function createFollowsReader(db: Database): (userId: string) => Promise<F
     }));
 }
 
-/** Adds all of the targets, or none if the account would pass its limit. */
-export async function addFollows(
+/** Adds the targets in their order until the account is full, and tells whether all fitted. */
+export function addFollows(
   { db, now }: DataContext,
   userId: string,
   targets: FollowTarget[],
-): Promise<void> {
-  if (targets.length === 0) return;
-  await db.transaction().execute(async (transaction) => {
+): Promise<boolean> {
+  const keyOf = ({ targetType, targetId }: FollowTarget): string => `${targetType} ${targetId}`;
+  return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
-    await transaction
-      .insertInto("follows")
-      .values(targets.map((target) => ({ ...target, id: randomUUID(), userId, createdAt: now() })))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    const { count } = await transaction
+    const held = await transaction
       .selectFrom("follows")
-      .select(({ fn }) => fn.countAll<number>().as("count"))
+      .select(["targetType", "targetId"])
       .where("userId", "=", userId)
-      .executeTakeFirstOrThrow();
-    if (count > MAX_FOLLOWS) {
-      throw new ApiError(
-        409,
-        "too_many_follows",
-        `An account may follow ${MAX_FOLLOWS} teams and players.`,
-      );
-    }
+      .execute();
+    const missing = new Map(targets.map((target) => [keyOf(target), target]));
+    for (const target of held) missing.delete(keyOf(target));
+    const rows = [...missing.values()]
+      .slice(0, MAX_FOLLOWS - held.length)
+      .map((target) => ({ ...target, id: randomUUID(), userId, createdAt: now() }));
+    if (rows.length > 0) await transaction.insertInto("follows").values(rows).execute();
+    return rows.length === missing.size;
   });
 }
 
