@@ -1,9 +1,9 @@
+import type { Pairing } from "@football/domain/pairing";
+import type { PickedGoals } from "@football/domain/points";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-export interface DraftPick {
-  homeGoals: number;
-  awayGoals: number;
-}
+/** With the teams that it was set for. Those from 0.1.0 name none. */
+export type DraftPick = PickedGoals & Partial<Pairing>;
 
 /** Picks that are set but not submitted. */
 const initialState: { byMatch: Record<string, DraftPick> } = { byMatch: {} };
@@ -13,10 +13,8 @@ export const draftsSlice = createSlice({
   initialState,
   reducers: {
     draftChanged(state, { payload }: PayloadAction<DraftPick & { matchId: string }>) {
-      state.byMatch[payload.matchId] = {
-        homeGoals: payload.homeGoals,
-        awayGoals: payload.awayGoals,
-      };
+      const { matchId, ...draft } = payload;
+      state.byMatch[matchId] = draft;
     },
     draftCleared(state, { payload: matchId }: PayloadAction<string>) {
       delete state.byMatch[matchId];
