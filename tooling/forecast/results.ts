@@ -2,8 +2,8 @@ import { readFileSync } from "node:fs";
 import { parse } from "csv-parse/sync";
 import { z } from "zod";
 
-// A row may lack its result: it is still forecast, and teaches nothing.
-const goalsSchema = z
+// A row may lack its shots, or its result too: it is still forecast.
+const countSchema = z
   .string()
   .regex(/^\d*$/, "must be a whole number or empty")
   .optional()
@@ -14,8 +14,12 @@ const rowSchema = z.object({
   season: z.string(),
   home: z.string().min(1),
   away: z.string().min(1),
-  homeGoals: goalsSchema,
-  awayGoals: goalsSchema,
+  homeGoals: countSchema,
+  awayGoals: countSchema,
+  homeShots: countSchema,
+  awayShots: countSchema,
+  homeOnTarget: countSchema,
+  awayOnTarget: countSchema,
 });
 
 export type ResultRow = z.infer<typeof rowSchema>;

@@ -1,11 +1,19 @@
 import type { Probabilities } from "@football/domain/api/matches";
 import { Ratings, type Tuning } from "@football/server/football/forecast/ratings";
 import { outcomeChances } from "@football/server/football/forecast/score-grid";
+import type { Shots } from "@football/server/football/forecast/shots";
+import { scoreOf } from "@football/server/football/matches/match-state";
 import type { ResultRow } from "./results";
 
 export interface Forecast {
   row: ResultRow;
   chances: Probabilities;
+}
+
+function shotsOf(row: ResultRow): Shots | undefined {
+  const all = scoreOf(row.homeShots ?? null, row.awayShots ?? null);
+  const onTarget = scoreOf(row.homeOnTarget ?? null, row.awayOnTarget ?? null);
+  return all && onTarget ? { all, onTarget } : undefined;
 }
 
 /** Forecasts the rows of one league, each from the rows before it. */
@@ -28,7 +36,7 @@ export function walkForward(
       ? [{ row, chances: outcomeChances(ratings.forecast(fixture)) }]
       : [];
     if (homeGoals !== undefined && awayGoals !== undefined) {
-      ratings.learn(fixture, { home: homeGoals, away: awayGoals });
+      ratings.learn(fixture, { home: homeGoals, away: awayGoals }, shotsOf(row));
     }
     return forecast;
   });

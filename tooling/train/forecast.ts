@@ -1,7 +1,7 @@
 import { writeFileSync } from "node:fs";
 import type { Tuning } from "@football/server/football/forecast/ratings";
 import { Command } from "commander";
-import shipped from "../../apps/server/src/football/forecast/ratings.weights.json" with { type: "json" };
+import { firstGuess } from "../forecast/first-guess";
 import { readResults } from "../forecast/results";
 import { inSeasons, measure, walkForward } from "../forecast/walk-forward";
 
@@ -9,9 +9,9 @@ const weightsFile = new URL(
   "../../apps/server/src/football/forecast/ratings.weights.json",
   import.meta.url,
 );
-const STEPS = [1.6, 1.6, 1.25, 1.1, 1.04];
+const STEPS = [1.6, 1.25, 1.1];
 // A smaller gain is noise, and chasing it only fits these seasons.
-const SMALLEST_GAIN = 0.000_005;
+const SMALLEST_GAIN = 0.000_02;
 
 /** Tunes one setting at a time. */
 function train(files: string[], { holdOut }: { holdOut?: boolean }): void {
@@ -20,7 +20,7 @@ function train(files: string[], { holdOut }: { holdOut?: boolean }): void {
   const loss = (tuning: Tuning): number =>
     measure(leagues.flatMap((rows) => walkForward(rows, inSeasons(rows, 1, end), tuning))).logLoss;
 
-  let best: Tuning = shipped;
+  let best = firstGuess;
   let bestLoss = loss(best);
   for (const step of STEPS) {
     for (const name of Object.keys(best) as (keyof Tuning)[]) {

@@ -9,6 +9,9 @@ import { writeFeed } from "./wire/feed-format";
 import { type Feed, listen, type StandIn, UTF8_FEED } from "./wire/stand-in-server";
 import { WorldData } from "./world/world-to-wire";
 
+/** Raise it with any release whose demo would tell another story from the same creation time. */
+export const DEMO_WORLD = 2;
+
 export interface DemoOptions {
   now: Clock;
   /** When the demo's database was made. The same value always gives the same world. */

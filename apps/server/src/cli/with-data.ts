@@ -10,6 +10,7 @@ import {
 import { openData } from "../platform/open-data";
 import { OperatorError } from "../platform/operator-error";
 import { readSettings, type Settings } from "../platform/settings";
+import { demoDatabaseInUse } from "./demo-database";
 
 export function toolSettings(mode?: Mode): Settings {
   return readSettings(process.env, { mode, sendsMail: false });
@@ -18,7 +19,7 @@ export function toolSettings(mode?: Mode): Settings {
 /** `DATABASE_URL`, or else the live database in the data folder, or else the demo's. */
 export function findDatabase(): string {
   const live = toolSettings("live").databaseUrl;
-  return existsSync(live) ? live : toolSettings().databaseUrl;
+  return existsSync(live) ? live : demoDatabaseInUse(toolSettings().databaseUrl);
 }
 
 export function describeDatabase(url: string, mode: Mode): string {

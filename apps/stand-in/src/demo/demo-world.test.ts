@@ -69,6 +69,28 @@ test("a new demo opens on big derbies, and a goal comes within minutes", () => {
   expect(arsenal(CREATED + 3 * MINUTE).goals!.home).toBeGreaterThan(arsenal(CREATED).goals!.home);
 });
 
+test("a new demo opens between the legs of a knockout round, whose winners play on", () => {
+  const [league, season] = [2, 2025];
+  const ofRound = (time: number, name: string) =>
+    worldAt(time)
+      .matches({ league, season })
+      .filter(({ round }) => round === name);
+  expect(ofRound(CREATED, "Quarter-finals").map(({ status }) => status)).toEqual([
+    ...Array(4).fill("FT"),
+    ...Array(4).fill("NS"),
+  ]);
+  const legs = ofRound(CREATED, "Round of 16");
+  for (const { home: club } of ofRound(CREATED, "Quarter-finals")) {
+    const leads = legs.flatMap((leg) =>
+      SIDES.filter((side) => leg[side].id === club.id).flatMap((side) =>
+        [leg.goals, leg.penalty].map((score) => (score ? score[side] - score[otherSide(side)] : 0)),
+      ),
+    );
+    expect(leads).toHaveLength(4);
+    expect(leads.reduce((sum, lead) => sum + lead)).toBeGreaterThan(0);
+  }
+});
+
 test("a restart weeks later agrees with every result, event and name served before", () => {
   const first = worldAt(CREATED);
   const restarted = worldAt(CREATED + 50 * DAY, createUniverse(1, CREATED));

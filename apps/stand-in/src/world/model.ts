@@ -153,6 +153,8 @@ export interface TableRow extends Tally {
   /** Newest first, such as "WDL". */
   form?: string | null;
   description?: string | null;
+  home?: Tally;
+  away?: Tally;
 }
 
 export interface Table {

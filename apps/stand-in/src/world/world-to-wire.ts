@@ -13,7 +13,7 @@ import {
 } from "../wire/provider-format";
 import { competitionById } from "./competitions";
 import { leagueLink, person, teamLink, wireFixture, wireFullFixture } from "./match-to-wire";
-import type { Player, Table, Team, World } from "./model";
+import type { Player, Table, Tally, Team, World } from "./model";
 
 const FULL_COVERAGE = {
   fixtures: { events: true, lineups: true, statistics_fixtures: true, statistics_players: true },
@@ -22,6 +22,11 @@ const FULL_COVERAGE = {
   injuries: true,
   predictions: true,
 };
+
+function wireTally({ win, draw, lose, goalsFor, goalsAgainst }: Tally): object {
+  const goals = { for: goalsFor, against: goalsAgainst };
+  return { played: win + draw + lose, win, draw, lose, goals };
+}
 
 /** Tells a world in the provider's words. */
 export class WorldData implements ProviderData {
@@ -136,22 +141,18 @@ export class WorldData implements ProviderData {
   }
 
   private tableRows({ group, rows }: Table): object[] {
-    return rows.map(({ win, draw, lose, goalsFor, goalsAgainst, ...row }, index) => ({
+    return rows.map((row, index) => ({
       rank: index + 1,
       team: teamLink(this.world, row.team),
       points: row.points,
-      goalsDiff: goalsFor - goalsAgainst,
+      goalsDiff: row.goalsFor - row.goalsAgainst,
       group,
       form: row.form ?? null,
       status: "same",
       description: row.description ?? null,
-      all: {
-        played: win + draw + lose,
-        win,
-        draw,
-        lose,
-        goals: { for: goalsFor, against: goalsAgainst },
-      },
+      all: wireTally(row),
+      home: row.home && wireTally(row.home),
+      away: row.away && wireTally(row.away),
       update: wireTime(startOfDay(this.now())),
     }));
   }

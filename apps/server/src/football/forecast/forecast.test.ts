@@ -46,6 +46,27 @@ it("lifts a whole league when one of its clubs beats another league's", () => {
 });
 
 describeOnEachDatabase("forecasts", (start) => {
+  it("learn from the shots of earlier matches, and never from a match's own", async () => {
+    const server = await start();
+    const { standIn, clock } = server;
+    const draw = (shots: number, daysAgo: number) =>
+      standIn
+        .match({ kickoff: clock.now() - daysAgo * DAY })
+        .statistics({ "Total Shots": [shots, 30 - shots], "Shots on Goal": [shots / 3, 3] })
+        .finish({ home: 1, away: 1 });
+    const [pressing, pressed] = [draw(27, 1), draw(3, 1)];
+    const rematches = [pressing, pressed].map(({ state: { home, away } }) =>
+      standIn.match({ home, away, kickoff: clock.now() + DAY }),
+    );
+    await server.runJobs();
+    const homeWins = async (match: typeof pressing) =>
+      (await detailOf(server, match)).probabilities?.home ?? Number.NaN;
+
+    // Each is the first match of two unknown teams, so only its own shots could tell them apart.
+    expect(await homeWins(pressing)).toBeCloseTo(await homeWins(pressed), 1);
+    expect(await homeWins(rematches[0]!)).toBeGreaterThan((await homeWins(rematches[1]!)) + 0.1);
+  });
+
   it("follow the stored results until kickoff, and then hold still", async () => {
     const server = await start();
     const { standIn, clock } = server;

@@ -2,6 +2,7 @@ import { DAY } from "@football/domain/time";
 import { type Belief, fade, observe, sumOf, type Term } from "./belief";
 import tuned from "./ratings.weights.json" with { type: "json" };
 import { type ExpectedGoals, type ScoreChance, scoreChances } from "./score-grid";
+import { ShotRate, type Shots } from "./shots";
 
 export type Tuning = typeof tuned;
 
@@ -24,6 +25,7 @@ interface Competition {
   level: Belief;
   homeAdvantage: Belief;
   scoring: Belief;
+  shotRate: ShotRate;
   season: string;
   teams: Set<Team>;
   lastSeasonTeams: Set<Team>;
@@ -37,6 +39,8 @@ interface Team {
   quality: Belief;
   /** Strength that passes within months. */
   form: Belief;
+  /** What its results hold that its shots do not show. */
+  finishing: Belief;
   /** How many goals its matches hold, at both ends. */
   openness: Belief;
   seenAt: number;
@@ -47,6 +51,9 @@ const LEVEL_VARIANCE = 0.01;
 function expectedGoals(edge: number, openness: number): ExpectedGoals {
   return { home: Math.exp(openness + edge), away: Math.exp(openness - edge) };
 }
+
+const totalOf = ({ home, away }: ExpectedGoals): number => home + away;
+const marginOf = ({ home, away }: ExpectedGoals): number => home - away;
 
 /**
  * Team ratings, learned one result at a time in order of kickoff. Each side's goals are Poisson,
@@ -63,44 +70,57 @@ export class Ratings {
 
   forecast(fixture: Fixture): ScoreChance[] {
     const { edge, openness } = this.#terms(fixture);
-    const expected = expectedGoals(sumOf(edge) * this.tuning.confidence, sumOf(openness));
+    const expected = expectedGoals(sumOf(edge), sumOf(openness));
     return scoreChances(expected, this.tuning.drawBoost);
   }
 
-  learn(fixture: Fixture, goals: ExpectedGoals): void {
-    const { edge, openness } = this.#terms(fixture);
-    const { outcomeWeight, information } = this.tuning;
-    const expected = expectedGoals(sumOf(edge), sumOf(openness));
-    const total = expected.home + expected.away;
-    const margin = goals.home - goals.away;
-    const expectedMargin = expected.home - expected.away;
-    // Who won says a little more than the margin does. The tanh is wins less defeats to be expected.
-    const outcomeSurprise = Math.sign(margin) - Math.tanh(expectedMargin / 2);
-    observe(edge, margin - expectedMargin + outcomeWeight * outcomeSurprise, total * information);
-    observe(openness, goals.home + goals.away - total, total);
+  learn(fixture: Fixture, goals: ExpectedGoals, shots?: Shots): void {
+    const { tuning } = this;
     const competition = this.#competition(fixture);
-    competition.homeAdvantage.variance += this.tuning.competitionDrift;
-    competition.scoring.variance += this.tuning.competitionDrift;
+    const { play, edge, openness } = this.#terms(fixture);
+    const expected = expectedGoals(sumOf(edge), sumOf(openness));
+    const total = totalOf(expected);
+    const margin = marginOf(goals);
+    // Who won says a little more than the margin does. The tanh is wins less defeats to be expected.
+    const outcomeSurprise = Math.sign(margin) - Math.tanh(marginOf(expected) / 2);
+    const surprise = margin - marginOf(expected) + tuning.outcomeWeight * outcomeSurprise;
+    // Beside the shots that brought them, goals are not all news.
+    const goalWeight = shots ? tuning.goalWeightWithShots : 1;
+    observe(edge, goalWeight * surprise, goalWeight * total * tuning.information);
+
+    if (shots) {
+      const deserved = competition.shotRate.learn(shots, goals);
+      // A side that leads sits back, so its shots understate it.
+      const shown = tuning.shotStretch * marginOf(deserved) + tuning.leadAllowance * margin;
+      const awaited = marginOf(expectedGoals(sumOf(play), sumOf(openness)));
+      observe(play, tuning.shotWeight * (shown - awaited), total * tuning.shotInformation);
+      observe(openness, totalOf(deserved) - total, total);
+    }
+    observe(openness, goalWeight * (totalOf(goals) - total), goalWeight * total);
+    competition.homeAdvantage.variance += tuning.competitionDrift;
+    competition.scoring.variance += tuning.competitionDrift;
   }
 
-  #terms(fixture: Fixture): { edge: Term[]; openness: Term[] } {
+  /** `play` is the part of the edge that shots show. */
+  #terms(fixture: Fixture): Record<"play" | "edge" | "openness", Term[]> {
     const competition = this.#competition(fixture);
     const home = this.#team(fixture.homeTeamId, competition, fixture.kickoff);
     const away = this.#team(fixture.awayTeamId, competition, fixture.kickoff);
-    const edge: Term[] = [
+    const play: Term[] = [
       [competition.homeAdvantage, 1],
       [home.quality, 1],
       [home.form, 1],
       [away.quality, -1],
       [away.form, -1],
     ];
-    if (home.base !== away.base) edge.push([home.base.level, 1], [away.base.level, -1]);
+    if (home.base !== away.base) play.push([home.base.level, 1], [away.base.level, -1]);
+    const edge: Term[] = [...play, [home.finishing, 1], [away.finishing, -1]];
     const openness: Term[] = [
       [competition.scoring, 1],
       [home.openness, 1],
       [away.openness, 1],
     ];
-    return { edge, openness };
+    return { play, edge, openness };
   }
 
   #competition({ competitionId, season }: Fixture): Competition {
@@ -115,6 +135,7 @@ export class Ratings {
           variance: this.tuning.homeAdvantageVariance,
         },
         scoring: { mean: 0.2, variance: 0.02 },
+        shotRate: new ShotRate(this.tuning.offTargetWorth),
         season,
         teams: new Set(),
         lastSeasonTeams: new Set(),
@@ -137,12 +158,14 @@ export class Ratings {
     const { tuning } = this;
     const resting = {
       form: { mean: 0, variance: tuning.formVariance },
+      finishing: { mean: 0, variance: tuning.finishingVariance },
       openness: { mean: 0, variance: tuning.opennessVariance },
     };
     const team = this.#teams.get(id) ?? {
       base: competition,
       quality: { mean: 0, variance: tuning.qualityVariance },
       form: { ...resting.form },
+      finishing: { ...resting.finishing },
       openness: { ...resting.openness },
       seenAt: time,
     };
@@ -156,6 +179,7 @@ export class Ratings {
       tuning.qualityVariance,
     );
     fade(team.form, resting.form, Math.exp(-days / tuning.formDays));
+    fade(team.finishing, resting.finishing, Math.exp(-days / tuning.finishingDays));
     fade(team.openness, resting.openness, Math.exp(-days / tuning.opennessDays));
     return team;
   }
@@ -172,6 +196,7 @@ export class Ratings {
         mean: lastSeasonAverage - tuning.promotedGap,
         variance: tuning.promotedVariance,
       };
+      team.finishing = { mean: 0, variance: tuning.finishingVariance };
     }
     team.base = league;
     league.teams.add(team);

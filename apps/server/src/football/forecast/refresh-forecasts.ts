@@ -3,9 +3,11 @@ import { DAY } from "@football/domain/time";
 import type { DataContext } from "../../platform/context";
 import { inBatches } from "../../platform/database/batches";
 import type { Database, Tables } from "../../platform/database/schema";
+import { statsOf } from "../matches/stat-readings";
 import { priorOf } from "./competition-priors";
 import { type Fixture, Ratings } from "./ratings";
 import { outcomeChances } from "./score-grid";
+import { shotsIn } from "./shots";
 
 const SCORES_KEPT = 4;
 /** A match further ahead keeps its first forecast until it comes this near. */
@@ -20,6 +22,8 @@ type ForecastRow = Tables["forecasts"];
 interface StoredMatch extends Fixture {
   id: string;
   status: string;
+  detail: string | null;
+  stats: string | null;
   playSeenAt: number | null;
   regularHomeScore: number | null;
   regularAwayScore: number | null;
@@ -38,7 +42,7 @@ async function* matchesByKickoff(
       .selectFrom("matches")
       .leftJoin("forecasts", "forecasts.matchId", "matches.id")
       .select(["id", "competitionId", "season", "kickoff", "homeTeamId", "awayTeamId"])
-      .select(["status", "playSeenAt", "regularHomeScore", "regularAwayScore"])
+      .select(["status", "detail", "stats", "playSeenAt", "regularHomeScore", "regularAwayScore"])
       .select(["forecasts.home as storedHome", "likeliestScores as storedScores"])
       .where("kickoff", ">=", start)
       .where("kickoff", "<", Math.min(start + step, to))
@@ -100,8 +104,9 @@ export async function refreshForecasts({ db, changes, now }: DataContext): Promi
           changed.push(row);
       }
       const { status, regularHomeScore: home, regularAwayScore: away } = match;
-      if (status === "finished" && home !== null && away !== null)
-        ratings.learn(match, { home, away });
+      if (status !== "finished" || home === null || away === null) continue;
+      // After extra time the shots are those of two hours.
+      ratings.learn(match, { home, away }, match.detail ? undefined : shotsIn(statsOf(match)));
     }
   }
   await inBatches(changed, 200, (rows) =>

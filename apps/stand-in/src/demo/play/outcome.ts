@@ -25,8 +25,13 @@ export function scoreAt({ goals }: Outcome, moment: number): Score {
   return score;
 }
 
-export function winnerOf(outcome: Outcome): Side {
-  const { home, away } = outcome.shootOut ?? scoreAt(outcome, Infinity);
+function aggregateOf(outcome: Outcome, carried: Score | undefined): Score {
+  const { home, away } = scoreAt(outcome, Infinity);
+  return { home: home + (carried?.home ?? 0), away: away + (carried?.away ?? 0) };
+}
+
+export function winnerOf(outcome: Outcome, carried?: Score): Side {
+  const { home, away } = outcome.shootOut ?? aggregateOf(outcome, carried);
   return home > away ? "home" : "away";
 }
 
@@ -74,8 +79,8 @@ export function playOut(genesis: Genesis, fixture: Fixture): Outcome {
   }
   outcome.goals = sortedBy(goals, ({ at }) => at);
 
-  const { home, away } = scoreAt(outcome, Infinity);
-  if (!fixture.group && home === away) {
+  const { home, away } = aggregateOf(outcome, fixture.carried);
+  if (fixture.carried && home === away) {
     const most = dice.integer(4, 5);
     outcome.shootOut = { home: most, away: most, [dice.pick(SIDES)]: most - 1 };
   }

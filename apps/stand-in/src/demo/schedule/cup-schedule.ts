@@ -1,8 +1,9 @@
 import { DAY, HOUR } from "../../time";
+import type { Score } from "../../world/model";
 import type { Club } from "../clubs/club";
 import type { Genesis } from "../dice";
 import { cyclic, found, range, sortedBy } from "../lookup";
-import { playOut, winnerOf } from "../play/outcome";
+import { playOut, scoreAt, winnerOf } from "../play/outcome";
 import { type Calendar, FIRST_CYCLE_STEP } from "./calendar";
 import {
   CHAMPIONS_LEAGUE,
@@ -28,7 +29,16 @@ const KNOCKOUT_ROUNDS: Record<number, string> = {
   2: "Final",
 };
 
-type Tie = Pairing & Pick<Fixture, "round" | "group" | "drawnAt">;
+type Tie = Pairing & Pick<Fixture, "round" | "group" | "drawnAt" | "carried">;
+
+/** The better seed is at home for the second. */
+const firstLegOf = (tie: Tie): Tie => ({ ...tie, home: tie.away, away: tie.home });
+
+function weekOf({ firstStep, headStart = [] }: Cup, edition: number, round: number): number {
+  const early = edition === 0 ? headStart : [];
+  const resumesAt = early.length > 0 ? found(early.at(-1)) + STEPS_PER_ROUND : firstStep;
+  return early[round] ?? resumesAt + (round - early.length) * STEPS_PER_ROUND;
+}
 
 export class CupSchedule {
   constructor(
@@ -49,7 +59,8 @@ export class CupSchedule {
     });
 
     let survivors = this.qualifiers(cup, edition, fixtures);
-    for (let round = cup.rounds; survivors.length > 1; round += 1) {
+    let round = cup.rounds;
+    while (survivors.length > 1) {
       const seeds = survivors;
       const ties = range(seeds.length / 2).map((index) => ({
         home: cyclic(seeds, index),
@@ -57,15 +68,28 @@ export class CupSchedule {
         round: found(KNOCKOUT_ROUNDS[seeds.length]),
         drawnAt: Math.max(...fixtures.map(({ kickoff }) => kickoff)) + 3 * HOUR,
       }));
-      const placed = this.place(ties, { cup, edition, round });
-      fixtures.push(...placed);
-      survivors = placed.map((fixture) => this.winner(fixture));
+      const firstLegs =
+        cup.hasTwoLegs && seeds.length > 2
+          ? this.place(ties.map(firstLegOf), { cup, edition, round: round++ })
+          : [];
+      const deciders = this.place(
+        ties.map((tie, index) => ({ ...tie, carried: this.carriedFrom(firstLegs[index]) })),
+        { cup, edition, round: round++ },
+      );
+      fixtures.push(...firstLegs, ...deciders);
+      survivors = deciders.map((fixture) => this.winner(fixture));
     }
     return fixtures;
   }
 
+  private carriedFrom(firstLeg: Fixture | undefined): Score {
+    if (!firstLeg) return { home: 0, away: 0 };
+    const { home, away } = scoreAt(playOut(this.genesis, firstLeg), Infinity);
+    return { home: away, away: home };
+  }
+
   private winner(fixture: Fixture): Club {
-    return fixture[winnerOf(playOut(this.genesis, fixture))];
+    return fixture[winnerOf(playOut(this.genesis, fixture), fixture.carried)];
   }
 
   /** Best first: all group winners, then all runners-up. */
@@ -85,7 +109,7 @@ export class CupSchedule {
 
   private place(ties: Tie[], when: { cup: Cup; edition: number; round: number }): Fixture[] {
     const { cup, edition, round } = when;
-    const week = cup.firstStep + round * STEPS_PER_ROUND;
+    const week = weekOf(cup, edition, round);
     const step = edition * STEPS_PER_CUP_SEASON + week;
     const days =
       step < FIRST_CYCLE_STEP

@@ -12,7 +12,7 @@ import { cyclic, range } from "../lookup";
 import type { Pairing } from "./fixture";
 import { roundRobin } from "./round-robin";
 
-export const STEPS_PER_CUP_SEASON = 40;
+export const STEPS_PER_CUP_SEASON = 48;
 
 export interface Group {
   name: string;
@@ -28,6 +28,10 @@ export interface Cup {
   rounds: number;
   /** The step of its first round within a season. The others follow at every third step. */
   firstStep: number;
+  /** The steps of its first rounds in the demo's own season, to have its knockouts under way. */
+  headStart?: number[];
+  /** Its knockout ties, the final aside, are played home and away. */
+  hasTwoLegs?: boolean;
   /** Kickoff times, in UTC hours. */
   hours: number[];
 }
@@ -50,6 +54,9 @@ export const CHAMPIONS_LEAGUE: Cup = {
   ...leaguePhase(2, CHAMPIONS_LEAGUE_CLUBS),
   rounds: 8,
   firstStep: 3,
+  // The quarter-finals stand between their legs. Step 0 is the Super Cup's.
+  headStart: [-1, ...range(10, 1), 12],
+  hasTwoLegs: true,
   hours: EVENING,
 };
 
@@ -58,6 +65,7 @@ export const EUROPA_LEAGUE: Cup = {
   ...CHAMPIONS_LEAGUE,
   ...leaguePhase(3, EUROPA_LEAGUE_CLUBS),
   firstStep: 4,
+  headStart: undefined,
 };
 
 export const YOUTH_LEAGUE: Cup = {
@@ -103,6 +111,9 @@ export const CUPS: Cup[] = [
     stage: "Group Stage",
     rounds: 6,
     firstStep: 2,
+    // The round of 16 has its second legs as the demo starts.
+    headStart: [...range(6, 2), 10, 11],
+    hasTwoLegs: true,
     hours: [22, 23.5],
   },
 ];

@@ -1,5 +1,5 @@
 import { COMPETITIONS } from "../../world/competitions";
-import type { Competition } from "../../world/model";
+import type { Competition, Score } from "../../world/model";
 import type { Club } from "../clubs/club";
 
 export interface Pairing {
@@ -22,10 +22,12 @@ export interface Fixture extends Pairing, Slot {
   competition: Competition;
   edition: number;
   round: string;
-  /** The table it counts for. A match without one needs a winner. */
+  /** The table it counts for. */
   group?: string;
   /** When both teams are known, for a knockout tie. */
   drawnAt?: number;
+  /** In a match that needs a winner, the goals that each side brings from any first leg. */
+  carried?: Score;
 }
 
 const ID_BASE = 6_000_000;
