@@ -34,11 +34,16 @@ export function send(baseUrl: string, route: Route, input: AnyInput = {}, token?
   });
 }
 
+export function bodyOf(response: Response): Promise<unknown> {
+  const isText = response.headers.get("content-type")?.startsWith("text/");
+  return isText ? response.text() : response.json();
+}
+
 /** Calls the API over HTTP. A reply must fit its route's schema; a refusal throws a `Refusal`. */
 export function createCaller(baseUrl: () => string, token?: string) {
   return async <R extends Route>(route: R, input?: RouteInput<R>): Promise<RouteOutput<R>> => {
     const response = await send(baseUrl(), route, input as AnyInput, token);
-    const body = await response.json();
+    const body = await bodyOf(response);
     if (!response.ok) {
       const { error } = body as { error: { code: string; message: string } };
       throw new Refusal(response.status, error.code, error.message);

@@ -3,7 +3,7 @@ import { errorSchema, type RouteDefinition } from "@football/domain/api/common";
 import { DAY, isoTime } from "@football/domain/time";
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { send } from "../api-caller";
+import { bodyOf, send } from "../api-caller";
 import { describeOnEachDatabase } from "../harness";
 import { liveIn, type LivedInWorld } from "../lived-in-world";
 import { inputsFor, type KnownValues } from "../route-inputs";
@@ -61,7 +61,7 @@ describeOnEachDatabase("every route", (start) => {
           expect(response.status, `${route} ${server.logLines.at(-1)}`).toBeLessThan(500);
           // Node itself refuses an address that is too long, without a body.
           if (response.status === 431) return;
-          (response.ok ? schema : errorSchema).parse(await response.json());
+          (response.ok ? schema : errorSchema).parse(await bodyOf(response));
           if (response.ok) neverServed.delete(route);
         },
       );

@@ -15,6 +15,10 @@ const alertSchema = z.object({
   homeScore: z.int(),
   awayScore: z.int(),
   shootOut: scoreSchema.nullable(),
+  /** In a second leg, as of this alert. */
+  aggregate: scoreSchema.optional(),
+  /** At the end of a second leg, who went through. */
+  tieWinnerId: idSchema.optional(),
   minute: z.int().nullable(),
   addedMinute: z.int().nullable(),
   /** The team that gained the goal or lost a player. */

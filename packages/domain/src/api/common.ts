@@ -10,6 +10,8 @@ export interface RouteDefinition {
   query?: z.ZodObject;
   body?: z.ZodType;
   response: z.ZodType;
+  /** For a reply that is text of another kind than JSON, such as "text/calendar". */
+  mediaType?: `text/${string}`;
 }
 
 export type RouteTable = Record<

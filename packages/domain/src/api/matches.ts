@@ -176,4 +176,12 @@ export const matchRoutes = {
     params: idParams,
     response: listOf(matchSchema),
   },
+  "GET /teams/:id/calendar.ics": {
+    summary: "A team's coming and recent matches, for a calendar to subscribe to",
+    access: "public",
+    params: idParams,
+    query: z.object({ language: localeSchema.default("en") }),
+    mediaType: "text/calendar",
+    response: z.string(),
+  },
 } satisfies RouteTable;

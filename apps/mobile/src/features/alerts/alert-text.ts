@@ -38,6 +38,14 @@ function whoDidIt(names: Names, alert: Alert): string | null {
   return playerName ? `${playerName} (${names.team(team)})` : names.team(team);
 }
 
+function howTheTieStands(t: TFunction<"alerts">, names: Names, alert: Alert): string | null {
+  const { homeTeam, awayTeam, aggregate, tieWinnerId, shootOut } = alert;
+  if (!aggregate) return null;
+  const winner = [homeTeam, awayTeam].find(({ id }) => id === tieWinnerId);
+  const score = scoreText(aggregate);
+  return winner && !shootOut ? t("tieWon", { team: names.team(winner), score }) : t("aggregate", { score });
+}
+
 /** An alert in the language on screen, with a line on the user's pick if there is one. */
 export function describeAlert(alert: Alert, pickLine: string | null): DeviceNotification {
   const t = i18n.getFixedT(null, "alerts");
@@ -50,7 +58,7 @@ export function describeAlert(alert: Alert, pickLine: string | null): DeviceNoti
   const minute = timed ? ` (${writeMinute(alert)})` : "";
   const title = `${symbols[type]} ${names.team(homeTeam)} ${middle} ${names.team(awayTeam)}${minute}`;
 
-  const parts = [whatHappened(t, names, alert), whoDidIt(names, alert), pickLine];
+  const parts = [whatHappened(t, names, alert), whoDidIt(names, alert), howTheTieStands(t, names, alert), pickLine];
 
   const path = matchPath(matchId, type === "lineups" ? type : undefined);
   return { title, body: parts.filter(Boolean).join(" · "), path };

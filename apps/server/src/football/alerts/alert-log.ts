@@ -1,7 +1,10 @@
 import type { RouteOutput } from "@football/domain/api";
+import { aggregateAt, isKnockoutRound } from "@football/domain/ties";
 import { DAY, isoTime, MINUTE } from "@football/domain/time";
 import { readTeamSummaries } from "../catalog/teams";
 import { scoreOf } from "../matches/match-state";
+import { loadMatches } from "../matches/served";
+import { byKey } from "../../platform/database/rows";
 import type { DataContext } from "../../platform/context";
 import type { Database } from "../../platform/database/schema";
 import type { RaisedAlert } from "./tables";
@@ -55,7 +58,7 @@ export async function readAlerts(
     .selectFrom("alerts")
     .innerJoin("matches", "matches.id", "alerts.matchId")
     .selectAll("alerts")
-    .select(["homeTeamId", "awayTeamId"])
+    .select(["homeTeamId", "awayTeamId", "round"])
     .where("cursor", ">", after)
     .where("cursor", "<=", cursor)
     .where("detectedAt", ">=", now() - ALERT_LIFE)
@@ -66,12 +69,19 @@ export async function readAlerts(
     db,
     rows.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]),
   );
-  const items = rows.flatMap(({ cursor: _cursor, homeTeamId, awayTeamId, ...row }) => {
+  const inKnockouts = rows.filter(({ round }) => isKnockoutRound(round));
+  const knockouts = byKey(await loadMatches(db, inKnockouts.map(({ matchId }) => matchId)), "id");
+  const items = rows.flatMap(({ cursor: _cursor, round: _round, homeTeamId, awayTeamId, ...row }) => {
     const [homeTeam, awayTeam] = [teams.get(homeTeamId), teams.get(awayTeamId)];
     if (!homeTeam || !awayTeam) return [];
     const { shootOutHomeScore, shootOutAwayScore, detectedAt, ...alert } = row;
     const shootOut = scoreOf(shootOutHomeScore, shootOutAwayScore);
-    return { ...alert, homeTeam, awayTeam, shootOut, detectedAt: isoTime(detectedAt) };
+    const knockout = knockouts.get(alert.matchId);
+    const tie = knockout && {
+      aggregate: aggregateAt(knockout, { home: alert.homeScore, away: alert.awayScore }),
+      tieWinnerId: alert.type === "full_time" ? knockout.tieWinnerId : undefined,
+    };
+    return { ...alert, ...tie, homeTeam, awayTeam, shootOut, detectedAt: isoTime(detectedAt) };
   });
   return { items, cursor: String(cursor) };
 }

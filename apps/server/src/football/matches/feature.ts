@@ -4,6 +4,7 @@ import { cachedByKey } from "../../platform/cache";
 import type { Context, Feature } from "../../platform/context";
 import { supportedId } from "../catalog/seasons";
 import { readTables } from "../catalog/standings";
+import { writeCalendar } from "./calendar";
 import { matchList, seasonList } from "./lists";
 import { createMatchDetailReader, type ReadLineups } from "./match-detail";
 import { ownMatchId } from "./own-id";
@@ -16,6 +17,7 @@ import { nextAndLastMatches, teamFixtures } from "./team-matches";
 
 const standings = { ...matchReplies, topics: [...matchTopics, "standings"] } as const;
 const scorers = { ...matchReplies, topics: ["results", "catalog"], maxAge: HOUR } as const;
+const calendars = { ...scorers, topics: ["fixtures", "catalog"] } as const;
 
 const rangeList = matchList(matchesBetween);
 
@@ -52,6 +54,9 @@ export function matchesFeature(context: Context, readLineups: ReadLineups): Feat
       cached("GET /teams/:id/fixtures", matchReplies, async ({ params }) => ({
         items: await teamFixtures(context, params.id),
       }));
+      cached("GET /teams/:id/calendar.ics", calendars, ({ params, query }) =>
+        writeCalendar(context, params.id, query.language),
+      );
     },
     jobs: () => [{ name: "prune-readings", interval: HOUR, run: () => pruneReadings(context) }],
   };

@@ -12,7 +12,7 @@ import type { TrackedEvent } from "./events/identity";
 import { readFacts } from "./facts";
 import { findMatch } from "./queries";
 import { serveMatches } from "./served";
-import { statsOf } from "./stat-readings";
+import { readReadings, statsOf } from "./stat-readings";
 import type { MatchRow } from "./tables";
 
 const MAX_KEPT_BYTES = 8 * 1024 * 1024;
@@ -48,13 +48,15 @@ async function readDetail(context: DataContext, wanted: Wanted): Promise<MatchDe
   const { row, locale, readLineups } = wanted;
   const [match] = await serveMatches(db, [row]);
   if (!match) throw notFound("match");
-  const { homeTeam, awayTeam } = match;
+  const { homeTeam, awayTeam, aggregate, tieWinnerId } = match;
+  const described = { ...row, homeTeam, awayTeam, aggregate, tieWinnerId };
+  const readings = row.stats === null ? [] : await readReadings(db, row.id);
   const events = await readEvents(db, row.id);
   return {
     ...match,
     venue: row.venue,
     referee: row.referee,
-    events: writeCommentary({ ...row, homeTeam, awayTeam }, events, locale),
+    events: writeCommentary(described, { events, readings }, locale),
     lineups: await readLineups(db, row, events),
     stats: statsOf(row),
     facts: await factsOf(context, row),

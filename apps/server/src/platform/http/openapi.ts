@@ -21,7 +21,7 @@ export function buildOpenApiDocument(): object {
   });
   for (const [route, definition] of Object.entries<RouteDefinition>(routes)) {
     const [method = "", path = ""] = route.split(" ");
-    const { summary, access, params, query, body, response } = definition;
+    const { summary, access, params, query, body, response, mediaType } = definition;
     api.openAPIRegistry.registerPath({
       method: method.toLowerCase() as RouteConfig["method"],
       path: path.replace(/:(\w+)/g, "{$1}"),
@@ -29,7 +29,7 @@ export function buildOpenApiDocument(): object {
       security: securityByAccess[access],
       request: { params, query, body: body && { required: true, ...json(body) } },
       responses: {
-        200: { description: "Success", ...json(response) },
+        200: { description: "Success", content: { [mediaType ?? "application/json"]: { schema: response } } },
         default: { description: "A refusal or failure", ...json(errorSchema) },
       },
     });

@@ -19,15 +19,17 @@ function detached(bytes: Buffer<ArrayBuffer>): Buffer<ArrayBuffer> {
   return bytes.length < bytes.buffer.byteLength ? Buffer.from(new Uint8Array(bytes).buffer) : bytes;
 }
 
-/** A JSON reply as bytes, ready to be sent any number of times. */
+/** A reply as bytes, ready to be sent any number of times. */
 export class Reply {
   readonly #etag: string;
   readonly #policy: CachePolicy;
+  readonly #contentType: string;
   #bytes: Buffer<ArrayBuffer>;
   #gzipped: Buffer<ArrayBuffer> | undefined;
   #isKept = false;
 
-  constructor(json: Json, policy: CachePolicy) {
+  constructor(json: Json, policy: CachePolicy, contentType = "application/json") {
+    this.#contentType = contentType;
     this.#bytes = typeof json === "string" ? Buffer.from(json) : json;
     this.#etag = `W/"${hash("sha1", this.#bytes, "base64url")}"`;
     this.#policy = policy;
@@ -47,7 +49,7 @@ export class Reply {
 
   respondTo(request: IncomingMessage): Response {
     const headers: Record<string, string> = {
-      "content-type": "application/json",
+      "content-type": this.#contentType,
       "cache-control": this.#policy,
       "x-content-type-options": "nosniff",
       etag: this.#etag,

@@ -76,7 +76,8 @@ export function createRouter(app: App, context: DataContext, options: RouterOpti
     app.on(method, `/api${path}`, serve);
   }
 
-  function encode(result: unknown, policy: CachePolicy): Reply {
+  function encode({ mediaType }: RouteDefinition, result: unknown, policy: CachePolicy): Reply {
+    if (mediaType) return new Reply(result as string, policy, `${mediaType}; charset=utf-8`);
     const json = result instanceof JsonText ? result.text : JSON.stringify(result);
     return new Reply(options.finishJson(json), policy);
   }
@@ -102,7 +103,7 @@ export function createRouter(app: App, context: DataContext, options: RouterOpti
         const session = await sessionFor(definition, exchange);
         const request = { ...(await readInput(definition, exchange)), session, client };
         const result = await handler(request as RouteRequest<R>);
-        return encode(result, policy).respondTo(exchange.env.incoming);
+        return encode(definition, result, policy).respondTo(exchange.env.incoming);
       }
       register(route, (exchange) => withinDeadline(serve(exchange)));
     },
@@ -117,7 +118,7 @@ export function createRouter(app: App, context: DataContext, options: RouterOpti
         if (hit) return hit.respondTo(incoming);
         const build = async (): Promise<Reply> => {
           const input = await readInput(routes[route], exchange);
-          return encode(await handler(input as ParsedInput<R>), "public, no-cache");
+          return encode(routes[route], await handler(input as ParsedInput<R>), "public, no-cache");
         };
         return cache.rebuild(url, rule, build).then((reply) => reply.respondTo(incoming));
       });

@@ -63,7 +63,7 @@ function goalLine(voice: Voice, moment: Moment, scoreIsKnown: boolean): string {
   return [
     goalHeadline(voice, moment, score),
     assister && voice.t(`goal.assist.${wordingOf(event)}`, { player: assister }),
-    score && `${voice.scoreline(score)}.`,
+    score && voice.scoreline(score),
   ]
     .filter(Boolean)
     .join(" ");

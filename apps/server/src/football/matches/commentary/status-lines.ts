@@ -1,4 +1,6 @@
 import { isInPlay } from "@football/domain/match-polling";
+import { scoreText } from "@football/domain/score-text";
+import { aggregateAt } from "@football/domain/ties";
 import { scoreOf } from "../match-state";
 import type { Voice } from "./voice";
 
@@ -21,7 +23,7 @@ function withScore(
   away: number | null,
 ): string {
   const score = scoreOf(home, away);
-  return score ? `${sentence} ${voice.scoreline(score)}.` : sentence;
+  return score ? `${sentence} ${voice.scoreline(score)}` : sentence;
 }
 
 function resultText(voice: Voice): string {
@@ -29,10 +31,20 @@ function resultText(voice: Voice): string {
   const ending = match.detail === null ? t("status.fullTime") : t("status.finalWhistle");
   const result = withScore(voice, ending, match.homeScore, match.awayScore);
   const kicks = scoreOf(match.shootOutHomeScore, match.shootOutAwayScore);
-  if (!kicks) return result;
+  if (!kicks) {
+    if (!match.tieWinnerId) return result;
+    return `${result} ${t("tie.won", { winner: voice.who(null, match.tieWinnerId) })}`;
+  }
   const winner = kicks.home > kicks.away ? voice.home : voice.away;
   const score = `${Math.max(kicks.home, kicks.away)}–${Math.min(kicks.home, kicks.away)}`;
   return `${result} ${t("status.wonOnPenalties", { winner, score })}`;
+}
+
+function firstLegText({ t, match, home, away }: Voice): string {
+  const carried = aggregateAt(match, { home: 0, away: 0 });
+  if (!carried) return "";
+  const result = `${away} ${scoreText({ home: carried.away, away: carried.home })} ${home}`;
+  return ` ${t("tie.firstLeg", { result })}`;
 }
 
 function closingLine(voice: Voice): StatusLine | null {
@@ -71,7 +83,7 @@ export function statusLines(voice: Voice, lastEventMinute: number): StatusLine[]
       away,
       venue: match.venue,
     });
-    add("kickoff", "firstHalf", null, text);
+    add("kickoff", "firstHalf", null, text + firstLegText(voice));
   }
   if (started && (resumed || status === "halftime")) {
     const text = resumed

@@ -7,6 +7,9 @@ import { isKnockoutRound } from "@football/domain/ties";
 
 /** A match that has begun, from one team's side. */
 export interface Outing {
+  kickoff: string;
+  /** The round without its number, such as "2nd Phase". */
+  stage: string;
   inPlay: boolean;
   scored: number;
   conceded: number;
@@ -20,8 +23,9 @@ export function outingsByTeam(season: Match[]): Map<string, Outing[]> {
     const inPlay = isInPlay(match);
     if (!inPlay && status !== "finished") continue;
     if (home === null || away === null || isKnockoutRound(round)) continue;
-    addTo(outings, match.homeTeamId, { inPlay, scored: home, conceded: away });
-    addTo(outings, match.awayTeamId, { inPlay, scored: away, conceded: home });
+    const outing = { kickoff: match.kickoff, stage: round.replace(/ - \d+$/, ""), inPlay };
+    addTo(outings, match.homeTeamId, { ...outing, scored: home, conceded: away });
+    addTo(outings, match.awayTeamId, { ...outing, scored: away, conceded: home });
   }
   return outings;
 }
@@ -36,20 +40,22 @@ export function tallyOf(outings: Outing[]): Record<keyof Tally, number> {
   return tally;
 }
 
-function isTallyOfLast(row: Standing, outings: Outing[]): boolean {
+function isTallyOfLast(row: Standing, outings: Outing[], stage: string): boolean {
   if (row.played === null || row.played > outings.length) return false;
+  if (row.played > 0 && outings.at(-1)?.stage !== stage) return false;
   const tally = tallyOf(outings.slice(outings.length - row.played));
   return Object.entries(tally).every(([name, value]) => row[name as keyof Tally] === value);
 }
 
 /**
  * What a row lacks: nothing, if it adds up to the team's latest matches, or the last one, if it adds
- * up to those before. Undefined if it does neither, as in an earlier phase or after an awarded match.
+ * up to those before. Undefined if it does neither, as after an awarded match or if it is of an
+ * earlier stage than the one being played.
  */
-export function uncounted(row: Standing, outings: Outing[]): Outing[] | undefined {
-  const lacksLast = isTallyOfLast(row, outings.slice(0, -1));
+export function uncounted(row: Standing, outings: Outing[], stage: string): Outing[] | undefined {
+  const lacksLast = isTallyOfLast(row, outings.slice(0, -1), stage);
   // Both can hold, as for a row of zeros. Then a match in play, or just one too many, is not in it.
   const isExpected = outings.at(-1)?.inPlay || row.played === outings.length - 1;
-  if (isTallyOfLast(row, outings) && !(lacksLast && isExpected)) return [];
+  if (isTallyOfLast(row, outings, stage) && !(lacksLast && isExpected)) return [];
   return lacksLast ? outings.slice(-1) : undefined;
 }

@@ -8,6 +8,8 @@ interface Table {
   hasBegun: boolean;
   /** Most of its rows add up to their teams' latest matches. */
   isCurrent: boolean;
+  /** The stage of the latest match of any of its teams. */
+  stage: string;
 }
 
 /** Each team's likeliest table: a current one, and a group before the table of the whole year. */
@@ -28,19 +30,22 @@ export function arrangeStandings(stored: Standing[][], season: Match[]): Standin
   const outings = outingsByTeam(season);
   const outingsOf = ({ teamId }: Standing): Outing[] => outings.get(teamId) ?? [];
   const tables = stored.map((rows): Table => {
-    const addingUp = rows.filter((row) => uncounted(row, outingsOf(row)));
+    const latest = rows.flatMap((row) => outingsOf(row).slice(-1));
+    const stage = latest.sort((a, b) => b.kickoff.localeCompare(a.kickoff))[0]?.stage ?? "";
+    const addingUp = rows.filter((row) => uncounted(row, outingsOf(row), stage));
     return {
       rows,
+      stage,
       hasBegun: rows.some(({ played }) => played),
       isCurrent: 2 * addingUp.length > rows.length,
     };
   });
   const main = mainTables(tables);
-  const lacking = (row: Standing): Outing[] =>
-    uncounted(row, outingsOf(row)) ?? outingsOf(row).filter(({ inPlay }) => inPlay);
   return tables
     .toSorted((a, b) => Number(main.includes(b)) - Number(main.includes(a)))
     .flatMap((table) => {
+      const lacking = (row: Standing): Outing[] =>
+        uncounted(row, outingsOf(row), table.stage) ?? outingsOf(row).filter(({ inPlay }) => inPlay);
       const isPlayed = table.isCurrent && (table.hasBegun || main.includes(table));
       return isPlayed ? asItStands(table.rows, lacking) : table.rows;
     });

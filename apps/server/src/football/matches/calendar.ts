@@ -1,0 +1,56 @@
+import type { Locale } from "@football/domain/languages";
+import { DAY, HOUR, SECOND } from "@football/domain/time";
+import ical, { ICalEventStatus } from "ical-generator";
+import type { Context } from "../../platform/context";
+import { notFound } from "../../platform/http/api-error";
+import { translator } from "../../platform/translate";
+import { catalogOf } from "../catalog/catalog";
+import { competitionNameIn, teamNameIn } from "../catalog/local-names";
+import { readMatches, teamCalendar } from "./queries";
+import type { MatchRow } from "./tables";
+
+const LOOKBACK = 60 * DAY;
+const MATCH_LENGTH = 2 * HOUR;
+const REFRESH_INTERVAL = HOUR;
+
+function caveatOf(match: MatchRow): "postponed" | "cancelled" | "unconfirmed" | undefined {
+  if (match.status === "postponed" || match.status === "cancelled") return match.status;
+  return match.detail === "time_to_be_confirmed" ? "unconfirmed" : undefined;
+}
+
+/** An event keeps its match's id, so a calendar moves it when the date changes. No score spoils it. */
+export async function writeCalendar(context: Context, teamId: string, locale: Locale): Promise<string> {
+  const { db, now, publicUrl, settings } = context;
+  const { teams } = await catalogOf(context);
+  if (!teams.has(teamId)) throw notFound("team");
+  const t = translator(locale, "calendar");
+  const nameOf = (id: string): string => teamNameIn(locale, teams.get(id) ?? { name: "" });
+  const marked = (text: string): string => (settings.mode === "demo" ? t("demo", { text }) : text);
+
+  const shown = (await teamCalendar(db, teamId)).filter(({ kickoff }) => kickoff > now() - LOOKBACK);
+  const calendar = ical({
+    name: marked(nameOf(teamId)),
+    prodId: { company: "Football News Scores", product: "Fixtures" },
+    ttl: REFRESH_INTERVAL / SECOND,
+  });
+  for (const match of await readMatches(db, shown.map(({ id }) => id))) {
+    const caveat = caveatOf(match);
+    const title = `${nameOf(match.homeTeamId)} – ${nameOf(match.awayTeamId)}`;
+    const timed = caveat !== "unconfirmed";
+    const usualStatus = timed ? ICalEventStatus.CONFIRMED : ICalEventStatus.TENTATIVE;
+    calendar.createEvent({
+      id: `match-${match.id}@football-news-scores`,
+      sequence: match.revision,
+      stamp: new Date(match.updatedAt),
+      start: new Date(match.kickoff),
+      end: timed ? new Date(match.kickoff + MATCH_LENGTH) : null,
+      allDay: !timed,
+      status: caveat && timed ? ICalEventStatus.CANCELLED : usualStatus,
+      summary: marked(caveat ? t(caveat, { match: title }) : title),
+      description: competitionNameIn(locale, match.competitionId),
+      location: match.venue,
+      url: `${publicUrl}/match/${match.id}`,
+    });
+  }
+  return calendar.toString();
+}
