@@ -18,7 +18,10 @@ function evaluate(files: string[], options: { score?: boolean }): void {
 export async function run(args: string[]): Promise<void> {
   await new Command("npm run -s evaluate -- forecast")
     .description("Prints each row's win, draw and win probabilities, from earlier rows only")
-    .argument("<csv...>", "a league each: date, season, home, away, homeGoals, awayGoals and any shots")
+    .argument(
+      "<csv...>",
+      "a league each: date, season, home, away, homeGoals, awayGoals and any shots",
+    )
     .option("--score", "print the measures over each league's last two seasons instead")
     .action(evaluate)
     .parseAsync(args, { from: "user" });

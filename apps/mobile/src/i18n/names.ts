@@ -2,7 +2,7 @@
 import type { Position } from "@football/domain/api/catalog";
 import { supportedCompetitions } from "@football/domain/competitions";
 import { countryKey, nameKey } from "@football/domain/country-key";
-import { localTeamName } from "@football/domain/local-names";
+import { localShortName, localTeamName } from "@football/domain/local-names";
 import type { TFunction } from "i18next";
 
 export interface Names {
@@ -57,8 +57,7 @@ export function createNames(t: TFunction<"names">): Names {
     distinctCompetition: (id) =>
       hasNamesake(id) ? `${competition(id)} · ${competitionCountry(id)}` : competition(id),
     team: (team) => localTeamName(team, lookUp),
-    shortTeam: ({ name, shortName, national }) =>
-      localTeamName({ name: national ? name : shortName, national }, lookUp),
+    shortTeam: (team) => localShortName(team, lookUp),
     round: (round) =>
       round
         .replace(/^Regular Season - /i, "")

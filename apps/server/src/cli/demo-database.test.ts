@@ -24,7 +24,10 @@ it("leaves an earlier release's demo as it is, and keeps to the one that it star
     return server.context.settings.databaseUrl;
   }
   const successor = join(folder, "demo-2.db");
-  expect([await databaseUsed(earlier), await databaseUsed(earlier)]).toEqual([successor, successor]);
+  expect([await databaseUsed(earlier), await databaseUsed(earlier)]).toEqual([
+    successor,
+    successor,
+  ]);
   expect(await databaseUsed(successor)).toBe(successor);
   expect(readFileSync(earlier).equals(bytes)).toBe(true);
 });

@@ -43,7 +43,9 @@ function howTheTieStands(t: TFunction<"alerts">, names: Names, alert: Alert): st
   if (!aggregate) return null;
   const winner = [homeTeam, awayTeam].find(({ id }) => id === tieWinnerId);
   const score = scoreText(aggregate);
-  return winner && !shootOut ? t("tieWon", { team: names.team(winner), score }) : t("aggregate", { score });
+  return winner && !shootOut
+    ? t("tieWon", { team: names.team(winner), score })
+    : t("aggregate", { score });
 }
 
 /** An alert in the language on screen, with a line on the user's pick if there is one. */
@@ -58,7 +60,12 @@ export function describeAlert(alert: Alert, pickLine: string | null): DeviceNoti
   const minute = timed ? ` (${writeMinute(alert)})` : "";
   const title = `${symbols[type]} ${names.team(homeTeam)} ${middle} ${names.team(awayTeam)}${minute}`;
 
-  const parts = [whatHappened(t, names, alert), whoDidIt(names, alert), howTheTieStands(t, names, alert), pickLine];
+  const parts = [
+    whatHappened(t, names, alert),
+    whoDidIt(names, alert),
+    howTheTieStands(t, names, alert),
+    pickLine,
+  ];
 
   const path = matchPath(matchId, type === "lineups" ? type : undefined);
   return { title, body: parts.filter(Boolean).join(" · "), path };

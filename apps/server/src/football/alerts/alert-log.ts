@@ -70,19 +70,27 @@ export async function readAlerts(
     rows.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]),
   );
   const inKnockouts = rows.filter(({ round }) => isKnockoutRound(round));
-  const knockouts = byKey(await loadMatches(db, inKnockouts.map(({ matchId }) => matchId)), "id");
-  const items = rows.flatMap(({ cursor: _cursor, round: _round, homeTeamId, awayTeamId, ...row }) => {
-    const [homeTeam, awayTeam] = [teams.get(homeTeamId), teams.get(awayTeamId)];
-    if (!homeTeam || !awayTeam) return [];
-    const { shootOutHomeScore, shootOutAwayScore, detectedAt, ...alert } = row;
-    const shootOut = scoreOf(shootOutHomeScore, shootOutAwayScore);
-    const knockout = knockouts.get(alert.matchId);
-    const tie = knockout && {
-      aggregate: aggregateAt(knockout, { home: alert.homeScore, away: alert.awayScore }),
-      tieWinnerId: alert.type === "full_time" ? knockout.tieWinnerId : undefined,
-    };
-    return { ...alert, ...tie, homeTeam, awayTeam, shootOut, detectedAt: isoTime(detectedAt) };
-  });
+  const knockouts = byKey(
+    await loadMatches(
+      db,
+      inKnockouts.map(({ matchId }) => matchId),
+    ),
+    "id",
+  );
+  const items = rows.flatMap(
+    ({ cursor: _cursor, round: _round, homeTeamId, awayTeamId, ...row }) => {
+      const [homeTeam, awayTeam] = [teams.get(homeTeamId), teams.get(awayTeamId)];
+      if (!homeTeam || !awayTeam) return [];
+      const { shootOutHomeScore, shootOutAwayScore, detectedAt, ...alert } = row;
+      const shootOut = scoreOf(shootOutHomeScore, shootOutAwayScore);
+      const knockout = knockouts.get(alert.matchId);
+      const tie = knockout && {
+        aggregate: aggregateAt(knockout, { home: alert.homeScore, away: alert.awayScore }),
+        tieWinnerId: alert.type === "full_time" ? knockout.tieWinnerId : undefined,
+      };
+      return { ...alert, ...tie, homeTeam, awayTeam, shootOut, detectedAt: isoTime(detectedAt) };
+    },
+  );
   return { items, cursor: String(cursor) };
 }
 

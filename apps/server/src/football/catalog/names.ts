@@ -1,7 +1,6 @@
 import { foldText } from "@football/domain/fold-text";
+import { LONGEST_UNSHORTENED_NAME } from "@football/domain/local-names";
 import type { PlayerProfileReport } from "../../provider/reports";
-
-const LONGEST_UNSHORTENED_NAME = 12;
 
 /** Where dropping an affix would not give what fans call the club. */
 const shortNames = new Map([

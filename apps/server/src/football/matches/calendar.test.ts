@@ -30,14 +30,21 @@ it("serves a calendar that another parser reads, and that follows changes of dat
   });
 
   match.postpone();
-  expect(await readBack()).toMatchObject({ summary: expect.stringMatching(/^Reporté/), status: "CANCELLED" });
+  expect(await readBack()).toMatchObject({
+    summary: expect.stringMatching(/^Reporté/),
+    status: "CANCELLED",
+  });
 
   match.reschedule(Date.parse("2026-04-01T00:00:00Z")).set({ status: "TBD" });
   expect(await readBack()).toMatchObject({ start: "2026-04-01", status: "TENTATIVE" });
 
   match.reschedule(Date.parse("2026-04-02T19:00:00Z"));
   const moved = await readBack();
-  expect(moved).toMatchObject({ uid: first.uid, start: "2026-04-02T19:00:00Z", status: "CONFIRMED" });
+  expect(moved).toMatchObject({
+    uid: first.uid,
+    start: "2026-04-02T19:00:00Z",
+    status: "CONFIRMED",
+  });
   expect(moved.sequence).toBeGreaterThan(first.sequence);
 
   const reply = await fetch(`${server.url}/api/teams/${home.id}/calendar.ics`);

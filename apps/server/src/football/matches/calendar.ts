@@ -19,7 +19,11 @@ function caveatOf(match: MatchRow): "postponed" | "cancelled" | "unconfirmed" | 
 }
 
 /** An event keeps its match's id, so a calendar moves it when the date changes. No score spoils it. */
-export async function writeCalendar(context: Context, teamId: string, locale: Locale): Promise<string> {
+export async function writeCalendar(
+  context: Context,
+  teamId: string,
+  locale: Locale,
+): Promise<string> {
   const { db, now, publicUrl, settings } = context;
   const { teams } = await catalogOf(context);
   if (!teams.has(teamId)) throw notFound("team");
@@ -27,13 +31,18 @@ export async function writeCalendar(context: Context, teamId: string, locale: Lo
   const nameOf = (id: string): string => teamNameIn(locale, teams.get(id) ?? { name: "" });
   const marked = (text: string): string => (settings.mode === "demo" ? t("demo", { text }) : text);
 
-  const shown = (await teamCalendar(db, teamId)).filter(({ kickoff }) => kickoff > now() - LOOKBACK);
+  const shown = (await teamCalendar(db, teamId)).filter(
+    ({ kickoff }) => kickoff > now() - LOOKBACK,
+  );
   const calendar = ical({
     name: marked(nameOf(teamId)),
     prodId: { company: "Football News Scores", product: "Fixtures" },
     ttl: REFRESH_INTERVAL / SECOND,
   });
-  for (const match of await readMatches(db, shown.map(({ id }) => id))) {
+  for (const match of await readMatches(
+    db,
+    shown.map(({ id }) => id),
+  )) {
     const caveat = caveatOf(match);
     const title = `${nameOf(match.homeTeamId)} – ${nameOf(match.awayTeamId)}`;
     const timed = caveat !== "unconfirmed";

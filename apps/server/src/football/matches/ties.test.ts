@@ -8,8 +8,18 @@ function drawTie({ standIn, clock }: TestServer) {
   const paris = standIn.team({ name: "Paris", competition: 2 });
   const sevilla = standIn.team({ name: "Sevilla", competition: 2 });
   const round = { competition: 2, round: "Quarter-finals" };
-  const first = standIn.match({ ...round, home: paris, away: sevilla, kickoff: clock.now() - 7 * DAY });
-  const second = standIn.match({ ...round, home: sevilla, away: paris, kickoff: clock.now() + MINUTE });
+  const first = standIn.match({
+    ...round,
+    home: paris,
+    away: sevilla,
+    kickoff: clock.now() - 7 * DAY,
+  });
+  const second = standIn.match({
+    ...round,
+    home: sevilla,
+    away: paris,
+    kickoff: clock.now() + MINUTE,
+  });
   return { first: first.finish({ home: 2, away: 0 }), second, parisId: String(paris.id) };
 }
 
@@ -20,7 +30,10 @@ describeOnEachDatabase("a tie of two legs", (start) => {
     await importAll(server);
     const newAlerts = await listenForAlerts(server);
     expect(await detailOf(server, first)).toMatchObject({ leg: 1 });
-    expect(await detailOf(server, second)).toMatchObject({ leg: 2, aggregate: { home: 0, away: 2 } });
+    expect(await detailOf(server, second)).toMatchObject({
+      leg: 2,
+      aggregate: { home: 0, away: 2 },
+    });
 
     server.clock.advance(2 * MINUTE);
     second.kickOff();
@@ -40,7 +53,9 @@ describeOnEachDatabase("a tie of two legs", (start) => {
     const { events, tieWinnerId } = await detailOf(server, second);
     expect(tieWinnerId).toBe(parisId);
     expect(events[0]?.text).toContain("First leg: Paris 2–0 Sevilla.");
-    expect(events.at(-1)?.text).toBe("Full time. Sevilla 1–0 Paris. Aggregate: 1–2. Paris win the tie.");
+    expect(events.at(-1)?.text).toBe(
+      "Full time. Sevilla 1–0 Paris. Aggregate: 1–2. Paris win the tie.",
+    );
     expect((await detailOf(server, second, "fr")).events[1]?.text).toContain("Séville 1–0 Paris.");
   });
 

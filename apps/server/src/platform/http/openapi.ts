@@ -29,7 +29,10 @@ export function buildOpenApiDocument(): object {
       security: securityByAccess[access],
       request: { params, query, body: body && { required: true, ...json(body) } },
       responses: {
-        200: { description: "Success", content: { [mediaType ?? "application/json"]: { schema: response } } },
+        200: {
+          description: "Success",
+          content: { [mediaType ?? "application/json"]: { schema: response } },
+        },
         default: { description: "A refusal or failure", ...json(errorSchema) },
       },
     });

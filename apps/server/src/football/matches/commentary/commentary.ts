@@ -62,10 +62,21 @@ function fromRemark(matchId: string, { name, ...remark }: Remark): MatchEvent {
 }
 
 /** A status line, with the figures before it if it closes a half: newest first, they read under it. */
-function fromStatus(voice: Voice, { name, minute, text }: StatusLine, readings: Reading[]): MatchEvent[] {
+function fromStatus(
+  voice: Voice,
+  { name, minute, text }: StatusLine,
+  readings: Reading[],
+): MatchEvent[] {
   const summary = summaryFor(voice, name, readings);
   const figures: Remark[] = summary
-    ? [{ name: `${name}-summary`, text: summary, subject: "summary", keyMoment: name === "fullTime" }]
+    ? [
+        {
+          name: `${name}-summary`,
+          text: summary,
+          subject: "summary",
+          keyMoment: name === "fullTime",
+        },
+      ]
     : [];
   const status = { name, minute, text, keyMoment: !minorStatuses.has(name) };
   return [...figures, status].map((remark) => fromRemark(voice.match.id, remark));
@@ -97,7 +108,9 @@ export function writeCommentary(
   const statuses = statusLines(voice, lastMinute);
   const plays = statLines(voice, readings, events).map((line) => fromRemark(match.id, line));
   return [...periods, null].flatMap((period) => [
-    ...statuses.filter(({ opens }) => opens === period).flatMap((line) => fromStatus(voice, line, readings)),
+    ...statuses
+      .filter(({ opens }) => opens === period)
+      .flatMap((line) => fromStatus(voice, line, readings)),
     ...interleave(
       played.filter((entry) => entry.period === period).map(({ line }) => line),
       plays.filter(({ minute }) => periodAt(minute ?? 0) === period),

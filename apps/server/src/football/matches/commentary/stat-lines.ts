@@ -14,11 +14,18 @@ const summarised = ["possession", "shots", "shotsOnTarget", "corners", "expected
 
 type Play = "saves" | "shotsOnTarget" | "shotsOffTarget" | "blockedShots" | "shots" | "corners";
 
-export interface StatLine extends Pick<MatchEvent, "minute" | "addedMinute" | "teamId" | "subject" | "text"> {
+export interface StatLine extends Pick<
+  MatchEvent,
+  "minute" | "addedMinute" | "teamId" | "subject" | "text"
+> {
   name: string;
 }
 
-function summary({ t, locale }: Voice, span: "soFar" | "firstHalf" | "match", figures: Figures): string | undefined {
+function summary(
+  { t, locale }: Voice,
+  span: "soFar" | "firstHalf" | "match",
+  figures: Figures,
+): string | undefined {
   const parts = summarised.flatMap((type) => {
     const figure = figures[type];
     if (!figure) return [];
@@ -71,7 +78,12 @@ function playOf(side: Side, before: Figures, after: Figures, goals: number): Rec
   };
 }
 
-function stepLines(voice: Voice, before: Figures, reading: Reading, events: TrackedEvent[]): StatLine[] {
+function stepLines(
+  voice: Voice,
+  before: Figures,
+  reading: Reading,
+  events: TrackedEvent[],
+): StatLine[] {
   const { t, match } = voice;
   const { position, minute, addedMinute, figures } = reading;
   const count = (type: "shots" | "corners", score: Score | undefined): string =>
@@ -87,7 +99,9 @@ function stepLines(voice: Voice, before: Figures, reading: Reading, events: Trac
       .map(([play, times]): StatLine => {
         const subject = play === "saves" ? "save" : play === "corners" ? "corner" : "shot";
         const tally = subject === "corner" ? "corners" : "shots";
-        const text = t(`play.${play}`, { team: voice[side], count: times }) + (subject === "save" ? "" : count(tally, figures[tally]));
+        const text =
+          t(`play.${play}`, { team: voice[side], count: times }) +
+          (subject === "save" ? "" : count(tally, figures[tally]));
         return { name: `${position}-${side}-${play}`, minute, addedMinute, teamId, subject, text };
       });
   });
@@ -98,9 +112,12 @@ export function statLines(voice: Voice, stored: Reading[], events: TrackedEvent[
   const readings = withoutWithdrawn(stored, figuresOf(statsOf(voice.match)));
   return readings.flatMap((reading, index): StatLine[] => {
     const { kind, position, minute, addedMinute, figures } = reading;
-    if (kind === "step") return stepLines(voice, readings[index - 1]?.figures ?? {}, reading, events);
+    if (kind === "step")
+      return stepLines(voice, readings[index - 1]?.figures ?? {}, reading, events);
     const text = kind === "late" && summary(voice, "soFar", figures);
     if (!text) return [];
-    return [{ name: `${position}-soFar`, minute, addedMinute, teamId: null, subject: "summary", text }];
+    return [
+      { name: `${position}-soFar`, minute, addedMinute, teamId: null, subject: "summary", text },
+    ];
   });
 }

@@ -7,7 +7,8 @@ import { translator } from "../../../platform/translate";
 import { teamNameIn } from "../../catalog/local-names";
 import type { MatchRow } from "../tables";
 
-export type DescribedMatch = MatchRow & Pick<Match, "homeTeam" | "awayTeam" | "aggregate" | "tieWinnerId">;
+export type DescribedMatch = MatchRow &
+  Pick<Match, "homeTeam" | "awayTeam" | "aggregate" | "tieWinnerId">;
 
 /** The words for one match in one locale. */
 export interface Voice {

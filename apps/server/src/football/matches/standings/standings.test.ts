@@ -78,7 +78,10 @@ describeOnEachDatabase("tables", (start) => {
     const second = { round: "2nd Phase - 1", kickoff: clock.now() - DAY };
     standIn.match({ ...second, home: d, away: a }).finish({ home: 3, away: 0 });
     standIn.match({ ...second, home: c, away: b }).finish({ home: 1, away: 0 });
-    const rows = [won(3), won(1), lost(1), lost(3)].map((row, n) => ({ ...row, team: [d, c, b, a][n]! }));
+    const rows = [won(3), won(1), lost(1), lost(3)].map((row, n) => ({
+      ...row,
+      team: [d, c, b, a][n]!,
+    }));
     standIn.standings({ group: "Clausura", rows });
     await importAll(server);
     const table = await tableOf(server);

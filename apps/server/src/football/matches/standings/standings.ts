@@ -45,7 +45,8 @@ export function arrangeStandings(stored: Standing[][], season: Match[]): Standin
     .toSorted((a, b) => Number(main.includes(b)) - Number(main.includes(a)))
     .flatMap((table) => {
       const lacking = (row: Standing): Outing[] =>
-        uncounted(row, outingsOf(row), table.stage) ?? outingsOf(row).filter(({ inPlay }) => inPlay);
+        uncounted(row, outingsOf(row), table.stage) ??
+        outingsOf(row).filter(({ inPlay }) => inPlay);
       const isPlayed = table.isCurrent && (table.hasBegun || main.includes(table));
       return isPlayed ? asItStands(table.rows, lacking) : table.rows;
     });
