@@ -90,7 +90,6 @@ test("a scanner does not spend the link; the user's press does, once, and leads 
   await scanner.close();
 
   await test.step("the tab that asked for the mail is signed in too", async () => {
-    await page.evaluate("window.dispatchEvent(new Event('focus'))");
     await expect(page).toHaveURL(`${server.url}/predict`);
     await page.getByRole("tab", { name: "Profile" }).click();
     await expect(page.getByText("Ana Sofía").filter({ visible: true })).toBeVisible();
@@ -124,4 +123,66 @@ test("a swipe unfollows, and deleting the account asks first", async ({ page, se
   await expect(button(page, "Sign in")).toBeVisible();
   await expect(followRows(page)).toHaveCount(0);
   await expect(user.call("GET /account")).rejects.toThrow("401");
+});
+
+test("a link for another account warns, switches every tab and revokes the first session", async ({
+  page,
+  context,
+  server,
+  open,
+}) => {
+  const arsenal = server.standIn.team({ name: "Arsenal", competition: 39 });
+  await server.runJobs();
+  const [bea, ana] = [
+    await server.signIn({ email: "bea@example.com" }),
+    await server.signIn({ email: EMAIL }),
+  ];
+  await open("/profile", { teams: [arsenal], user: bea });
+  await expect.poll(async () => (await bea.call("GET /follows")).items).toHaveLength(1);
+  await server.call("POST /auth/email-link", { body: { email: EMAIL } });
+
+  const tab = await context.newPage();
+  await tab.goto(readSignInMail(server.mails[0]?.text).link);
+  await expect(tab.getByText(/signed in as bea@example.com. If this link/)).toBeVisible();
+  await button(tab, "Sign in here").click();
+
+  for (const each of [tab, page]) {
+    await expect(each.getByText(EMAIL, { exact: true })).toBeVisible();
+    await expect(followRows(each)).toHaveCount(0);
+  }
+  await expect.poll(() => bea.call("GET /account").catch(String)).toContain("401");
+  expect((await ana.call("GET /follows")).items).toEqual([]);
+});
+
+test("signing out offline sends the last change and revokes the token once back online", async ({
+  page,
+  context,
+  server,
+  open,
+}) => {
+  const teams = ["Arsenal", "Chelsea"].map((name) =>
+    server.standIn.team({ name, competition: 39 }),
+  );
+  await server.runJobs();
+  const [here, elsewhere] = [
+    await server.signIn({ email: EMAIL }),
+    await server.signIn({ email: EMAIL }),
+  ];
+  const accountFollows = async () =>
+    (await elsewhere.call("GET /follows")).items.map(({ name }) => name);
+  await open("/profile", { teams, user: here });
+  await expect.poll(accountFollows).toHaveLength(2);
+  await expect(page.getByText("Unfollow", { exact: true })).toHaveCount(2);
+
+  await context.setOffline(true);
+  await button(page, "Unfollow Chelsea").click();
+  await button(page, "Sign out").click();
+  await expect(button(page, "Sign in")).toBeVisible();
+  await context.setOffline(false);
+
+  await expect.poll(() => here.call("GET /account").catch(String)).toContain("401");
+  expect(await accountFollows()).toEqual(["Arsenal"]);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(here.token);
 });

@@ -7,6 +7,7 @@ import { makeRedirectUri } from "expo-auth-session";
 import { readToken } from "../src/device/token";
 import { redirectSystemPath } from "../src/features/accounts/incoming-link";
 import type { Followed } from "../src/store/follows";
+import { createAccountsServer } from "./accounts-server";
 import type { ApiTable } from "./support/fake-api";
 import { followedTeam } from "./support/follows";
 import { renderApp, testProfile } from "./support/render-app";
@@ -23,6 +24,13 @@ function account(...follows: Followed[]): ApiTable {
     "POST /follows/merge": list,
     "GET /follows": list,
   };
+}
+
+const wait = (seconds: number) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+
+async function press(label: string) {
+  const button = await screen.findByText(label);
+  await act(async () => fireEvent.press(button));
 }
 
 function refuse(status: number) {
@@ -99,7 +107,7 @@ test("signing out revokes the token and leaves nothing of the account on the dev
   const { requests } = await renderApp("/profile", { api: account(harbour), signedIn: true });
   await screen.findByText("Harbour Town");
 
-  fireEvent.press(screen.getByText("Sign out"));
+  await press("Sign out");
   await screen.findByRole("button", { name: "Sign in" });
   await act(() => jest.advanceTimersByTimeAsync(2000));
 
@@ -110,4 +118,73 @@ test("signing out revokes the token and leaves nothing of the account on the dev
   expect(await everythingStored()).not.toMatch(
     new RegExp(`Harbour Town|${testProfile.email}|${testProfile.id}`),
   );
+});
+
+test("a restart keeps the code field, which says when the tries are spent", async () => {
+  const api: ApiTable = {
+    "POST /auth/email-link": { ok: true, delayed: true },
+    "POST /auth/verify": () => {
+      throw new ApiError("tries_spent", "No", 400);
+    },
+  };
+  await renderApp("/sign-in", { api });
+  fireEvent.changeText(await screen.findByLabelText("E-mail address"), "ana@example.com");
+  await press("Send the link");
+  await screen.findByText(/slower than usual/);
+  await wait(1);
+  screen.unmount();
+
+  await renderApp("/sign-in", { api, restart: true });
+  fireEvent.changeText(await screen.findByLabelText("Six-digit code"), "123456");
+  expect(await screen.findByText(/^Too many wrong tries/)).toBeOnTheScreen();
+});
+
+describe("behind a failing network", () => {
+  async function signInAsAna() {
+    const server = createAccountsServer();
+    const { token, profile } = server.openSession("ana");
+    server.api["POST /auth/verify"] = { sessionToken: token, profile, newAccount: false };
+    await renderApp("/sign-in?token=abc", { api: server.api, follows: [arsenal] });
+    await press("Sign in here");
+    await screen.findByText("Signed in as ana@example.com");
+    await wait(10);
+    return server;
+  }
+
+  const followRows = () => screen.queryAllByRole("button", { name: /^Unfollow ./ });
+
+  async function askToDelete() {
+    fireEvent.press(screen.getByText("Delete account"));
+    await press("Delete for good");
+  }
+
+  test("a language chosen offline reaches the account", async () => {
+    const server = await signInAsAna();
+    server.network = "down";
+    await press("Français");
+    await wait(30);
+    server.network = "up";
+    await wait(20);
+    expect(server.accounts.get("ana@example.com")?.profile.language).toBe("fr");
+  });
+
+  test("a deletion whose reply is lost is not claimed until the server shows it", async () => {
+    const server = await signInAsAna();
+    server.network = "loses replies";
+    await askToDelete();
+    await screen.findByText(/your account may still exist/);
+    server.network = "up";
+    expect(
+      await screen.findByText("Your account was deleted", {}, { timeout: 20_000 }),
+    ).toBeOnTheScreen();
+    expect(followRows()).toHaveLength(0);
+  });
+
+  test("a session that had ended does not pass for a deletion", async () => {
+    const server = await signInAsAna();
+    server.sessions.clear();
+    await askToDelete();
+    expect(await screen.findByText(/Sign in again to delete/)).toBeOnTheScreen();
+    expect(followRows()).toHaveLength(1);
+  });
 });

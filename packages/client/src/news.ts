@@ -13,7 +13,9 @@ import {
 } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { call } from "./call";
+import { useOnReconnect } from "./connection";
 import { freshness } from "./freshness";
+import { inAnyLanguage, type Likeness } from "./likeness";
 import { itemsOfPages } from "./pages";
 import { routeQuery } from "./route-query";
 import { useServerQuery } from "./server-query";
@@ -24,6 +26,7 @@ type FetchPage = (cursor: string | undefined, signal: AbortSignal) => Promise<Pa
 interface Source {
   queryKey: QueryKey;
   fetchPage: FetchPage;
+  likeness?: Likeness;
 }
 
 export interface ArticleList {
@@ -44,13 +47,14 @@ const RETRY_WHILE_EMPTY = 5 * SECOND;
  * The first page is a query of its own, and the later ones hang from its cursor. So a refresh is
  * one request however far the reader has scrolled, and only the first page is stored for offline.
  */
-function useArticleList({ queryKey, fetchPage }: Source): ArticleList {
+function useArticleList({ queryKey, fetchPage, likeness }: Source): ArticleList {
   const queryClient = useQueryClient();
   const laterKey = (first: Page | undefined): QueryKey => [...queryKey, "after", first?.next];
 
   const first = useServerQuery({
     queryKey,
     queryFn: ({ signal }) => fetchPage(undefined, signal),
+    meta: { likeness },
     // A poll would move the stories under the reader's thumb.
     pace: ({ items }) => (items.length === 0 ? RETRY_WHILE_EMPTY : Infinity),
     staleTime: ({ state }) =>
@@ -65,6 +69,7 @@ function useArticleList({ queryKey, fetchPage }: Source): ArticleList {
     gcTime: 0,
     meta: { stored: false },
   });
+  useOnReconnect(() => later.isError && void later.fetchNextPage());
 
   const firstPage = first.data;
   const laterPages = later.data?.pages;
@@ -91,12 +96,19 @@ export interface FeedChoice {
   players: string[];
 }
 
+/** Offline, a chip keeps its stories whoever is followed. All is Trending for who follows nothing. */
+const sameChip: Likeness = (field, value) => {
+  if (field === "teams" || field === "players") return undefined;
+  return value === "trending" ? "all" : inAnyLanguage(field, value);
+};
+
 function feedSource({ language, filter, teams, players }: FeedChoice): Source {
   // Trending is the same for everyone, so follows stay on the device.
   const follows = filter === "trending" ? {} : { teams: teams.join(), players: players.join() };
   const query = { language, filter, ...follows };
   return {
     queryKey: ["GET /feed", { query }],
+    likeness: sameChip,
     fetchPage: (cursor, signal) => call("GET /feed", { query: { ...query, cursor } }, signal),
   };
 }
@@ -106,10 +118,11 @@ export function useFeed(choice: FeedChoice): ArticleList {
 }
 
 export function prefetchFeed(queryClient: QueryClient, choice: FeedChoice): void {
-  const { queryKey, fetchPage } = feedSource(choice);
+  const { queryKey, fetchPage, likeness } = feedSource(choice);
   void queryClient.prefetchQuery({
     queryKey,
     queryFn: ({ signal }) => fetchPage(undefined, signal),
+    meta: { likeness },
   });
 }
 

@@ -2,6 +2,7 @@ import { backoff } from "@football/domain/backoff";
 import { DAY, SECOND } from "@football/domain/time";
 import { QueryClient } from "@tanstack/react-query";
 import { isOutage } from "./api-error";
+import { lendRepliesInOutages } from "./likeness";
 
 const RETRIES = 2;
 
@@ -11,7 +12,7 @@ function retryDelay(earlierFailures: number): number {
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       // Always try the request: see connection.ts. Nothing is ever queued for later.
       queries: {
@@ -23,4 +24,6 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: "always" },
     },
   });
+  lendRepliesInOutages(queryClient);
+  return queryClient;
 }

@@ -1,5 +1,6 @@
 import { isOutage } from "./api-error";
 import { freshness } from "./freshness";
+import type { Likeness } from "./likeness";
 import { serverTimeOf } from "./server-clock";
 
 declare module "@tanstack/react-query" {
@@ -7,7 +8,9 @@ declare module "@tanstack/react-query" {
     queryMeta: {
       /** False keeps the reply off the device. */
       stored?: boolean;
-      /** It runs behind every screen and is shown on none. */
+      /** Which replies may stand in for this one in an outage. By default, its translations. */
+      likeness?: Likeness;
+      /** Set by `InBackground`. */
       background?: boolean;
     };
   }
@@ -30,7 +33,7 @@ export interface Policy<Reply> {
   staleTime?: number | ((query: Watched<Reply>) => number);
 }
 
-interface PolicyOptions<Reply> {
+export interface PolicyOptions<Reply> {
   subscribed: boolean;
   staleTime: NonNullable<Policy<Reply>["staleTime"]>;
   refetchInterval: (query: Watched<Reply>) => number;

@@ -1,7 +1,7 @@
 /* oxlint-disable no-restricted-imports -- The one place that wraps them. */
 import {
   type InfiniteData,
-  type QueryClient,
+  type QueryMeta,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryOptions,
@@ -11,7 +11,20 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { type Policy, type PolicyOption, policyOptions } from "./query-policy";
+import { use } from "react";
+import { useOnReconnect } from "./connection";
+import { InBackground } from "./in-view";
+import { type Policy, type PolicyOption, type PolicyOptions, policyOptions } from "./query-policy";
+
+function usePolicy<Reply>(
+  policy: Policy<Reply>,
+  meta?: QueryMeta,
+): PolicyOptions<Reply> & { meta: QueryMeta } {
+  return {
+    ...policyOptions(policy, useIsFocused()),
+    meta: { ...meta, background: use(InBackground) },
+  };
+}
 
 /**
  * The one way to read from the server. While its screen is in view a query polls at its `pace` and
@@ -22,7 +35,7 @@ export function useServerQuery<Reply, Data = Reply>({
   staleTime,
   ...options
 }: Omit<UseQueryOptions<Reply, Error, Data>, PolicyOption> & Policy<Reply>): UseQueryResult<Data> {
-  return useQuery({ ...options, ...policyOptions({ pace, staleTime }, useIsFocused()) });
+  return useQuery({ ...options, ...usePolicy({ pace, staleTime }, options.meta) });
 }
 
 type PagesOptions<Page, Data, Cursor> = Omit<
@@ -37,13 +50,8 @@ export function useServerPages<Page, Cursor, Data = InfiniteData<Page>>({
   staleTime,
   ...options
 }: PagesOptions<Page, Data, Cursor>): UseInfiniteQueryResult<Data> {
-  return useInfiniteQuery({ ...options, ...policyOptions({ pace, staleTime }, useIsFocused()) });
-}
-
-/** Asks again for all that is in view, and fails if any of it does. */
-export function refreshScreen(queryClient: QueryClient): Promise<void> {
-  return queryClient.refetchQueries(
-    { type: "active", predicate: ({ meta }) => !meta?.background },
-    { throwOnError: true },
-  );
+  const pages = useInfiniteQuery({ ...options, ...usePolicy({ pace, staleTime }, options.meta) });
+  const { isFetchNextPageError, fetchNextPage } = pages;
+  useOnReconnect(() => isFetchNextPageError && void fetchNextPage());
+  return pages;
 }

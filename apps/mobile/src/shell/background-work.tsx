@@ -1,3 +1,4 @@
+import { InBackground } from "@football/client/in-view";
 import { type ReactNode, useDeferredValue } from "react";
 import { useDepartures } from "../features/accounts/departures";
 import { useProfileSync } from "../features/accounts/use-profile-sync";
@@ -18,5 +19,11 @@ function Watchers(): null {
 
 /** What runs on every screen, once the first is drawn. Its updates redraw nothing else. */
 export function BackgroundWork(): ReactNode {
-  return useDeferredValue(true, false) && <Watchers />;
+  return (
+    useDeferredValue(true, false) && (
+      <InBackground value>
+        <Watchers />
+      </InBackground>
+    )
+  );
 }

@@ -62,6 +62,6 @@ export function useDepartures(): void {
     },
     enabled: next !== undefined,
     pace: freshness.live,
-    meta: { stored: false, background: true },
+    meta: { stored: false },
   });
 }

@@ -29,12 +29,12 @@ async function syncProfile(store: AppStore, signal: AbortSignal): Promise<null> 
 /** Sends the language chosen here, and picks up a name that was changed on another device. */
 export function useProfileSync(): void {
   const store = useAppStore();
-  const unsentLanguage = useAppSelector((state) => state.account.unsentLanguage);
+  const { unsentLanguage, deletionAskedAt } = useAppSelector((state) => state.account);
   useServerQuery({
     queryKey: ["profile sync", unsentLanguage],
     queryFn: ({ signal }) => syncProfile(store, signal),
     enabled: useSignedIn(),
-    pace: freshness.calm,
-    meta: { stored: false, background: true },
+    pace: deletionAskedAt === null ? freshness.calm : freshness.live,
+    meta: { stored: false },
   });
 }

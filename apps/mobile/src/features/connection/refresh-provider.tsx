@@ -1,4 +1,4 @@
-import { refreshScreen } from "@football/client/server-query";
+import { refreshScreen } from "@football/client/in-view";
 import { RefreshContext } from "@football/ui/refresh";
 import { showToast } from "@football/ui/toast";
 import { useQueryClient } from "@tanstack/react-query";

@@ -1,4 +1,4 @@
-import { isOnline, onConnectionChange, useOnline } from "@football/client/connection";
+import { onConnectionDoubted, useOnline, useOnReconnect } from "@football/client/connection";
 import { healthQuery } from "@football/client/health";
 import { SECOND } from "@football/domain/time";
 // oxlint-disable-next-line no-restricted-imports -- The pace of health depends on the connection.
@@ -27,19 +27,21 @@ export function useConnectionWatcher(): void {
     const appState = AppState.addEventListener("change", (state) =>
       focusManager.setFocused(state !== "background"),
     );
-    const stopNetwork = onNetworkChange(
-      () => void queryClient.refetchQueries({ queryKey: healthQuery.queryKey }),
-    );
-    const stopConnection = onConnectionChange(() => {
-      if (!isOnline()) return;
-      void queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false });
-    });
+    const probe = (cancelRefetch: boolean) => (): void =>
+      void queryClient.refetchQueries({ queryKey: healthQuery.queryKey }, { cancelRefetch });
+    const stopNetwork = onNetworkChange(probe(true));
+    const stopDoubting = onConnectionDoubted(probe(false));
     return () => {
       appState.remove();
       stopNetwork();
-      stopConnection();
+      stopDoubting();
     };
   }, [queryClient]);
+
+  useOnReconnect(
+    () =>
+      void queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false }),
+  );
 
   // Screens fill as the first import goes on, and catch up when the provider is back.
   useEffect(() => {

@@ -13,7 +13,7 @@ export function useFollowSync(): void {
     queryKey: ["follow sync", userId],
     queryFn: ({ signal }) => syncFollows(store, signal),
     enabled: userId !== undefined,
-    meta: { stored: false, background: true },
+    meta: { stored: false },
     pace: freshness.calm,
   });
 

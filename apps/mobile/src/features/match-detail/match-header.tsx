@@ -1,5 +1,5 @@
 import type { TeamSummary } from "@football/domain/api/catalog";
-import type { MatchDetail, MatchEvent } from "@football/domain/api/matches";
+import type { Match, MatchDetail, MatchEvent } from "@football/domain/api/matches";
 import { writeMinute } from "@football/domain/match-clock";
 import { isInPlay } from "@football/domain/match-polling";
 import { Badge } from "@football/ui/badge";
@@ -19,6 +19,9 @@ import { NavyTeam } from "../matches/navy-team";
 import { useMatchWords } from "../matches/use-match-words";
 import { isGoal } from "./goals";
 
+/** A list knows a match without its ground and scorers. */
+type HeaderMatch = Match & Partial<Pick<MatchDetail, "venue" | "events">>;
+
 function Team({ team }: { team: TeamSummary }): ReactNode {
   return (
     <Pressable flex={1} alignItems="stretch" onPress={() => openTeam(team.id)}>
@@ -28,7 +31,7 @@ function Team({ team }: { team: TeamSummary }): ReactNode {
 }
 
 /** The round, day and ground. It leads to the competition's table and fixtures. */
-function Setting({ match, dated }: { match: MatchDetail; dated: boolean }): ReactNode {
+function Setting({ match, dated }: { match: HeaderMatch; dated: boolean }): ReactNode {
   const format = useFormat();
   const parts = [useNames().round(match.round), dated && format.day(match.kickoff), match.venue];
   return (
@@ -71,11 +74,11 @@ function Scorers({ goals, align }: { goals: MatchEvent[]; align: "left" | "right
   );
 }
 
-export function MatchHeader({ match }: { match: MatchDetail }): ReactNode {
+export function MatchHeader({ match }: { match: HeaderMatch }): ReactNode {
   const { t } = useTranslation("matches");
   const format = useFormat();
   const { score, shortStatus, status, tone } = useMatchWords(match);
-  const goals = match.events.filter(isGoal);
+  const goals = match.events?.filter(isGoal) ?? [];
   const timeSize = shortStatus.length > "20:45".length ? 22 : 28;
   const timed = match.status === "scheduled" && match.detail !== "time_to_be_confirmed";
 

@@ -9,21 +9,14 @@ import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useFormat } from "../../i18n/use-format";
+import { type ChosenDay, DAYS_EACH_WAY } from "./use-chosen-day";
 
-const DAYS_EACH_WAY = 7;
 const DAY_WIDTH = 50;
 const offsets = Array.from({ length: 2 * DAYS_EACH_WAY + 1 }, (_, index) => index - DAYS_EACH_WAY);
 // Today comes first, with enough of yesterday showing to say that the strip scrolls back too.
 const START = space.lg + (DAYS_EACH_WAY - 0.75) * (DAY_WIDTH + space.xs);
 
-interface DateStripProps {
-  today: number;
-  /** Days from today. */
-  offset: number;
-  onChange: (offset: number) => void;
-}
-
-export function DateStrip({ today, offset, onChange }: DateStripProps): ReactNode {
+export function DateStrip({ today, offset, onChange }: ChosenDay): ReactNode {
   const { t } = useTranslation("matches");
   const format = useFormat();
   const { row, item, centre } = useCentring<number>();

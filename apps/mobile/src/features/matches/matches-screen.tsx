@@ -1,11 +1,9 @@
 import { useMatches } from "@football/client/matches";
-import { useServerNow } from "@football/client/server-clock";
-import { isoTime, MINUTE } from "@football/domain/time";
+import { isoTime } from "@football/domain/time";
 import { Screen } from "@football/ui/screen";
 import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column } from "@football/ui/stack";
 import { addDays } from "date-fns/addDays";
-import { startOfDay } from "date-fns/startOfDay";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Star from "lucide-react-native/icons/star";
 import { type ReactNode, useState } from "react";
@@ -19,6 +17,7 @@ import { DateStrip } from "./date-strip";
 import { arrangeMatchDay } from "./match-day";
 import { MatchDayList } from "./match-day-list";
 import { NoMatchData } from "./no-match-data";
+import { useChosenDay } from "./use-chosen-day";
 
 type Scope = "all" | "mine";
 const scopes: Scope[] = ["all", "mine"];
@@ -43,12 +42,11 @@ function EmptyDay({ scope, followsTeams }: { scope: Scope; followsTeams: boolean
 
 export function MatchesScreen(): ReactNode {
   const { t } = useTranslation(["matches", "common"]);
-  const [offset, setOffset] = useState(0);
+  const day = useChosenDay();
+  const { today, offset } = day;
   const [scope, setScope] = useState<Scope>("all");
   const followedTeamIds = useFollowedIds("team");
   const locale = useLocale();
-  // The device's calendar day, which a clock change makes 23 or 25 hours long.
-  const today = startOfDay(useServerNow(MINUTE)).getTime();
   const range = {
     from: isoTime(addDays(today, offset).getTime()),
     to: isoTime(addDays(today, offset + 1).getTime()),
@@ -58,7 +56,7 @@ export function MatchesScreen(): ReactNode {
 
   return (
     <Screen title={t("common:tabs.matches")} action={<SearchButton />}>
-      <DateStrip today={today} offset={offset} onChange={setOffset} />
+      <DateStrip {...day} />
       <Column paddingHorizontal="$lg" paddingTop="$sm" paddingBottom="$xxs">
         <SegmentedTabs
           label={t("scope.label")}
@@ -67,7 +65,7 @@ export function MatchesScreen(): ReactNode {
           onChange={setScope}
         />
       </Column>
-      <QueryView key={`${offset} ${scope}`} query={matches}>
+      <QueryView key={`${range.from} ${scope}`} query={matches}>
         {({ items }) => (
           <MatchDayList
             items={arrangeMatchDay(items, {
