@@ -23,6 +23,8 @@ export interface ReceivedRequest {
 export interface ScriptedStandIn extends StandIn {
   /** The year of every competition's current season. */
   season: number;
+  /** Moves every competition on to its next season, which new matches then belong to. */
+  rollOver(): void;
   team: ScriptedWorld["addTeam"];
   match: ScriptedWorld["addMatch"];
   withdraw: ScriptedWorld["withdraw"];
@@ -90,6 +92,9 @@ export async function startScriptedStandIn(
 
   return Object.assign(standIn, {
     season,
+    rollOver() {
+      this.season = ++world.season;
+    },
     quota,
     requests,
     publisher,

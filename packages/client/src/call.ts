@@ -67,7 +67,9 @@ async function send(
 
   if (response.status >= 400) throw refusal(response);
   // A hotel's Wi-Fi login page answers 200 as well.
-  if (typeof response.data !== "object") throw new ApiError("network", "The reply is not JSON", 0);
+  const isFile = String(response.headers["content-type"]).startsWith("text/csv");
+  if (typeof response.data !== "object" && !isFile)
+    throw new ApiError("network", "The reply is not JSON", 0);
   return response.data;
 }
 

@@ -1,6 +1,6 @@
-import type { RouteInput, RouteOutput } from "@football/domain/api";
-import type { BoardQuery } from "@football/domain/api/leaderboard";
-import type { Invite, League, LeagueMatch, LeagueRow } from "@football/domain/api/leagues";
+import type { Route, RouteInput, RouteOutput } from "@football/domain/api";
+import type { Invite, League } from "@football/domain/api/leagues";
+import type { Match } from "@football/domain/api/matches";
 import {
   useMutation,
   type UseMutationResult,
@@ -9,70 +9,66 @@ import {
 } from "@tanstack/react-query";
 import { call } from "./call";
 import { freshness } from "./freshness";
+import { refreshGame } from "./leaderboard";
+import { paceOfList } from "./matches";
 import { routeQuery } from "./route-query";
 import { useServerQuery } from "./server-query";
 
+/** Devices hold replies of these routes in an earlier shape, under the plain key. */
+export const leagueQuery: typeof routeQuery = (route, input, pace) => {
+  const query = routeQuery(route, input, pace);
+  return { ...query, queryKey: [...query.queryKey, 2] };
+};
+
 export function useLeagues(): UseQueryResult<RouteOutput<"GET /leagues">> {
-  return useServerQuery(routeQuery("GET /leagues", {}, freshness.recent));
+  return useServerQuery(leagueQuery("GET /leagues", {}, freshness.recent));
 }
 
 export function useLeague(id: string, enabled: boolean): UseQueryResult<League> {
+  const query = leagueQuery("GET /leagues/:id", { params: { id } }, freshness.live);
+  return useServerQuery({ ...query, enabled });
+}
+
+export function useInvite(code: string): UseQueryResult<Invite> {
+  const query = leagueQuery("GET /invites/:code", { params: { code } }, freshness.recent);
+  return useServerQuery({ ...query, gcTime: 0 });
+}
+
+interface MatchesOptions {
+  /** By default, all of the user's leagues. */
+  leagueId?: string;
+  enabled?: boolean;
+  /** False for reminders, which show no scores. */
+  live?: boolean;
+}
+
+export function useLeagueMatches({
+  leagueId,
+  enabled = true,
+  live = true,
+}: MatchesOptions): UseQueryResult<{ items: Match[] }> {
+  const pace = live ? paceOfList : freshness.calm;
   return useServerQuery({
-    ...routeQuery("GET /leagues/:id", { params: { id } }, freshness.live),
+    ...routeQuery("GET /game/league-matches", { query: { leagueId } }, pace),
     enabled,
   });
 }
 
-export function useLeagueTable(id: string, query: BoardQuery): UseQueryResult<LeagueRow[]> {
-  return useServerQuery({
-    ...routeQuery("GET /leagues/:id/table", { params: { id }, query }, freshness.live),
-    select: ({ items }) => items,
-  });
-}
+type LeagueChange = Route & `${"POST" | "PUT" | "PATCH" | "DELETE"} /leagues${string}`;
 
-export function useLeaguePicks(id: string): UseQueryResult<LeagueMatch[]> {
-  return useServerQuery({
-    ...routeQuery("GET /leagues/:id/picks", { params: { id } }, freshness.live),
-    select: ({ items }) => items,
-  });
-}
-
-export function useInvite(code: string): UseQueryResult<Invite> {
-  return useServerQuery({
-    ...routeQuery("GET /invites/:code", { params: { code } }, freshness.recent),
-    gcTime: 0,
-  });
-}
-
-function useLeagueChange<Input, Output>(
-  mutationFn: (input: Input) => Promise<Output>,
-): UseMutationResult<Output, Error, Input> {
+/** Any change to a league. Whatever shows the game is asked for again, whether or not a reply came. */
+export function useLeagueChange<R extends LeagueChange>(
+  route: R,
+): UseMutationResult<RouteOutput<R>, Error, RouteInput<R>> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn,
-    onSuccess: () =>
-      void queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => /^GET \/leagues|\/friends$/.test(String(queryKey[0])),
-      }),
+    mutationFn: (input) => call(route, input),
+    onSettled: () => void refreshGame(queryClient),
   });
 }
 
-type NewLeague = RouteInput<"POST /leagues">["body"];
-type Membership = { id: string; userId: string };
-
-export function useCreateLeague(): UseMutationResult<League, Error, NewLeague> {
-  return useLeagueChange((body) => call("POST /leagues", { body }));
-}
-
-export function useJoinLeague(): UseMutationResult<League, Error, string> {
-  return useLeagueChange((code) => call("POST /leagues/join", { body: { code } }));
-}
-
-export function useRenewCode(): UseMutationResult<League, Error, string> {
-  return useLeagueChange((id) => call("POST /leagues/:id/code", { params: { id } }));
-}
-
-/** With the user's own id, this leaves the league. */
-export function useRemoveMember(): UseMutationResult<unknown, Error, Membership> {
-  return useLeagueChange((params) => call("DELETE /leagues/:id/members/:userId", { params }));
+export function useUnsubscribe(): UseMutationResult<{ leagueName: string | null }, Error, string> {
+  return useMutation({
+    mutationFn: (token) => call("POST /unsubscribe/:token", { params: { token } }),
+  });
 }

@@ -1,5 +1,4 @@
-import type { BoardQuery } from "./api/leaderboard";
-import { tidyDisplayName } from "./display-name";
+import { isVisibleName, tidyDisplayName } from "./display-name";
 
 export const MIN_LEAGUE_NAME_LENGTH = 3;
 export const MAX_LEAGUE_NAME_LENGTH = 30;
@@ -12,14 +11,8 @@ export const INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 
 export const tidyLeagueName = tidyDisplayName;
 
-/** Emoji are welcome, so joiners pass; controls and direction marks do not. */
 export function isLeagueName(name: string): boolean {
-  const length = name.match(/[^\p{M}\u200d]/gu)?.length ?? 0;
-  return (
-    length >= MIN_LEAGUE_NAME_LENGTH &&
-    length <= MAX_LEAGUE_NAME_LENGTH &&
-    !/(?!\u200d)\p{C}|\p{M}{3}/u.test(name)
-  );
+  return isVisibleName(name, MIN_LEAGUE_NAME_LENGTH, MAX_LEAGUE_NAME_LENGTH);
 }
 
 /** The code in what someone typed or pasted: any case, with spaces or dashes, or a whole invite. */
@@ -33,7 +26,14 @@ export function formatInviteCode(code: string): string {
   return `${code.slice(0, INVITE_CODE_LENGTH / 2)}-${code.slice(INVITE_CODE_LENGTH / 2)}`;
 }
 
-/** The table that a league plays for. */
-export function homeBoardOf({ competitionId }: { competitionId: string | null }): BoardQuery {
-  return competitionId === null ? { period: "overall" } : { period: "season", competitionId };
+/** From this moment, from the first match of the round being played, or the whole season. */
+export const leagueStarts = ["now", "round", "season"] as const;
+export type LeagueStart = (typeof leagueStarts)[number];
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat("en", { timeZone }));
+  } catch {
+    return false;
+  }
 }

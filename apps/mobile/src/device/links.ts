@@ -14,3 +14,9 @@ export async function shareLink(title: string, url: string): Promise<"offered" |
   );
   return "offered";
 }
+
+/** The same for a text that holds its own link. */
+export async function shareMessage(message: string): Promise<"offered" | "copied"> {
+  await Share.share({ message });
+  return "offered";
+}

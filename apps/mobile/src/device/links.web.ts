@@ -2,14 +2,22 @@ export async function openLink(url: string): Promise<void> {
   window.open(url, "_blank", "noopener,noreferrer");
 }
 
-export async function shareLink(title: string, url: string): Promise<"offered" | "copied"> {
+async function share(data: ShareData, fallback: string): Promise<"offered" | "copied"> {
   if (typeof navigator.share !== "function") {
-    await navigator.clipboard.writeText(url);
+    await navigator.clipboard.writeText(fallback);
     return "copied";
   }
-  await navigator.share({ title, url }).catch((error: unknown) => {
+  await navigator.share(data).catch((error: unknown) => {
     // Closing the sheet is not a failure.
     if (!(error instanceof DOMException && error.name === "AbortError")) throw error;
   });
   return "offered";
+}
+
+export function shareLink(title: string, url: string): Promise<"offered" | "copied"> {
+  return share({ title, url }, url);
+}
+
+export function shareMessage(text: string): Promise<"offered" | "copied"> {
+  return share({ text }, text);
 }

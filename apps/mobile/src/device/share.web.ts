@@ -1,5 +1,6 @@
-import { MINUTE, SECOND } from "@football/domain/time";
+import { SECOND } from "@football/domain/time";
 import type { View } from "react-native";
+import { download } from "./files.web";
 import type { Picture } from "./share";
 
 const IMAGE_SIZE = 256;
@@ -25,12 +26,6 @@ export async function capturableImage(url: string | null): Promise<string | null
   if (!url) return null;
   const gaveUp = new Promise<null>((resolve) => setTimeout(resolve, IMAGE_PATIENCE, null));
   return Promise.race([copyImage(url).catch(() => null), gaveUp]);
-}
-
-function download(file: File): void {
-  const href = URL.createObjectURL(file);
-  Object.assign(document.createElement("a"), { href, download: file.name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), MINUTE);
 }
 
 export async function sharePicture(

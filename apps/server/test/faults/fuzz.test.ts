@@ -18,6 +18,8 @@ async function knownValues(server: TestServer, world: LivedInWorld): Promise<Kno
   const ids = (...things: { id: unknown }[]) => things.map(({ id }) => String(id));
   const matchIds = ids(...Object.values(matches));
   await server.call("POST /auth/email-link", { body: { email: "carla@example.com" } });
+  const params = { id: leagues[0].id };
+  const rounds = await ana.call("GET /leagues/:id/rounds", { params, query: {} });
   const now = server.clock.now();
   return [
     [/ token$/, [readSignInMail(server.mails.at(-1)?.text).token]],
@@ -37,6 +39,11 @@ async function knownValues(server: TestServer, world: LivedInWorld): Promise<Kno
     [/ to$/, [isoTime(now + 3 * DAY)]],
     [/ includeLive$/, ["true", "false"]],
     [/ baseRevision$/, [null, 1, 2]],
+    [/ roundId$|\/leagues\/.* round$/, ids(...rounds.items)],
+    [/\/leagues\/.* (season|ends)$/, [1]],
+    [/ timeZone$/, ["UTC", "Europe/Lisbon"]],
+    [/ startsAt$/, ["season", isoTime(now - DAY)]],
+    [/ ownerId$/, ids(ana)],
     [/ round$/, ["Regular Season - 1"]],
     [/ q$/, ["arsenal", "valad"]],
   ];

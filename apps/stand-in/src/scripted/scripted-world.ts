@@ -42,7 +42,7 @@ export class ScriptedWorld implements World {
 
   constructor(
     private readonly now: Clock,
-    readonly season: number,
+    public season: number,
   ) {}
 
   addTeam({ competition = PREMIER_LEAGUE, ...script }: TeamScript): ScriptedTeam {

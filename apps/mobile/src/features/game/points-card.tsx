@@ -1,33 +1,49 @@
 import { refreshGame, useLeaderboard } from "@football/client/leaderboard";
+import { useLeagues } from "@football/client/leagues";
 import { Card } from "@football/ui/card";
-import { Icon } from "@football/ui/icon";
+import { Icon, type IconShape } from "@football/ui/icon";
 import { Pressable } from "@football/ui/pressable";
-import { Column, Row } from "@football/ui/stack";
+import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Trophy from "lucide-react-native/icons/trophy";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format";
+import { openLeague } from "../../navigation/links";
+import { Figure } from "../leaderboard/figure";
 
-function Figure({ label, value }: { label: string; value: string }): ReactNode {
+const LEAGUES_SHOWN = 2;
+
+interface LinkRowProps {
+  icon: IconShape;
+  label: string;
+  note?: string;
+  onPress: () => void;
+}
+
+function LinkRow({ icon, label, note, onPress }: LinkRowProps): ReactNode {
   return (
-    <Column role="group" aria-label={label} flexGrow={1} flexShrink={1}>
-      <Text
-        variant={value.length > 5 ? "heading" : "hero"}
-        lineHeight={38}
-        color="$onNavy"
-        centered
-        tabular
-      >
-        {value}
-      </Text>
-      <Text variant="caption" color="$onNavyMuted" centered>
+    <Pressable
+      flexDirection="row"
+      alignItems="center"
+      gap="$sm"
+      paddingHorizontal="$lg"
+      backgroundColor="$navyDeep"
+      onPress={onPress}
+    >
+      <Icon icon={icon} size={18} color="onNavy" />
+      <Text variant="label" flex={1} color="$onNavy" numberOfLines={1}>
         {label}
       </Text>
-    </Column>
+      <Text variant="small" color="$onNavyMuted">
+        {note}
+      </Text>
+      <Icon icon={ChevronRight} size={18} color="onNavy" />
+    </Pressable>
   );
 }
 
@@ -47,6 +63,7 @@ export function PointsCard(): ReactNode {
   const overall = useLeaderboard({ period: "overall" }).data?.me;
   const week = useLeaderboard({ period: "week" }).data?.me;
   useRefreshOnChange(overall?.points);
+  const leagues = useLeagues().data?.items ?? [];
   const figure = (value: number | null | undefined): string =>
     value == null ? "–" : format.number(value);
   return (
@@ -56,20 +73,16 @@ export function PointsCard(): ReactNode {
         <Figure label={t("rank")} value={figure(overall?.rank)} />
         <Figure label={t("period.week")} value={figure(week?.points)} />
       </Row>
-      <Pressable
-        flexDirection="row"
-        alignItems="center"
-        gap="$sm"
-        paddingHorizontal="$lg"
-        backgroundColor="$navyDeep"
-        onPress={() => router.push("/leagues")}
-      >
-        <Icon icon={Users} size={18} color="onNavy" />
-        <Text variant="label" flex={1} color="$onNavy">
-          {t("leagues:title")}
-        </Text>
-        <Icon icon={ChevronRight} size={18} color="onNavy" />
-      </Pressable>
+      {leagues.slice(0, LEAGUES_SHOWN).map(({ id, name, me: { rank } }) => (
+        <LinkRow
+          key={id}
+          icon={Trophy}
+          label={name}
+          note={rank === null ? undefined : t("leagues:place", { rank })}
+          onPress={() => openLeague(id)}
+        />
+      ))}
+      <LinkRow icon={Users} label={t("leagues:title")} onPress={() => router.push("/leagues")} />
     </Card>
   );
 }

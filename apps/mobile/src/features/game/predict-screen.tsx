@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SignInGate } from "../accounts/sign-in-gate";
 import { LeaderboardSection } from "../leaderboard/leaderboard-section";
+import { RemovalNotices } from "../leagues/removal-notices";
 import { HistorySection } from "../predictions/history/history-section";
 import { PointsCard } from "./points-card";
 import { RoundSection } from "../predictions/round/round-section";
@@ -22,6 +23,7 @@ function Game(): ReactNode {
     <Section
       header={
         <>
+          <RemovalNotices />
           <PointsCard />
           <SegmentedTabs
             label={t("sections.label")}

@@ -9,32 +9,35 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { shareLink } from "../../device/links";
-import { useLeagueLine } from "./league-words";
+
+/** Offers the league's link and code to the share sheet. */
+export function useInviting({ name, code, inviteUrl }: League): () => void {
+  const { t } = useTranslation("leagues");
+  return () => {
+    shareLink(t("invite.message", { name, code: formatInviteCode(code) }), inviteUrl).then(
+      (outcome) => outcome === "copied" && showToast(t("invite.copied")),
+      () => showToast(t("invite.failed"), { tone: "warning", detail: inviteUrl }),
+    );
+  };
+}
 
 export function InviteCard({ league }: { league: League }): ReactNode {
   const { t } = useTranslation("leagues");
-  const leagueLine = useLeagueLine();
-  const code = formatInviteCode(league.code);
-
-  function invite(): void {
-    shareLink(t("invite.message", { name: league.name, code }), league.inviteUrl).then(
-      (outcome) => outcome === "copied" && showToast(t("invite.copied")),
-      () => showToast(t("invite.failed"), { tone: "warning", detail: league.inviteUrl }),
-    );
-  }
-
+  const invite = useInviting(league);
   return (
     <Card navy gap="$md">
-      <Text variant="label" color="$onNavy">
-        {leagueLine(league)}
-      </Text>
+      {league.memberCount === 1 && (
+        <Text variant="label" color="$onNavy">
+          {t("invite.alone")}
+        </Text>
+      )}
       <Row gap="$sm" flexWrap="wrap" justifyContent="space-between">
         <Column>
           <Text variant="caption" color="$onNavyMuted">
             {t("inviteCode")}
           </Text>
           <Text testID="league-code" variant="heading" color="$onNavy" userSelect="text">
-            {code}
+            {formatInviteCode(league.code)}
           </Text>
         </Column>
         <Button label={t("invite.action")} variant="onNavy" icon={UserPlus} onPress={invite} />

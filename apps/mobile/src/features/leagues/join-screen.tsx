@@ -1,7 +1,9 @@
 import { errorStatus } from "@football/client/api-error";
-import { useInvite, useJoinLeague } from "@football/client/leagues";
+import { useInvite, useLeagueChange } from "@football/client/leagues";
+import type { Invite, League } from "@football/domain/api/leagues";
 import { readInviteCode } from "@football/domain/league-rules";
 import { Avatar } from "@football/ui/avatar";
+import { Badge } from "@football/ui/badge";
 import { Button } from "@football/ui/button";
 import { Card } from "@football/ui/card";
 import { EmptyState } from "@football/ui/empty-state";
@@ -9,15 +11,21 @@ import { Screen, ScrollBody } from "@football/ui/screen";
 import { Text } from "@football/ui/text";
 import { router, useLocalSearchParams } from "expo-router";
 import Unlink from "lucide-react-native/icons/unlink";
-import type { ReactNode } from "react";
+import Users from "lucide-react-native/icons/users";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { OpenInApp } from "../../components/open-in-app";
 import { QueryView } from "../../components/query-view";
 import { leaguePath } from "../../navigation/links";
 import { useBack } from "../../navigation/use-back";
-import { SignInGate } from "../accounts/sign-in-gate";
-import { useLeagueError, useLeagueLine } from "./league-words";
-
-const enterLeague = (id: string): void => router.replace(leaguePath(id));
+import { useAppDispatch } from "../../store/hooks";
+import { preferencesChanged } from "../../store/preferences";
+import { useOpenSignIn } from "../accounts/sign-in-gate";
+import { useSignedIn } from "../accounts/use-profile";
+import { ChangeError } from "./change-error";
+import { useCompetitionsLine } from "./league-words";
+import { RemindersSwitch } from "./reminders-switch";
+import { useTimeZone } from "./use-time-zone";
 
 function DeadInvite(): ReactNode {
   const { t } = useTranslation("leagues");
@@ -32,42 +40,72 @@ function DeadInvite(): ReactNode {
   );
 }
 
+function Acceptance({ code }: { code: string }): ReactNode {
+  const { t } = useTranslation("leagues");
+  const dispatch = useAppDispatch();
+  const timeZone = useTimeZone();
+  const join = useLeagueChange("POST /leagues/join");
+  const [reminders, setReminders] = useState(false);
+
+  function onSuccess({ id }: League): void {
+    // Whoever came for a league is not sent through the questions of a first launch.
+    dispatch(preferencesChanged({ onboarded: true }));
+    router.replace(`${leaguePath(id)}?tab=picks`);
+  }
+
+  return (
+    <>
+      <Card paddingVertical="$xs">
+        <RemindersSwitch value={reminders} onChange={setReminders} />
+      </Card>
+      <ChangeError error={join.error} />
+      <Button
+        label={t("join.submit")}
+        busy={join.isPending}
+        onPress={() => join.mutate({ body: { code, reminders, timeZone } }, { onSuccess })}
+      />
+    </>
+  );
+}
+
+function NextStep({ code, invite }: { code: string; invite: Invite }): ReactNode {
+  const { t } = useTranslation("leagues");
+  const signedIn = useSignedIn();
+  const openSignIn = useOpenSignIn();
+  const { joinedLeagueId } = invite;
+  if (!signedIn) return <Button label={t("join.signIn")} onPress={openSignIn} />;
+  if (!joinedLeagueId) return <Acceptance code={code} />;
+  return (
+    <Button label={t("join.open")} onPress={() => router.replace(leaguePath(joinedLeagueId))} />
+  );
+}
+
 function Invitation({ code }: { code: string }): ReactNode {
   const { t } = useTranslation("leagues");
-  const leagueLine = useLeagueLine();
-  const leagueError = useLeagueError();
-  const invite = useInvite(code);
-  const join = useJoinLeague();
-  if (errorStatus(invite.error) === 404) return <DeadInvite />;
+  const competitions = useCompetitionsLine();
+  const query = useInvite(code);
+  if (errorStatus(query.error) === 404) return <DeadInvite />;
   return (
-    <QueryView query={invite}>
-      {({ joinedLeagueId, ...league }) => (
+    <QueryView query={query}>
+      {(invite) => (
         <ScrollBody>
           <Card navy gap="$sm" padding="$xl" alignItems="center">
-            <Avatar name={league.name} size={64} />
+            <Avatar name={invite.name} size={64} />
             <Text variant="heading" color="$onNavy" centered>
-              {league.name}
+              {invite.name}
             </Text>
-            <Text variant="small" color="$onNavyMuted" centered>
-              {leagueLine(league)}
+            <Text color="$onNavyMuted" centered>
+              {competitions(invite.competitionIds, Infinity)}
             </Text>
+            <Badge tone="onNavy" icon={Users} label={t("members", { count: invite.memberCount })} />
           </Card>
-          <Text muted centered>
-            {joinedLeagueId ? t("join.already") : t("join.terms")}
-          </Text>
-          {join.error && (
-            <Text role="alert" color="$danger" centered>
-              {leagueError(join.error)}
+          <Text centered>{invite.joinedLeagueId ? t("join.already") : t("join.pitch")}</Text>
+          <NextStep code={code} invite={invite} />
+          <OpenInApp path={`/join/${code}`} />
+          {!invite.joinedLeagueId && (
+            <Text variant="small" muted centered>
+              {t("join.terms")}
             </Text>
-          )}
-          {joinedLeagueId ? (
-            <Button label={t("join.open")} onPress={() => enterLeague(joinedLeagueId)} />
-          ) : (
-            <Button
-              label={t("join.submit")}
-              busy={join.isPending}
-              onPress={() => join.mutate(code, { onSuccess: ({ id }) => enterLeague(id) })}
-            />
           )}
         </ScrollBody>
       )}
@@ -81,9 +119,7 @@ export function JoinScreen(): ReactNode {
   const code = readInviteCode(useLocalSearchParams<{ code: string }>().code);
   return (
     <Screen title={t("join.invitation")} back={useBack()}>
-      <SignInGate hint={t("join.signInHint")}>
-        {code ? <Invitation code={code} /> : <DeadInvite />}
-      </SignInGate>
+      {code ? <Invitation code={code} /> : <DeadInvite />}
     </Screen>
   );
 }

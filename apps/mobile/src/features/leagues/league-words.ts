@@ -18,18 +18,42 @@ export function useLeagueError(): (error: unknown) => string | undefined {
         return t("error.full", { limit: MAX_LEAGUE_MEMBERS });
       case "too_many_leagues":
         return t("error.tooMany", { limit: MAX_LEAGUES_PER_USER });
+      case "owner_only":
+        return t("error.ownerOnly");
+      case "season_unplayed":
+        return t("error.seasonUnplayed");
+      case "already_nudged":
+        return t("chase.used");
       default:
         return errorMessage(error);
     }
   };
 }
 
-/** "Premier League · 8 members" */
-export function useLeagueLine(): (league: Pick<League, "competitionId" | "memberCount">) => string {
+/** "Ana, Ben and Cleo", or past the limit "Ana, Ben and 4 more". Hermes has no `Intl.ListFormat`. */
+export function useNameList(): (names: string[], limit?: number) => string {
+  const { t } = useTranslation("leagues");
+  return (names, limit = 3) => {
+    const shown = names.length > limit ? names.slice(0, limit - 1) : names.slice(0, -1);
+    const rest = names.length - shown.length;
+    const last = rest > 1 ? t("list.more", { count: rest }) : (names.at(-1) ?? "");
+    return shown.length === 0 ? last : t("list.and", { first: shown.join(", "), last });
+  };
+}
+
+export function useCompetitionsLine(): (ids: string[] | null, limit?: number) => string {
   const { t } = useTranslation("leagues");
   const names = useNames();
-  return ({ competitionId, memberCount }) => {
-    const scope = competitionId ? names.distinctCompetition(competitionId) : t("allMatches");
-    return `${scope} · ${t("members", { count: memberCount })}`;
-  };
+  const list = useNameList();
+  return (ids, limit) => (ids ? list(ids.map(names.distinctCompetition), limit) : t("allMatches"));
+}
+
+/** "Premier League · 8 members" */
+export function useLeagueLine(): (
+  league: Pick<League, "competitionIds" | "memberCount">,
+) => string {
+  const { t } = useTranslation("leagues");
+  const competitions = useCompetitionsLine();
+  return ({ competitionIds, memberCount }) =>
+    `${competitions(competitionIds)} · ${t("members", { count: memberCount })}`;
 }

@@ -13,6 +13,7 @@ import { useNames } from "../../i18n/use-names";
 import { useBack } from "../../navigation/use-back";
 import { useTabParam } from "../../navigation/use-tab-param";
 import { MatchBell } from "../alerts/match-bell";
+import { MatchStakes } from "../leagues/stakes-card";
 import { LineupsTab } from "../lineups/lineups-tab";
 import { PredictTab } from "../predictions/match/predict-tab";
 import { CommentaryTab } from "./commentary-tab";
@@ -54,6 +55,7 @@ function MatchPage({ match }: { match: MatchDetail }): ReactNode {
         />
       </Column>
       <Column gap="$md" paddingHorizontal="$lg" paddingTop="$sm" paddingBottom="$xl">
+        <MatchStakes match={match} />
         <Body match={match} />
       </Column>
     </ScrollView>

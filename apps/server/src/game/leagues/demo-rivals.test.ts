@@ -19,7 +19,7 @@ describeOnEachDatabase("the demo's rivals", (start) => {
     expect((await fan.call("GET /leaderboard")).players).toBeGreaterThan(5);
     expect(
       await fan.call("POST /leagues/join", { body: { code: DEMO_LEAGUE_CODE } }),
-    ).toMatchObject({ memberCount: 8 });
+    ).toMatchObject({ memberCount: 10, season: 2 });
   });
 });
 

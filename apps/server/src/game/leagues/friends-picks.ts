@@ -1,12 +1,15 @@
 import type { MemberPick } from "@football/domain/api/predictions";
-import { type Compilable, sql } from "kysely";
+import { pointsFor, scoreOfPick } from "@football/domain/points";
+import type { Compilable } from "kysely";
 import type { DataContext } from "../../platform/context";
 import { prepared } from "../../platform/database/prepared";
 import type { Database } from "../../platform/database/schema";
 import { notFound } from "../../platform/http/api-error";
-import { isCountedRevision } from "../predictions/counted-revision";
+import { countedPicks } from "../predictions/counted-picks";
 import { lookUpMatches } from "../predictions/match-cache";
-import { type NamedPick, visibleTo } from "./visible-picks";
+import { isVisibleTo } from "./visible-picks";
+
+type NamedPick = Omit<MemberPick, "points">;
 
 function selectFriendsPicks(db: Database, matchId: string, userId: string): Compilable<NamedPick> {
   const friendIds = db
@@ -15,14 +18,11 @@ function selectFriendsPicks(db: Database, matchId: string, userId: string): Comp
     .select("friend.userId")
     .where("own.userId", "=", userId)
     .where("friend.userId", "!=", userId);
-  return db
-    .selectFrom("picks")
-    .innerJoin("matches", "matches.id", "picks.matchId")
+  return countedPicks(db)
     .innerJoin("users", "users.id", "picks.userId")
-    .select(["userId", "displayName", "homeGoals", "awayGoals"])
-    .where("matchId", "=", matchId)
-    .where("userId", "in", friendIds)
-    .where(isCountedRevision(sql.ref("matches.startedAt")));
+    .select("displayName")
+    .where("picks.matchId", "=", matchId)
+    .where("picks.userId", "in", friendIds);
 }
 
 /** The picks of everyone who shares a league with the user. */
@@ -37,6 +37,15 @@ export function createFriendsReader(
   return async (matchId, userId) => {
     const match = (await lookUpMatches(context, [matchId])).get(matchId);
     if (!match) throw notFound("match");
-    return visibleTo(userId, match, await friendsPicks({ matchId, userId }));
+    const result = match.status === "finished" ? match.regularScore : null;
+    return (await friendsPicks({ matchId, userId }))
+      .filter((pick) => isVisibleTo(userId, match, pick))
+      .map(({ userId: friendId, displayName, homeGoals, awayGoals }) => ({
+        userId: friendId,
+        displayName,
+        homeGoals,
+        awayGoals,
+        points: result && pointsFor(scoreOfPick({ homeGoals, awayGoals }), result),
+      }));
   };
 }

@@ -1,21 +1,11 @@
+import { randomUUID } from "node:crypto";
+import type { RouteInput } from "@football/domain/api";
 import { MAX_LEAGUES_PER_USER } from "@football/domain/league-rules";
 import { HOUR, MINUTE } from "@football/domain/time";
 import { expect, test } from "vitest";
 import { pick } from "../../../test/game-world";
 import { describeOnEachDatabase, startTestServer } from "../../../test/harness";
-import type { TestServer } from "../../../test/test-server";
-
-async function foundLeague(server: TestServer) {
-  const ana = await server.signIn({ displayName: "Ana" });
-  const ben = await server.signIn({ displayName: "Ben" });
-  const cleo = await server.signIn({ displayName: "Cleo" });
-  const league = await ana.call("POST /leagues", { body: { name: "  The   Office " } });
-  for (const fan of [cleo, ben]) {
-    server.clock.advance(1);
-    await fan.call("POST /leagues/join", { body: { code: league.code.toLowerCase() } });
-  }
-  return { ana, ben, cleo, league, params: { id: league.id } };
-}
+import { foundLeague, gridOf, playOut, schedule, tableOf } from "../../../test/league-world";
 
 describeOnEachDatabase("private leagues", (start) => {
   test("show only one's own pick until play is seen, and then everyone's", async () => {
@@ -29,8 +19,8 @@ describeOnEachDatabase("private leagues", (start) => {
     await pick(stranger, match.id, "1-1");
     const ofMatch = { params: { matchId: String(match.id) } };
     const seenByAna = async () => ({
-      league: (await ana.call("GET /leagues/:id/picks", { params })).items[0]?.picks
-        .map((one) => one.displayName)
+      league: Object.values((await gridOf(ana, params)).picks)
+        .map((cells) => (cells[match.id] === "hidden" ? "hidden" : "shown"))
         .sort(),
       friends: (await ana.call("GET /predictions/:matchId/friends", ofMatch)).items.map(
         (one) => one.displayName,
@@ -39,13 +29,13 @@ describeOnEachDatabase("private leagues", (start) => {
     });
 
     server.clock.advance(HOUR - MINUTE);
-    expect(await seenByAna()).toEqual({ league: ["Ana"], friends: [], crowd: 0 });
+    expect(await seenByAna()).toEqual({ league: ["hidden", "shown"], friends: [], crowd: 0 });
     // The kickoff time alone shows nothing, since the match may yet be postponed.
     server.clock.advance(2 * MINUTE);
-    expect(await seenByAna()).toEqual({ league: ["Ana"], friends: [], crowd: 0 });
+    expect(await seenByAna()).toEqual({ league: ["hidden", "shown"], friends: [], crowd: 0 });
     match.kickOff();
     await server.runJobs();
-    expect(await seenByAna()).toEqual({ league: ["Ana", "Ben"], friends: ["Ben"], crowd: 3 });
+    expect(await seenByAna()).toEqual({ league: ["shown", "shown"], friends: ["Ben"], crowd: 3 });
 
     match.finish({ home: 0, away: 1 });
     await server.runJobs();
@@ -59,63 +49,55 @@ describeOnEachDatabase("private leagues", (start) => {
     ]);
   });
 
-  test("list the last ten begun matches that a member picked, then the next three", async () => {
+  test("count only their own competitions, from their own start", async () => {
     const server = await start();
-    // Two at a time, so that ties have to be broken.
-    const matches = Array.from({ length: 18 }, (_, n) =>
-      server.standIn.match({ kickoff: server.clock.now() + HOUR + Math.floor(n / 2) * MINUTE }),
-    );
-    await server.runJobs();
     const { ana, ben, params } = await foundLeague(server);
-    const stranger = await server.signIn();
-    for (const [n, { id }] of matches.entries()) {
-      await pick(n === 10 || n === 13 ? stranger : ben, id, "1-0");
-    }
-    server.clock.advance(HOUR + 10 * MINUTE);
-    for (const match of matches.slice(0, 12)) match.kickOff();
-    await server.runJobs();
-
-    const { items } = await ana.call("GET /leagues/:id/picks", { params });
-    const places = items.map(({ match }) => matches.findIndex(({ id }) => String(id) === match.id));
-    expect(places).toEqual([11, 9, 8, 7, 6, 5, 4, 3, 2, 1, 12, 14, 15]);
-    expect(items.at(-1)).toMatchObject({ picks: [], pickCount: 1 });
-
-    const elsewhere = await ben.call("POST /leagues", {
-      body: { name: "Liga", competitionId: "140" },
-    });
-    const ofElsewhere = { params: { id: elsewhere.id } };
-    expect(await ben.call("GET /leagues/:id/picks", ofElsewhere)).toEqual({ items: [] });
-  });
-
-  test("show a begun match's picks by today's members, names and result", async () => {
-    const server = await start();
-    const match = server.standIn.match({ kickoff: server.clock.now() + HOUR });
-    await server.runJobs();
-    const { ana, ben, league, params } = await foundLeague(server);
-    const dan = await server.signIn({ displayName: "Dan" });
-    await pick(ben, match.id, "0-3");
-    await pick(dan, match.id, "1-1");
-    server.clock.advance(HOUR);
-    match.kickOff();
-    await server.runJobs();
-    const shown = async () => {
-      const { items } = await ana.call("GET /leagues/:id/picks", { params });
-      return items[0]?.picks.map(({ displayName, points }) => `${displayName} ${points}`).sort();
+    const [early, late, belgian, european] = await schedule(server, [
+      { hours: 1 },
+      { hours: 30 },
+      { hours: 30, competition: 144 },
+      { hours: 30, competition: 2 },
+    ]);
+    for (const match of [early, late, belgian, european]) await pick(ana, match.id, "1-0");
+    await pick(ben, early.id, "2-1");
+    await playOut(server, early, "1-0");
+    const after = async (body: RouteInput<"PATCH /leagues/:id">["body"]) => {
+      await ana.call("PATCH /leagues/:id", { params, body });
+      return tableOf(ana, params);
     };
 
-    expect(await shown()).toEqual(["Ben null"]);
-    await dan.call("POST /leagues/join", { body: { code: league.code } });
-    expect(await shown()).toEqual(["Ben null", "Dan null"]);
-    await ben.call("PATCH /account", { body: { displayName: "Benoît" } });
-    expect(await shown()).toEqual(["Benoît null", "Dan null"]);
-    await dan.call("DELETE /leagues/:id/members/:userId", {
-      params: { ...params, userId: dan.id },
+    expect(await after({ startsAt: "now" })).toEqual(["Ana –", "Ben –", "Cleo –"]);
+    expect(await after({ startsAt: "round" })).toEqual(["Ana 5", "Ben 3", "Cleo –"]);
+    for (const match of [late, belgian, european]) await playOut(server, match, "1-0");
+    expect((await after({ startsAt: "season" }))[0]).toBe("Ana 20");
+    expect((await after({ competitionIds: ["39"] }))[0]).toBe("Ana 10");
+    expect((await after({ competitionIds: ["39", "2"], name: "Renamed" }))[0]).toBe("Ana 15");
+    expect(await ben.call("GET /leagues/:id", { params })).toMatchObject({
+      name: "Renamed",
+      competitionIds: ["2", "39"],
+      startsAt: null,
     });
-    expect(await shown()).toEqual(["Benoît null"]);
-    await expect(dan.call("GET /leagues/:id/picks", { params })).rejects.toThrow("404");
-    match.finish({ home: 0, away: 3 });
-    await server.runJobs();
-    expect(await shown()).toEqual(["Benoît 5"]);
+  });
+
+  test("are made once, however often Create is retried", async () => {
+    const server = await start();
+    const [ana, stranger] = [await server.signIn(), await server.signIn()];
+    const body = { id: randomUUID(), name: "The Office" };
+    await Promise.all([ana.call("POST /leagues", { body }), ana.call("POST /leagues", { body })]);
+    await ana.call("POST /leagues", { body: { ...body, name: "The Office 2" } });
+
+    await expect(stranger.call("POST /leagues", { body })).rejects.toMatchObject({ status: 404 });
+    expect((await ana.call("GET /leagues")).items).toMatchObject([{ name: "The Office 2" }]);
+  });
+
+  test("can be handed over to a member", async () => {
+    const server = await start();
+    const { ana, ben, params } = await foundLeague(server);
+    const handTo = (ownerId: string) =>
+      ana.call("PATCH /leagues/:id", { params, body: { ownerId } });
+    await expect(handTo((await server.signIn()).id)).rejects.toMatchObject({ status: 404 });
+    expect(await handTo(ben.id)).toMatchObject({ ownerId: ben.id });
+    await expect(handTo(ana.id)).rejects.toMatchObject({ code: "owner_only" });
   });
 
   test("pass to the longest-standing member, and end with the last", async () => {
@@ -141,16 +123,28 @@ test("a league is closed to outsiders, and only its owner manages it", async () 
   const { ana, ben, params } = await foundLeague(server);
   const stranger = await server.signIn();
   const removeAna = { params: { ...params, userId: ana.id } };
+  await schedule(server, [{ hours: 1 }]);
+  const ofRound = { params: { ...params, roundId: (await gridOf(ana, params)).round.id } };
 
   const byStranger = await Promise.allSettled([
     stranger.call("GET /leagues/:id", { params }),
     stranger.call("GET /leagues/:id/table", { params, query: {} }),
-    stranger.call("GET /leagues/:id/picks", { params }),
+    stranger.call("GET /leagues/:id/rounds", { params, query: {} }),
+    stranger.call("GET /leagues/:id/rounds/:roundId", { ...ofRound, query: {} }),
+    stranger.call("GET /leagues/:id/members/:userId", { ...removeAna, query: {} }),
+    stranger.call("GET /leagues/:id/seasons", { params }),
+    stranger.call("GET /leagues/:id/export.csv", { params, query: {} }),
+    stranger.call("GET /game/league-matches", { query: { leagueId: params.id } }),
+    stranger.call("PUT /leagues/:id/reminders", { params, body: { reminders: true } }),
+    stranger.call("PATCH /leagues/:id", { params, body: { ownerId: stranger.id } }),
     stranger.call("POST /leagues/:id/code", { params }),
     stranger.call("DELETE /leagues/:id/members/:userId", removeAna),
   ]);
   const byMember = await Promise.allSettled([
     ben.call("POST /leagues/:id/code", { params }),
+    ben.call("PATCH /leagues/:id", { params, body: { name: "Mine" } }),
+    ben.call("POST /leagues/:id/seasons", { params, body: { ends: 1 } }),
+    ben.call("POST /leagues/:id/rounds/:roundId/nudge", ofRound),
     ben.call("DELETE /leagues/:id/members/:userId", removeAna),
   ]);
 
@@ -190,14 +184,30 @@ test("renewing the code, or removing a member, ends the old invite", async () =>
 
   await ana.call("DELETE /leagues/:id/members/:userId", { params: { ...params, userId: ben.id } });
   await expect(join(renewed.code)).rejects.toMatchObject({ code: "unknown_invite" });
-  await expect(ben.call("GET /leagues/:id", { params })).rejects.toMatchObject({ status: 404 });
   const { code } = await ana.call("GET /leagues/:id", { params });
-  expect(await ben.call("GET /invites/:code", { params: { code } })).toEqual({
+  expect(await server.call("GET /invites/:code", { params: { code } })).toEqual({
     name: "The Office",
-    competitionId: null,
+    competitionIds: null,
     memberCount: 2,
     joinedLeagueId: null,
   });
+});
+
+test("a removed member is told until they dismiss it, and one who left is not", async () => {
+  const server = await startTestServer();
+  const { ana, ben, cleo, params } = await foundLeague(server);
+  const route = "DELETE /leagues/:id/members/:userId";
+  await ana.call(route, { params: { ...params, userId: ben.id } });
+  await cleo.call(route, { params: { ...params, userId: cleo.id } });
+  await ana.call("PATCH /leagues/:id", { params, body: { name: "Without Ben" } });
+  const look = () => ben.call("GET /leagues/:id", { params });
+
+  expect((await cleo.call("GET /leagues")).removals).toEqual([]);
+  expect((await ben.call("GET /leagues")).removals).toEqual([{ ...params, name: "The Office" }]);
+  await expect(look()).rejects.toMatchObject({ status: 404, code: "removed_from_league" });
+  await ben.call("DELETE /leagues/:id/removal", { params });
+  expect((await ben.call("GET /leagues")).removals).toEqual([]);
+  await expect(look()).rejects.toMatchObject({ status: 404, code: "not_found" });
 });
 
 describeOnEachDatabase("a league past the user's limit", (start) => {

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from "node:crypto";
+import { randomInt } from "node:crypto";
 import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
@@ -8,11 +8,12 @@ import {
 import { lockUser } from "../../people/accounts/users";
 import type { Database } from "../../platform/database/schema";
 import { ApiError, notFound } from "../../platform/http/api-error";
+import { notAMember } from "./read-leagues";
 import type { StoredLeague } from "./tables";
 
 // Every function here takes a transaction.
 
-function newCode(): string {
+export function newCode(): string {
   const letter = (): string => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));
   return Array.from({ length: INVITE_CODE_LENGTH }, letter).join("");
 }
@@ -23,7 +24,7 @@ interface LockedLeague extends StoredLeague {
 }
 
 /** An update that changes nothing locks the row on both databases. */
-async function lockLeague(
+export async function lockLeague(
   db: Database,
   column: "id" | "code",
   value: string,
@@ -46,14 +47,20 @@ async function lockLeague(
 }
 
 /** To anyone outside it, a league does not exist. */
-async function lockOwnLeague(
+export async function lockOwnLeague(
   db: Database,
   leagueId: string,
   userId: string,
 ): Promise<LockedLeague> {
   const league = await lockLeague(db, "id", leagueId);
-  if (!league?.memberIds.includes(userId)) throw notFound("league");
+  if (!league?.memberIds.includes(userId)) throw await notAMember(db, leagueId, userId);
   return league;
+}
+
+export function requireOwner({ ownerId }: { ownerId: string }, userId: string): void {
+  if (ownerId !== userId) {
+    throw new ApiError(403, "owner_only", "Only the league's owner can do this.");
+  }
 }
 
 async function leagueIdsOf(db: Database, userId: string): Promise<string[]> {
@@ -66,7 +73,7 @@ async function leagueIdsOf(db: Database, userId: string): Promise<string[]> {
   return places.map(({ leagueId }) => leagueId);
 }
 
-async function addMember(
+export async function addMember(
   db: Database,
   leagueId: string,
   userId: string,
@@ -78,6 +85,19 @@ async function addMember(
     throw new ApiError(409, "too_many_leagues", message);
   }
   await db.insertInto("leagueMembers").values({ leagueId, userId, joinedAt: now }).execute();
+  await dismissRemoval(db, leagueId, userId);
+}
+
+export async function dismissRemoval(
+  db: Database,
+  leagueId: string,
+  userId: string,
+): Promise<void> {
+  await db
+    .deleteFrom("leagueRemovals")
+    .where("userId", "=", userId)
+    .where("leagueId", "=", leagueId)
+    .execute();
 }
 
 /** Ownership passes to the longest-standing member, and an empty league ends. */
@@ -98,28 +118,12 @@ async function dropMember(db: Database, league: LockedLeague, userId: string): P
 }
 
 async function replaceCode(db: Database, league: StoredLeague, userId: string): Promise<void> {
-  if (league.ownerId !== userId) {
-    throw new ApiError(403, "owner_only", "Only the league's owner can do this.");
-  }
+  requireOwner(league, userId);
   await db.updateTable("leagues").set({ code: newCode() }).where("id", "=", league.id).execute();
 }
 
 export function unknownInvite(): ApiError {
   return new ApiError(404, "unknown_invite", "No league has this invite code.");
-}
-
-export async function createLeague(
-  db: Database,
-  league: Omit<StoredLeague, "id" | "code">,
-  now: number,
-): Promise<string> {
-  const id = randomUUID();
-  await db
-    .insertInto("leagues")
-    .values({ ...league, id, code: newCode() })
-    .execute();
-  await addMember(db, id, league.ownerId, now);
-  return id;
 }
 
 export async function joinLeague(
@@ -153,6 +157,9 @@ export async function removeMember(
   if (memberId !== userId) await replaceCode(db, league, userId);
   if (!league.memberIds.includes(memberId)) throw notFound("member");
   await dropMember(db, league, memberId);
+  if (memberId === userId) return;
+  const removal = { userId: memberId, leagueId, name: league.name };
+  await db.insertInto("leagueRemovals").values(removal).execute();
 }
 
 export async function leaveAllLeagues(db: Database, userId: string): Promise<void> {

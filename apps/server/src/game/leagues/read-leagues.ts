@@ -1,57 +1,77 @@
-import type { Invite, League } from "@football/domain/api/leagues";
+import type { Invite, League, Removal } from "@football/domain/api/leagues";
+import { isoTime } from "@football/domain/time";
 import { sql } from "kysely";
 import type { Context } from "../../platform/context";
-import { prepared } from "../../platform/database/prepared";
 import type { Database } from "../../platform/database/schema";
-import { notFound } from "../../platform/http/api-error";
+import { ApiError, notFound } from "../../platform/http/api-error";
+import { readCompetitionIds } from "./seasons/scope";
 
 const memberCount = sql<number>`(
   select count(*) from "leagueMembers" as everyone where everyone."leagueId" = leagues.id
 )`.as("memberCount");
 
-export interface LeagueReader {
-  allOf: (userId: string) => Promise<League[]>;
-  /** Refuses anyone who is not a member, exactly as if the league did not exist. */
-  own: (leagueId: string, userId: string) => Promise<League>;
+export function removalsOf(db: Database, userId: string): Promise<Removal[]> {
+  return db
+    .selectFrom("leagueRemovals")
+    .select(["leagueId as id", "name"])
+    .where("userId", "=", userId)
+    .orderBy("name")
+    .execute();
 }
 
-export function createLeagueReader({ db, publicUrl }: Context): LeagueReader {
-  const leaguesOf = prepared(db, ({ userId }: { userId: string }) =>
-    db
-      .selectFrom("leagueMembers")
-      .innerJoin("leagues", "leagues.id", "leagueMembers.leagueId")
-      .selectAll("leagues")
-      .select(memberCount)
-      .where("leagueMembers.userId", "=", userId)
-      .orderBy("joinedAt")
-      .orderBy("id"),
-  );
-
-  async function allOf(userId: string): Promise<League[]> {
-    const leagues = await leaguesOf({ userId });
-    return leagues.map((league) => ({ ...league, inviteUrl: `${publicUrl}/join/${league.code}` }));
-  }
-
-  async function own(leagueId: string, userId: string): Promise<League> {
-    const league = (await allOf(userId)).find(({ id }) => id === leagueId);
-    if (!league) throw notFound("league");
-    return league;
-  }
-
-  return { allOf, own };
-}
-
-export function createInviteFinder(
+/** To anyone outside it a league does not exist, unless they have yet to learn of their removal. */
+export async function notAMember(
   db: Database,
-): (code: string, userId: string) => Promise<Invite | undefined> {
-  const invites = prepared(db, ({ code, userId }: Record<"code" | "userId", string>) =>
-    db
-      .selectFrom("leagues")
-      .leftJoin("leagueMembers", (join) =>
-        join.onRef("leagueMembers.leagueId", "=", "leagues.id").on("userId", "=", userId),
-      )
-      .select(["name", "competitionId", memberCount, "leagueMembers.leagueId as joinedLeagueId"])
-      .where("code", "=", code),
-  );
-  return async (code, userId) => (await invites({ code, userId }))[0];
+  leagueId: string,
+  userId: string,
+): Promise<ApiError> {
+  return (await removalsOf(db, userId)).some(({ id }) => id === leagueId)
+    ? new ApiError(404, "removed_from_league", "The league's owner removed you.")
+    : notFound("league");
+}
+
+export async function leaguesOf({ db, publicUrl }: Context, userId: string): Promise<League[]> {
+  const rows = await db
+    .selectFrom("leagueMembers")
+    .innerJoin("leagues", "leagues.id", "leagueMembers.leagueId")
+    .innerJoin("leagueSeasons", "leagueSeasons.leagueId", "leagues.id")
+    .selectAll("leagues")
+    .select(["competitionIds", "startsAt", "number as season", "reminders", memberCount])
+    .where("leagueMembers.userId", "=", userId)
+    .where("endsAt", "is", null)
+    .orderBy("joinedAt")
+    .orderBy("id")
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    competitionIds: readCompetitionIds(row.competitionIds),
+    startsAt: row.startsAt === null ? null : isoTime(row.startsAt),
+    reminders: row.reminders === 1,
+    inviteUrl: `${publicUrl}/join/${row.code}`,
+  }));
+}
+
+export async function ownLeague(context: Context, id: string, userId: string): Promise<League> {
+  const league = (await leaguesOf(context, userId)).find((each) => each.id === id);
+  if (!league) throw await notAMember(context.db, id, userId);
+  return league;
+}
+
+/** A guest has no `userId`. */
+export async function findInvite(
+  db: Database,
+  code: string,
+  userId = "",
+): Promise<Invite | undefined> {
+  const invite = await db
+    .selectFrom("leagues")
+    .innerJoin("leagueSeasons", "leagueSeasons.leagueId", "leagues.id")
+    .leftJoin("leagueMembers", (join) =>
+      join.onRef("leagueMembers.leagueId", "=", "leagues.id").on("userId", "=", userId),
+    )
+    .select(["name", "competitionIds", memberCount, "leagueMembers.leagueId as joinedLeagueId"])
+    .where("code", "=", code)
+    .where("endsAt", "is", null)
+    .executeTakeFirst();
+  return invite && { ...invite, competitionIds: readCompetitionIds(invite.competitionIds) };
 }

@@ -3,13 +3,16 @@ import type { Match } from "@football/domain/api/matches";
 import type { Round } from "@football/domain/api/predictions";
 import { supportedCompetitions } from "@football/domain/competitions";
 import { currentRound, roundsOf } from "@football/domain/rounds";
-import { DAY, isoTime } from "@football/domain/time";
+import { DAY, HOUR, isoTime } from "@football/domain/time";
 import { supportedId } from "../../football/catalog/seasons";
 import { cachedByKey } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
 import { matchesBetween, seasonMatches } from "../../football/matches/queries";
 import { matchTopics, serveMatches } from "../../football/matches/served";
+import type { MatchRow } from "../../football/matches/tables";
 
+/** A round that has just ended stays for its points to be read, unless the next is upon it. */
+const STAYS_AFTER_KICKOFF = 6 * HOUR;
 const PLAYS_SOON = 7 * DAY;
 const TEAMS_LOOK_BACK = DAY;
 const TEAMS_LOOK_AHEAD = 14 * DAY;
@@ -43,8 +46,16 @@ export async function readRound(
     kickoff: isoTime(kickoff),
   }));
   const rounds = roundsOf(calendar);
-  const round =
-    rounds.find((name) => name === query.round) ?? currentRound(calendar, now()) ?? null;
+  const isJustOver = ({ status, kickoff }: MatchRow): boolean =>
+    status === "finished" && kickoff > now() - STAYS_AFTER_KICKOFF;
+  const current = currentRound(calendar, now());
+  const before = rounds[rounds.indexOf(current ?? "") - 1];
+  const stays =
+    season.some((match) => match.round === before && isJustOver(match)) &&
+    !season.some(
+      ({ round, kickoff }) => round === current && kickoff < now() + STAYS_AFTER_KICKOFF,
+    );
+  const round = rounds.find((name) => name === query.round) ?? (stays ? before : current) ?? null;
   const index = rounds.indexOf(round ?? "");
   return {
     competitionId,

@@ -6,35 +6,51 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useNames } from "../../../i18n/use-names";
-import type { RoundEntry } from "./use-round-entries";
+import { useDeadline } from "./use-deadline";
+import { isUnpicked, type RoundEntry } from "./use-round-entries";
+import { useUnsentPicks } from "./use-unsent-picks";
 
 function Progress({ entries }: { entries: RoundEntry[] }): ReactNode {
-  const { t } = useTranslation("predictions");
-  const open = entries.filter((entry) => entry.open);
-  const unpicked = open.filter(({ saved }) => !saved).length;
+  const { t } = useTranslation(["predictions", "leagues"]);
+  const deadline = useDeadline(entries);
+  const unsentIds = useUnsentPicks(entries).map(({ matchId }) => matchId);
+  const unsent = unsentIds.length;
+  const unpicked = entries.filter(
+    (entry) => isUnpicked(entry) && !unsentIds.includes(entry.match.id),
+  ).length;
+  const isOpen = entries.some(({ open }) => open);
+  const isDone = unpicked + unsent === 0;
   const points = entries.reduce((sum, { saved }) => sum + (saved?.points ?? 0), 0);
-  const parts = [];
-  if (open.length > 0)
-    parts.push(unpicked > 0 ? t("round.unpicked", { count: unpicked }) : t("round.allPicked"));
-  if (open.length === 0 || points > 0) parts.push(t("points", { count: points }));
+  const parts = [
+    unpicked > 0 && t("round.unpicked", { count: unpicked }),
+    unsent > 0 && t("leagues:toPick.unsent", { count: unsent }),
+    isOpen && isDone && t("round.allPicked"),
+    (!isOpen || points > 0) && t("points", { count: points }),
+  ];
   return (
-    <Text variant="small" weight="semibold" color={unpicked > 0 ? "$warning" : "$success"} centered>
-      {parts.join(" · ")}
-    </Text>
+    <>
+      <Text variant="small" weight="semibold" color={isDone ? "$success" : "$warning"} centered>
+        {parts.filter(Boolean).join(" · ")}
+      </Text>
+      {deadline && (
+        <Text variant="caption" muted centered>
+          {deadline}
+        </Text>
+      )}
+    </>
   );
 }
 
 interface RoundHeadingProps {
-  /** Undefined for the followed teams' matches, which belong to no one round. */
-  round: Round | undefined;
+  title: string;
   entries: RoundEntry[];
-  onRound: (round: string) => void;
+  /** For a competition's round, which has neighbours. */
+  round?: Round;
+  onRound?: (round: string) => void;
 }
 
-export function RoundHeading({ round, entries, onRound }: RoundHeadingProps): ReactNode {
+export function RoundHeading({ title, entries, round, onRound }: RoundHeadingProps): ReactNode {
   const { t } = useTranslation("predictions");
-  const names = useNames();
   const arrow = (side: "previous" | "following"): ReactNode => {
     const target = round?.[side];
     return (
@@ -43,7 +59,7 @@ export function RoundHeading({ round, entries, onRound }: RoundHeadingProps): Re
           icon={side === "previous" ? ChevronLeft : ChevronRight}
           label={t(`round.${side}`)}
           disabled={!target}
-          onPress={() => target && onRound(target)}
+          onPress={() => target && onRound?.(target)}
         />
       )
     );
@@ -53,7 +69,7 @@ export function RoundHeading({ round, entries, onRound }: RoundHeadingProps): Re
       {arrow("previous")}
       <Column flex={1}>
         <Text role="heading" aria-level={2} variant="title" centered>
-          {round?.round ? names.round(round.round) : t("round.comingUp")}
+          {title}
         </Text>
         <Progress entries={entries} />
       </Column>

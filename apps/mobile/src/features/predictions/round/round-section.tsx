@@ -1,64 +1,60 @@
+import { useLeagueMatches } from "@football/client/leagues";
 import { useMatchesToPick, useRound } from "@football/client/predictions";
-import { EmptyState } from "@football/ui/empty-state";
 import { Select } from "@football/ui/select";
-import { Column } from "@football/ui/stack";
 import { router, useLocalSearchParams } from "expo-router";
-import CalendarOff from "lucide-react-native/icons/calendar-off";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryView } from "../../../components/query-view";
+import { useNames } from "../../../i18n/use-names";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { preferencesChanged } from "../../../store/preferences";
 import { useFollowedIds } from "../../follows/use-follows";
-import { GameList } from "../game-list";
-import { PickSummaryCard } from "../pick-summary-card";
 import { useCompetitionOptions } from "../use-competition-options";
-import { RoundCard } from "./round-card";
 import { RoundHeading } from "./round-heading";
-import { SubmitBar } from "./submit-bar";
-import { type RoundEntry, useRoundEntries } from "./use-round-entries";
+import { RoundList } from "./round-list";
+import { isUnpicked, type RoundEntries, useRoundEntries } from "./use-round-entries";
 
+const MY_LEAGUES = "leagues";
 const MY_TEAMS = "teams";
 
-function renderEntry({ match, saved, open }: RoundEntry): ReactElement {
-  return (
-    <Column paddingTop="$md">
-      {open ? (
-        <RoundCard match={match} saved={saved} />
-      ) : (
-        <PickSummaryCard match={match} pick={saved} />
-      )}
-    </Column>
-  );
+/** The tab opens on what the leagues still need, and stays there once that is picked. */
+function useOpeningScope(leagueEntries: RoundEntries): string | null {
+  const lastScope = useAppSelector((state) => state.preferences.roundScope);
+  const [wereNeeded, setNeeded] = useState(false);
+  if (!wereNeeded && leagueEntries.data?.some(isUnpicked)) setNeeded(true);
+  return wereNeeded ? MY_LEAGUES : (lastScope ?? MY_LEAGUES);
 }
 
 export function RoundSection({ header }: { header: ReactNode }): ReactNode {
-  const { t } = useTranslation(["predictions", "common"]);
+  const { t } = useTranslation(["predictions", "leagues", "common"]);
+  const names = useNames();
   const params = useLocalSearchParams<{ scope?: string; round?: string }>();
   const dispatch = useAppDispatch();
-  const lastScope = useAppSelector((state) => state.preferences.roundScope);
   const competitions = useCompetitionOptions();
   const teamIds = useFollowedIds("team");
   const followsTeams = teamIds.length > 0;
+  const leagueMatches = useLeagueMatches({});
+  const leagueEntries = useRoundEntries(leagueMatches);
+  const hasLeagues = Boolean(leagueMatches.data?.items.length);
 
-  const asked = params.scope ?? lastScope;
+  const openingScope = useOpeningScope(leagueEntries);
+  const asked = params.scope ?? openingScope;
+  const showsLeagues = asked === MY_LEAGUES && hasLeagues;
   const chosenId = competitions.find(({ value }) => value === asked)?.value;
-  const teamMatches = useMatchesToPick(teamIds, {
-    enabled: followsTeams && !chosenId,
-    live: true,
-  });
-  // Followed teams come first, unless they have a break and were not asked for.
+  const wantsTeams = followsTeams && !chosenId && !showsLeagues;
+  const teamMatches = useMatchesToPick(teamIds, { enabled: wantsTeams, live: true });
+  // Followed teams come next, unless they have a break and were not asked for.
   const showsTeams =
-    followsTeams &&
-    !chosenId &&
-    (params.scope === MY_TEAMS || teamMatches.data?.items.length !== 0);
+    wantsTeams && (params.scope === MY_TEAMS || teamMatches.data?.items.length !== 0);
+  const showsRound = !showsLeagues && !showsTeams;
   const roundQuery = useRound(
     { competitionId: chosenId, round: params.round || undefined },
-    !showsTeams,
+    showsRound,
   );
-  const round = showsTeams ? undefined : roundQuery.data;
-  const entries = useRoundEntries(showsTeams ? teamMatches : roundQuery);
-  const scope = showsTeams ? MY_TEAMS : (chosenId ?? round?.competitionId);
+  const round = showsRound ? roundQuery.data : undefined;
+  const otherEntries = useRoundEntries(showsTeams ? teamMatches : roundQuery);
+  const ownScope = showsLeagues ? MY_LEAGUES : MY_TEAMS;
+  const scope = showsRound ? (chosenId ?? round?.competitionId) : ownScope;
+  const ownTitle = showsLeagues ? t("leagues:toPick.title") : t("round.comingUp");
 
   function chooseScope(roundScope: string): void {
     dispatch(preferencesChanged({ roundScope }));
@@ -66,45 +62,33 @@ export function RoundSection({ header }: { header: ReactNode }): ReactNode {
   }
 
   return (
-    <>
-      <GameList
-        items={entries.data ?? []}
-        renderItem={renderEntry}
-        keyOf={({ match }) => match.id}
-        rowHeight={180}
-        kindOf={({ open }) => String(open)}
-        header={
-          <Column gap="$md">
-            {header}
-            <Select
-              label={t("round.scope")}
-              closeLabel={t("common:close")}
-              options={
-                followsTeams
-                  ? [{ value: MY_TEAMS, label: t("round.myTeams") }, ...competitions]
-                  : competitions
-              }
-              value={scope}
-              onChange={chooseScope}
-            />
-            {entries.data?.length ? (
-              <RoundHeading
-                round={round}
-                entries={entries.data}
-                onRound={(name) => router.setParams({ scope, round: name })}
-              />
-            ) : null}
-          </Column>
-        }
-        empty={
-          <QueryView query={entries}>
-            {() => (
-              <EmptyState icon={CalendarOff} title={t("round.empty")} hint={t("round.emptyHint")} />
-            )}
-          </QueryView>
-        }
-      />
-      <SubmitBar entries={entries.data ?? []} />
-    </>
+    <RoundList
+      entries={showsLeagues ? leagueEntries : otherEntries}
+      header={
+        <>
+          {header}
+          <Select
+            label={t("round.scope")}
+            closeLabel={t("common:close")}
+            options={[
+              ...(hasLeagues ? [{ value: MY_LEAGUES, label: t("leagues:toPick.scope") }] : []),
+              ...(followsTeams ? [{ value: MY_TEAMS, label: t("round.myTeams") }] : []),
+              ...competitions,
+            ]}
+            value={scope}
+            onChange={chooseScope}
+          />
+        </>
+      }
+      heading={(entries) => (
+        <RoundHeading
+          title={round?.round ? names.round(round.round) : ownTitle}
+          entries={entries}
+          round={round}
+          onRound={(name) => router.setParams({ scope, round: name })}
+        />
+      )}
+      emptyHint={t("round.emptyHint")}
+    />
   );
 }

@@ -1,25 +1,19 @@
 import { useOnline } from "@football/client/connection";
-import { isSamePick } from "@football/domain/points";
 import { Button } from "@football/ui/button";
 import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppSelector } from "../../../store/hooks";
 import { useSubmitPicks } from "../use-submit-picks";
 import type { RoundEntry } from "./use-round-entries";
+import { useUnsentPicks } from "./use-unsent-picks";
 
 /** Submits every draft of the round at once. It shows only while there are any. */
 export function SubmitBar({ entries }: { entries: RoundEntry[] }): ReactNode {
   const { t } = useTranslation("predictions");
   const online = useOnline();
-  const drafts = useAppSelector((state) => state.drafts.byMatch);
   const { submit, busy } = useSubmitPicks();
-  const picks = entries.flatMap(({ match, saved, open }) => {
-    const draft = drafts[match.id];
-    if (!open || !draft || isSamePick(draft, saved)) return [];
-    return { ...draft, matchId: match.id, baseRevision: saved?.revision ?? 0 };
-  });
+  const picks = useUnsentPicks(entries);
   if (picks.length === 0) return null;
   return (
     <Column

@@ -12,7 +12,11 @@ export interface RoundEntry {
   open: boolean;
 }
 
-interface RoundEntries {
+export function isUnpicked({ open, saved }: RoundEntry): boolean {
+  return open && (!saved || saved.teamsChanged === "replaced");
+}
+
+export interface RoundEntries {
   data: RoundEntry[] | undefined;
   error: unknown;
   refetch: () => unknown;

@@ -8,6 +8,7 @@ import * as rumors from "./006-rumors";
 import * as game from "./007-game";
 import * as forecasts from "./008-forecasts";
 import * as fixtures from "./010-fixtures";
+import * as leagues from "./011-leagues";
 import * as matchFigures from "./012-match-figures";
 import * as players from "./013-players";
 import * as badgesAndPhotos from "./009-badges-and-photos";
@@ -25,6 +26,7 @@ export const migrations: Record<string, Migration> = {
   "008-forecasts": forecasts,
   "009-badges-and-photos": badgesAndPhotos,
   "010-fixtures": fixtures,
+  "011-leagues": leagues,
   "012-match-figures": matchFigures,
   "013-players": players,
   "016-article-evidence": articleEvidence,

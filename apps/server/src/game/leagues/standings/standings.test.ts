@@ -1,0 +1,180 @@
+import { DAY } from "@football/domain/time";
+import { parse } from "csv-parse/sync";
+import { expect, test } from "vitest";
+import { send } from "../../../../test/api-caller";
+import { pick } from "../../../../test/game-world";
+import { startTestServer } from "../../../../test/harness";
+import {
+  foundLeague,
+  gridOf,
+  kickOff,
+  playOut,
+  schedule,
+  tableOf,
+} from "../../../../test/league-world";
+
+const premierLeague = { competitionIds: ["39"] };
+
+test("a round has a winner and a recap, and moves the table", async () => {
+  const server = await startTestServer();
+  const { ana, ben, cleo, params } = await foundLeague(server, premierLeague);
+  const [first, second, third] = await schedule(server, [
+    { hours: 1 },
+    { hours: 170, matchday: 2 },
+    { hours: 175, matchday: 2 },
+  ]);
+  for (const [fan, ...scores] of [
+    [ana, "1-0", "0-1", "0-1"],
+    [ben, "2-1", "0-1", "1-1"],
+    [cleo, "0-2", "3-2", "0-0"],
+  ] as const) {
+    for (const [index, { id }] of [first, second, third].entries()) {
+      await pick(fan, id, scores[index] ?? "");
+    }
+  }
+  await playOut(server, first, "1-0");
+  await playOut(server, second, "3-2");
+  expect((await gridOf(ben, params, 1)).round).toMatchObject({ state: "under_way", winnerIds: [] });
+  await playOut(server, third, "2-2");
+
+  const { items, recap } = await ben.call("GET /leagues/:id/table", { params, query: {} });
+  expect(items).toMatchObject([
+    { displayName: "Cleo", rank: 1, previousRank: 3, points: 8, roundWins: 1 },
+    { displayName: "Ben", rank: 2, previousRank: 2, points: 6, roundWins: 0 },
+    { displayName: "Ana", rank: 3, previousRank: 1, points: 5, roundWins: 1 },
+  ]);
+  expect(recap).toMatchObject({
+    winners: [{ displayName: "Cleo" }],
+    winningPoints: 8,
+    climber: { displayName: "Cleo", places: 2 },
+    loneExact: { displayName: "Cleo", match: { id: String(second.id) } },
+    me: { rank: 2, points: 3, seasonRank: 2 },
+  });
+  const ofAna = { params: { ...params, userId: ana.id }, query: {} };
+  expect(await ben.call("GET /leagues/:id/members/:userId", ofAna)).toMatchObject({
+    rounds: [
+      { place: { points: 0 }, ownPlace: { points: 3 } },
+      { place: { points: 5 }, ownPlace: { points: 3 } },
+    ],
+    headToHead: { won: 1, drawn: 0, lost: 1 },
+  });
+});
+
+test("a round does not wait for a postponed match, and says when that changes its winner", async () => {
+  const server = await startTestServer();
+  const { ana, ben, params } = await foundLeague(server, premierLeague);
+  const [played, postponed] = await schedule(server, [{ hours: 1 }, { hours: 5 }]);
+  await pick(ana, played.id, "2-0");
+  await pick(ben, postponed.id, "1-1");
+  postponed.postpone();
+  await playOut(server, played, "1-0");
+  const won = { state: "finished", winnerIds: [ana.id], formerWinnerIds: [] };
+  expect((await gridOf(ana, params)).round).toMatchObject(won);
+
+  postponed.reschedule(server.clock.now() + 3 * DAY);
+  await server.runJobs();
+  expect(await gridOf(ana, params)).toMatchObject({
+    round: won,
+    missing: [{ displayName: "Ana", unpicked: 1 }, { displayName: "Cleo" }],
+  });
+  await playOut(server, postponed, "1-1");
+  expect((await gridOf(ana, params)).recap).toMatchObject({
+    winners: [{ displayName: "Ben" }],
+    formerWinners: [{ displayName: "Ana" }],
+  });
+});
+
+test("live points are provisional, and a member is told which goal they need", async () => {
+  const server = await startTestServer();
+  const { ana, ben, params } = await foundLeague(server, premierLeague);
+  const [match] = await schedule(server, [{ hours: 1 }]);
+  await pick(ana, match.id, "1-0");
+  await pick(ben, match.id, "1-1");
+  await kickOff(server, match);
+  const ofMatch = { params: { matchId: String(match.id) } };
+
+  expect(await ana.call("GET /leagues/:id/table", { params, query: {} })).toMatchObject({
+    live: true,
+    items: [
+      { displayName: "Ana", points: 0, livePoints: 0, rank: null, liveRank: 2 },
+      { displayName: "Ben", points: 0, livePoints: 3, rank: null, liveRank: 1 },
+      { displayName: "Cleo", liveRank: null },
+    ],
+  });
+  const need = { side: "home", kind: "pass", takesLead: true, rivals: [{ displayName: "Ben" }] };
+  expect((await ana.call("GET /predictions/:matchId/stakes", ofMatch)).items).toMatchObject([
+    { ...need, leagueName: "The Office", roundId: "2026-regular-season-1" },
+    { ...need, roundId: null },
+  ]);
+
+  match.set({ status: "ET" });
+  await server.runJobs();
+  expect((await ana.call("GET /predictions/:matchId/stakes", ofMatch)).items).toEqual([]);
+});
+
+test("the matches to pick are those of the open round of each league", async () => {
+  const server = await startTestServer();
+  const { ana } = await foundLeague(server, premierLeague);
+  await ana.call("POST /leagues", { body: { name: "Liga", competitionIds: ["140"] } });
+  const [english, spanish, , next] = await schedule(server, [
+    { hours: 1 },
+    { hours: 20, competition: 140 },
+    { hours: 2, competition: 144 },
+    { hours: 170, matchday: 2 },
+  ]);
+  const toPick = async () =>
+    (await ana.call("GET /game/league-matches", { query: {} })).items.map(({ id }) => Number(id));
+
+  expect(await toPick()).toEqual([english.id, spanish.id]);
+  await kickOff(server, english);
+  expect(await toPick()).toEqual([spanish.id, next.id]);
+});
+
+test("the owner ends a season once, and it is kept with those who were in it", async () => {
+  const server = await startTestServer();
+  const { ana, ben, cleo, params } = await foundLeague(server, premierLeague);
+  const [match] = await schedule(server, [{ hours: 1 }]);
+  const end = () => ana.call("POST /leagues/:id/seasons", { params, body: { ends: 1 } });
+  await pick(ben, match.id, "1-0");
+  await pick(cleo, match.id, "2-0");
+  await expect(end()).rejects.toMatchObject({ code: "season_unplayed" });
+  await playOut(server, match, "1-0");
+  await end();
+  expect(await end()).toMatchObject({ season: 2, memberCount: 3 });
+
+  await ana.call("PATCH /leagues/:id", { params, body: { startsAt: "season" } });
+  expect(await tableOf(ana, params)).toEqual(["Ana –", "Ben –", "Cleo –"]);
+  await ben.call("DELETE /leagues/:id/members/:userId", { params: { ...params, userId: ben.id } });
+  await cleo.call("DELETE /account");
+  expect(await tableOf(ana, params, { season: 1 })).toEqual(["Ben 5", "Ana –"]);
+  expect((await ana.call("GET /leagues/:id/seasons", { params })).items).toMatchObject([
+    { season: 1, podium: [{ displayName: "Ben", rank: 1 }] },
+  ]);
+});
+
+test("the export opens as a sheet in which names and scores stay text", async () => {
+  const server = await startTestServer();
+  const { ana, ben, league, params } = await foundLeague(server, premierLeague);
+  const odd = ["=1+1", "@SUM(A1)", "007", "1-2", "1E5", "Jan 23", "3 mai", "TRUE"];
+  const plain = ['Zoë; "Z", x', "1860 Fan", "Ana 10"];
+  for (const displayName of [...odd, ...plain]) {
+    const fan = await server.signIn({ displayName });
+    await fan.call("POST /leagues/join", { body: { code: league.code } });
+  }
+  const [played, coming] = await schedule(server, [{ hours: 1 }, { hours: 30 }]);
+  await pick(ben, played.id, "2-1");
+  await pick(ben, coming.id, "7-7");
+  await playOut(server, played, "3-2");
+
+  const input = { params, query: { language: "fr" } };
+  const response = await send(server.url, "GET /leagues/:id/export.csv", input, ana.token);
+  const bytes = Buffer.from(await response.arrayBuffer());
+  const [head, ...rows] = parse(bytes, { bom: true, delimiter: ";" });
+  expect(bytes.toString("hex", 0, 3)).toBe("efbbbf");
+  expect(head?.slice(0, 3)).toEqual(["Rang", "Nom", "Points"]);
+  expect(head?.slice(5)).toEqual([expect.stringMatching(/ 3–2 .* \(2026-03-14\)$/)]);
+  expect(rows[0]).toEqual(["1", "Ben", "3", "0", "0", "2–1 (3)"]);
+  expect(rows.map(([, name]) => name)).toEqual(
+    expect.arrayContaining([...odd.map((name) => `'${name}`), ...plain]),
+  );
+});
