@@ -53,7 +53,7 @@ test("Share hands the share sheet a picture of the teams and the score, even wit
   await pick(user, second.id, "0-3");
   await finishMatch(server, String(second.id), "0-3");
   await server.runJobs("settle-picks");
-  await page.route(/\.(png|svg)$/, (route) => route.abort());
+  await page.route("**/pictures/*", (route) => route.abort());
 
   await open(`/match/${first.id}?tab=predict`, { user });
   const shared = page.evaluate(

@@ -8,6 +8,8 @@ const project = (platform) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/setup.js"],
   // As Metro does. In the compiled copy, Babel cannot find the gestures' worklets.
   moduleNameMapper: {
+    "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+    "^react-native-gesture-handler/jest-utils$": "react-native-gesture-handler/src/jestUtils",
     "^react-native-gesture-handler/ReanimatedSwipeable$":
       "react-native-gesture-handler/src/components/ReanimatedSwipeable",
   },

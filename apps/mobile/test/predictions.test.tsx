@@ -2,11 +2,13 @@ import type { Match } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
 import { DAY, HOUR, isoTime } from "@football/domain/time";
 import { selectionAsync } from "expo-haptics";
-import { scheduleNotificationAsync } from "expo-notifications";
-import { Platform } from "react-native";
-import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import {
+  cancelAllScheduledNotificationsAsync,
+  scheduleNotificationAsync,
+} from "expo-notifications";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import { teamTarget } from "../src/features/follows/use-follows";
 import { ShareButton } from "../src/features/predictions/share/share-button";
@@ -168,4 +170,20 @@ test.each([
     expect(Math.abs(Number((trigger as { date: Date }).date) - due)).toBeLessThan(5000);
     expect(content.body).toContain(`lock at ${new Date(kickoff).toISOString().slice(11, 16)}`);
   }
+});
+
+test("signing out cancels the reminders", async () => {
+  const api = {
+    ...game([matchAgainst("2", "Everton")]),
+    "POST /auth/sign-out": { ok: true },
+  } as const;
+  await renderApp("/profile", { signedIn: true, follows: [teamTarget(arsenal)], api });
+  await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalled());
+  jest.clearAllMocks();
+
+  fireEvent.press(screen.getByText("Sign out"));
+  await screen.findByRole("button", { name: "Sign in" });
+  await waitFor(() => expect(cancelAllScheduledNotificationsAsync).toHaveBeenCalled());
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(scheduleNotificationAsync).not.toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
-// Expo Router adds this matcher without declaring it.
+// Expo Router adds these matchers without declaring them.
 declare namespace jest {
   interface Matchers<R> {
     toHavePathname(pathname: string): R;
+    toHavePathnameWithParams(path: string): R;
   }
 }

@@ -2,6 +2,7 @@ import type { UserProfile } from "@football/domain/api/accounts";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
+import { Linking } from "react-native";
 import { saveToken } from "../../src/device/token";
 import { RootLayout } from "../../src/shell/root-layout";
 import type { Followed } from "../../src/store/follows";
@@ -40,8 +41,16 @@ async function prepareDevice({ signedIn, follows = [], preferences }: Scene) {
   await saveToken("test-token");
 }
 
+/** Has the system hand the app a link at its start. iOS is asked through Expo. */
+function launchWith(link: string) {
+  jest.spyOn(jest.requireMock("expo-linking"), "getLinkingURL").mockReturnValueOnce(link);
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValueOnce(link);
+  // Any text here would overrule the system.
+  return null as never;
+}
+
 /**
- * Starts the real app at a path, or with one element as its only screen. Timers are fake from
+ * Starts the real app at a path, from a whole link, or with one element as its only screen. Timers are fake from
  * then on, so wait with `findBy…` and `waitFor`.
  */
 export async function renderApp(
@@ -50,8 +59,9 @@ export async function renderApp(
 ): Promise<{ requests: ApiRequest[] }> {
   if (!scene.restart) await prepareDevice(scene);
   const requests = answerApi(scene.api ?? {});
-  if (typeof target === "string") renderRouter("./src/app", { initialUrl: target });
-  else renderRouter({ _layout: () => <RootLayout />, index: () => <>{target}</> });
+  if (typeof target === "string") {
+    renderRouter("./src/app", { initialUrl: target.startsWith("/") ? target : launchWith(target) });
+  } else renderRouter({ _layout: () => <RootLayout />, index: () => <>{target}</> });
   await act(() => jest.advanceTimersByTimeAsync(10));
   return { requests };
 }
