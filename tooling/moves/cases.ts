@@ -1,4 +1,4 @@
-import type { Weights } from "@football/server/press/rumors/reading/model";
+import type { Scorer } from "@football/server/press/rumors/reading/choices";
 import { readMove } from "@football/server/press/rumors/reading/read-move";
 import { createTagger } from "@football/server/press/tagging/tagger";
 import type { Tags } from "@football/server/press/tagging/types";
@@ -16,6 +16,6 @@ export function casesOf({ catalog, articles }: Material): Case[] {
   return articles.map((article) => ({ article, tags: tagger.tag(textOf(article)) }));
 }
 
-export function readCase({ article, tags }: Case, weights?: Weights): MovePair {
-  return { expected: article.move, printed: printedMove(readMove(textOf(article), tags, weights)) };
+export function readCase({ article, tags }: Case, scoreOf?: Scorer): MovePair {
+  return { expected: article.move, printed: printedMove(readMove(textOf(article), tags, scoreOf)) };
 }

@@ -1,9 +1,9 @@
-import { softmax } from "@football/server/press/rumors/reading/model";
+import { softmax, type Weights } from "@football/server/platform/linear-model";
 import type { Lesson } from "./lessons";
 
-const ROUNDS = 80;
+const ROUNDS = 50;
 const LEARNING_RATE = 0.3;
-const SHRINKAGE = 6;
+const SHRINKAGE = 5;
 /** A feature of a single article says more about that article than about the language. */
 const MIN_LESSONS = 2;
 const SMALLEST_WEIGHT = 0.02;
@@ -20,7 +20,7 @@ function numberFeatures(lessons: Lesson[]): Map<string, number> {
 }
 
 /** Maximum likelihood with an L2 penalty, by full-batch AdaGrad, so the same lessons give the same weights. */
-export function fitWeights(lessons: Lesson[]): Map<string, number> {
+export function fitWeights(lessons: Lesson[]): Weights {
   const numbers = numberFeatures(lessons);
   const numbered = lessons.map((options) =>
     options.map(({ features, right }) => ({
@@ -52,7 +52,7 @@ export function fitWeights(lessons: Lesson[]): Map<string, number> {
       weights[at]! += (LEARNING_RATE * slope) / Math.sqrt(squares[at]!);
     });
   }
-  return new Map(
+  return Object.fromEntries(
     [...numbers]
       .filter(([, at]) => Math.abs(weights[at]!) >= SMALLEST_WEIGHT)
       .map(([name, at]) => [name, Number(weights[at]!.toFixed(2))]),

@@ -1,12 +1,13 @@
 import { isShortFor } from "@football/server/press/rumors/names";
 import { directionOptions } from "@football/server/press/rumors/reading/direction";
-import type { Option } from "@football/server/press/rumors/reading/model";
+import type { Option } from "@football/server/press/rumors/reading/choices";
 import {
   feeOptions,
   playerOptions,
   stageOptions,
 } from "@football/server/press/rumors/reading/questions";
-import { type Party, tokenize } from "@football/server/press/rumors/reading/tokens";
+import { parse, passageOf, tokensOf } from "@football/server/press/rumors/reading/passages";
+import type { Party } from "@football/server/press/rumors/reading/tokens";
 import type { Tags } from "@football/server/press/tagging/types";
 import { textOf } from "../tagging/material";
 import { type LabelledArticle, type Role, roles } from "./labelled";
@@ -28,13 +29,14 @@ function isLabelledAs(party: Party, role: Role, { move, names }: LabelledArticle
 export function lessonsOf(article: LabelledArticle, tags: Tags): Lesson[] {
   const { move, lang: language } = article;
   if (article.category !== "transfer" && tags.category !== "transfer") return [];
-  const tokens = tokenize(textOf(article), tags);
+  const clauses = parse(textOf(article), tags);
+  const tokens = tokensOf(clauses);
   const [player = null, from = null, to = null] = roles.map(
     (role) => tokens.find(({ party }) => party && isLabelledAs(party, role, article))?.party,
   );
-  const scene = { tokens, language };
+  const scene = { tokens: tokensOf(passageOf(clauses, player, true)), language };
   const lessons = [
-    lesson(playerOptions(scene), (answer) => answer === player),
+    lesson(playerOptions({ tokens, language }), (answer) => answer === player),
     lesson(
       directionOptions({ ...scene, player }),
       (answer) => answer.from === from && answer.to === to,

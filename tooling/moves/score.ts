@@ -21,11 +21,15 @@ function share(pairs: MovePair[], holds: (pair: MovePair) => boolean): number {
   return Number((pairs.filter(holds).length / Math.max(pairs.length, 1)).toFixed(3));
 }
 
-function isReversed({ expected, printed }: MovePair): boolean {
+export function isReversed({ expected, printed }: MovePair): boolean {
   return Boolean(
     (printed?.to && printed.to === expected?.from) ||
     (printed?.from && printed.from === expected?.to),
   );
+}
+
+export function isSettled(move: Pick<PrintedMove, "stage"> | null): boolean {
+  return move?.stage === "agreed" || move?.stage === "official";
 }
 
 /** Each field counts where the label states it, and no answer counts as a wrong one. */
@@ -44,9 +48,12 @@ export function scoreMoves(pairs: MovePair[]): Record<string, number> {
   });
   const withClubs = pairs.filter(({ printed }) => printed?.from ?? printed?.to);
   const notDone = pairs.filter(({ expected }) => expected?.stage && expected.stage !== "official");
+  const settled = pairs.filter(({ printed }) => isSettled(printed));
   return {
     ...Object.fromEntries(fields),
     reversed: share(withClubs, isReversed),
+    settledRight: share(settled, ({ expected }) => isSettled(expected)),
+    settledShown: settled.length,
     wronglyOfficial: share(notDone, ({ printed }) => printed?.stage === "official"),
   };
 }

@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import type { Weights } from "@football/server/press/rumors/reading/model";
+import { createScorer, type Weights } from "@football/server/platform/linear-model";
 import { Command } from "commander";
 import { type Case, casesOf, readCase } from "../moves/cases";
 import { fitWeights } from "../moves/fit";
@@ -31,8 +31,8 @@ function foldOf({ article }: Case): number {
 
 function crossValidate(cases: Case[]): Record<string, number> {
   const pairs = Array.from({ length: FOLDS }).flatMap((_, fold) => {
-    const weights = learn(cases.filter((each) => foldOf(each) !== fold));
-    return cases.filter((each) => foldOf(each) === fold).map((each) => readCase(each, weights));
+    const scoreOf = createScorer(learn(cases.filter((each) => foldOf(each) !== fold)));
+    return cases.filter((each) => foldOf(each) === fold).map((each) => readCase(each, scoreOf));
   });
   return scoreMoves(pairs);
 }
@@ -40,7 +40,7 @@ function crossValidate(cases: Case[]): Record<string, number> {
 function train(folder: string, options: { crossValidate?: boolean }): void {
   const cases = workingCases(folder);
   if (options.crossValidate) console.log(JSON.stringify(crossValidate(cases), null, 2));
-  else saveWeights("press/rumors/reading/moves", Object.fromEntries(learn(cases)));
+  else saveWeights("press/rumors/reading/moves", learn(cases));
 }
 
 export async function run(args: string[]): Promise<void> {

@@ -10,6 +10,8 @@ export interface Named {
 /** An article's lead move. Whatever the article leaves unclear is null. */
 export interface Move {
   player: Named | null;
+  /** He is in the catalogue, or the article shows that the name is a player's. */
+  vouched?: boolean;
   from: Named | null;
   to: Named | null;
   stage: RumorStage | null;

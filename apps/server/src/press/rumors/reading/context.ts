@@ -1,5 +1,5 @@
-import type { Party, Token } from "./tokens";
-import type { Cue } from "./wording/wording";
+import { hasCue, type Party, type Token } from "./tokens";
+import type { Cue } from "../../vocabulary/wording";
 
 /** An article's tokens, and the parties that earlier steps have settled on. */
 export interface Scene {
@@ -10,15 +10,18 @@ export interface Scene {
 }
 
 const bystanders = new Set<Cue>(["position", "staff", "source", "maybe", "not", "former"]);
-export const doneCues = new Set<Cue>([
-  "signs",
-  "joins",
-  "sells",
-  "announces",
-  "official",
-  "newcomer",
-]);
-const linkWords = new Set(
+export const doneCues: Cue[] = ["signs", "joins", "sells", "announces", "official", "newcomer"];
+export const nearlyDoneCues: Cue[] = ["agreed", "imminent", "medical"];
+export const openCues: Cue[] = ["wants", "wanted", "talks", "close"];
+export const setbackCues: Cue[] = ["denies", "rejects", "stalls", "stays", "renews"];
+const predicates: Cue[] = [
+  ...doneCues,
+  ...nearlyDoneCues,
+  ...openCues,
+  ...setbackCues,
+  ...(["leaves", "bid", "toSign", "toJoin", "toLeave"] as const),
+];
+export const linkWords = new Set(
   [
     "to for with at of by and in 's",
     "a al de del por con y en para",
@@ -30,6 +33,11 @@ const linkWords = new Set(
 
 export function isVerb(token: Token): boolean {
   return token.cue !== undefined && !bystanders.has(token.cue);
+}
+
+/** Whether the token says something of a move, and so can carry a clause. */
+export function isPredicate(token: Token): boolean {
+  return hasCue(token, ...predicates);
 }
 
 /** What a token is to the model: its role, its cue, or failing both the word itself. */
@@ -58,9 +66,9 @@ export function skeletonOf(scene: Scene, tokens: readonly Token[]): string[] {
 
 /** Whether the opening sentences speak of something that has happened. */
 export function toneOf(tokens: readonly Token[]): "done" | "open" {
-  return tokens.some(({ cue, sentence }) => cue && doneCues.has(cue) && sentence < 2)
-    ? "done"
-    : "open";
+  const isDone = (token: Token): boolean =>
+    hasCue(token, ...doneCues) && token.mood === "fact" && token.sentence < 2;
+  return tokens.some(isDone) ? "done" : "open";
 }
 
 export function placeOf({ sentence }: Token): string {

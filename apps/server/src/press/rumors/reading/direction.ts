@@ -1,6 +1,6 @@
 import { classOf, isVerb, type Scene, sidesOf, skeletonOf, toneOf } from "./context";
 import { grammarFeatures } from "./grammar";
-import { option, type Option } from "./model";
+import { option, type Option } from "./choices";
 import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";
 import type { Party } from "./tokens";
 
@@ -72,6 +72,30 @@ function pairFeatures(scene: Scene, { from, to }: Direction): string[] {
   ];
 }
 
+/** What the constructions say together, which is surer where they all agree. */
+function verdictFeatures(features: string[]): string[] {
+  const verdict = ["surely buyer", "buyer", "surely seller", "seller"].filter((role) =>
+    features.includes(role),
+  );
+  const leans = (side: string): number => verdict.filter((role) => role.endsWith(side)).length;
+  const isSure = verdict.some((role) => role.startsWith("surely"));
+  const lean = Math.sign(leans("buyer") - leans("seller"));
+  return [`verdict ${verdict.join()}`, `lean ${lean}`, `lean ${lean}, sure ${isSure}`];
+}
+
+function clubFeatures(scene: Scene, club: Party): string[] {
+  const features = partyFeatures(scene, club, (index) => [
+    ...pathsToPlayer(scene, index),
+    ...grammarFeatures(scene, index),
+  ]);
+  return [
+    ...features,
+    ...verdictFeatures(features),
+    ...topicFeatures(scene, club),
+    ...squadFeatures(scene, club),
+  ];
+}
+
 export interface Direction {
   from: Party | null;
   to: Party | null;
@@ -82,17 +106,7 @@ export function directionOptions(scene: Scene): Option<Direction>[] {
   const candidates = partiesIn(scene.tokens, "team", "name")
     .filter((party) => party !== scene.player)
     .slice(0, MAX_CANDIDATES)
-    .map((party) => ({
-      party,
-      features: [
-        ...partyFeatures(scene, party, (index) => [
-          ...pathsToPlayer(scene, index),
-          ...grammarFeatures(scene, index),
-        ]),
-        ...topicFeatures(scene, party),
-        ...squadFeatures(scene, party),
-      ],
-    }));
+    .map((party) => ({ party, features: clubFeatures(scene, party) }));
   const nobody = {
     party: null,
     features: ["nobody", ...cuesIn(scene.tokens).map((cue) => `nobody ${cue}`)],

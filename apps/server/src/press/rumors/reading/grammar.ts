@@ -4,6 +4,7 @@ import { classOf, type Scene, sidesOf } from "./context";
 // names stay as <team> or <player>.
 const OF = "(?:of|de|del|do|da|dos|du|des|d')";
 const TO = "(?:to|a|al|ao|aos|à|au|chez|para|no|na|en)";
+const ONTO = "(?:to|al|ao|aos|au|para|para a|chez|vers)";
 const BY = "(?:by|from|FROM|por|pelo|pela|par)";
 const FEW = String.raw`(?:(?:[\p{Ll}\d']\S*|MAYBE|NOT|POSITION|LOAN|MOVE|<money>|<coach>|<name>) ){0,3}`;
 const ADJECTIVES = String.raw`(?:[\p{Ll}\d]\S{3,} ){0,2}`;
@@ -20,72 +21,88 @@ const ANOTHERS_BID = `BID (?:${OF} <money> )?(?:${OF}|FROM) <team>`;
 const SOLD_TO = `(?:SELLS|TOLEAVE) ${RECIPIENT}`;
 
 const patterns = {
-  seller: [
+  "surely seller": [
     `(?<!${SOLD_TO} )CLUB (?:'s ${ADJECTIVES})?(?:POSITION |<name> )*PLAYER`,
-    `(?<!${SOLD_TO} )CLUB (?:'s )?${ADJECTIVES}POSITION`,
     `POSITION ${ADJECTIVES}${OF} CLUB`,
     `PLAYER (?:, ${OF}|\\(|of|${OF}) CLUB`,
     `(?<!(?:BID|WANTS) )FROM ${FEW}CLUB`,
     `(?:LEAVES|TOLEAVE) (?:PLAYER )?(?:${OF} )?CLUB`,
     `(?<!${DEALS_WITH} )CLUB ${FEW}${SOON}*(?:SELLS|TOLEAVE)`,
-    `(?<!${DEALS_WITH} )CLUB (?:TOLEAVE|LEAVES)`,
-    `CLUB ${FEW}(?:ASKS|REJECTS|STAYS|RENEWS)`,
-    `(?:STAYS|RENEWS) ${FEW}CLUB`,
-    `(?:SIGNS|TOSIGN) (?:[^A-Z ]+ |POSITION )*PLAYER (?:ao|aos|à) CLUB`,
-    `BID (?:<money> )?${RECIPIENT} CLUB`,
     `(?:REJECTS by|SELLS) CLUB`,
-    `(?:TOLEAVE|LEAVES) (?:${OF} )?PLAYER ${FEW}CLUB`,
     `CLUB ${FEW}PLAYER ${FEW}(?:TOLEAVE|LEAVES|STAYS|RENEWS)`,
     `(?:^|MOVE (?:- )?)CLUB : .*(?:TOLEAVE|LEAVES|STAYS|RENEWS)`,
-    `REJECTS CLUB`,
     `CLUB (?:receives?|recibe|recebe|reçoit|a reçu) ${FEW}BID`,
-    `(?:AGREED|TALKS) ${FEW}${WITH} ${FEW}CLUB (?!${A_SALE})(?:for|over|por|pour|para|TOSIGN)`,
-    `<team> [^<]*${DEALS_WITH} CLUB (?!${A_SALE})`,
     `POSITION ${FEW}${OF} ${ADJECTIVES}${OF} CLUB`,
     `${OF} CLUB (?:${TO}|pour|TOJOIN) <team>`,
-    `BID (?:${OF} <money> |por PLAYER |\\p{Ll}{4,} )*(?:al|ao|aos|à|au|to) CLUB`,
     `CLUB ${FEW}BID PLAYER ${TO} `,
     `REJECTS ${BY} CLUB`,
     `SIGNS ${BY} <team> (?:ao|aos|à) CLUB`,
-    `(?:FUTURE|TOLEAVE) (?:${OF} PLAYER )?(?:${TO}|${OF}|at) CLUB`,
     `(?<!${DEALS_WITH} )CLUB (?:\\S+ ){0,6}(?:STAYS|RENEWS|TOLEAVE) (?:POSITION |${OF} )?PLAYER`,
     `TOSIGN PLAYER (?:${OF}|from) CLUB`,
     `CLUB [^<]*${DEALS_WITH} <team> ${A_SALE}`,
     `${DEALS_WITH} CLUB ${A_SIGNING}`,
     `CLUB ${FEW}(?:WANTS |REJECTS |AGREED )?${ANOTHERS_BID}`,
+    `CLUB (?:ANNOUNCES|OFFICIAL|AGREED|TALKS|CLOSE) ${FEW}(?:OFFICIAL )?(?:MOVE|LOAN|TOLEAVE) ${FEW}(?:PLAYER|<money>) ${FEW}${ONTO} <(?:team|name)>`,
+    `CLUB SELLS`,
+    `CLUB ${FEW}(?:ASKS ${FEW}){1,2}(?:(?:for|por|pour|de|a|on) )PLAYER`,
+    `^CLUB (?:ANNOUNCES|OFFICIAL) (?:TOLEAVE|LEAVES)`,
+  ],
+  "seller": [
+    `(?<!${SOLD_TO} )CLUB (?:'s )?${ADJECTIVES}POSITION`,
+    `(?<!${DEALS_WITH} )CLUB (?:TOLEAVE|LEAVES)`,
+    `CLUB ${FEW}(?:ASKS|REJECTS|STAYS|RENEWS)`,
+    `(?:STAYS|RENEWS) ${FEW}CLUB`,
+    `(?:SIGNS|TOSIGN) (?:[^A-Z ]+ |POSITION )*PLAYER (?:ao|aos|à) CLUB`,
+    `BID (?:<money> )?${RECIPIENT} CLUB`,
+    `(?:AGREED|TALKS) ${FEW}${WITH} ${FEW}CLUB (?!${A_SALE})(?:for|over|por|pour|para|TOSIGN)`,
+    `<team> [^<]*${DEALS_WITH} CLUB (?!${A_SALE})`,
+    `BID (?:${OF} <money> |por PLAYER |\\p{Ll}{4,} )*(?:al|ao|aos|à|au|to) CLUB`,
+    `(?:FUTURE|TOLEAVE) (?:${OF} PLAYER )?(?:${TO}|${OF}|at) CLUB`,
     `<team> [^<]*(?:AGREED|TALKS) (?:TOSIGN|MOVE|LOAN) ${FEW}PLAYER ${WITH} CLUB`,
     `<team> ${FEW}${RECIPIENT} CLUB ${FEW}BID`,
+    `ASKS (?:\\S+ ){0,2}${OF} CLUB`,
+    `CLUB (?:\\S+ ){0,2}(?:LEAVES|STALLS|DENIES ${FEW}PLAYER)`,
+    `CLUB [^<]*(?:FUTURE|STAYS|UNNAMEDCLUBS)`,
   ],
-  buyer: [
+  "surely buyer": [
     `(?:JOINS|TOJOIN|NEWCOMER) ${FEW}CLUB`,
-    `(?:IMMINENT|CLOSE) (?:(?:${OF}|${TO}) )?CLUB`,
     `WANTED (?:(?:${OF}|${TO}|${BY}) )?${ADJECTIVES}${OTHERS}CLUB`,
     `(?:WANTS|BID) (?:(?:${OF} )?<money> )?${ADJECTIVES}(?:${OF}|${BY}) ${OTHERS}CLUB`,
-    `(?<!${DEALS_WITH} )CLUB (?:(?:,|and|y|e|et) <team> )*${FEW}${SOON}*(?:SIGNS|TOSIGN|WANTS(?! ${ANOTHERS_BID}))`,
-    `(?<!${RECIPIENT} )CLUB (?!rec|reç|a reçu)(?:'s )?${FEW}(?!${ANOTHERS_BID})BID`,
-    `(?<!${DEALS_WITH} )CLUB (?:MOVE|MEDICAL|LOAN)`,
-    `(?:^|MOVE (?:- )?)CLUB : .*(?:TOSIGN|WANTS|WANTED|REPLACES|NEWCOMER)`,
     `(?:TALKS|AGREED) (?:${OF}) CLUB`,
     `PLAYER ${FEW}(?:TALKS|AGREED) ${WITH} CLUB`,
     `(?:SELLS|TOLEAVE|LOAN|MOVE|LEAVES) [^,:]*PLAYER (?:\\( <team> \\) )?${TO} ${FEW}CLUB`,
     `TOSIGN PLAYER (?:por|pelo|pela|à|au) CLUB`,
     `(?:^|: |, )PLAYER (?:\\( <team> \\) )?${TO} CLUB`,
     `(?:LEAVES|TOLEAVE) (?:${OF} )?<team> (?:for|pour|pelo|pela|por) CLUB`,
-    `CLUB ${SOON}+${FEW}(?:${WITH} <team> (?!${A_SALE}))?(?:for|over|por|pour|on) `,
-    `CLUB (?:ANNOUNCES|OFFICIAL) ${FEW}(?:POSITION|PLAYER|NEWCOMER)`,
-    `CLUB [^<]*${DEALS_WITH} (?:<team> (?!${A_SALE})|PLAYER)`,
     `${OF} <team> (?:${TO}|pour) CLUB`,
     `(?:MOVE|TOLEAVE|LOAN|TOSIGN) (?:\\p{Ll}{4,} |PERMANENT )?(?:${OF} )?PLAYER (?:\\( [^)]*\\) )?(?:${TO}|pour) CLUB`,
     `BID PLAYER ${TO} CLUB`,
-    `SIGNS ${BY} CLUB`,
-    `CLUB ${FEW}(?:NEEDS|REPLACES)`,
-    `(?:NEEDS|REPLACES) (?:${OF} )?(?:<player> )?(?:${OF}|${TO}) CLUB`,
     `(?:prochain|FUTURE|nouveau|novo|nuevo|new) (?:POSITION|NEEDS) ${ADJECTIVES}${OF} CLUB`,
     `(?:ANNOUNCES|OFFICIAL|NEWCOMER) (?:${TO}|pelo|pela) CLUB`,
-    `(?<!(?:${RECIPIENT}|${WITH}) )CLUB ${FEW}(?:sur|por|pour) PLAYER`,
     `${DEALS_WITH} CLUB ${A_SALE}`,
     `CLUB [^<]*${DEALS_WITH} <team> ${A_SIGNING}`,
-    `${SOLD_TO} CLUB`,
+    `(?:^|[:,-] |as |and )CLUB (?:have |MAYBE )?${SOON}*(?:SIGNS|TOSIGN) (?:(?:\\S+ ){0,4}POSITION|PLAYER)`,
+    `(?:MOVE|LOAN|TOLEAVE) ${FEW}(?:PLAYER|<money>) ${FEW}${ONTO} CLUB`,
+    `TOSIGN (?:POSITION )*PLAYER (?:por|pelo|pela|à|au) CLUB`,
+    `PLAYER (?:, )?BID ${TO} CLUB`,
+    `(?:^|[:,-] )CLUB (?:AGREED|CLOSE|TALKS|BID|WANTS) (?:<money> |MOVE |LOAN )*(?:for |TOSIGN |on )?(?:(?:\\S+ ){0,3}POSITION|PLAYER) (?!${TO} )`,
+  ],
+  "buyer": [
+    `(?:IMMINENT|CLOSE) (?:(?:${OF}|${TO}) )?CLUB`,
+    `(?<!${DEALS_WITH} )CLUB (?:(?:,|and|y|e|et) <team> )*${FEW}${SOON}*(?:SIGNS|TOSIGN|WANTS(?! ${ANOTHERS_BID}))`,
+    `(?<!${RECIPIENT} )CLUB (?!rec|reç|a reçu)(?:'s )?${FEW}(?!${ANOTHERS_BID})BID`,
+    `(?<!${DEALS_WITH} )CLUB (?:MOVE|MEDICAL|LOAN)`,
+    `(?:^|MOVE (?:- )?)CLUB : .*(?:TOSIGN|WANTS|WANTED|REPLACES|NEWCOMER)`,
+    `CLUB ${SOON}+${FEW}(?:${WITH} <team> (?!${A_SALE}))?(?:for|over|por|pour|on) `,
+    `CLUB (?:ANNOUNCES|OFFICIAL) ${FEW}(?:POSITION|PLAYER|NEWCOMER)`,
+    `CLUB [^<]*${DEALS_WITH} (?:<team> (?!${A_SALE})|PLAYER)`,
+    `CLUB ${FEW}(?:NEEDS|REPLACES)`,
+    `(?:NEEDS|REPLACES) (?:${OF} )?(?:<player> )?(?:${OF}|${TO}) CLUB`,
+    `(?<!(?:${RECIPIENT}|${WITH}) )CLUB ${FEW}(?:sur|por|pour) PLAYER`,
+    `CLUB (?:latest|news) : `,
+    `PLAYER 's CLUB (?:MOVE|LOAN|return)`,
+    `(?:NEEDS|MOVE|TOSIGN) ${ADJECTIVES}(?:${OF}|para|pour|for) CLUB`,
+    `PLAYER [^<]*(?:SIGNS|JOINS|NEWCOMER|IMMINENT) [^<]*CLUB`,
   ],
 };
 
@@ -108,7 +125,8 @@ export function grammarFeatures(scene: Scene, index: number): string[] {
     : words.includes("<player>")
       ? "of another"
       : "of nobody";
+  const place = scene.tokens[index]?.sentence === 0 ? "title" : "text";
   return rules.flatMap(({ role, index: rule, pattern }) =>
-    pattern.test(sentence) ? [role, `${role} ${about}`, `${role} rule ${rule}`] : [],
+    pattern.test(sentence) ? [role, `${role} ${about}`, `${role} in ${place}`, `${role} rule ${rule}`] : [],
   );
 }

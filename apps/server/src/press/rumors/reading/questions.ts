@@ -2,9 +2,9 @@ import type { Fee } from "@football/domain/api/rumors";
 import { type RumorStage, rumorStages } from "@football/domain/rumor-stages";
 import { couldBeFee } from "../fees";
 import { classOf, contextFeatures, isVerb, placeOf, type Scene, sidesOf, toneOf } from "./context";
-import { option, type Option } from "./model";
+import { option, type Option } from "./choices";
 import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";
-import type { Party } from "./tokens";
+import type { Mood, Party } from "./tokens";
 
 /** Who is moving? */
 export function playerOptions(scene: Scene): Option<Party | null>[] {
@@ -27,6 +27,19 @@ export function playerOptions(scene: Scene): Option<Party | null>[] {
   ];
 }
 
+/** Few articles show each mood, so the model learns them in three groups. */
+const moodNames: Record<Mood, string> = {
+  fact: "",
+  quoted: "",
+  recalled: "",
+  asked: "maybe ",
+  supposed: "maybe ",
+  opined: "maybe ",
+  hoped: "maybe ",
+  negated: "not ",
+  failed: "not ",
+};
+
 function stageFeatures(scene: Scene): string[] {
   const { tokens, language } = scene;
   const title = tokens.filter(({ sentence }) => sentence === 0);
@@ -34,14 +47,14 @@ function stageFeatures(scene: Scene): string[] {
     if (!token.cue)
       return token.sentence < 2 && /^\p{L}{3}/u.test(token.word) ? [`word ${token.word}`] : [];
     const { before, after } = sidesOf(scene, index);
-    const near = before.slice(0, 3).map(({ cue }) => cue);
-    const mood = near.includes("not") ? "not " : near.includes("maybe") ? "maybe " : "";
+    const mood = moodNames[token.mood ?? "fact"];
     const cue = `${mood}${token.cue}`;
     const aboutPlayer = [...before.slice(0, 5), ...after.slice(0, 5)].some(
       ({ party }) => party && party === scene.player,
     );
     return [
       cue,
+      `any ${token.cue}`,
       `${placeOf(token)} ${cue}`,
       `phrase ${mood}${token.word}`,
       `${cue} then ${classOf(scene, after[0])}`,

@@ -1,87 +1,32 @@
 import type { Fee, MoveKind } from "@football/domain/api/rumors";
-import type { RumorStage } from "@football/domain/rumor-stages";
+import { createScorer } from "../../../platform/linear-model";
 import type { ArticleText, Tags } from "../../tagging/types";
-import type { Move, Named } from "../move";
-import { doneCues, type Scene } from "./context";
-import { type Direction, directionOptions } from "./direction";
-import { likeliest, weigh, type Weights } from "./model";
+import type { Cue } from "../../vocabulary/wording";
+import { type ClearMove, isClear, type Move, type Named } from "../move";
+import { likeliest, type Scorer, weigh } from "./choices";
+import type { Clause } from "./clauses";
+import { isPredicate, type Scene } from "./context";
 import learnedWeights from "./moves.weights.json" with { type: "json" };
-import { feeOptions, playerOptions, stageOptions } from "./questions";
-import { listedSuitors } from "./suitors";
-import { type Party, tokenize } from "./tokens";
-import type { Cue } from "./wording/wording";
+import { isNoMove } from "./other-business";
+import { parse, passageOf, tokensOf } from "./passages";
+import { feeOptions, playerOptions } from "./questions";
+import { isMereTalk, readStage } from "./read-stage";
+import { readSides } from "./sides";
+import type { Party } from "./tokens";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
-const floors = {
-  player: 0.25,
-  to: 0.3,
-  from: 0.8,
-  anyClub: 0.5,
-  unknownClub: 0.75,
-  stage: 0.12,
-  agreed: 0.45,
-  official: 0.67,
-  fee: 0.3,
-};
-/** A club more likely than this to be on the other side of the deal is left out. */
-const MAX_REVERSAL_RISK = 0.15;
+const floors = { player: 0.25, fee: 0.3, furtherPlayer: 0.6, furtherBuyer: 0.75 };
+const MAX_FURTHER_PLAYERS = 6;
 
 // Loan verbs count as selling or joining, so their stems tell a loan and not their cues.
 const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|(?<!ap)prêt/;
 
-const shippedWeights: Weights = new Map(Object.entries(learnedWeights));
+const shippedScorer = createScorer(learnedWeights);
 
-interface Clubs extends Direction {
-  otherSuitors: Party[];
-  /** Some club buys or sells, even if its side is too uncertain to print. */
-  involved: boolean;
-}
-
-function readClubs(scene: Scene, weights: Weights): Clubs {
-  const beliefs = weigh(directionOptions(scene), weights);
-  const chanceAs = (side: keyof Direction, club: Party): number =>
-    beliefs.reduce(
-      (sum, { answer, probability }) => sum + (answer[side] === club ? probability : 0),
-      0,
-    );
-  const likeliestAs = (role: keyof Direction, opposite: keyof Direction): Party | null => {
-    const club = likeliest(
-      beliefs.map(({ answer, probability }) => ({ answer: answer[role], probability })),
-      floors[role],
-    );
-    if (!club || chanceAs(opposite, club) > MAX_REVERSAL_RISK) return null;
-    // A name that no list knows is as often a coach's as a club's.
-    return club.kind === "name" && chanceAs(role, club) < floors.unknownClub ? null : club;
-  };
-  const to = likeliestAs("to", "from");
-  const otherSuitors = listedSuitors({ ...scene, to }).filter(
-    (club) => chanceAs("from", club) <= MAX_REVERSAL_RISK,
-  );
-  const noClub = beliefs.find(({ answer }) => !answer.from && !answer.to)?.probability ?? 0;
-  return {
-    from: likeliestAs("from", "to"),
-    to,
-    otherSuitors,
-    involved: 1 - noClub >= floors.anyClub,
-  };
-}
-
-/** A rumor never goes back, so its last two stages need a word that says so, and more belief. */
-function readStage(scene: Scene, weights: Weights): RumorStage | null {
-  const says = (cues: Cue[]): boolean => scene.tokens.some(({ cue }) => cue && cues.includes(cue));
-  const done = says([...doneCues, "leaves"]);
-  const beliefs = weigh(stageOptions(scene), weights);
-  const official = beliefs.find(({ answer }) => answer === "official")?.probability ?? 0;
-  return likeliest(
-    beliefs.filter(({ answer, probability }) => {
-      if (answer === "official") return done && probability >= floors.official;
-      if (answer !== "agreed") return true;
-      return (
-        (done || says(["agreed", "imminent", "medical"])) && probability + official >= floors.agreed
-      );
-    }),
-    floors.stage,
-  );
+interface Reading {
+  clauses: Clause[];
+  language: string;
+  scoreOf: Scorer;
 }
 
 function readKind({ tokens }: Scene, fee: Fee | "free" | null): MoveKind | null {
@@ -108,20 +53,21 @@ function named(party: Party | null): Named | null {
   return party && { id: party.id, name: party.name };
 }
 
-/** The lead move of an article on men's transfers; null for any other, and for a mere round-up. */
-export function readMove(article: ArticleText, tags: Tags, weights = shippedWeights): Move | null {
-  if (tags.category !== "transfer" || !tags.football || tags.women) return null;
-  const scene: Scene = { tokens: tokenize(article, tags), language: article.language };
-  if (isMatchReport(scene)) return null;
-  const player = likeliest(weigh(playerOptions(scene), weights), floors.player);
-  const { from, to, otherSuitors, involved } = readClubs({ ...scene, player }, weights);
-  if (!player && !to && !involved) return null;
-  const fee = likeliest(weigh(feeOptions({ ...scene, player }), weights), floors.fee);
-  const stage = readStage({ ...scene, player, to }, weights);
+function readMoveOf(reading: Reading, player: Party | null, leads: boolean): Move | null {
+  const { clauses, language, scoreOf } = reading;
+  const passage = passageOf(clauses, player, leads);
+  if (isNoMove(passage, player)) return null;
+  const scene: Scene = { tokens: tokensOf(passage), language, player };
+  const { from, to, certainty, otherSuitors, involved } = readSides(scene, scoreOf);
+  if (!to && (isMereTalk(scene) || !(player ?? involved))) return null;
+  if (!leads && certainty < floors.furtherBuyer) return null;
+  const fee = likeliest(weigh(feeOptions(scene), scoreOf), floors.fee);
+  const stage = readStage({ ...scene, to }, { passage, player, from, to }, scoreOf);
   // Once a deal is settled or off, the other clubs are those that once wanted him.
   const isRace = stage === "interest" || stage === "talks" || stage === "bid";
   return {
     player: named(player),
+    vouched: player?.kind === "player" || player?.vouched === true,
     from: named(from),
     to: named(to),
     stage,
@@ -129,4 +75,47 @@ export function readMove(article: ArticleText, tags: Tags, weights = shippedWeig
     fee: fee === "free" ? null : fee,
     otherSuitors: isRace ? otherSuitors.map(({ id, name }) => ({ id, name })) : [],
   };
+}
+
+function likeliestPlayer(clauses: Clause[], reading: Reading, floor: number): Party | null {
+  const scene = { tokens: tokensOf(clauses), language: reading.language };
+  return likeliest(weigh(playerOptions(scene), reading.scoreOf), floor);
+}
+
+/** The players, other than the lead one, who have a main clause of their own with news of a move. */
+function furtherPlayers(reading: Reading, lead: Party | null): Party[] {
+  const { clauses } = reading;
+  const candidates = clauses
+    .filter(({ link, tokens }) => link !== "background" && (tokens[0]?.sentence ?? 0) < 2)
+    .flatMap(({ movers }) => (lead && movers.includes(lead) ? [] : movers));
+  return [...new Set(candidates)].slice(0, MAX_FURTHER_PLAYERS).filter((player) => {
+    const passage = passageOf(clauses, player, false);
+    return (
+      tokensOf(passage).some(isPredicate) &&
+      likeliestPlayer(passage, reading, floors.furtherPlayer) === player
+    );
+  });
+}
+
+function open(article: ArticleText, tags: Tags, scoreOf: Scorer): Reading | null {
+  if (tags.category !== "transfer" || !tags.football || tags.women) return null;
+  const reading = { clauses: parse(article, tags), language: article.language, scoreOf };
+  return isMatchReport({ ...reading, tokens: tokensOf(reading.clauses) }) ? null : reading;
+}
+
+/** The lead move of an article on men's transfers, with null for whatever it leaves unclear. */
+export function readMove(article: ArticleText, tags: Tags, scoreOf = shippedScorer): Move | null {
+  const reading = open(article, tags, scoreOf);
+  return reading && readMoveOf(reading, likeliestPlayer(reading.clauses, reading, floors.player), true);
+}
+
+/** Every move that the article makes clear, the lead one first. */
+export function readMoves(article: ArticleText, tags: Tags): ClearMove[] {
+  const reading = open(article, tags, shippedScorer);
+  if (!reading) return [];
+  const lead = likeliestPlayer(reading.clauses, reading, floors.player);
+  return [
+    readMoveOf(reading, lead, true),
+    ...furtherPlayers(reading, lead).map((player) => readMoveOf(reading, player, false)),
+  ].filter(isClear);
 }

@@ -1,13 +1,16 @@
 import type { Fee } from "@football/domain/api/rumors";
+import type { Language } from "@football/domain/languages";
 import type { ArticleField } from "../../../football/catalog/words";
 import type { ArticleText, Tags } from "../../tagging/types";
+import { vocabularies } from "../../vocabulary/vocabulary";
+import type { Cue } from "../../vocabulary/wording";
 import type { Named } from "../move";
 import { isShortFor } from "../names";
 import { findAmounts } from "./amounts";
-import { findCues, wordings } from "./cues";
-import type { Cue } from "./wording/wording";
+import type { Mark } from "./marks/mark";
+import { markFinders } from "./marks/marks";
 
-/** The lead move is stated early, and this bounds the work on a very long lead. */
+/** Moves are stated early, and this bounds the work on a very long lead. */
 const MAX_FIELD_LENGTH = 600;
 
 /** Someone whom the article names, however often. `name` is a player or club not in the catalogue. */
@@ -15,14 +18,33 @@ export interface Party extends Named {
   kind: "team" | "nation" | "player" | "coach" | "name";
   /** A listed player's club in the catalogue. */
   teamId?: string | null;
+  /** The article shows that this name is a player's. */
+  vouched?: boolean;
 }
+
+/** Only a `fact` is asserted by the publisher. */
+export type Mood =
+  | "fact"
+  | "asked"
+  | "supposed"
+  | "opined"
+  | "recalled"
+  | "quoted"
+  | "hoped"
+  | "negated"
+  | "failed";
 
 export interface Token {
   /** The lower-case word or phrase, or a stand-in such as `<team>` or `<money>`. */
   word: string;
   /** The title is sentence 0. */
   sentence: number;
+  /** Within somebody's quoted words. */
+  quoted: boolean;
+  marks: Mark[];
   cue?: Cue;
+  /** For a cue, how its clause means it. */
+  mood?: Mood;
   party?: Party;
   fee?: Fee;
 }
@@ -30,11 +52,10 @@ export interface Token {
 type Span = Pick<Token, "party" | "fee"> & { start: number; end: number };
 
 const wordPattern =
-  /'[st](?!\p{L})|(?:[cdjlmns]|qu)'|[\p{L}\d]+(?:-[\p{L}\d]+)*|[,:;|()?!.…]|(?<= )[-–](?= )/gu;
-
-function wordsIn(text: string): string[] {
-  return text.toLowerCase().replaceAll("’", "'").match(wordPattern) ?? [];
-}
+  /'[st](?!\p{L})|(?:[cdjlmns]|qu)'|[\p{L}\d]+(?:-[\p{L}\d]+)*|[,:;|()¿?!.…]|(?<= )[-–—](?= )/giu;
+const quotation = /[«“][^»”]*|"[^"]*"|(?<![\p{L}\d])['‘].+?'(?!\p{L})/gu;
+/** Shorter quotations are the publisher's own emphasis: a 'dream' move. */
+const LEAST_QUOTED_WORDS = 4;
 
 function partySpans(article: ArticleText, tags: Tags): (Span & { field: ArticleField })[] {
   const spans = [
@@ -58,12 +79,18 @@ function partySpans(article: ArticleText, tags: Tags): (Span & { field: ArticleF
 }
 
 function tokensOfField(text: string, spans: Span[], firstSentence: number): Token[] {
+  const quotations = [...text.matchAll(quotation)].filter(
+    ([words]) => words.trim().split(/\s+/).length >= LEAST_QUOTED_WORDS,
+  );
+  const isQuoted = (at: number): boolean =>
+    quotations.some(({ index, 0: words }) => at >= index && at < index + words.length);
   const tokens: Token[] = [];
   let sentence = firstSentence;
   let position = 0;
   const addWordsUpTo = (end: number): void => {
-    for (const word of wordsIn(text.slice(position, end))) {
-      tokens.push({ word, sentence });
+    for (const { 0: written, index } of text.slice(position, end).matchAll(wordPattern)) {
+      const word = written.toLowerCase().replace(/[–—]/, "-");
+      tokens.push({ word, sentence, quoted: isQuoted(position + index), marks: [] });
       if (firstSentence > 0 && /[?!.…]/.test(word) && tokens.at(-2)?.sentence === sentence)
         sentence++;
     }
@@ -71,10 +98,32 @@ function tokensOfField(text: string, spans: Span[], firstSentence: number): Toke
   for (const { start, end, party, fee } of spans.sort((one, other) => one.start - other.start)) {
     if (start < position || start >= text.length) continue;
     addWordsUpTo(start);
-    tokens.push({ word: `<${party?.kind ?? "money"}>`, sentence, party, fee });
+    const word = `<${party?.kind ?? "money"}>`;
+    tokens.push({ word, sentence, quoted: isQuoted(start), marks: [], party, fee });
     position = end;
   }
   addWordsUpTo(text.length);
+  return tokens;
+}
+
+/** Marks the words, and makes one token of each cue phrase. */
+function withPhrases(tokens: Token[], language: Language): Token[] {
+  const words = tokens.map(({ word }) => word);
+  for (const { meaning, at, length } of markFinders[language](words)) {
+    for (const token of tokens.slice(at, at + length)) token.marks.push(meaning);
+  }
+  for (const { meaning: cue, at, length } of vocabularies[language].findCues(words).reverse()) {
+    const phrase = tokens.slice(at, at + length);
+    const { sentence = 0, quoted = false } = phrase[0] ?? {};
+    const word = words.slice(at, at + length).join(" ");
+    // A phrase may reach over a name or a sum, as in "ends <player> pursuit".
+    tokens.splice(
+      at,
+      length,
+      { word, sentence, quoted, cue, marks: phrase.flatMap(({ marks }) => marks) },
+      ...phrase.filter(({ party, fee }) => party ?? fee),
+    );
+  }
   return tokens;
 }
 
@@ -83,27 +132,22 @@ export function tokenize(article: ArticleText, tags: Tags): Token[] {
   const { language } = article;
   const parties = partySpans(article, tags);
   return (["title", "text"] as const).flatMap((field, firstSentence) => {
-    const text = article[field].slice(0, MAX_FIELD_LENGTH);
+    const text = article[field].slice(0, MAX_FIELD_LENGTH).replaceAll("’", "'");
     const spans = [
       ...findAmounts(text, language),
       ...parties.filter((span) => span.field === field),
     ];
     const tokens = tokensOfField(text, spans, firstSentence).filter(
-      ({ word }) => !wordings[language].articles.includes(word),
+      ({ word }) => !vocabularies[language].articles.includes(word),
     );
-    const words = tokens.map(({ word }) => word);
-    for (const { cue, at, length } of findCues(words, language).reverse()) {
-      const phrase = tokens.slice(at, at + length);
-      const word = words.slice(at, at + length).join(" ");
-      const sentence = phrase[0]?.sentence ?? firstSentence;
-      // A phrase may reach over a name or a sum, as in "ends <player> pursuit".
-      tokens.splice(
-        at,
-        length,
-        { word, sentence, cue },
-        ...phrase.filter(({ party, fee }) => party ?? fee),
-      );
-    }
-    return tokens;
+    return withPhrases(tokens, language);
   });
+}
+
+export function hasMark(token: Token | undefined, ...marks: Mark[]): boolean {
+  return token?.marks.some((mark) => marks.includes(mark)) ?? false;
+}
+
+export function hasCue(token: Token | undefined, ...cues: Cue[]): boolean {
+  return token?.cue !== undefined && cues.includes(token.cue);
 }

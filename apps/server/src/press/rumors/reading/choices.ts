@@ -1,34 +1,31 @@
+import { softmax } from "../../../platform/linear-model";
+
 /** One possible answer to a question about an article, with what speaks for or against it. */
 export interface Option<Answer> {
   answer: Answer;
   features: string[];
 }
 
-export type Weights = ReadonlyMap<string, number>;
+export type Scorer = (features: readonly string[]) => number;
 
 export interface Belief<Answer> {
   answer: Answer;
   probability: number;
 }
 
-export function softmax(scores: readonly number[]): number[] {
-  const highest = Math.max(...scores);
-  const odds = scores.map((score) => Math.exp(score - highest));
-  const total = odds.reduce((sum, value) => sum + value, 0);
-  return odds.map((value) => value / total);
-}
-
-/** A log-linear model: each option is as likely as the sum of its features' weights makes it. */
 export function weigh<Answer>(
   options: readonly Option<Answer>[],
-  weights: Weights,
+  scoreOf: Scorer,
 ): Belief<Answer>[] {
-  const probabilities = softmax(
-    options.map(({ features }) =>
-      features.reduce((sum, name) => sum + (weights.get(name) ?? 0), 0),
-    ),
-  );
+  const probabilities = softmax(options.map(({ features }) => scoreOf(features)));
   return options.map(({ answer }, index) => ({ answer, probability: probabilities[index] ?? 0 }));
+}
+
+export function chanceOf<Answer>(
+  beliefs: readonly Belief<Answer>[],
+  holds: (answer: Answer) => boolean,
+): number {
+  return beliefs.reduce((sum, { answer, probability }) => sum + (holds(answer) ? probability : 0), 0);
 }
 
 /** The likeliest answer other than null, if it is likely enough. Equal answers add up. */

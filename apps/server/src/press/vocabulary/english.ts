@@ -4,38 +4,38 @@ export const english: Wording = {
   articles: ["the", "a", "an", "their", "his", "its"],
   cues: {
     signs: [
-      /signs?(?! of)|signed|re-sign(s|ed)?|complete[sd]?( signing| move| deal| transfer)?/,
+      /signs?(?! (of|up))|signed|re-sign(s|ed)?|complete[sd]?( signing| move| deal| transfer)?/,
       /seal(s|ed)?|land(s|ed)|buys|bought|acquire[sd]|snaps? up|secure[sd]|brings? in/,
-      /unveil(s|ed)?|recruit(s|ed)|capture[sd]/,
+      /unveil(s|ed)?|recruit(s|ed)|capture[sd]|finali[sz]e[sd]|wrap(s|ped)? up|welcomes?(?= <[pn])/,
       // A club takes a plural verb.
       /(?<=<team> )(buy|land|secure|recruit|snap up|bring in|pay)/,
     ],
     joins: [
       /(re)?join(s|ed)|signs for|signed for|moves (to|from)|moved to|returns to/,
-      /(completes|completed|makes|seals) (\S+ )?(move|switch|transfer|return) to|pens?/,
+      /(completes|completed|makes|seals|finali[sz]es) (\S+ ){0,2}(move|switch|transfer|return) to|pens?/,
       /penned|switches to|after (joining|signing for)/,
     ],
     sells: [
-      /sells?|sold|loans|loaned|(sends?|sent)(?! (\S+ ){0,2}(bid|offer|proposal))|offload(s|ed)?|transfers(?= <| \S+ <)/,
+      /sells?|sold|loans|loaned|(sends?|sent)(?! (\S+ ){0,2}(bid|offer|proposal|contract|message|warning|scouts?))|offload(s|ed)?|transfers(?= <| \S+ <)/,
       /release[sd]|(?<=<team> )loan(?= <[pn])/,
     ],
-    leaves: [/leaves|left(?! (back|wing))|departs?|departed|quits/, /part(s|ed)? (company|ways)/],
+    leaves: [/(leaves|left)(?! (back|wing)| <\S+ \S+(ing|ed)(?![^ ]))|departs?|departed|quits/, /part(s|ed)? (company|ways)/],
     announces: [/announc(e|es|ed)|confirm(s|ed)?/],
-    official: [/official(ly)?|done deal/],
-    newcomer: [/new (signing|boy|recruit|arrival)|(summer|record) signing|presented/],
+    official: [/official(ly)?(?! (bid|offer|approach|talks|contact))|done deal/],
+    newcomer: [/new (signing|boy|recruit|arrival)|(?<!(make|become|be) (\S+ ){0,2})(summer|record) signing|presented/],
     agreed: [
       /(have )?agree[sd]?( (deal|fee|terms|personal terms))?|agreement|accept(s|ed)?/,
       /here we go|(reach|strike)\S* (\S+ )?(deal|agreement)|struck|personal terms/,
       /(trigger|activat)\S*/,
     ],
     imminent: [
-      /set (to|for)|poised to|about to|imminent|expected to|will(?= (join|sign|move|become) )/,
+      /set (to|for)|poised to|about to|imminent|will(?= (join|sign|move|become) )/,
       /ahead of (\S+ )?(move|transfer|switch)|on way to|heading (to|for)/,
     ],
     medical: [/medicals?|arriv(es|ed|e) in|lands in|fl(y|ies|ying) (in|to)|travels/],
     close: [
       /(clos(e|er|es|ing)|near(s|ing)?)( in)? (to|on)( (full |total )?(agree\S*|sign\S*|seal\S*|complet\S*))?/,
-      /near(s|ing)|on (verge|brink) of|edg\S* closer|finali[sz]\S*|advanc\S*|progress\S*/,
+      /near(s|ing)|on (verge|brink) of|edg\S* closer|finali[sz](e|ing)|advanc\S*|progress\S*|expected to|on track to/,
     ],
     talks: [/talks|negotiat\S*|discuss\S*|in contact|meeting|working on/],
     bid: [/bids?|offers?|offered|proposal|tabled?|submit\S*|lodge[sd]?/],
@@ -43,7 +43,7 @@ export const english: Wording = {
     wants: [
       /interest(ed)?( in)?|targets?|targeting|eyes?|eyeing|wants?|keen( on)?|monitor\S*/,
       /track\S*|chas(e|es|ing)|pursu\S*|consider\S*|explor\S*|[ei]nquir\S*|approach\S*/,
-      /plot\S*|race|weigh\S*|identif\S*|scout\S*|sights on|keeping tabs|circl\S*/,
+      /plot\S*|race|weigh\S*|identif\S*|scout\S*|sights( on)?|offered to|keeping tabs|circl\S*/,
       /looking (at|to)|hop(e|es|ing) to|prepar\S* (\S+ ){0,2}(bid|offer|move)/,
       /set to (submit|make|bid)|swoop|raid|admirers?|join race|push\S* (for|to)|turn\S* to/,
     ],
@@ -64,7 +64,7 @@ export const english: Wording = {
     renews: [/new (\S+ ){0,2}contract|new deal|exten(d|ds|ded|sion)|renew\S*/],
     toSign: [
       /to (sign|land|buy|bring in|complete|seal|secure|confirm|announce)|signing( of)?/,
-      /(move|deal|swoop) for|purchase( of)?/,
+      /(move|deal|swoop) for|purchase( of)?|(arrival|capture) of/,
     ],
     toJoin: [
       /(to )?(re)?join|(re)?join(ing)?|to sign for/,

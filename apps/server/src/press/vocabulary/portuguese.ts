@@ -4,14 +4,14 @@ export const portuguese: Wording = {
   articles: ["o", "os", "as", "um", "uma", "seu", "sua"],
   cues: {
     signs: [
-      /contrat(a|ou|ado)|recrut(a|ou)|compr(a|ou)|garant(e|iu)|assegur(a|ou)|reforça-se/,
+      /contrat(a|ou|ado)|recrut(a|ou)|compr(a|ou)|(garant(e|iu|ido)|assegur(a|ou))(?! que)|reforça-se|repesca/,
       /reforçou-se|apresent(a|ou)(?! (\S+ )?proposta)|concluiu|paga(?= <m)/,
       /reforça (defesa|ataque|meio-campo|lateral|ala|baliza)|recebe reforço/,
     ],
     joins: [
-      /assin(a|ou|ado)( contrato)?( (pel[oa]s?|com))?|reforç(a|ou)|rum(a|ou)( (ao|à|aos|a))?/,
+      /assin(a|am|ou|ado)( contrato)?( (pel[oa]s?|com))?|reforç(a|ou)|rum(a|ou)( (ao|à|aos|a))?/,
       /junt(a|ou)-se|mud(a|ou)-se|transfer(e|iu)-se/,
-      /(regressa|regressou|volta|retorna|de regresso) (ao|à|a)/,
+      /(regressa|regressou|volta|retorna|de regresso) (ao|à|a)(?= <)/,
       /(cedido|emprestado|vendido) (ao|aos|à)|chega (ao|à|aos)|prossegue carreira/,
     ],
     sells: [
@@ -19,17 +19,17 @@ export const portuguese: Wording = {
       /(cedido|emprestado|vendido) pel[oa]s?/,
     ],
     leaves: [
-      /deix(a|ou)|abandon(a|ou)|troc(a|ou)|rescind\S*|despede-se|se despede|sai/,
+      /deix(a|am|ou)(?= (a )?<[tn]| sub| clube)|abandon(a|ou)|troc(a|ou)|rescind\S*|despede-se|se despede|sai/,
       /despediu(-se)?|diz adeus|despedida/,
     ],
     announces: [/anunci(a|ou|ado|aram)|confirm(a|ou|ado|ada)|informou/],
     official: [/(é )?oficial(mente)?|oficializ(a|ou|ado|ada)/],
     newcomer: [
       /é (mais )?(novo |recente )?reforço( d[oa]s?)?|(novo|como) reforço( d[oa]s?)?/,
-      /apresentado/,
+      /apresentado|(anunciad|oficializad|confirmad)[oa] (pel[oa]|n[oa]|como)|(nova aquisição|cara nova)/,
     ],
     agreed: [
-      /acordo|acord(aram|ado)|acert(a|ou|o|ado|ada)|fech(a|ou|ado|ada)|encaminh\S*/,
+      /acordo|acord(aram|ado)|acert(a|ou|o|ado|ada)|fech(a|ou|ado|ada)/,
       /aceit(a|ou)/,
     ],
     imminent: [
@@ -39,8 +39,8 @@ export const portuguese: Wording = {
     ],
     medical: [/exames( médicos)?|viaj\S*|já está em|desembarca|é esperado/],
     close: [
-      /(perto|próxim[oa]s?|a passo|à beira)( d[oae]s?| de)?( (chegar a )?(acordo|fechar|assinar|acertar))?/,
-      /avança (em|por)|aproxima\S*|por detalhes|aceler\S*|ultima/,
+      /(perto|próxim[oa]s?(?= d)|a passo|à beira)( d[oae]s?| de)?( (chegar a )?(acordo|fechar|assinar|acertar))?/,
+      /avança (em|por)|aproxima\S*|por detalhes|aceler\S*|ultima|encaminh\S*/,
     ],
     talks: [
       /negoce?i(a|am|ar|ação|ações|ando|ado)|conversa(s|ções)|contac?tos?|tratativas|diálogo/,
@@ -62,7 +62,7 @@ export const portuguese: Wording = {
     ],
     stalls: [/impasse|congela\S*|revés|trava\S*|complic\S*|emperr\S*|esfria/],
     denies: [
-      /desment\S*|neg(a|ou)|descart\S*|desist\S*|(cai|caiu|cair) por terra|abort\S*|colaps\S*/,
+      /desment\S*|neg(a|ou)|descart\S*|desist\S*|(cai|caiu|cair) por terra|deixa cair|abort\S*|colaps\S*/,
       /fracass\S*|falh(a|ou|ada)|(encerr|romp|abandon)\S* (conversas|negocia\S*)/,
       /não (vai|sai|sairá|será|está à venda|quer)|ponto final|inegociável|cancel\S*/,
       /fim da negociação|((abandona|deixa)( a)?|sai da) (corrida|luta|disputa)/,
@@ -73,12 +73,12 @@ export const portuguese: Wording = {
     ],
     renews: [/renov\S*|prolong\S*|blinda/],
     toSign: [
-      /contrata(r|ção)( d[eoa]| por)?|chegadas? de|(aquisição|compra) de|comprar/,
+      /contrata(r|ção)( d[eoa]| por)?|chegadas? de|(aquisição|compra|regresso) de|comprar/,
       /levar|tirar|repatriar|contratá-lo/,
     ],
     toJoin: [
       /(para |pode )?(reforçar|rumar( ao| à)?|jogar n[oa]s?|representar)/,
-      /assinar (pel[oa]|com)/,
+      /assinar( pel[oa]| com)?/,
       /(transferência|empréstimo|mudança|saída|sair|ida|venda) (para|ao)|voltar ao|rumo (ao|à)|transferir-se para|destino/,
       /segue para|seguir para|mudar-se para|(se )?juntar(-se)? (ao|à|a)|retorno ao/,
     ],

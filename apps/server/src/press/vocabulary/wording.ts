@@ -1,3 +1,5 @@
+import type { PhraseTable } from "./phrases";
+
 /**
  * What a phrase tells about a move. The weights are learned on cues, so what the model learns in
  * one language carries over to the others.
@@ -54,9 +56,5 @@ export type Cue =
 export interface Wording {
   /** Dropped before anything is matched. */
   articles: string[];
-  /**
-   * Regular expressions over lower-case words joined by single spaces, in which `\S*` ends a stem.
-   * Where two overlap, the longer match wins.
-   */
-  cues: Record<Cue, RegExp[]>;
+  cues: PhraseTable<Cue>;
 }

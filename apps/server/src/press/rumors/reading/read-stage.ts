@@ -1,0 +1,39 @@
+import type { RumorStage } from "@football/domain/rumor-stages";
+import { chanceOf, likeliest, type Scorer, weigh } from "./choices";
+import { isPredicate, type Scene } from "./context";
+import { assertedSettlement, assertsDenial, type Claim } from "./facts";
+import { stageOptions } from "./questions";
+import { hasCue } from "./tokens";
+
+/** How likely a stage must be before we print it. Chosen by cross-validation. */
+export const floors = { open: 0.12, settled: 0.6, official: 0.5, denied: 0.3 };
+
+/** Advice and memories report nothing. */
+export function isMereTalk({ tokens }: Scene): boolean {
+  const predicates = tokens.filter(isPredicate);
+  return (
+    predicates.length > 0 &&
+    predicates.every(({ mood }) => mood === "opined" || mood === "recalled")
+  );
+}
+
+/** The model proposes a stage, but only an asserted fact lets it be agreed, official or denied. */
+export function readStage(scene: Scene, claim: Claim, scoreOf: Scorer): RumorStage | null {
+  const beliefs = weigh(stageOptions(scene), scoreOf);
+  const chanceAs = (...stages: RumorStage[]): number =>
+    chanceOf(beliefs, (answer) => answer !== null && stages.includes(answer));
+  const settlement = chanceAs("agreed", "official") >= floors.settled && assertedSettlement(claim);
+  if (settlement)
+    return settlement === "official" && chanceAs("official") >= floors.official ? "official" : "agreed";
+  if (isMereTalk(scene)) return null;
+  // It reads like a deal but asserts none: at most it is being worked on.
+  if (chanceAs("agreed", "official") >= floors.settled)
+    return scene.tokens.some((token) => hasCue(token, "close", "talks")) ? "talks" : null;
+  const mayBeDenied = chanceAs("denied") >= floors.denied && assertsDenial(claim);
+  return likeliest(
+    beliefs.filter(({ answer }) =>
+      answer === "denied" ? mayBeDenied : answer !== "agreed" && answer !== "official",
+    ),
+    floors.open,
+  );
+}
