@@ -9,11 +9,13 @@ import type { Cue, Wording } from "./wording";
 export interface Vocabulary extends Wording {
   /** The cues among words from which the articles have been dropped. */
   findCues: PhraseFinder<Cue>;
+  /** The same, and those that overlap them. */
+  findAllCues: PhraseFinder<Cue>;
 }
 
 function compile(wording: Wording): Vocabulary {
-  const findAll = createPhraseFinder(wording.cues);
-  return { ...wording, findCues: (words) => withoutOverlaps(findAll(words)) };
+  const findAllCues = createPhraseFinder(wording.cues);
+  return { ...wording, findAllCues, findCues: (words) => withoutOverlaps(findAllCues(words)) };
 }
 
 /** How each language's press words a transfer. The tagger and the reader of moves both go by it. */

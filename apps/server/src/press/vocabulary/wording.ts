@@ -53,8 +53,37 @@ export type Cue =
   | "staff"
   | "source";
 
+/** What the tagger makes of a word: it needs the subject of an article, and not its claims. */
+export type Topic =
+  | "market"
+  | "move"
+  | "newcomer"
+  | "arrival"
+  | "loan"
+  | "pursuit"
+  | "wish"
+  | "deal"
+  | "exit"
+  | "future"
+  | "nearing"
+  | "official"
+  | "money"
+  | "contract"
+  | "renewal"
+  | "staff"
+  | "unveiling"
+  | "roundUp"
+  | "successor"
+  | "agent"
+  | "business";
+
 export interface Wording {
   /** Dropped before anything is matched. */
   articles: string[];
   cues: PhraseTable<Cue>;
+  /**
+   * Words that hint at a topic but claim nothing, so that no cue holds them. They are written
+   * without accents: `*` ends a stem and `_` joins two words.
+   */
+  hints: Record<Topic, string>;
 }

@@ -1,12 +1,13 @@
 import type { Language } from "@football/domain/languages";
 import { addTo } from "@football/domain/groups";
 import { wordSet, type Word } from "../../../football/catalog/words";
-import { marketCues } from "./market-cues";
+import { topicsOfCues } from "../../vocabulary/topics";
+import { vocabularies } from "../../vocabulary/vocabulary";
+import type { Topic } from "../../vocabulary/wording";
 import type { CueWords } from "../../../football/catalog/known-teams/notation";
 import { sportCues } from "./sport-cues";
 
-const cueTable = { ...marketCues, ...sportCues };
-export type Cue = keyof typeof cueTable;
+export type Cue = Topic | keyof typeof sportCues;
 
 const OPENING_LENGTH = 4;
 const none: readonly Cue[] = [];
@@ -21,8 +22,12 @@ interface Entry {
 
 /** Gives the cues that start at a word, those of two words first. */
 function cueFinder(language: Language): (word: Word, next: Word | undefined) => readonly Cue[] {
-  const entries = (Object.entries(cueTable) as [Cue, CueWords][]).flatMap(([cue, words]) =>
-    [...wordSet(`${words.all ?? ""} ${words[language] ?? ""}`)].map((entry): Entry => {
+  const sportWords = (Object.entries(sportCues) as [Cue, CueWords][]).map(
+    ([cue, words]): [Cue, string] => [cue, `${words.all ?? ""} ${words[language] ?? ""}`],
+  );
+  const hints = Object.entries(vocabularies[language].hints) as [Cue, string][];
+  const entries = [...hints, ...sportWords].flatMap(([cue, words]) =>
+    [...wordSet(words)].map((entry): Entry => {
       const [first = "", second] = entry.replace("*", "").split("_");
       return { cue, first, second, isStem: entry.endsWith("*") };
     }),
@@ -53,5 +58,10 @@ const finders = {
 
 /** The cues that start at each word. */
 export function cuesOf(words: readonly Word[], language: Language): (readonly Cue[])[] {
-  return words.map((word, index) => finders[language](word, words[index + 1]));
+  const cues = words.map((word, index) => finders[language](word, words[index + 1]));
+  for (const { at, topic } of topicsOfCues(words, vocabularies[language])) {
+    const others = cues[at] ?? none;
+    if (!others.includes(topic)) cues[at] = [topic, ...others];
+  }
+  return cues;
 }
