@@ -11,7 +11,7 @@ export const english: Wording = {
       /(?<=<team> )(buy|land|secure|recruit|snap up|bring in|pay)/,
     ],
     joins: [
-      /(re)?join(s|ed)|signs for|signed for|moves (to|from)|moved to|returns to/,
+      /(re)?join(s|ed)|(?<=<[pn]\S+ and <[pn]\S+ )join|signs for|signed for|moves (to|from)|moved to|returns to/,
       /(completes|completed|makes|seals|finali[sz]es) (\S+ ){0,2}(move|switch|transfer|return) to|pens?/,
       /penned|switches to|after (joining|signing for)/,
     ],
@@ -19,10 +19,15 @@ export const english: Wording = {
       /sells?|sold|loans|loaned|(sends?|sent)(?! (\S+ ){0,2}(bid|offer|proposal|contract|message|warning|scouts?))|offload(s|ed)?|transfers(?= <| \S+ <)/,
       /release[sd]|(?<=<team> )loan(?= <[pn])/,
     ],
-    leaves: [/(leaves|left)(?! (back|wing)| <\S+ \S+(ing|ed)(?![^ ]))|departs?|departed|quits/, /part(s|ed)? (company|ways)/],
+    leaves: [
+      /(leaves|left)(?! (back|wing)| <\S+ \S+(ing|ed)(?![^ ]))|departs?|departed|quits/,
+      /part(s|ed)? (company|ways)/,
+    ],
     announces: [/announc(e|es|ed)|confirm(s|ed)?/],
     official: [/official(ly)?(?! (bid|offer|approach|talks|contact))|done deal/],
-    newcomer: [/new (signing|boy|recruit|arrival)|(?<!(make|become|be) (\S+ ){0,2})(summer|record) signing|presented/],
+    newcomer: [
+      /new (signing|boy|recruit|arrival)|(?<!(make|become|be) (\S+ ){0,2})(summer|record) signing|presented/,
+    ],
     agreed: [
       /(have )?agree[sd]?( (deal|fee|terms|personal terms))?|agreement|accept(s|ed)?/,
       /here we go|(reach|strike)\S* (\S+ )?(deal|agreement)|struck|personal terms/,
@@ -107,7 +112,8 @@ export const english: Wording = {
     newcomer: "signings arrival* recruit addition*",
     arrival: "arrive* heading heads_to return returns",
     loan: "loans loaned",
-    pursuit: "link tabs suitor* hijack* battle_for alternative* replacement* wanted frontrunner* in_demand lining_up tipped_to wishlist",
+    pursuit:
+      "link tabs suitor* hijack* battle_for alternative* replacement* wanted frontrunner* in_demand lining_up tipped_to wishlist",
     wish: "want wants could would",
     deal: "deals swap done_deal buy_back",
     exit: "depart* terminat* outgoing* wantaway quit surplus for_sale lets_go exodus",
@@ -116,12 +122,15 @@ export const english: Wording = {
     official: "complete* seal* unveil*",
     money: "€ £ $ million* millon* milho* milhao euros kilos",
     contract: "contract contrat contrato",
-    renewal: "contract_offer new_five new_six new_four new_three new_long improved new_two fresh_terms contract_talks first_professional pay_cut commits committed",
-    staff: "coaches managers managerial sacked sack appoint* referee job interim dugout assistant successor sacking",
+    renewal:
+      "contract_offer new_five new_six new_four new_three new_long improved new_two fresh_terms contract_talks first_professional pay_cut commits committed",
+    staff:
+      "coaches managers managerial sacked sack appoint* referee job interim dugout assistant successor sacking",
     unveiling: "unveiled presented presentation first_words first_interview new_signing debut",
     roundUp: "gossip papers round_up roundup tracker transfer_news rumours",
     successor: "replace* successor",
     agent: "agent agente empresario representante entourage",
-    business: "sponsor* invest* takeover stake owner* consortium ticket* kit kits shirt fpl fantasy broadcast* stadium court",
+    business:
+      "sponsor* invest* takeover stake owner* consortium ticket* kit kits shirt fpl fantasy broadcast* stadium court",
   },
 };

@@ -10,7 +10,7 @@ export const french: Wording = {
     ],
     joins: [
       /((signe|a signé)(?! (\S+ )?(but|doublé|triplé|victoire|succès|performance|match|exploit|passe|record))|s' engage|s' est (officiellement )?engagé|vient de (s' engager|signer))( (\S+ (ans|saisons) )?(à|au|avec|chez|en faveur d[eu]))?/,
-      /(a (officiellement )?)?rejoint/,
+      /(a (officiellement )?)?rejoint|rejoignent|(signent|s' engagent) (à|au|avec)/,
       /(débarque|file|rebondit|arrive|retourne|repart|part) (en prêt |libre )?(à|au|chez)/,
       /(prêté|transféré|vendu|cédé) (\S+ an |définitivement )?(à|au)/,
     ],
@@ -135,7 +135,8 @@ export const french: Wording = {
     newcomer: "",
     arrival: "arrive arrivee* arriver venue venir retour provenance",
     loan: "un_pret le_pret preter prets option_d",
-    pursuit: "viseur convoit* viserait lorgne* pretendant* tablettes pensent positionn* remplacer succession quete recherche* disputent vues_sur traces sonde* cote_en rangs fonce* attaque_pour approche*",
+    pursuit:
+      "viseur convoit* viserait lorgne* pretendant* tablettes pensent positionn* remplacer succession quete recherche* disputent vues_sur traces sonde* cote_en rangs fonce* attaque_pour approche*",
     wish: "veut voudrait veulent pourrait souhaite* aurait serait",
     deal: "boucl* deal cheque debourser",
     exit: "partance ventes vendu* libere* resili* adieux en_va sortie_pour la_sortie de_sortie non_conserve changer_d exode cede",
@@ -144,12 +145,15 @@ export const french: Wording = {
     official: "",
     money: "€ £ $ million* millon* milho* milhao euros kilos",
     contract: "contract contrat contrato jusqu",
-    renewal: "rempil* nouveau_contrat contrat_pro contrat_professionnel nouveau_bail premier_contrat signe_pro passe_pro passe_professionnel signer_pro signent_pro",
-    staff: "selectionneur adjoint banc arbitr* legende consultant responsable staff head_of organigramme limog* manager",
+    renewal:
+      "rempil* nouveau_contrat contrat_pro contrat_professionnel nouveau_bail premier_contrat signe_pro passe_pro passe_professionnel signer_pro signent_pro",
+    staff:
+      "selectionneur adjoint banc arbitr* legende consultant responsable staff head_of organigramme limog* manager",
     unveiling: "presentation premiers_mots premiers_pas son_choix",
     roundUp: "infos revue_de journal_du plateau_du point_mercato point_sur",
     successor: "remplac* successeur* succession",
     agent: "agent agente empresario representante entourage",
-    business: "sponsor* invest* rachat racheter reprise_de actionnaire* dncg vente_om vente_de maillot* billett* justice repreneur* racheteur* proprietaire diffuseur* droits_tv chaine* tribunal condamn*",
+    business:
+      "sponsor* invest* rachat racheter reprise_de actionnaire* dncg vente_om vente_de maillot* billett* justice repreneur* racheteur* proprietaire diffuseur* droits_tv chaine* tribunal condamn*",
   },
 };

@@ -28,10 +28,7 @@ export const portuguese: Wording = {
       /é (mais )?(novo |recente )?reforço( d[oa]s?)?|(novo|como) reforço( d[oa]s?)?/,
       /apresentado|(anunciad|oficializad|confirmad)[oa] (pel[oa]|n[oa]|como)|(nova aquisição|cara nova)/,
     ],
-    agreed: [
-      /acordo|acord(aram|ado)|acert(a|ou|o|ado|ada)|fech(a|ou|ado|ada)/,
-      /aceit(a|ou)/,
-    ],
+    agreed: [/acordo|acord(aram|ado)|acert(a|ou|o|ado|ada)|fech(a|ou|ado|ada)/, /aceit(a|ou)/],
     imminent: [
       /a caminho( d[oae]s?)?/,
       /(vai|irá|deverá|deve)(?= (ser|reforçar|jogar|assinar|rumar|representar|contratar|emprestar|deixar|rodar) )/,
@@ -130,9 +127,11 @@ export const portuguese: Wording = {
     market: "transferi* janela",
     move: "reforcam repatria* resgata* novo_jogador contratam assegura* juntam_se vai_jogar nova_jogadora vai_representar",
     newcomer: "aquisic*",
-    arrival: "chega chegar chegada chegou regress* volta_a desembarca proveniente oriundo segue_para rumo",
+    arrival:
+      "chega chegar chegada chegou regress* volta_a desembarca proveniente oriundo segue_para rumo",
     loan: "cede ceder cedencia",
-    pursuit: "interess* hipotese identificad* assedio substitut* corrida_por concorrencia scout desist* desviar disputa_por seduz* consulta*",
+    pursuit:
+      "interess* hipotese identificad* assedio substitut* corrida_por concorrencia scout desist* desviar disputa_por seduz* consulta*",
     wish: "quer querem pode podera possivel tenta",
     deal: "fechar encaminh* conversa* passe fumo_branco dossie* direitos_economicos titulo_definitivo",
     exit: "deixa_o deixou_o vendid* adeus deixa excedent* negociavel",
@@ -142,11 +141,13 @@ export const portuguese: Wording = {
     money: "€ £ $ million* millon* milho* milhao euros kilos",
     contract: "contract contrat contrato ate valido epocas temporadas",
     renewal: "blinda* continuidade novo_contrato contrato_profissional segura",
-    staff: "tecnicos adjunto selecionador* dirigente* arbitr* lenda preparador comando demit* demiss* comandar",
+    staff:
+      "tecnicos adjunto selecionador* dirigente* arbitr* lenda preparador comando demit* demiss* comandar",
     unveiling: "apresentacao primeiras_palavras primeiro_dia primeiro_treino",
     roundUp: "ultimas_noticias mercado_record por_ca la_fora capas",
     successor: "substitu* sucessor*",
     agent: "agent agente empresario representante entourage",
-    business: "sponsor* invest* patrocin* bilhete* ingresso* camisola televis* eleic* eleitoral candidat* inscri* fantasy saf justica tribunal obras acionist* divida*",
+    business:
+      "sponsor* invest* patrocin* bilhete* ingresso* camisola televis* eleic* eleitoral candidat* inscri* fantasy saf justica tribunal obras acionist* divida*",
   },
 };

@@ -8,7 +8,7 @@ export const spanish: Wording = {
       /firma a|se hace con|compr(a|ó) a|se refuerza con|presenta a|paga/,
     ],
     joins: [
-      /(ficha|fichó|firma|firmó|ha firmado|ha fichado) (por|con)|(?<!(de|a|sin) )firma(?! (\S+ )?(gol|doblete|triplete|actuación|victoria|partido))/,
+      /(fichan?|fichó|firman?|firmó|ha firmado|ha fichado) (por|con)|(?<!(de|a|sin) )firma(?! (\S+ )?(gol|doblete|triplete|actuación|victoria|partido))/,
       /se (marcha|va|incorpora|une)( cedido| traspasado)? al?/,
       /(llega|regresa|vuelve|recala)( cedido| libre)? (al?|en)(?= <t)|(llega|regresa|vuelve) (cedido|libre)( al?)?/,
       /(cedido|traspasado|vendido)( con opción de compra)? al?|tras fichar por/,
@@ -110,7 +110,8 @@ export const spanish: Wording = {
     newcomer: "",
     arrival: "llega llegar* llegada aterriza* regres* vuelve volver rumbo procedente",
     loan: "cede ceder",
-    pursuit: "orbita radar agenda situan colocan sonar alternativa* cerco pregunt* sustitu* recambio a_por lanza tienta en_carpeta la_mira se_fija seguimiento elegido tras_el disputa_por",
+    pursuit:
+      "orbita radar agenda situan colocan sonar alternativa* cerco pregunt* sustitu* recambio a_por lanza tienta en_carpeta la_mira se_fija seguimiento elegido tras_el disputa_por",
     wish: "quiere quieren podria puede posible",
     deal: "propuesta* reconocimiento trueque pellizco desenc* flecos cumbre",
     exit: "saldra sale marcha* deja dejara vendid* rescin* despide se_ira descarte* irse cambiar_de traspasable transferible acomodo",
@@ -120,11 +121,13 @@ export const spanish: Wording = {
     money: "€ £ $ million* millon* milho* milhao euros kilos",
     contract: "contract contrat contrato hasta",
     renewal: "blinda* continuidad nuevo_contrato",
-    staff: "banquillo mister seleccionador dirigente* arbitr* leyenda preparador destitu* cuerpo_tecnico",
+    staff:
+      "banquillo mister seleccionador dirigente* arbitr* leyenda preparador destitu* cuerpo_tecnico",
     unveiling: "presentacion presentado primeras_palabras primer_dia primer_entrenamiento",
     roundUp: "ultimas_noticias resumen_del rumores portada* altas_y",
     successor: "sustitu* recambio* sucesor* relevo",
     agent: "agent agente empresario representante entourage",
-    business: "sponsor* invest* patrocin* credito entradas camiseta equipacion televis* socios inscri* estadio dorsal* accionist* deuda",
+    business:
+      "sponsor* invest* patrocin* credito entradas camiseta equipacion televis* socios inscri* estadio dorsal* accionist* deuda",
   },
 };

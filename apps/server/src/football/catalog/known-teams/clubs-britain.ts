@@ -6,7 +6,7 @@ export const britishClubs: ClubTables = {
 1 | Aston Villa, Villa | Villans, villanos@es
 1 | Chelsea | Blues
 1 | Liverpool, LFC | Reds
-1 | Manchester City, Man City, Man. City, M. City, City?, MCFC | Citizens, Cityzens, Sky Blues, Skyblues
+1 | Manchester City, Man City, Man. City, M. City, City?@en, City@es, City@pt, City@fr, MCFC | Citizens, Cityzens, Sky Blues, Skyblues
 1 | Manchester United, Man Utd, Man United, Manchester Utd, Manchester U, M. United,  MU@fr, United?, Manchester?, MUFC | Red Devils, Diablos Rojos?, Diabos Vermelhos, Diables Rouges?
 1 | Newcastle United, Newcastle, Newcastle Utd, NUFC | Magpies, Toon, Urracas
 1 | Tottenham Hotspur, Tottenham | Spurs

@@ -38,9 +38,3 @@ export function aliasesOf(list: string | undefined, kind: Alias["kind"]): Alias[
     return [...forms].map((text) => ({ text, kind, doubtful: item.includes("?"), language }));
   });
 }
-
-/**
- * Words of like meaning, folded, so that what a classifier learns from one holds for all.
- * `fich*` is any word that starts so (four letters at least), and `a_b` is two words in a row.
- */
-export type CueWords = Partial<Record<Language | "all", string>>;

@@ -25,7 +25,10 @@ export function chanceOf<Answer>(
   beliefs: readonly Belief<Answer>[],
   holds: (answer: Answer) => boolean,
 ): number {
-  return beliefs.reduce((sum, { answer, probability }) => sum + (holds(answer) ? probability : 0), 0);
+  return beliefs.reduce(
+    (sum, { answer, probability }) => sum + (holds(answer) ? probability : 0),
+    0,
+  );
 }
 
 /** The likeliest answer other than null, if it is likely enough. Equal answers add up. */

@@ -2,7 +2,7 @@ import { isPredicate } from "./context";
 import { moversIn } from "./people";
 import { hasMark, type Party, type Token } from "./tokens";
 
-/** What joins a clause to the one before. A `break` is a colon, a dash or the edge of a quotation. */
+/** What joins a clause to the one before. A `break` is a colon, a dash, an ellipsis or the edge of a quotation. */
 export type Link = "start" | "break" | "and" | "but" | "while" | "background";
 
 export interface Clause {
@@ -16,8 +16,8 @@ export interface Clause {
 const joiners = ["but", "while", "background", "and"] as const;
 
 function linkAt(token: Token, previous: Token | undefined): Link | undefined {
-  if (previous?.sentence !== token.sentence || /^[.;|!?…]$/.test(previous.word)) return "start";
-  if (/^[:-]$/.test(previous.word) || previous.quoted !== token.quoted) return "break";
+  if (previous?.sentence !== token.sentence || /^[.;|!?]$/.test(previous.word)) return "start";
+  if (/^[:…-]$/.test(previous.word) || previous.quoted !== token.quoted) return "break";
   const joiner = joiners.find((mark) => hasMark(token, mark) && !hasMark(previous, mark));
   return joiner ?? (token.word === "," ? "and" : undefined);
 }

@@ -2,7 +2,7 @@ import type { Clause } from "./clauses";
 import { doneCues, isPredicate, nearlyDoneCues, openCues, setbackCues } from "./context";
 import { isAboutOtherBusiness } from "./other-business";
 import { isInTitle, tokensOf } from "./passages";
-import { isBystander } from "./people";
+import { isBystander, listedWith } from "./people";
 import { hasCue, hasMark, type Party, type Token } from "./tokens";
 
 /** One player's clauses, and the clubs that were read from them. */
@@ -44,7 +44,9 @@ function hasObject({ tokens }: Clause, index: number, { passage, player }: Claim
     const next = sentence.slice(sentence.indexOf(token) + 1).slice(0, 7);
     const isOfSomeone = (each: Token): boolean =>
       each.party === player || hasCue(each, "position", "needs");
-    return next.find(isPredicate)?.mood === "fact" ? next.some(isOfMove) : after.slice(0, 3).some((each) => isOfSomeone(each) || isOfMove(each));
+    return next.find(isPredicate)?.mood === "fact"
+      ? next.some(isOfMove)
+      : after.slice(0, 3).some((each) => isOfSomeone(each) || isOfMove(each));
   }
   // What somebody says will happen is his forecast.
   if (sentence.some((each) => hasMark(each, "speech"))) return false;
@@ -55,7 +57,11 @@ function hasObject({ tokens }: Clause, index: number, { passage, player }: Claim
 }
 
 /** Whether the player, and no other in the clause, is the one of whom the cue speaks. */
-function isOfPlayer({ tokens, movers }: Clause, index: number, { player, from, to }: Claim): boolean {
+function isOfPlayer(
+  { tokens, movers }: Clause,
+  index: number,
+  { player, from, to }: Claim,
+): boolean {
   const places = tokens.flatMap(({ party }, at) =>
     party && movers.includes(party) && party !== from && party !== to && !isBystander(tokens, at)
       ? at
@@ -66,10 +72,8 @@ function isOfPlayer({ tokens, movers }: Clause, index: number, { player, from, t
     return !tokens.some(({ party }, at) => party === player && isBystander(tokens, at));
   const [before, after] = [places.findLast((at) => at < index), places.find((at) => at > index)];
   const isSubjectVerb = hasCue(tokens[index], "joins", "leaves", "newcomer", "imminent");
-  let at = (isSubjectVerb ? (before ?? after) : (after ?? before)) ?? 0;
-  // "X and Y join Porto" says it of both.
-  while (tokens[at]?.party !== player && places.includes(at - 2) && /^(,|and|y|e|et)$/.test(tokens[at - 1]?.word ?? "")) at -= 2;
-  return tokens[at]?.party === player;
+  const nearest = tokens[(isSubjectVerb ? (before ?? after) : (after ?? before)) ?? 0]?.party;
+  return nearest === player || listedWith(tokens, player).some((other) => other === nearest);
 }
 
 /** A farewell or an agreement with his own club does not say where he goes. */
@@ -106,7 +110,9 @@ function isTakenBack(clause: Clause, token: Token, claim: Claim): boolean {
         each.tokens.some(
           (one) =>
             !one.quoted &&
-            (isDone ? hasMark(one, "failure", "untrue") : isSetback(one) || hasMark(one, "unsettled")),
+            (isDone
+              ? hasMark(one, "failure", "untrue")
+              : isSetback(one) || hasMark(one, "unsettled")),
         )),
   );
 }
@@ -160,7 +166,8 @@ export function assertedSettlement(claim: Claim): Settlement | null {
 export function assertsDenial(claim: Claim): boolean {
   return tokensOf(claim.passage.filter((clause) => concerns(clause, claim))).some(
     (token) =>
-      isSetback(token) && !["asked", "supposed", "hoped", "recalled"].includes(token.mood ?? "") &&
+      isSetback(token) &&
+      !["asked", "supposed", "hoped", "recalled"].includes(token.mood ?? "") &&
       !(hasCue(token, ...setbackCues) && token.mood === "negated"),
   );
 }

@@ -43,11 +43,12 @@ const patterns = {
     `${DEALS_WITH} CLUB ${A_SIGNING}`,
     `CLUB ${FEW}(?:WANTS |REJECTS |AGREED )?${ANOTHERS_BID}`,
     `CLUB (?:ANNOUNCES|OFFICIAL|AGREED|TALKS|CLOSE) ${FEW}(?:OFFICIAL )?(?:MOVE|LOAN|TOLEAVE) ${FEW}(?:PLAYER|<money>) ${FEW}${ONTO} <(?:team|name)>`,
-    `CLUB SELLS`,
+    `CLUB (?:SELLS|AGREED TOLEAVE)`,
+    `CLUB (?:AGREED|REJECTS) (?:<money> |<team> |'s )+BID`,
     `CLUB ${FEW}(?:ASKS ${FEW}){1,2}(?:(?:for|por|pour|de|a|on) )PLAYER`,
     `^CLUB (?:ANNOUNCES|OFFICIAL) (?:TOLEAVE|LEAVES)`,
   ],
-  "seller": [
+  seller: [
     `(?<!${SOLD_TO} )CLUB (?:'s )?${ADJECTIVES}POSITION`,
     `(?<!${DEALS_WITH} )CLUB (?:TOLEAVE|LEAVES)`,
     `CLUB ${FEW}(?:ASKS|REJECTS|STAYS|RENEWS)`,
@@ -84,10 +85,11 @@ const patterns = {
     `(?:^|[:,-] |as |and )CLUB (?:have |MAYBE )?${SOON}*(?:SIGNS|TOSIGN) (?:(?:\\S+ ){0,4}POSITION|PLAYER)`,
     `(?:MOVE|LOAN|TOLEAVE) ${FEW}(?:PLAYER|<money>) ${FEW}${ONTO} CLUB`,
     `TOSIGN (?:POSITION )*PLAYER (?:por|pelo|pela|à|au) CLUB`,
+    `(?:AGREED|REJECTS) (?:<money> )?CLUB (?:'s )?(?:<money> )?BID`,
     `PLAYER (?:, )?BID ${TO} CLUB`,
     `(?:^|[:,-] )CLUB (?:AGREED|CLOSE|TALKS|BID|WANTS) (?:<money> |MOVE |LOAN )*(?:for |TOSIGN |on )?(?:(?:\\S+ ){0,3}POSITION|PLAYER) (?!${TO} )`,
   ],
-  "buyer": [
+  buyer: [
     `(?:IMMINENT|CLOSE) (?:(?:${OF}|${TO}) )?CLUB`,
     `(?<!${DEALS_WITH} )CLUB (?:(?:,|and|y|e|et) <team> )*${FEW}${SOON}*(?:SIGNS|TOSIGN|WANTS(?! ${ANOTHERS_BID}))`,
     `(?<!${RECIPIENT} )CLUB (?!rec|reç|a reçu)(?:'s )?${FEW}(?!${ANOTHERS_BID})BID`,
@@ -127,6 +129,8 @@ export function grammarFeatures(scene: Scene, index: number): string[] {
       : "of nobody";
   const place = scene.tokens[index]?.sentence === 0 ? "title" : "text";
   return rules.flatMap(({ role, index: rule, pattern }) =>
-    pattern.test(sentence) ? [role, `${role} ${about}`, `${role} in ${place}`, `${role} rule ${rule}`] : [],
+    pattern.test(sentence)
+      ? [role, `${role} ${about}`, `${role} in ${place}`, `${role} rule ${rule}`]
+      : [],
   );
 }

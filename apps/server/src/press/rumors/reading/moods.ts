@@ -35,7 +35,9 @@ function moodInClause({ tokens }: Clause, index: number, statement: readonly Tok
   if (anyMarked(tokens, "past")) return "recalled";
   const isSettling = hasCue(token, ...doneCues, ...nearlyDoneCues, "leaves");
   // French puts "pas" after the verb, and headlines drop the "ne".
-  const isNegated = anyMarked(isSettling ? before : before.slice(-4), "negation") || /^(pas|jamais)$/.test(tokens[index + 1]?.word ?? "");
+  const isNegated =
+    anyMarked(isSettling ? before : before.slice(-4), "negation") ||
+    /^(pas|jamais)$/.test(tokens[index + 1]?.word ?? "");
   if (hasCue(token, ...setbackCues)) {
     if (anyMarked(before, "negation")) return "negated";
     return anyMarked(before, "hope") ? "hoped" : "fact";

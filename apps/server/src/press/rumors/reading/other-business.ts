@@ -8,10 +8,14 @@ function isAppointment({ tokens, movers }: Clause): boolean {
   return tokens.some((token, index) => {
     if (!hasMark(token, "job") || hasMark(tokens[index - 1], "job")) return false;
     const lead = tokens.slice(Math.max(index - 3, 0), index).filter(({ party }) => !party);
-    const isTaken = lead.slice(-2).some((each) => hasMark(each, "role") || hasCue(each, "signs", "toSign", "announces"));
+    const isTaken = lead
+      .slice(-2)
+      .some((each) => hasMark(each, "role") || hasCue(each, "signs", "toSign", "announces"));
     const holder = tokens.slice(index + 1, index + 4).find(({ party }) => party?.kind === "coach");
     // "A signing for coach X" names the job only to introduce its holder.
-    return isTaken && (!holder || movers.length === 0) && !tokens.some((each) => each.cue === "position");
+    return (
+      isTaken && (!holder || movers.length === 0) && !tokens.some((each) => each.cue === "position")
+    );
   });
 }
 
@@ -58,10 +62,12 @@ export function isNoMove(passage: readonly Clause[], player: Party | null): bool
   const title = passage.filter(isInTitle);
   const other = title.filter(isAboutOtherBusiness);
   const rest = tokensOf(title.filter((clause) => !other.includes(clause)));
-  if (other.length === 0 || rest.some((token) => isPredicate(token) && !isDeal(token))) return false;
+  if (other.length === 0 || rest.some((token) => isPredicate(token) && !isDeal(token)))
+    return false;
   const clubs = new Set(tokens.flatMap(({ party }) => (party?.kind === "team" ? party : [])));
   const isRenewal = tokensOf(other).some((token) => hasMark(token, "renewal"));
   // To renew while another club wants him is to turn that club down.
-  if (isRenewal) return clubs.size < 2 && !tokens.some((token) => hasCue(token, "toLeave", "stays"));
+  if (isRenewal)
+    return clubs.size < 2 && !tokens.some((token) => hasCue(token, "toLeave", "stays"));
   return !rest.some(({ party }) => party && party === player && party.kind === "player");
 }

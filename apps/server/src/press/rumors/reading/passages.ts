@@ -30,7 +30,8 @@ function isClub({ party }: Token): boolean {
 function isBareObject({ tokens, movers: [mover] }: Clause): boolean {
   const at = tokens.findIndex(({ party }) => party === mover);
   return tokens.every((token, index) => {
-    if (isClub(token)) return index < at || /^(from|of|d\S*|\(|aos?|à)$/.test(tokens[index - 1]?.word ?? "");
+    if (isClub(token))
+      return index < at || /^(from|of|d\S*|\(|aos?|à)$/.test(tokens[index - 1]?.word ?? "");
     return (
       !!(token.party ?? token.fee) ||
       hasCue(token, "position", "from", "loan", "free", "former") ||
@@ -85,7 +86,11 @@ function ownersOf(clauses: readonly Clause[], clause: Clause, index: number): Pa
  * The clauses that are about this player, so that his move borrows nothing from another's. Those
  * that are nobody's go to the article's lead player.
  */
-export function passageOf(clauses: readonly Clause[], player: Party | null, leads: boolean): Clause[] {
+export function passageOf(
+  clauses: readonly Clause[],
+  player: Party | null,
+  leads: boolean,
+): Clause[] {
   if (!player) return [...clauses];
   const names = ({ tokens }: Clause): boolean => tokens.some(({ party }) => party === player);
   const statements = new Set(clauses.filter(names).map(({ statement }) => statement));

@@ -61,8 +61,13 @@ function isDescribedAsPlayer(tokens: Token[], index: number): boolean {
 
 /** Whether the name stands where a sentence puts the one who moves: "sign X", "X joins". */
 export function standsAsMover(tokens: readonly Token[], index: number): boolean {
-  const before = tokens[index - (tokens[index - 1]?.word === "de" ? 2 : 1)];
+  const link = tokens[index - 1]?.word ?? "";
+  const before = tokens[index - (link === "de" ? 2 : 1)];
+  const isDealFor =
+    /^(for|por|pour)$/.test(link) &&
+    tokens.slice(0, index).some((token) => hasCue(token, "agreed", "talks", "bid"));
   return (
+    isDealFor ||
     hasCue(before, "signs", "toSign", "sells", "announces") ||
     hasCue(tokens[index + 1], "joins", "toJoin", "leaves", "newcomer")
   );
@@ -97,6 +102,22 @@ export function isBystander(tokens: readonly Token[], index: number): boolean {
   return (
     hasMark(tokens[index - 1], "beforeBystander") || hasMark(tokens[index + 1], "afterBystander")
   );
+}
+
+/** The players who are named in one breath with this one: "X, Y and Z". */
+export function listedWith(tokens: readonly Token[], player: Party): Party[] {
+  const isJoint = (token?: Token): boolean => token?.word === "," || hasMark(token, "and");
+  const movers = moversIn(tokens);
+  const start = tokens.findIndex(({ party }) => party === player);
+  return [-1, 1].flatMap((side) => {
+    const listed: Party[] = [];
+    for (let at = start + side; start >= 0 && isJoint(tokens[at]); at += 2 * side) {
+      const party = tokens[at + side]?.party;
+      if (!party || !movers.includes(party)) break;
+      listed.push(party);
+    }
+    return listed;
+  });
 }
 
 /** The players whose move these words could tell of, in order. */

@@ -9,13 +9,14 @@ import { isPredicate, type Scene } from "./context";
 import learnedWeights from "./moves.weights.json" with { type: "json" };
 import { isNoMove } from "./other-business";
 import { parse, passageOf, tokensOf } from "./passages";
+import { listedWith } from "./people";
 import { feeOptions, playerOptions } from "./questions";
 import { isMereTalk, readStage } from "./read-stage";
 import { readSides } from "./sides";
 import type { Party } from "./tokens";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
-const floors = { player: 0.25, fee: 0.3, furtherPlayer: 0.6, furtherBuyer: 0.75 };
+const floors = { player: 0.25, fee: 0.3, furtherPlayer: 0.4, furtherBuyer: 0.75 };
 const MAX_FURTHER_PLAYERS = 6;
 
 // Loan verbs count as selling or joining, so their stems tell a loan and not their cues.
@@ -61,7 +62,8 @@ function readMoveOf(reading: Reading, player: Party | null, leads: boolean): Mov
   const { from, to, certainty, otherSuitors, involved } = readSides(scene, scoreOf);
   if (!to && (isMereTalk(scene) || !(player ?? involved))) return null;
   if (!leads && certainty < floors.furtherBuyer) return null;
-  const fee = likeliest(weigh(feeOptions(scene), scoreOf), floors.fee);
+  const isShared = player && passage.some(({ tokens }) => listedWith(tokens, player).length > 0);
+  const fee = isShared ? null : likeliest(weigh(feeOptions(scene), scoreOf), floors.fee);
   const stage = readStage({ ...scene, to }, { passage, player, from, to }, scoreOf);
   // Once a deal is settled or off, the other clubs are those that once wanted him.
   const isRace = stage === "interest" || stage === "talks" || stage === "bid";
@@ -87,13 +89,15 @@ function furtherPlayers(reading: Reading, lead: Party | null): Party[] {
   const { clauses } = reading;
   const candidates = clauses
     .filter(({ link, tokens }) => link !== "background" && (tokens[0]?.sentence ?? 0) < 2)
-    .flatMap(({ movers }) => (lead && movers.includes(lead) ? [] : movers));
+    .flatMap(({ tokens, movers }) =>
+      lead && movers.includes(lead) ? listedWith(tokens, lead) : movers,
+    );
   return [...new Set(candidates)].slice(0, MAX_FURTHER_PLAYERS).filter((player) => {
     const passage = passageOf(clauses, player, false);
-    return (
-      tokensOf(passage).some(isPredicate) &&
-      likeliestPlayer(passage, reading, floors.furtherPlayer) === player
-    );
+    const tokens = tokensOf(passage);
+    const subject = likeliestPlayer(passage, reading, floors.furtherPlayer);
+    const peers = [player, ...listedWith(tokens, player)];
+    return tokens.some(isPredicate) && peers.some((each) => each === subject);
   });
 }
 
@@ -106,7 +110,9 @@ function open(article: ArticleText, tags: Tags, scoreOf: Scorer): Reading | null
 /** The lead move of an article on men's transfers, with null for whatever it leaves unclear. */
 export function readMove(article: ArticleText, tags: Tags, scoreOf = shippedScorer): Move | null {
   const reading = open(article, tags, scoreOf);
-  return reading && readMoveOf(reading, likeliestPlayer(reading.clauses, reading, floors.player), true);
+  return (
+    reading && readMoveOf(reading, likeliestPlayer(reading.clauses, reading, floors.player), true)
+  );
 }
 
 /** Every move that the article makes clear, the lead one first. */

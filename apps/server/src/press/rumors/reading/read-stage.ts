@@ -24,7 +24,9 @@ export function readStage(scene: Scene, claim: Claim, scoreOf: Scorer): RumorSta
     chanceOf(beliefs, (answer) => answer !== null && stages.includes(answer));
   const settlement = chanceAs("agreed", "official") >= floors.settled && assertedSettlement(claim);
   if (settlement)
-    return settlement === "official" && chanceAs("official") >= floors.official ? "official" : "agreed";
+    return settlement === "official" && chanceAs("official") >= floors.official
+      ? "official"
+      : "agreed";
   if (isMereTalk(scene)) return null;
   // It reads like a deal but asserts none: at most it is being worked on.
   if (chanceAs("agreed", "official") >= floors.settled)

@@ -5,8 +5,7 @@ import { listedSuitors } from "./suitors";
 import type { Party } from "./tokens";
 
 /** How likely a club must be before we print it. Chosen by cross-validation. */
-export const floors = { to: 0.3, from: 0.8, anyClub: 0.5, unknownClub: 0.75, risk: 0.15 };
-/** A club more likely than this to be on the other side of the deal is left out. */
+export const floors = { to: 0.3, from: 0.8, anyClub: 0.5, unknownClub: 0.75, risk: 0.13 };
 
 export interface Sides extends Direction {
   /** How likely the buyer is. */

@@ -52,10 +52,29 @@ export interface Token {
 type Span = Pick<Token, "party" | "fee"> & { start: number; end: number };
 
 const wordPattern =
-  /'[st](?!\p{L})|(?:[cdjlmns]|qu)'|[\p{L}\d]+(?:-[\p{L}\d]+)*|[,:;|()¿?!.…]|(?<= )[-–—](?= )/giu;
+  /'[st](?!\p{L})|(?:[cdjlmns]|qu)'|[\p{L}\d]+(?:-[\p{L}\d]+)*|\.{3}|[,:;|()¿?!.…]|(?<= )[-–—](?= )/giu;
 const quotation = /[«“][^»”]*|"[^"]*"|(?<![\p{L}\d])['‘].+?'(?!\p{L})/gu;
 /** Shorter quotations are the publisher's own emphasis: a 'dream' move. */
 const LEAST_QUOTED_WORDS = 4;
+const warnings: Mark[] = [
+  "opinion",
+  "recollection",
+  "untrue",
+  "unsettled",
+  "failure",
+  "renewal",
+  "job",
+];
+
+/** The tagger takes a rare word for a name when it has a capital, and it may be the one that denies. */
+function isOrdinaryWord(name: string, language: Language): boolean {
+  const words = name.toLowerCase().split(" ").slice(0, 1);
+  const cues = vocabularies[language].findCues(words);
+  return (
+    cues.some(({ meaning }) => meaning !== "maybe") ||
+    markFinders[language](words).some(({ meaning }) => warnings.includes(meaning))
+  );
+}
 
 function partySpans(article: ArticleText, tags: Tags): (Span & { field: ArticleField })[] {
   const spans = [
@@ -66,6 +85,7 @@ function partySpans(article: ArticleText, tags: Tags): (Span & { field: ArticleF
     ...(tags.otherNames ?? []).map((other) => ({ ...other, id: null, teamId: null })),
   ]
     .map((span) => ({ ...span, name: article[span.field].slice(span.start, span.end) }))
+    .filter(({ kind, name }) => kind !== "name" || !isOrdinaryWord(name, article.language))
     // Full names first, so that a bare surname finds its bearer.
     .sort(
       (one, other) => Number(!one.id) - Number(!other.id) || other.name.length - one.name.length,
@@ -89,7 +109,7 @@ function tokensOfField(text: string, spans: Span[], firstSentence: number): Toke
   let position = 0;
   const addWordsUpTo = (end: number): void => {
     for (const { 0: written, index } of text.slice(position, end).matchAll(wordPattern)) {
-      const word = written.toLowerCase().replace(/[–—]/, "-");
+      const word = written.toLowerCase().replace(/[–—]/, "-").replace("...", "…");
       tokens.push({ word, sentence, quoted: isQuoted(position + index), marks: [] });
       if (firstSentence > 0 && /[?!.…]/.test(word) && tokens.at(-2)?.sentence === sentence)
         sentence++;

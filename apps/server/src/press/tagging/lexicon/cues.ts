@@ -4,7 +4,7 @@ import { wordSet, type Word } from "../../../football/catalog/words";
 import { topicsOfCues } from "../../vocabulary/topics";
 import { vocabularies } from "../../vocabulary/vocabulary";
 import type { Topic } from "../../vocabulary/wording";
-import type { CueWords } from "../../../football/catalog/known-teams/notation";
+import type { CueWords } from "./cue-words";
 import { sportCues } from "./sport-cues";
 
 export type Cue = Topic | keyof typeof sportCues;

@@ -5,7 +5,9 @@ export const portuguese: Marks = {
   but: [/mas|porém|embora|contudo|no entanto|entretanto|só que|até que/],
   while: [/enquanto|ao passo que|já(?= <[tpn])/],
   background: [/após|depois d[eoa]s?|apesar d[eoa]s?|antes d[eoa]s?|porque|em meio a/],
-  asks: [/verdade (ou|sobre)|é verdade que|que se sabe|que sabemos|será que|(saiba|veja|entenda) se/],
+  asks: [
+    /verdade (ou|sobre)|é verdade que|que se sabe|que sabemos|será que|(saiba|veja|entenda) se/,
+  ],
   condition: [
     /(?<=^|[:;,.-] |só |mas |apenas )se|se(?= <[tpn]| não| houver| for| ele| clube| \S+[aei]r(em)? )/,
     /caso(?! d[eoa])|desde que|a menos que|a não ser|contanto|assim que|só (quando|depois|após|com)|quando \S+[aei]r/,

@@ -5,7 +5,9 @@ export const spanish: Marks = {
   but: [/pero|aunque|sin embargo|no obstante|sino|hasta que/],
   while: [/mientras( que| tanto)?|en tanto/],
   background: [/tras|después del?|pese a|a pesar del?|antes del?|luego del?|porque/],
-  asks: [/verdad (o|sobre|del?)|qué hay de cierto|qué se sabe|que se sabe|incógnita|pregunta(n|do)? si/],
+  asks: [
+    /verdad (o|sobre|del?)|qué hay de cierto|qué se sabe|que se sabe|incógnita|pregunta(n|do)? si/,
+  ],
   condition: [
     /si|siempre (que|y cuando)|a menos que|salvo( que)?|a no ser|con tal de|en caso de|en cuanto/,
     /condici[oó]n\S*|depend\S*|supeditad\S*|sujet[oa] a|(solo|sólo) (cuando|tras)|cuando \S+(a|e|an|en)/,
