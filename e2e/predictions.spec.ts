@@ -47,6 +47,7 @@ test("a pick can be edited until kickoff, when the screen locks by itself despit
   server.clock.advance(10 * MINUTE);
   await page.clock.fastForward(10 * MINUTE);
   await expect(page.getByText("Locked at kickoff")).toBeVisible();
+  await expect(page.getByText("Your change to 1–2 wasn’t submitted in time")).toBeVisible();
   for (const team of ["Arsenal", "Chelsea"]) {
     await expect(more(page, team)).toBeDisabled();
     await expect(fewer(page, team)).toBeDisabled();
@@ -99,6 +100,73 @@ test("a cancelled match makes the pick void, for 0 points", async ({ page, serve
   await expect(page.getByText("Void", { exact: true })).toBeVisible();
   await expect(page.getByText("0 points", { exact: true })).toBeVisible();
   await expect(more(page, "Arsenal")).toBeDisabled();
+});
+
+test("a pick and its draft turn with a swap, and a replaced team asks for a new pick", async ({
+  page,
+  server,
+  open,
+}) => {
+  const { match, user, path } = await derby(server);
+  await pick(user, match.id, "2-0");
+  await page.clock.install();
+  await open(path, { user });
+  await more(page, "Arsenal").click();
+  match.swapSides();
+  await server.runJobs();
+  await page.clock.fastForward(5 * MINUTE);
+  await expect(page.getByText("Home and away were swapped")).toBeVisible();
+  await expect(page.getByText("Your saved pick is 0–2")).toBeVisible();
+  await expect(goals(page, "Arsenal")).toHaveText("3");
+
+  match.state.home = server.standIn.team({ name: "Fulham" });
+  await server.runJobs();
+  await submit(page).click();
+  await expect(page.getByText("The teams have changed")).toBeVisible();
+  await expect(page.getByText("your pick is void. Pick again")).toBeVisible();
+  await expect(goals(page, "Arsenal")).toHaveText("0");
+  await more(page, "Fulham").click();
+  await submit(page).click();
+  await expect(page.getByText("Prediction saved: 1–0")).toBeVisible();
+  await expect(page.getByText("your pick is void")).toBeHidden();
+});
+
+test("a conflict shows the other device's score, and a second tap replaces it", async ({
+  page,
+  server,
+  open,
+}) => {
+  const { match, user } = await derby(server);
+  await open("/predict", { user });
+  await more(page, "Arsenal").click();
+  await pick(user, match.id, "0-3");
+  await page.getByRole("button", { name: "Submit 1 pick" }).click();
+  await expect(page.getByText("Another device saved 0–3")).toBeVisible();
+  await expect(page.getByText("Not submitted (saved: 0–3)")).toBeVisible();
+  await page.getByRole("button", { name: "Submit 1 pick" }).click();
+  await expect(page.getByText("Prediction saved: 1–0")).toBeVisible();
+});
+
+test("a match that was stopped says why its pick is locked or void", async ({
+  page,
+  server,
+  open,
+}) => {
+  const { match, user, path } = await derby(server);
+  await pick(user, match.id, "2-1");
+  match.kickOff();
+  await server.runJobs();
+  match.postpone();
+  await server.runJobs();
+  await open("/predict?section=history", { user });
+  await expect(page.getByText("Locked: play had already begun")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Awaiting result" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Live" })).toBeHidden();
+
+  match.set({ status: "ABD" });
+  await server.runJobs();
+  await open(path);
+  await expect(page.getByText("The match was abandoned")).toBeVisible();
 });
 
 test("a save whose reply is lost is read back, and nothing can be submitted offline", async ({

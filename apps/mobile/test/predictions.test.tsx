@@ -139,6 +139,7 @@ test("a stepper ticks, and the edit is submitted with the revision that it repla
   expect(requests.find(({ route }) => route.startsWith("PUT /predictions"))?.body).toEqual({
     homeGoals: 2,
     awayGoals: 2,
+    teams: { homeTeamId: "42", awayTeamId: "1" },
     baseRevision: 3,
   });
 });

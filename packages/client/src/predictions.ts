@@ -2,40 +2,23 @@ import type { RouteInput, RouteOutput } from "@football/domain/api";
 import type { Match } from "@football/domain/api/matches";
 import type {
   Crowd,
-  HistoryEntry,
   MemberPick,
   Prediction,
   PredictionStats,
   Round,
 } from "@football/domain/api/predictions";
-import { pollDelay } from "@football/domain/match-polling";
 import { RECENT_PICKS_PERIOD } from "@football/domain/pick-lock";
-import { isSameScore } from "@football/domain/points";
-import { DAY, SECOND } from "@football/domain/time";
-import { type UseInfiniteQueryResult, type UseQueryResult } from "@tanstack/react-query";
-import { call } from "./call";
+import { DAY } from "@football/domain/time";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { freshness } from "./freshness";
+import { besideMatch, CATCH_UP_INTERVAL, lagsBehind } from "./pick-lag";
 import { routeQuery } from "./route-query";
 import { paceOfList } from "./matches";
 import { serverNow } from "./server-clock";
-import { useServerPages, useServerQuery } from "./server-query";
-
-const CATCH_UP_INTERVAL = 3 * SECOND;
+import { useServerQuery } from "./server-query";
 
 /** One request serves every match row, the current round and the reminders. */
 export const recentPicksQuery = routeQuery("GET /predictions", { query: {} }, freshness.recent);
-
-/** Whether the match has moved on in a way that the server will soon show in the pick. */
-function lagsBehind(pick: Prediction, match: Match): boolean {
-  if (pick.savedTooLate && pick.state === "void") return false;
-  if (match.status === "cancelled" || pick.state === "void") {
-    return match.status !== "cancelled" || pick.state !== "void";
-  }
-  if (match.status === "finished" && match.regularScore) {
-    return !pick.result || !isSameScore(pick.result, match.regularScore);
-  }
-  return match.playSeen && pick.state === "open";
-}
 
 function catchUpWith(matches: Match[], picks: Prediction[]): number {
   const lags = matches.some((match) => {
@@ -57,7 +40,13 @@ export function usePicks(matches: Match[], enabled: boolean): UseQueryResult<Pre
       ? recentPicksQuery
       : routeQuery("GET /predictions", { query: { matchIds } }, freshness.recent)),
     enabled,
-    select: ({ items }) => items,
+    select: ({ items }) =>
+      items.map((pick) =>
+        besideMatch(
+          pick,
+          matches.find(({ id }) => id === pick.matchId),
+        ),
+      ),
     pace: ({ items }) => catchUpWith(matches, items),
   });
 }
@@ -67,7 +56,10 @@ export function useRecentPick(match: Match, enabled: boolean): Prediction | unde
   return useServerQuery({
     ...recentPicksQuery,
     enabled,
-    select: ({ items }) => items.find(({ matchId }) => matchId === match.id),
+    select({ items }) {
+      const pick = items.find(({ matchId }) => matchId === match.id);
+      return pick && besideMatch(pick, match);
+    },
     pace: ({ items }) => catchUpWith([match], items),
   }).data;
 }
@@ -93,36 +85,26 @@ export function useMatchesToPick(
   });
 }
 
-export function useHistory(part: "pending" | "settled"): UseInfiniteQueryResult<HistoryEntry[]> {
-  return useServerPages({
-    queryKey: ["GET /game/history", part],
-    queryFn: ({ pageParam, signal }) =>
-      call("GET /game/history", { query: { part, after: pageParam || undefined } }, signal),
-    initialPageParam: "",
-    getNextPageParam: ({ next }) => next,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-    pace: ({ pages }, repliedAt) =>
-      part === "settled"
-        ? freshness.recent
-        : pollDelay(
-            pages.flatMap(({ items }) => items.map(({ match }) => match)),
-            repliedAt,
-          ),
-  });
-}
-
 export function usePredictionStats(): UseQueryResult<PredictionStats> {
   return useServerQuery(routeQuery("GET /game/stats", {}, freshness.recent));
 }
 
-export function useCrowd(matchId: string): UseQueryResult<Crowd> {
-  const input = { params: { matchId } };
-  return useServerQuery(routeQuery("GET /predictions/:matchId/crowd", input, freshness.recent));
+/** Their replies name no teams, so the key does: a swap must not show them the wrong way round. */
+function picksOfOthers<R extends `GET /predictions/:matchId/${"crowd" | "friends"}`>(
+  route: R,
+  { id, homeTeamId, awayTeamId }: Match,
+): ReturnType<typeof routeQuery<R>> {
+  const query = routeQuery(route, { params: { matchId: id } } as RouteInput<R>, freshness.recent);
+  return { ...query, queryKey: [...query.queryKey, homeTeamId, awayTeamId] };
 }
 
-export function useFriendsPicks(matchId: string, enabled: boolean): UseQueryResult<MemberPick[]> {
+export function useCrowd(match: Match): UseQueryResult<Crowd> {
+  return useServerQuery(picksOfOthers("GET /predictions/:matchId/crowd", match));
+}
+
+export function useFriendsPicks(match: Match, enabled: boolean): UseQueryResult<MemberPick[]> {
   return useServerQuery({
-    ...routeQuery("GET /predictions/:matchId/friends", { params: { matchId } }, freshness.recent),
+    ...picksOfOthers("GET /predictions/:matchId/friends", match),
     enabled,
     select: ({ items }) => items,
   });

@@ -1,14 +1,17 @@
 import type { RouteOutput } from "@football/domain/api";
 import type { Prediction } from "@football/domain/api/predictions";
+import { type Pairing, pickFor } from "@football/domain/pairing";
 import { isSamePick } from "@football/domain/points";
 import type { QueryClient } from "@tanstack/react-query";
-import { ApiError, errorStatus, isOutage } from "./api-error";
+import { ApiError, errorCode, errorStatus, isOutage } from "./api-error";
 import { call } from "./call";
 
 export interface PickToSave {
   matchId: string;
   homeGoals: number;
   awayGoals: number;
+  /** As the fan saw them. */
+  teams: Pairing;
   /** The revision on screen, or 0 for a first pick. */
   baseRevision: number;
 }
@@ -16,17 +19,25 @@ export interface PickToSave {
 /** Neither the save nor the reading back got an answer, so the pick may or may not be stored. */
 export const UNCONFIRMED = "unconfirmed";
 
+/** Another device saved first. */
+export class PickConflict extends ApiError {
+  constructor(readonly theirs: Prediction) {
+    super("stale_revision", "The pick was changed elsewhere", 409);
+  }
+}
+
 const picksKey = { queryKey: ["GET /predictions"] };
 
 async function readBack(pick: PickToSave, failure: unknown): Promise<Prediction> {
   const stored = await call("GET /predictions/:matchId", {
     params: { matchId: pick.matchId },
   }).catch((error: unknown) => {
-    if (errorStatus(error) === 404) throw failure;
+    if (errorStatus(error) === 404 || !isOutage(failure)) throw failure;
     throw new ApiError(UNCONFIRMED, "The pick could not be read back", 0);
   });
-  if (!isSamePick(pick, stored)) throw failure;
-  return stored;
+  const theirs = pickFor(pick.teams, stored);
+  if (isSamePick(pick, theirs)) return stored;
+  throw theirs && theirs.revision > pick.baseRevision ? new PickConflict(theirs) : failure;
 }
 
 /** A lost reply does not mean a lost save, so this reads back before it gives up. */
@@ -35,7 +46,7 @@ export async function savePick(queryClient: QueryClient, pick: PickToSave): Prom
   try {
     const saved = await call("PUT /predictions/:matchId", { params: { matchId }, body }).catch(
       (error: unknown) => {
-        if (isOutage(error)) return readBack(pick, error);
+        if (isOutage(error) || errorCode(error) === "stale_revision") return readBack(pick, error);
         throw error;
       },
     );

@@ -1,20 +1,20 @@
-import { refreshGame, useLeaderboard } from "@football/client/leaderboard";
+import { useLeaderboard } from "@football/client/leaderboard";
 import { useLeagues } from "@football/client/leagues";
 import { Card } from "@football/ui/card";
 import { Icon, type IconShape } from "@football/ui/icon";
 import { Pressable } from "@football/ui/pressable";
 import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Trophy from "lucide-react-native/icons/trophy";
 import Users from "lucide-react-native/icons/users";
-import { type ReactNode, useEffect, useRef } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format";
 import { openLeague } from "../../navigation/links";
 import { Figure } from "../leaderboard/figure";
+import { useRefreshGameOn } from "../predictions/use-refresh-game";
 
 const LEAGUES_SHOWN = 2;
 
@@ -47,22 +47,12 @@ function LinkRow({ icon, label, note, onPress }: LinkRowProps): ReactNode {
   );
 }
 
-/** New points mean that a match was scored, and so every other figure of the game has moved. */
-function useRefreshOnChange(points: number | undefined): void {
-  const queryClient = useQueryClient();
-  const seen = useRef(points);
-  useEffect(() => {
-    if (seen.current !== undefined && seen.current !== points) void refreshGame(queryClient);
-    seen.current = points;
-  }, [points, queryClient]);
-}
-
 export function PointsCard(): ReactNode {
   const { t } = useTranslation(["leaderboard", "leagues"]);
   const format = useFormat();
   const overall = useLeaderboard({ period: "overall" }).data?.me;
   const week = useLeaderboard({ period: "week" }).data?.me;
-  useRefreshOnChange(overall?.points);
+  useRefreshGameOn(overall?.points);
   const leagues = useLeagues().data?.items ?? [];
   const figure = (value: number | null | undefined): string =>
     value == null ? "–" : format.number(value);

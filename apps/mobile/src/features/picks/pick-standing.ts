@@ -4,20 +4,21 @@ import { countingScore, pointsFor, scoreOfPick } from "@football/domain/points";
 import type { Tone } from "@football/ui/theme";
 import type { TFunction } from "i18next";
 
-export type AnyPick = Pick<Prediction, "homeGoals" | "awayGoals" | "points"> &
-  Partial<Pick<Prediction, "state">>;
+export type AnyPick = Pick<Prediction, "homeGoals" | "awayGoals"> &
+  Partial<Pick<Prediction, "state" | "points">>;
 
 export type PickStanding =
   | { kind: "void" | "waiting" }
   | { kind: "provisional" | "final"; points: number };
 
-/** What a pick is worth now: the server's points, or what the running score would give. */
+/** What a pick is worth now: the points on the fan's own receipt, or what the match's score gives. */
 export function standingOf(pick: AnyPick, match: Match): PickStanding {
   if (pick.state === "void" || match.status === "cancelled") return { kind: "void" };
-  if (pick.points !== null) return { kind: "final", points: pick.points };
+  if (pick.state === "scored") return { kind: "final", points: pick.points ?? 0 };
   const score = countingScore(match);
   if (!score) return { kind: "waiting" };
-  return { kind: "provisional", points: pointsFor(scoreOfPick(pick), score) };
+  const kind = match.status === "finished" ? "final" : "provisional";
+  return { kind, points: pointsFor(scoreOfPick(pick), score) };
 }
 
 export function toneOf(standing: PickStanding): Tone {

@@ -1,26 +1,37 @@
+import type { Match } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
-import { isSamePick } from "@football/domain/points";
+import { pairingOf } from "@football/domain/pairing";
+import { isSamePick, type PickedGoals } from "@football/domain/points";
 import { feelTick } from "../../device/haptics";
-import { draftChanged, draftCleared, type DraftPick } from "../../store/drafts";
+import { draftChanged, draftCleared } from "../../store/drafts";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { pickInForce, unsentPick } from "../picks/unsent-pick";
 
 interface PickDraft {
   /** What the steppers show: the draft while picks are open, else the saved pick. */
-  shown: DraftPick | undefined;
+  shown: PickedGoals | undefined;
   unsaved: boolean;
-  change: (change: Partial<DraftPick>) => void;
+  change: (change: Partial<PickedGoals>) => void;
 }
 
 /** Drafts live in the store by match, so they outlast a recycled row, a sign-in and a restart. */
+export function useUnsentPick(
+  match: Match,
+  saved: Prediction | undefined,
+): PickedGoals | undefined {
+  const draft = useAppSelector((state) => state.drafts.byMatch[match.id]);
+  return unsentPick(match, draft, saved);
+}
+
 export function usePickDraft(
-  matchId: string,
+  match: Match,
   saved: Prediction | undefined,
   open: boolean,
 ): PickDraft {
   const dispatch = useAppDispatch();
-  const stored = useAppSelector((state) => state.drafts.byMatch[matchId]);
-  const draft = open && stored && !isSamePick(stored, saved) ? stored : undefined;
-  const shown = draft ?? saved;
+  const unsent = useUnsentPick(match, saved);
+  const draft = open ? unsent : undefined;
+  const shown = draft ?? pickInForce(saved);
   return {
     shown,
     unsaved: draft !== undefined,
@@ -32,7 +43,9 @@ export function usePickDraft(
       };
       feelTick();
       dispatch(
-        isSamePick(next, saved) ? draftCleared(matchId) : draftChanged({ matchId, ...next }),
+        isSamePick(next, pickInForce(saved))
+          ? draftCleared(match.id)
+          : draftChanged({ matchId: match.id, ...pairingOf(match), ...next }),
       );
     },
   };

@@ -1,5 +1,6 @@
 import { errorCode, isOutage } from "@football/client/api-error";
-import { type PickToSave, savePick, UNCONFIRMED } from "@football/client/save-pick";
+import { PickConflict, type PickToSave, savePick, UNCONFIRMED } from "@football/client/save-pick";
+import { pickFor } from "@football/domain/pairing";
 import { isSamePick } from "@football/domain/points";
 import { showToast } from "@football/ui/toast";
 import { useQueryClient } from "@tanstack/react-query";
@@ -29,9 +30,9 @@ export function useSubmitPicks(): PickSubmitter {
   async function save(pick: PickToSave): Promise<void> {
     await savePick(queryClient, pick);
     // The steppers may have moved on while the request was under way.
-    if (isSamePick(pick, store.getState().drafts.byMatch[pick.matchId])) {
-      store.dispatch(draftCleared(pick.matchId));
-    }
+    const draft = store.getState().drafts.byMatch[pick.matchId];
+    const left = draft && pickFor(pick.teams, { ...pick.teams, ...draft });
+    if (!left || isSamePick(pick, left)) store.dispatch(draftCleared(pick.matchId));
   }
 
   function reportFailure(error: unknown, count: number): void {
@@ -42,8 +43,10 @@ export function useSubmitPicks(): PickSubmitter {
     }
     let detail = isOutage(error) ? t("save.tryAgain") : errorMessage(error);
     if (code === "stale_revision") detail = t("save.changedElsewhere");
-    if (closedCodes.has(code)) {
-      detail = t("save.closed");
+    if (error instanceof PickConflict)
+      detail = t("save.conflict", { score: pickText(error.theirs) });
+    if (closedCodes.has(code) || code === "teams_changed") {
+      detail = t(code === "teams_changed" ? "save.teamsChanged" : "save.closed");
       // The screen offered a pick that the server refused, so its match is out of date.
       void queryClient.refetchQueries({ type: "active" });
     }

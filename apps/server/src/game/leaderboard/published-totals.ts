@@ -27,11 +27,9 @@ const currentSeasonsOf = cachedValue(["catalog"], async ({ db }) => {
   return new Map(seasons.map(({ competitionId, season }) => [competitionId, season]));
 });
 
-export function createEditionFinder(
-  context: DataContext,
-): (query: BoardQuery) => Promise<BoardEdition> {
-  return async (query) => ({
+export async function findEdition(context: DataContext, query: BoardQuery): Promise<BoardEdition> {
+  return {
     boardId: boardOfQuery(query, context.now(), await currentSeasonsOf(context)),
     published: (await scoringStateOf(context)).published,
-  });
+  };
 }

@@ -3,7 +3,7 @@ import { type Ladder, rankOnLadder, withRanks } from "@football/domain/player-ra
 import { cachedByKey } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
 import { prepared } from "../../platform/database/prepared";
-import { type BoardEdition, createEditionFinder, publishedValue } from "./published-totals";
+import { type BoardEdition, findEdition, publishedValue } from "./published-totals";
 
 type OwnPlace = Leaderboard["me"];
 
@@ -59,7 +59,6 @@ export function createLeaderboardReader(
   context: DataContext,
 ): (query: BoardQuery, userId: string) => Promise<Leaderboard> {
   const { db } = context;
-  const editionOf = createEditionFinder(context);
   const totalOf = prepared(
     db,
     ({ boardId, userId, published }: BoardEdition & { userId: string }) =>
@@ -80,7 +79,7 @@ export function createLeaderboardReader(
   }
 
   return async (query, userId) => {
-    const edition = await editionOf(query);
+    const edition = await findEdition(context, query);
     const { ladder, placesOfLeaders, shared } = await boardOf(context, edition.boardId);
     const me = placesOfLeaders.get(userId) ?? (await placeOf(userId, edition, ladder));
     return { ...shared, me };

@@ -50,7 +50,7 @@ async function beginMatch(db: Database, rescoring: Rescoring, published: number)
 }
 
 /** Scores the next range of players and moves the cursor with them. Says whether any remain. */
-function takeStep(db: Database, size: number): Promise<boolean> {
+function takeStep({ db, engine }: DataContext, size: number): Promise<boolean> {
   return db.transaction().execute(async (transaction) => {
     const state = await lockScoringState(transaction);
     const current = state.matches.at(-1);
@@ -59,22 +59,21 @@ function takeStep(db: Database, size: number): Promise<boolean> {
     const { matchId, undo, apply } = current;
     const edition = state.published + 1;
     const range = await nextRange(transaction, { matchId }, state.cursor, size);
-    if (undo) await addPoints(transaction, { matchId, edition, verdict: undo, sign: -1 }, range);
-    if (apply) await addPoints(transaction, { matchId, edition, verdict: apply, sign: 1 }, range);
+    const step = { db: transaction, engine };
+    if (undo) await addPoints(step, { matchId, edition, verdict: undo, sign: -1 }, range);
+    if (apply) await addPoints(step, { matchId, edition, verdict: apply, sign: 1 }, range);
     await saveScoringState(transaction, { ...state, cursor: range.last ?? null });
     return range.last !== undefined;
   });
 }
 
-async function writeEdition(
-  { db, now }: DataContext,
-  options: Required<SettleOptions>,
-): Promise<void> {
+async function writeEdition(context: DataContext, options: Required<SettleOptions>): Promise<void> {
+  const { db, now } = context;
   const { signal, playersPerStep } = options;
   let steps = 0;
   async function finishMatch(): Promise<void> {
     for (let remains = true; remains && !signal.aborted; steps += 1) {
-      remains = await takeStep(db, playersPerStep);
+      remains = await takeStep(context, playersPerStep);
       await (remains ? letRequestsIn() : setImmediate());
     }
   }

@@ -47,8 +47,9 @@ export async function* playerRanges(
   }
 }
 
-export function inRange({ after, last }: PlayerRange): Expression<SqlBool> {
+export function inRange({ after, last }: PlayerRange, column = "userId"): Expression<SqlBool> {
+  const userId = sql.ref(column);
   return last === undefined
-    ? sql`"userId" > ${after}`
-    : sql`"userId" > ${after} and "userId" <= ${last}`;
+    ? sql`${userId} > ${after}`
+    : sql`${userId} > ${after} and ${userId} <= ${last}`;
 }

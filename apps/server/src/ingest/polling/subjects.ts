@@ -84,14 +84,10 @@ export async function nearMatchesWithoutDetails({ db, now }: DataContext): Promi
 
 /** Results that were never asked for, or not since corrections had time to come in. Newest first. */
 export async function resultsWithoutDetails({ db, now }: DataContext): Promise<string[]> {
-  const matches = await db
+  const wanted = db
     .selectFrom("matches")
-    .innerJoin("seasons", "seasons.competitionId", "matches.competitionId")
-    .select("id")
+    .select(["id", "kickoff"])
     .where("status", "=", "finished")
-    .where((eb) =>
-      eb("matches.season", "=", eb.ref("seasons.season")).or("kickoff", ">", now() - RECENT_PAST),
-    )
     .where((eb) =>
       eb.or([
         eb("detailsAt", "is", null),
@@ -100,8 +96,12 @@ export async function resultsWithoutDetails({ db, now }: DataContext): Promise<s
           eb("detailsAt", "<", eb("kickoff", "+", WATCHED_FOR)),
         ]),
       ]),
-    )
-    .orderBy("kickoff", "desc")
-    .execute();
-  return matches.map(({ id }) => id);
+    );
+  // Each bounded by an index, so that the seasons gone by cost nothing.
+  const matches = await wanted.where("kickoff", ">", now() - RECENT_PAST).execute();
+  for (const { competitionId, season } of await readSeasons(db)) {
+    const early = wanted.where("competitionId", "=", competitionId).where("season", "=", season);
+    matches.push(...(await early.where("kickoff", "<=", now() - RECENT_PAST).execute()));
+  }
+  return matches.sort((a, b) => b.kickoff - a.kickoff).map(({ id }) => id);
 }

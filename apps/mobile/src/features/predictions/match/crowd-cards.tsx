@@ -16,7 +16,7 @@ import { MemberPicks } from "../member-picks";
 export function CrowdCard({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation("predictions");
   const format = useFormat();
-  const crowd = useCrowd(match.id).data;
+  const crowd = useCrowd(match).data;
   if (!crowd || crowd.total === 0) return null;
 
   const { total, homeWins, draws, awayWins, scores } = crowd;
@@ -52,7 +52,7 @@ export function CrowdCard({ match }: { match: Match }): ReactNode {
 
 export function FriendsCard({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation("predictions");
-  const picks = useFriendsPicks(match.id, useSignedIn()).data;
+  const picks = useFriendsPicks(match, useSignedIn()).data;
   if (!picks?.length) return null;
   return (
     <Card flush>

@@ -25,7 +25,7 @@ export function ForecastCard({
   const { t } = useTranslation("predictions");
   const format = useFormat();
   const scores = useForecast(match.id).data?.scores.slice(0, SCORES_SHOWN) ?? [];
-  const { shown, change } = usePickDraft(match.id, saved, true);
+  const { shown, change } = usePickDraft(match, saved, true);
   if (!match.probabilities) return null;
   return (
     <Card gap="$md" padding="$md">

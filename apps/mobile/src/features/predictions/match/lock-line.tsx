@@ -10,7 +10,7 @@ import Lock from "lucide-react-native/icons/lock";
 import Timer from "lucide-react-native/icons/timer";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { lockFactsOf } from "../match-window";
+import { lockFactsOf, lockReason } from "../match-window";
 
 const URGENT = 15 * MINUTE;
 
@@ -45,7 +45,7 @@ export function LockLine({ match, window }: { match: Match; window: PickWindow }
         color={`$${color}`}
         tabular
       >
-        {open ? openText : t(`lock.${window}`)}
+        {open ? openText : t(`lock.${lockReason(match, window)}`)}
       </Text>
     </Row>
   );

@@ -2,6 +2,7 @@ import { useOnline } from "@football/client/connection";
 import type { MatchDetail } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
 import type { PickWindow } from "@football/domain/pick-lock";
+import type { PickedGoals } from "@football/domain/points";
 import { TeamBadge } from "@football/ui/avatar";
 import { Button } from "@football/ui/button";
 import { Card } from "@football/ui/card";
@@ -12,18 +13,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/use-format";
 import { useNames } from "../../../i18n/use-names";
-import type { DraftPick } from "../../../store/drafts";
 import { useOpenSignIn } from "../../accounts/sign-in-gate";
 import { useSignedIn } from "../../accounts/use-profile";
 import { GoalStepper } from "../goal-stepper";
 import { RulesButton } from "../rules-sheet";
 import { pickText } from "../../picks/pick-text";
+import { pickInForce, toSave } from "../../picks/unsent-pick";
 import { ShareButton } from "../share/share-button";
 import { usePickDraft } from "../use-pick-draft";
 import { useSubmitPicks } from "../use-submit-picks";
 import { LockLine } from "./lock-line";
 
-const goalless: DraftPick = { homeGoals: 0, awayGoals: 0 };
+const goalless: PickedGoals = { homeGoals: 0, awayGoals: 0 };
 const sides = [
   { team: "homeTeam", goals: "homeGoals" },
   { team: "awayTeam", goals: "awayGoals" },
@@ -31,18 +32,17 @@ const sides = [
 
 interface SubmitAreaProps {
   match: MatchDetail;
-  pick: DraftPick;
+  pick: PickedGoals;
   saved: Prediction | undefined;
   unsaved: boolean;
 }
 
-function SubmitArea({ match, pick, saved, unsaved }: SubmitAreaProps): ReactNode {
+function SubmitArea({ match, pick, saved: stored, unsaved }: SubmitAreaProps): ReactNode {
   const { t } = useTranslation("predictions");
   const format = useFormat();
   const online = useOnline();
   const { submit, busy } = useSubmitPicks();
-  const { homeGoals, awayGoals } = pick;
-  const toSave = { matchId: match.id, homeGoals, awayGoals, baseRevision: saved?.revision ?? 0 };
+  const saved = pickInForce(stored);
   return (
     <>
       <Row gap="$sm">
@@ -51,7 +51,7 @@ function SubmitArea({ match, pick, saved, unsaved }: SubmitAreaProps): ReactNode
           flexGrow={2}
           busy={busy}
           disabled={!online || (saved !== undefined && !unsaved)}
-          onPress={() => submit([toSave])}
+          onPress={() => submit([toSave(match, pick, stored)])}
         />
         {saved && <ShareButton match={match} pick={saved} />}
       </Row>
@@ -94,7 +94,7 @@ export function PickCard({ match, saved, window }: PickCardProps): ReactNode {
   const names = useNames();
   const signedIn = useSignedIn();
   const open = window === "open";
-  const { shown, unsaved, change } = usePickDraft(match.id, saved, open);
+  const { shown, unsaved, change } = usePickDraft(match, saved, open);
   const pick = shown ?? (open ? goalless : undefined);
   return (
     <Card gap="$md" padding="$md" paddingTop="$xs">

@@ -1,15 +1,18 @@
 import { usePicks } from "@football/client/predictions";
 import type { MatchDetail } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
+import { Notice } from "@football/ui/notice";
 import { Skeleton } from "@football/ui/skeleton";
 import { Column } from "@football/ui/stack";
 import { router } from "expo-router";
+import Info from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";
 import { QueryView } from "../../../components/query-view";
 import { useSignedIn } from "../../accounts/use-profile";
 import { LineupsNotice } from "../../lineups/lineups-notice";
 import { windowOf } from "../match-window";
 import { useLockClock } from "../use-lock-clock";
+import { usePickNotes } from "../use-pick-notes";
 import { CrowdCard, FriendsCard } from "./crowd-cards";
 import { ForecastCard } from "./forecast-card";
 import { PickCard } from "./pick-card";
@@ -22,8 +25,12 @@ interface PickViewProps {
 
 function PickView({ match, saved }: PickViewProps): ReactNode {
   const window = windowOf(match, useLockClock([match]), saved !== undefined);
+  const notes = usePickNotes(match, saved, window === "open");
   return (
     <Column gap="$md">
+      {notes.map((note) => (
+        <Notice key={note} icon={Info} tone="warning" message={note} />
+      ))}
       {saved && window !== "open" && <Receipt match={match} pick={saved} />}
       <PickCard match={match} saved={saved} window={window} />
       {window === "open" && (

@@ -14,10 +14,14 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/use-format";
 import { useNames } from "../../../i18n/use-names";
 import { openMatch } from "../../../navigation/links";
+import { pickText } from "../../picks/pick-text";
+import { pickInForce } from "../../picks/unsent-pick";
+import { CardNotes } from "../card-notes";
 import { GoalStepper } from "../goal-stepper";
 import { MatchMoment } from "../match-summary";
 import { ScoreChip } from "../score-chip";
 import { usePickDraft } from "../use-pick-draft";
+import { usePickNotes } from "../use-pick-notes";
 
 const CLEAR_FAVOURITE = 0.6;
 
@@ -31,10 +35,11 @@ function quickScores(chances: Probabilities | null): Score[] {
   ];
 }
 
-function SaveState({ saved, unsaved }: { saved: boolean; unsaved: boolean }): ReactNode {
+function SaveState({ saved, unsaved }: { saved?: Prediction; unsaved: boolean }): ReactNode {
   const { t } = useTranslation("predictions");
-  const isSaved = saved && !unsaved;
-  const waiting = unsaved ? t("state.unsaved") : t("state.toPick");
+  const isSaved = saved !== undefined && !unsaved;
+  const unsent = saved ? t("state.unsavedOver", { score: pickText(saved) }) : t("state.unsaved");
+  const waiting = unsaved ? unsent : t("state.toPick");
   const waitingColor = unsaved ? "$link" : "$warning";
   return (
     <Row gap="$xxs">
@@ -62,7 +67,8 @@ export function RoundCard({
   const { t } = useTranslation("predictions");
   const format = useFormat();
   const names = useNames();
-  const { shown, unsaved, change } = usePickDraft(match.id, saved, true);
+  const { shown, unsaved, change } = usePickDraft(match, saved, true);
+  const notes = usePickNotes(match, saved, true);
   const chances = match.probabilities && wholePercents(match.probabilities);
   const sides = [
     { team: match.homeTeam, goals: "homeGoals", chance: chances?.home },
@@ -80,7 +86,7 @@ export function RoundCard({
       <Row gap="$xs" paddingRight="$xs">
         <Column flex={1}>
           <MatchMoment match={match} />
-          <SaveState saved={saved !== undefined} unsaved={unsaved} />
+          <SaveState saved={pickInForce(saved)} unsaved={unsaved} />
         </Column>
         {quickScores(match.probabilities).map((score) => (
           <ScoreChip key={scoreText(score)} score={score} current={shown} onPick={change} />
@@ -108,6 +114,7 @@ export function RoundCard({
           />
         </Row>
       ))}
+      <CardNotes notes={notes} />
     </Card>
   );
 }

@@ -3,8 +3,10 @@ import type { Match } from "@football/domain/api/matches";
 import type { Prediction } from "@football/domain/api/predictions";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { pickInForce } from "../../picks/unsent-pick";
 import { windowOf } from "../match-window";
 import { useLockClock } from "../use-lock-clock";
+import { useRefreshGameOnScoring } from "../use-refresh-game";
 
 export interface RoundEntry {
   match: Match;
@@ -13,7 +15,7 @@ export interface RoundEntry {
 }
 
 export function isUnpicked({ open, saved }: RoundEntry): boolean {
-  return open && (!saved || saved.teamsChanged === "replaced");
+  return open && !pickInForce(saved);
 }
 
 export interface RoundEntries {
@@ -27,6 +29,7 @@ export function useRoundEntries(source: UseQueryResult<{ items: Match[] }>): Rou
   const matches = source.data?.items;
   const picksQuery = usePicks(matches ?? [], true);
   const picks = picksQuery.data;
+  useRefreshGameOnScoring(picks);
   const now = useLockClock(matches ?? []);
   const hasPick = (match: Match): boolean =>
     picks?.some(({ matchId }) => matchId === match.id) ?? false;

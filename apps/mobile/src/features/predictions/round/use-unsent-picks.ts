@@ -1,16 +1,13 @@
-import { isSamePick } from "@football/domain/points";
+import type { PickToSave } from "@football/client/save-pick";
 import { useAppSelector } from "../../../store/hooks";
-import type { useSubmitPicks } from "../use-submit-picks";
+import { toSave, unsentPick } from "../../picks/unsent-pick";
 import type { RoundEntry } from "./use-round-entries";
 
-type Submission = Parameters<ReturnType<typeof useSubmitPicks>["submit"]>[0];
-
 /** The drafts that differ from what is saved, for matches that are still open. */
-export function useUnsentPicks(entries: RoundEntry[]): Submission {
+export function useUnsentPicks(entries: RoundEntry[]): PickToSave[] {
   const drafts = useAppSelector((state) => state.drafts.byMatch);
   return entries.flatMap(({ match, saved, open }) => {
-    const draft = drafts[match.id];
-    if (!open || !draft || isSamePick(draft, saved)) return [];
-    return { ...draft, matchId: match.id, baseRevision: saved?.revision ?? 0 };
+    const pick = unsentPick(match, drafts[match.id], saved);
+    return open && pick ? toSave(match, pick, saved) : [];
   });
 }
