@@ -171,7 +171,6 @@ test("a match's header fits long names, and leads to its competition", async ({
     await expect(label).toHaveCSS("height", "20px");
   }
   await page.getByRole("button", { name: /^Matchday 7/ }).click();
-  await page.getByRole("tab", { name: "Fixtures" }).click();
   await expect(page).toHaveURL(/fixtures/);
   await page.reload();
   await expect(page.getByTestId(`match-row-${match.id}`)).toBeVisible();

@@ -85,6 +85,26 @@ it("leads from the day's matches to a match's commentary, stats and facts", asyn
   expect(await screen.findByText("50%")).toBeOnTheScreen();
 });
 
+it("opens a finished match on its key moments", async () => {
+  const played = detail({ status: "finished" });
+  const [goal] = played.events;
+  const corner = {
+    ...goal!,
+    id: "e2",
+    type: "commentary",
+    subject: "corner",
+    text: "A corner",
+  } as const;
+  const api = {
+    "GET /matches/:id": { ...played, events: [{ ...goal!, keyMoment: true }, corner] },
+  };
+  await renderApp("/match/1", { api });
+  expect(await screen.findByText("Own goal by R. Costa")).toBeOnTheScreen();
+  expect(screen.queryByText("A corner")).toBeNull();
+  fireEvent.press(screen.getByRole("tab", { name: "Everything" }));
+  expect(screen.getByText("A corner")).toBeOnTheScreen();
+});
+
 it("joins a score in the commentary, so that no line ends at its dash", async () => {
   const played = detail();
   const events = [{ ...played.events[0]!, text: "FC Porto 1–0 SC Braga." }];

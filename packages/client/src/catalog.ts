@@ -1,5 +1,5 @@
 import type { RouteOutput } from "@football/domain/api";
-import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { freshness } from "./freshness";
 import { routeQuery } from "./route-query";
 import { useServerQuery } from "./server-query";
@@ -12,8 +12,25 @@ export function useStandings(
   id: string,
 ): UseQueryResult<RouteOutput<"GET /competitions/:id/standings">> {
   return useServerQuery(
-    routeQuery("GET /competitions/:id/standings", { params: { id } }, freshness.recent),
+    routeQuery("GET /competitions/:id/standings", { params: { id } }, ({ items }) =>
+      items.some(({ live }) => live?.inPlay) ? freshness.live : freshness.recent,
+    ),
   );
+}
+
+export function useScorers(
+  id: string,
+): UseQueryResult<RouteOutput<"GET /competitions/:id/scorers">> {
+  return useServerQuery(
+    routeQuery("GET /competitions/:id/scorers", { params: { id } }, freshness.calm),
+  );
+}
+
+export function useTeams(ids: string[]): UseQueryResult<RouteOutput<"GET /teams">> {
+  return useServerQuery({
+    ...routeQuery("GET /teams", { query: { ids: [...ids].sort().join() } }, freshness.catalog),
+    enabled: ids.length > 0,
+  });
 }
 
 export function useCompetitionTeams(
@@ -32,12 +49,10 @@ export function usePlayer(id: string): UseQueryResult<RouteOutput<"GET /players/
   return useServerQuery(routeQuery("GET /players/:id", { params: { id } }, freshness.calm));
 }
 
-/** The last results stay while the next ones load, so the list does not flash as the user types. */
 export function useSearch(q: string): UseQueryResult<RouteOutput<"GET /search">> {
   return useServerQuery({
     ...routeQuery("GET /search", { query: { q } }, freshness.calm),
     enabled: q.trim() !== "",
     meta: { stored: false },
-    placeholderData: keepPreviousData,
   });
 }

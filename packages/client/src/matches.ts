@@ -67,3 +67,9 @@ export function useTeamMatches(id: string): UseQueryResult<RouteOutput<"GET /tea
     ),
   );
 }
+
+export function useTeamFixtures(
+  id: string,
+): UseQueryResult<RouteOutput<"GET /teams/:id/fixtures">> {
+  return useServerQuery(routeQuery("GET /teams/:id/fixtures", { params: { id } }, paceOfList));
+}

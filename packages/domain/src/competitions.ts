@@ -44,7 +44,38 @@ export const homeLeagues: Record<Locale, CompetitionId> = {
   fr: "61",
 };
 
-export function competitionsFor(locale: Locale): SupportedCompetition[] {
-  const isHome = ({ id }: SupportedCompetition): number => Number(id === homeLeagues[locale]);
-  return [...supportedCompetitions].sort((a, b) => isHome(b) - isHome(a));
+const regionalCompetitions: Partial<Record<string, CompetitionId[]>> = {
+  AR: ["128", "11"],
+  BE: ["144"],
+  BR: ["71", "11"],
+  DE: ["78"],
+  ES: ["140"],
+  FR: ["61"],
+  GB: ["39"],
+  GR: ["197"],
+  IT: ["135"],
+  NL: ["88"],
+  PT: ["94"],
+  RU: ["235"],
+  TR: ["203"],
+  UA: ["333"],
+};
+
+/** Followed teams' leagues, then their cups, then the competitions of the device's country. */
+export function ownCompetitions(
+  followed: { competitionIds: string[] }[],
+  region: string | null,
+): string[] {
+  const played = new Set(followed.flatMap(({ competitionIds }) => competitionIds));
+  const ofType = (wanted: SupportedCompetition["type"]): string[] =>
+    supportedCompetitions
+      .filter(({ id, type }) => type === wanted && played.has(id))
+      .map(({ id }) => id);
+  return [...ofType("league"), ...ofType("cup"), ...(regionalCompetitions[region ?? ""] ?? [])];
+}
+
+/** The reader's own competitions, then the language's home league, then the rest. */
+export function competitionsFor(locale: Locale, own: string[] = []): SupportedCompetition[] {
+  const order = [...own, homeLeagues[locale], ...supportedCompetitions.map(({ id }) => id)];
+  return [...supportedCompetitions].sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
 }

@@ -26,6 +26,8 @@ export interface Format {
   /** 5 minutes ago */
   timeAgo: (instant: Instant) => string;
   number: (value: number) => string;
+  /** 1.80, with so many decimals. */
+  decimal: (value: number, digits: number) => string;
   /** 45% for 0.45 */
   percent: (share: number) => string;
   /** €62.5m for 62500000 and EUR, or €62.5–70m with an upper end. */
@@ -48,6 +50,7 @@ export function createFormat({ locale, clock, now }: FormatSettings): Format {
   // Made at their first use, which the first screen is spared.
   let numbers: Intl.NumberFormat | undefined;
   let percents: Intl.NumberFormat | undefined;
+  const decimals: Intl.NumberFormat[] = [];
   const number: Format["number"] = (value) =>
     (numbers ??= new Intl.NumberFormat(locale, { maximumFractionDigits: 1 })).format(value);
 
@@ -85,6 +88,10 @@ export function createFormat({ locale, clock, now }: FormatSettings): Format {
             roundingMethod: "floor",
           }),
     number,
+    decimal(value, digits) {
+      const places = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+      return (decimals[digits] ??= new Intl.NumberFormat(locale, places)).format(value);
+    },
     percent: (share) =>
       (percents ??= new Intl.NumberFormat(locale, { style: "percent" })).format(share),
     // Written out by hand, since Hermes on iOS has no compact notation.

@@ -32,8 +32,9 @@ export function openArticle(id: string): void {
   router.push(`/article/${id}`);
 }
 
-export function openCompetition(id: string): void {
-  router.push(`/competition/${id}`);
+export function openCompetition(id: string, round?: string): void {
+  const query = round ? `?tab=fixtures&round=${encodeURIComponent(round)}` : "";
+  router.push(`/competition/${id}${query}`);
 }
 
 export function openSubject(kind: FollowTarget["targetType"], id: string): void {

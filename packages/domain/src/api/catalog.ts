@@ -130,7 +130,12 @@ export const catalogRoutes = {
     summary: "The current season's tables, those being played first; empty before it starts",
     access: "public",
     params: idParams,
-    response: listOf(standingSchema),
+    response: listOf(standingSchema).extend({
+      /** Whether a match has been played, since qualifying rounds have no table. */
+      hasResults: z.boolean().optional(),
+      /** Whether the knockout rounds that lead to a final have been drawn. */
+      hasBracket: z.boolean().optional(),
+    }),
   },
   "GET /competitions/:id/scorers": {
     summary: "The current season's leading scorers, and its leading providers under `assists`",

@@ -1,5 +1,4 @@
-import { useCompetitions } from "@football/client/catalog";
-import type { Competition } from "@football/domain/api/catalog";
+import { useCompetitions, useStandings } from "@football/client/catalog";
 import { Screen } from "@football/ui/screen";
 import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column } from "@football/ui/stack";
@@ -12,30 +11,43 @@ import { useNames } from "../../i18n/use-names";
 import { NotFoundScreen } from "../../navigation/not-found-screen";
 import { useBack } from "../../navigation/use-back";
 import { useTabParam } from "../../navigation/use-tab-param";
-import { Fixtures } from "./fixtures";
+import { Bracket } from "./bracket";
+import { Rounds } from "./rounds";
+import { Scorers } from "./scorers";
+import { Season } from "./season";
 import { Standings } from "./standings";
 
-const tabs = ["standings", "fixtures"] as const;
+const tabs = ["standings", "fixtures", "bracket", "scorers"] as const;
 
-function CompetitionPage({
-  competition: { id, hasStandings },
-}: {
-  competition: Competition;
-}): ReactNode {
+function CompetitionTabs({ id }: { id: string }): ReactNode {
   const { t } = useTranslation("competitions");
-  const [tab, setTab] = useTabParam(tabs, "standings");
-  if (!hasStandings) return <Fixtures competitionId={id} />;
+  const tables = useStandings(id);
+  const shownTabs = tabs.filter((each) => each !== "bracket" || tables.data?.hasBracket);
+  const [tab, setTab] = useTabParam(shownTabs, "standings");
   return (
     <>
       <Column paddingHorizontal="$md" paddingBottom="$xs">
         <SegmentedTabs
           label={t("tabs.label")}
-          options={tabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          options={shownTabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
           value={tab}
           onChange={setTab}
         />
       </Column>
-      {tab === "standings" ? <Standings competitionId={id} /> : <Fixtures competitionId={id} />}
+      {tab === "standings" && (
+        <QueryView query={tables}>
+          {({ items, hasResults }) => (
+            <Standings
+              standings={items}
+              hasResults={hasResults}
+              onShowResults={() => setTab("fixtures")}
+            />
+          )}
+        </QueryView>
+      )}
+      {tab === "fixtures" && <Season competitionId={id} shownAs={Rounds} />}
+      {tab === "bracket" && <Season competitionId={id} shownAs={Bracket} />}
+      {tab === "scorers" && <Scorers competitionId={id} />}
     </>
   );
 }
@@ -47,15 +59,21 @@ export function CompetitionScreen(): ReactNode {
   const query = useCompetitions();
   const competition = query.data?.items.find((each) => each.id === id);
   if (query.data && !competition) return <NotFoundScreen />;
-  const country = (
-    <Text variant="caption" muted paddingRight="$sm">
-      {names.competitionCountry(id)}
+  const countryAndSeason = (
+    <Text variant="caption" muted paddingRight="$sm" textAlign="right">
+      {[names.competitionCountry(id), competition?.season].filter(Boolean).join("\n")}
     </Text>
   );
   return (
-    <Screen title={names.competition(id)} back={back} action={country}>
+    <Screen title={names.competition(id)} back={back} action={countryAndSeason}>
       <QueryView query={query}>
-        {() => competition && <CompetitionPage competition={competition} />}
+        {() =>
+          competition?.hasStandings ? (
+            <CompetitionTabs id={id} />
+          ) : (
+            <Season competitionId={id} shownAs={Rounds} />
+          )
+        }
       </QueryView>
     </Screen>
   );

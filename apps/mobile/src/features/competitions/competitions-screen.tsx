@@ -1,4 +1,3 @@
-import { competitionsFor } from "@football/domain/competitions";
 import { Card } from "@football/ui/card";
 import { ListRow } from "@football/ui/list-row";
 import { Screen, ScrollBody } from "@football/ui/screen";
@@ -7,19 +6,19 @@ import { useScrollToTop } from "expo-router";
 import { Fragment, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
-import { useLocale } from "../../i18n/use-locale";
 import { useNames } from "../../i18n/use-names";
 import { openCompetition } from "../../navigation/links";
 import { SearchButton } from "../search/search-button";
-import { CompetitionBadge } from "../matches/competition-badge";
+import { CompetitionBadge } from "../../components/competition-badge";
+import { useCompetitionOrder } from "../matches/use-competition-order";
 
 const types = ["league", "cup"] as const;
 
-/** The list is fixed, so it shows at once and offline. Only the badges come from the server. */
+/** The list is fixed, so it shows at once and offline. Only the badges and the order come from the server. */
 export function CompetitionsScreen(): ReactNode {
   const { t } = useTranslation(["competitions", "common"]);
   const names = useNames();
-  const competitions = competitionsFor(useLocale());
+  const competitions = useCompetitionOrder();
   const body = useRef<ScrollView>(null);
   useScrollToTop(body);
   return (

@@ -10,22 +10,24 @@ import Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
 import { useNames } from "../../i18n/use-names";
 import type { Followed } from "../../store/follows";
+import { FollowButton } from "./follow-button";
 import { useFollowToggle } from "./use-follows";
 
 export interface Candidate {
   target: Followed;
   /** A second line that tells namesakes apart. */
   note?: string;
+  /** With this a tap opens it, and a star follows it. Without, the tap follows. */
+  onOpen?: () => void;
 }
 
-function Tile({ target, note }: Candidate): ReactNode {
+function Tile({ target, note, onOpen }: Candidate): ReactNode {
   const name = useNames().team(target);
   const { following, toggle } = useFollowToggle(target);
   const Picture = target.targetType === "team" ? TeamBadge : Avatar;
   return (
     <PressableCard
-      role="checkbox"
-      aria-checked={following}
+      {...(!onOpen && { role: "checkbox", "aria-checked": following })}
       position="relative"
       flexGrow={1}
       alignItems="center"
@@ -38,7 +40,7 @@ function Tile({ target, note }: Candidate): ReactNode {
       borderRadius="$tile"
       borderColor={following ? "$action" : "$divider"}
       backgroundColor={following ? "$highlight" : "$card"}
-      onPress={toggle}
+      onPress={onOpen ?? toggle}
     >
       <Picture name={name} imageUrl={target.imageUrl} size={48} />
       <Text variant="caption" weight="semibold" centered marginTop="$sm" maxWidth="100%">
@@ -49,7 +51,7 @@ function Tile({ target, note }: Candidate): ReactNode {
           {note}
         </Text>
       ) : null}
-      {following && (
+      {following && !onOpen && (
         <Column
           position="absolute"
           top={5}
@@ -71,8 +73,13 @@ function renderRow(candidates: Candidate[]): ReactElement {
   return (
     <Row alignItems="stretch">
       {candidates.map((candidate, slot) => (
-        <Column key={slot} width={`${100 / COLUMNS}%`}>
+        <Column key={slot} position="relative" width={`${100 / COLUMNS}%`}>
           <Tile {...candidate} />
+          {candidate.onOpen && (
+            <Column position="absolute" top={0} right={-space.xxs}>
+              <FollowButton target={candidate.target} compact />
+            </Column>
+          )}
         </Column>
       ))}
     </Row>

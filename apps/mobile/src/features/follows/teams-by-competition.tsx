@@ -10,7 +10,7 @@ import { useNames } from "../../i18n/use-names";
 import { FollowGrid } from "./follow-grid";
 import { teamTarget } from "./use-follows";
 
-export function TeamsByCompetition(): ReactNode {
+export function TeamsByCompetition({ onOpen }: { onOpen?: (teamId: string) => void }): ReactNode {
   const { t } = useTranslation(["onboarding", "common"]);
   const names = useNames();
   const locale = useLocale();
@@ -33,7 +33,10 @@ export function TeamsByCompetition(): ReactNode {
       <QueryView key={competitionId} query={teams}>
         {({ items }) => (
           <FollowGrid
-            candidates={items.map((team) => ({ target: teamTarget(team) }))}
+            candidates={items.map((team) => ({
+              target: teamTarget(team),
+              onOpen: onOpen && (() => onOpen(team.id)),
+            }))}
             empty={{ icon: CalendarClock, title: t("teams.none"), hint: t("teams.noneHint") }}
           />
         )}

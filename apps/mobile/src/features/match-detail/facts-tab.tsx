@@ -34,7 +34,7 @@ function HeadToHead({ match }: { match: MatchDetail }): ReactNode {
           {count > 0 ? t("facts.meetings", { count }) : t("facts.noMeetings")}
         </Text>
       </Card>
-      {matches.length > 0 && <MatchListCard matches={matches.slice(0, MEETINGS_SHOWN)} />}
+      {matches.length > 0 && <MatchListCard matches={matches.slice(0, MEETINGS_SHOWN)} mixed />}
     </>
   );
 }
@@ -60,6 +60,27 @@ function TopScorers({ match }: { match: MatchDetail }): ReactNode {
             />
           );
         })}
+      </Card>
+    </>
+  );
+}
+
+function Occasion({ match }: { match: MatchDetail }): ReactNode {
+  const { t } = useTranslation("matches");
+  const known = (["referee", "venue"] as const).filter((fact) => match[fact]);
+  if (known.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={t("facts.occasion")} />
+      <Card flush>
+        {known.map((fact, index) => (
+          <ListRow
+            key={fact}
+            title={match[fact] ?? ""}
+            subtitle={t(`facts.${fact}`)}
+            divided={index > 0}
+          />
+        ))}
       </Card>
     </>
   );
@@ -92,6 +113,7 @@ export function FactsTab({ match }: { match: MatchDetail }): ReactNode {
       </Card>
       <HeadToHead match={match} />
       {facts.scorers.length > 0 && <TopScorers match={match} />}
+      <Occasion match={match} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useCompetitions } from "@football/client/catalog";
 import type { TeamSummary } from "@football/domain/api/catalog";
 import type { Match, MatchDetail, MatchEvent } from "@football/domain/api/matches";
 import { writeMinute } from "@football/domain/match-clock";
@@ -6,6 +7,7 @@ import { Badge } from "@football/ui/badge";
 import { Ball } from "@football/ui/ball";
 import { Icon } from "@football/ui/icon";
 import { Pressable } from "@football/ui/pressable";
+import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { space } from "@football/ui/theme";
@@ -16,6 +18,7 @@ import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
 import { openCompetition, openTeam } from "../../navigation/links";
 import { NavyTeam } from "../matches/navy-team";
+import { ScoreWithCards } from "../matches/score-with-cards";
 import { useMatchWords } from "../matches/use-match-words";
 import { isGoal } from "./goals";
 
@@ -30,17 +33,21 @@ function Team({ team }: { team: TeamSummary }): ReactNode {
   );
 }
 
-/** The round, day and ground. It leads to the competition's table and fixtures. */
+/** The round, day and ground. It leads to the round, unless its season is over. */
 function Setting({ match, dated }: { match: HeaderMatch; dated: boolean }): ReactNode {
   const format = useFormat();
   const parts = [useNames().round(match.round), dated && format.day(match.kickoff), match.venue];
+  const { competitionId, season, round } = match;
+  const current = useCompetitions().data?.items.find(({ id }) => id === competitionId)?.season;
   return (
     <Pressable
       flexDirection="row"
       alignItems="center"
       gap="$xxs"
       marginBottom={-space.md}
-      onPress={() => openCompetition(match.competitionId)}
+      onPress={() =>
+        openCompetition(competitionId, season === (current ?? season) ? round : undefined)
+      }
     >
       <Text variant="caption" color="$onNavyMuted" centered flexShrink={1}>
         {parts.filter(Boolean).join(" · ")}
@@ -77,7 +84,7 @@ function Scorers({ goals, align }: { goals: MatchEvent[]; align: "left" | "right
 export function MatchHeader({ match }: { match: HeaderMatch }): ReactNode {
   const { t } = useTranslation("matches");
   const format = useFormat();
-  const { score, shortStatus, status, tone } = useMatchWords(match);
+  const { score, shortStatus, status, tone, tie, spoken } = useMatchWords(match);
   const goals = match.events?.filter(isGoal) ?? [];
   const timeSize = shortStatus.length > "20:45".length ? 22 : 28;
   const timed = match.status === "scheduled" && match.detail !== "time_to_be_confirmed";
@@ -93,16 +100,24 @@ export function MatchHeader({ match }: { match: HeaderMatch }): ReactNode {
       <Setting match={match} dated={!timed && !isInPlay(match)} />
       <Row alignItems="flex-start" gap="$xs">
         <Team team={match.homeTeam} />
-        <Column aria-live="polite" alignItems="center" gap="$xs" maxWidth="42%">
-          <Text
-            variant="hero"
-            fontSize={score ? 38 : timeSize}
-            lineHeight={50}
-            color="$onNavy"
-            tabular
-          >
-            {score ?? (timed ? shortStatus : "–")}
-          </Text>
+        <Column
+          aria-live="polite"
+          alignItems="center"
+          gap="$xs"
+          maxWidth={match.redCards ? "50%" : "42%"}
+        >
+          <ScoreWithCards match={match}>
+            <Text
+              {...(match.redCards && spokenAs(spoken))}
+              variant="hero"
+              fontSize={score ? 38 : timeSize}
+              lineHeight={50}
+              color="$onNavy"
+              tabular
+            >
+              {score ?? (timed ? shortStatus : "–")}
+            </Text>
+          </ScoreWithCards>
           <Badge
             label={timed ? format.day(match.kickoff) : status}
             tone={tone === "neutral" ? "onNavy" : tone}
@@ -116,6 +131,11 @@ export function MatchHeader({ match }: { match: HeaderMatch }): ReactNode {
         </Column>
         <Team team={match.awayTeam} />
       </Row>
+      {tie ? (
+        <Text variant="small" weight="semibold" color="$onNavy" centered>
+          {tie}
+        </Text>
+      ) : null}
       {goals.length > 0 && (
         <Row alignItems="flex-start" gap="$md">
           <Scorers

@@ -12,12 +12,12 @@ import { useLocale } from "../../i18n/use-locale";
 import { useNames } from "../../i18n/use-names";
 import { useBack } from "../../navigation/use-back";
 import { useTabParam } from "../../navigation/use-tab-param";
-import { MatchBell } from "../alerts/match-bell";
 import { MatchStakes } from "../leagues/stakes-card";
 import { LineupsTab } from "../lineups/lineups-tab";
 import { PredictTab } from "../predictions/match/predict-tab";
 import { CommentaryTab } from "./commentary-tab";
 import { FactsTab } from "./facts-tab";
+import { MatchActions } from "./match-actions";
 import { MatchHeader } from "./match-header";
 import { StatsTab } from "./stats-tab";
 
@@ -68,13 +68,12 @@ export function MatchScreen(): ReactNode {
   const names = useNames();
   const query = useMatch(id, useLocale());
   const { data: match } = query;
-  const toCome = match && match.status !== "finished" && match.status !== "cancelled";
   return (
     <Screen
       navy
       title={match ? names.distinctCompetition(match.competitionId) : t("match")}
       back={useBack()}
-      action={toCome && <MatchBell match={match} />}
+      action={match && <MatchActions match={match} />}
     >
       <QueryView query={query}>{(data) => <MatchPage key={id} match={data} />}</QueryView>
     </Screen>

@@ -1,21 +1,19 @@
 import type { TeamSummary } from "@football/domain/api/catalog";
 import type { Match } from "@football/domain/api/matches";
-import { resultFor, type TeamResult } from "@football/domain/match-result";
+import { resultFor } from "@football/domain/match-result";
 import { TeamBadge } from "@football/ui/avatar";
-import { Badge } from "@football/ui/badge";
 import { Pressable } from "@football/ui/pressable";
 import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import type { Tone } from "@football/ui/theme";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../i18n/use-names";
 import { openMatch } from "../../navigation/links";
+import { ResultBadge } from "../matches/result-badge";
 import { useMatchWords } from "../matches/use-match-words";
 
 const FORM_LENGTH = 5;
-const tones: Record<TeamResult, Tone> = { win: "success", draw: "neutral", loss: "danger" };
 
 function Result({ teamId, match }: { teamId: string; match: Match }): ReactNode {
   const { t } = useTranslation("matches");
@@ -35,12 +33,7 @@ function Result({ teamId, match }: { teamId: string; match: Match }): ReactNode 
     >
       <TeamBadge name={opponent.name} imageUrl={opponent.badgeUrl} size={26} />
       <Text variant="caption" tabular>{`${scored}–${conceded}`}</Text>
-      <Badge
-        label={t(`resultLetter.${result}`)}
-        tone={tones[result]}
-        minWidth={30}
-        justifyContent="center"
-      />
+      <ResultBadge result={result} width={30} />
     </Pressable>
   );
 }

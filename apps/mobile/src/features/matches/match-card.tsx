@@ -11,13 +11,14 @@ import { openMatch } from "../../navigation/links";
 import { usePickMark } from "../picks/use-pick-mark";
 import { MatchMarks } from "./match-marks";
 import { NavyTeam } from "./navy-team";
+import { ScoreWithCards } from "./score-with-cards";
 import { useMatchWords } from "./use-match-words";
 
 /** A match that matters to the user, on navy. */
 export const MatchCard = memo(function MatchCard({ match }: { match: Match }): ReactNode {
   const names = useNames();
   const format = useFormat();
-  const { score, shortStatus, status, tone, spoken } = useMatchWords(match);
+  const { score, shortStatus, status, tone, tie, spoken } = useMatchWords(match);
   const pick = usePickMark(match);
   const scheduled = match.status === "scheduled";
   return (
@@ -43,13 +44,20 @@ export const MatchCard = memo(function MatchCard({ match }: { match: Match }): R
         <Column flex={1}>
           <NavyTeam team={match.homeTeam} size={40} />
         </Column>
-        <Text variant={score ? "hero" : "heading"} lineHeight={40} color="$onNavy" tabular>
-          {score ?? (scheduled ? shortStatus : "–")}
-        </Text>
+        <ScoreWithCards match={match}>
+          <Text variant={score ? "hero" : "heading"} lineHeight={40} color="$onNavy" tabular>
+            {score ?? (scheduled ? shortStatus : "–")}
+          </Text>
+        </ScoreWithCards>
         <Column flex={1}>
           <NavyTeam team={match.awayTeam} size={40} />
         </Column>
       </Row>
+      {tie ? (
+        <Text variant="caption" color="$onNavyMuted" centered>
+          {tie}
+        </Text>
+      ) : null}
       <MatchMarks match={match} pick={pick} onNavy />
     </PressableCard>
   );

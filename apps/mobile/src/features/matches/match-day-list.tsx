@@ -9,7 +9,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { useNames } from "../../i18n/use-names";
 import { openCompetition } from "../../navigation/links";
-import { CompetitionBadge } from "./competition-badge";
+import { CompetitionBadge } from "../../components/competition-badge";
 import { MatchCard } from "./match-card";
 import type { MatchDayItem } from "./match-day";
 import { MatchRow } from "./match-row";

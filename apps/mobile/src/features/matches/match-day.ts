@@ -1,6 +1,4 @@
 import type { Match } from "@football/domain/api/matches";
-import { competitionsFor } from "@football/domain/competitions";
-import type { Locale } from "@football/domain/languages";
 import { isInPlay } from "@football/domain/match-polling";
 
 export type MatchDayItem =
@@ -11,13 +9,14 @@ export type MatchDayItem =
 interface Reader {
   followedTeamIds: string[];
   onlyFollowed: boolean;
-  locale: Locale;
+  /** In the order that they are listed in. */
+  competitions: { id: string }[];
 }
 
 /** Followed teams' matches first, those in play on top. Then the rest, by competition. */
 export function arrangeMatchDay(
   matches: Match[],
-  { followedTeamIds, onlyFollowed, locale }: Reader,
+  { followedTeamIds, onlyFollowed, competitions }: Reader,
 ): MatchDayItem[] {
   const followed = new Set(followedTeamIds);
   const isFollowed = (match: Match): boolean =>
@@ -28,7 +27,7 @@ export function arrangeMatchDay(
     .map((match): MatchDayItem => ({ kind: "pinned", key: match.id, match }));
   if (onlyFollowed) return pinned;
 
-  const groups = competitionsFor(locale).flatMap(({ id }): MatchDayItem[] => {
+  const groups = competitions.flatMap(({ id }): MatchDayItem[] => {
     const rows = matches
       .filter((match) => match.competitionId === id && !isFollowed(match))
       .map((match, index, all): MatchDayItem => ({

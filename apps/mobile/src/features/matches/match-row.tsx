@@ -12,6 +12,7 @@ import { useFormat } from "../../i18n/use-format";
 import { openMatch } from "../../navigation/links";
 import { usePickMark } from "../picks/use-pick-mark";
 import { MatchMarks } from "./match-marks";
+import { RedCards } from "./red-cards";
 import { useMatchWords } from "./use-match-words";
 
 function TeamLine({ match, side, name }: { match: Match; side: Side; name: string }): ReactNode {
@@ -23,6 +24,7 @@ function TeamLine({ match, side, name }: { match: Match; side: Side; name: strin
       <Text flex={1} weight={winner === side ? "semibold" : "regular"} muted={beaten}>
         {name}
       </Text>
+      <RedCards count={match.redCards?.[side]} />
       {match.shootOut && (
         <Text variant="caption" muted tabular>
           ({match.shootOut[side]})
@@ -43,6 +45,8 @@ interface MatchRowProps {
   match: Match;
   /** For lists that span several days. */
   dated?: boolean;
+  /** Its competition, for lists that span several. */
+  competition?: string;
   divided?: boolean;
 }
 
@@ -50,15 +54,16 @@ interface MatchRowProps {
 export const MatchRow = memo(function MatchRow({
   match,
   dated,
+  competition,
   divided,
 }: MatchRowProps): ReactNode {
   const format = useFormat();
-  const { home, away, shortStatus, tone, spoken } = useMatchWords(match);
+  const { home, away, shortStatus, tone, tie, spoken } = useMatchWords(match);
   const pick = usePickMark(match);
   return (
     <Pressable
       testID={`match-row-${match.id}`}
-      {...spokenAs(pick ? `${spoken}. ${pick.label}` : spoken)}
+      {...spokenAs([spoken, competition, pick?.label].filter(Boolean).join(". "))}
       flexDirection="row"
       alignItems="center"
       gap="$sm"
@@ -91,8 +96,18 @@ export const MatchRow = memo(function MatchRow({
         )}
       </Column>
       <Column flex={1} gap="$xs">
+        {competition ? (
+          <Text variant="micro" muted>
+            {competition}
+          </Text>
+        ) : null}
         <TeamLine match={match} side="home" name={home} />
         <TeamLine match={match} side="away" name={away} />
+        {tie ? (
+          <Text variant="caption" muted>
+            {tie}
+          </Text>
+        ) : null}
         <MatchMarks match={match} pick={pick} />
       </Column>
     </Pressable>

@@ -1,5 +1,6 @@
 import type { Match, MatchStatus, StatusDetail } from "@football/domain/api/matches";
 import { writeMinute } from "@football/domain/match-clock";
+import { scoreText } from "@football/domain/score-text";
 import type { Tone } from "@football/ui/theme";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format";
@@ -44,6 +45,8 @@ export interface MatchWords {
   shortStatus: string;
   status: string;
   tone: Tone;
+  /** "2nd leg · Agg. 4–5 · PSG win the tie", or empty outside a tie. */
+  tie: string;
   /** The whole match in one sentence, for screen readers. */
   spoken: string;
 }
@@ -60,6 +63,16 @@ export function useMatchWords(match: Match): MatchWords {
   const scored = homeScore !== null && awayScore !== null;
   const statusText = [t(`status.${phase}`), minute].filter(Boolean).join(" · ");
   const teams = scored ? `${home} ${homeScore}, ${away} ${awayScore}` : t("versus", { home, away });
+  const { leg, aggregate, tieWinnerId, redCards } = match;
+  const through = [match.homeTeam, match.awayTeam].find(({ id }) => id === tieWinnerId);
+  const tie = [
+    leg && !through && t(`tie.leg${leg}`),
+    aggregate && t("tie.aggregate", { score: scoreText(aggregate) }),
+    through && t("tie.won", { team: names.shortTeam(through) }),
+  ].filter(Boolean);
+  const sentOff = (team: string, count = 0): string =>
+    count > 0 ? t("sentOff", { team, count }) : "";
+  const when = phase === "scheduled" ? format.dayAndTime(match.kickoff) : statusText;
 
   return {
     home,
@@ -69,6 +82,9 @@ export function useMatchWords(match: Match): MatchWords {
       phase === "scheduled" ? format.time(match.kickoff) : minute || t(`shortStatus.${phase}`),
     status: statusText,
     tone: phase === "suspended" ? "warning" : tones[status],
-    spoken: `${teams}, ${phase === "scheduled" ? format.dayAndTime(match.kickoff) : statusText}`,
+    tie: tie.join(" · "),
+    spoken: [teams, when, ...tie, sentOff(home, redCards?.home), sentOff(away, redCards?.away)]
+      .filter(Boolean)
+      .join(", "),
   };
 }

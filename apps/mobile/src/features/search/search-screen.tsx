@@ -10,23 +10,45 @@ import { Column } from "@football/ui/stack";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { CompetitionBadge } from "../../components/competition-badge";
 import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
-import { openPlayer, openTeam } from "../../navigation/links";
+import { openCompetition, openPlayer, openTeam } from "../../navigation/links";
 import { useBack } from "../../navigation/use-back";
 import { FollowButton } from "../follows/follow-button";
 import { TeamsByCompetition } from "../follows/teams-by-competition";
 import { playerTarget, teamTarget } from "../follows/use-follows";
 import { SearchField } from "../follows/search-field";
 
-function Results({ found: { teams, players } }: { found: RouteOutput<"GET /search"> }): ReactNode {
+function Results({
+  found: { competitionIds, teams, players },
+}: {
+  found: RouteOutput<"GET /search">;
+}): ReactNode {
   const { t } = useTranslation("teams");
   const names = useNames();
-  if (teams.length + players.length === 0) {
+  if (competitionIds.length + teams.length + players.length === 0) {
     return <EmptyState icon={SearchX} title={t("search.nothing")} hint={t("search.nothingHint")} />;
   }
   return (
     <ScrollBody>
+      {competitionIds.length > 0 && (
+        <>
+          <SectionTitle title={t("search.competitions")} />
+          <Card flush>
+            {competitionIds.map((id, index) => (
+              <ListRow
+                key={id}
+                title={names.competition(id)}
+                subtitle={names.competitionCountry(id)}
+                leading={<CompetitionBadge id={id} size={36} />}
+                divided={index > 0}
+                onPress={() => openCompetition(id)}
+              />
+            ))}
+          </Card>
+        </>
+      )}
       {teams.length > 0 && (
         <>
           <SectionTitle title={t("search.teams")} />
@@ -79,7 +101,7 @@ export function SearchScreen(): ReactNode {
       <Column paddingHorizontal="$lg" paddingBottom="$sm">
         <SearchField label={t("search.label")} value={text} onChange={setText} />
       </Column>
-      {text.trim() ? <Found text={text.trim()} /> : <TeamsByCompetition />}
+      {text.trim() ? <Found text={text.trim()} /> : <TeamsByCompetition onOpen={openTeam} />}
     </Screen>
   );
 }

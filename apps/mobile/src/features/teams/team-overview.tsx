@@ -11,10 +11,11 @@ import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
 import { openCompetition } from "../../navigation/links";
-import { CompetitionBadge } from "../matches/competition-badge";
+import { CompetitionBadge } from "../../components/competition-badge";
 import { LastXi } from "../lineups/last-xi";
 import { MatchListCard } from "../matches/match-list-card";
 import { NoMatchData } from "../matches/no-match-data";
+import { TablePlace } from "./table-place";
 
 function Schedule({ upcoming, results }: RouteOutput<"GET /teams/:id/matches">): ReactNode {
   const { t } = useTranslation("teams");
@@ -33,7 +34,7 @@ function Schedule({ upcoming, results }: RouteOutput<"GET /teams/:id/matches">):
     .map(([name, matches]) => (
       <Fragment key={name}>
         <SectionTitle title={t(name)} />
-        <MatchListCard matches={matches} />
+        <MatchListCard matches={matches} mixed />
       </Fragment>
     ));
 }
@@ -46,6 +47,7 @@ export function TeamOverview({ team }: { team: Team }): ReactNode {
       <QueryView query={useTeamMatches(team.id)}>
         {(matches) => <Schedule {...matches} />}
       </QueryView>
+      <TablePlace team={team} />
       <LastXi team={team} />
       {team.competitionIds.length > 0 && (
         <>

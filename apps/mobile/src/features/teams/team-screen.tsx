@@ -7,6 +7,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
+import { ShareLinkButton } from "../../components/share-link-button";
 import { useNames } from "../../i18n/use-names";
 import { useBack } from "../../navigation/use-back";
 import { useTabParam } from "../../navigation/use-tab-param";
@@ -15,9 +16,10 @@ import { teamTarget } from "../follows/use-follows";
 import { TeamTransfers } from "../rumors/team-transfers";
 import { Squad } from "./squad";
 import { SubjectCard } from "./subject-card";
+import { TeamFixtures } from "./team-fixtures";
 import { TeamOverview } from "./team-overview";
 
-const tabs = ["overview", "news", "squad", "transfers"] as const;
+const tabs = ["overview", "matches", "news", "squad", "transfers"] as const;
 
 function TeamPage({ team }: { team: RouteOutput<"GET /teams/:id"> }): ReactNode {
   const { t } = useTranslation("teams");
@@ -40,6 +42,7 @@ function TeamPage({ team }: { team: RouteOutput<"GET /teams/:id"> }): ReactNode 
         onChange={setTab}
       />
       {tab === "overview" && <TeamOverview team={team} />}
+      {tab === "matches" && <TeamFixtures team={team} />}
       {tab === "news" && <RelatedNews subject="team" id={team.id} untitled />}
       {tab === "squad" && <Squad squad={team.squad} />}
       {tab === "transfers" && <TeamTransfers teamId={team.id} />}
@@ -50,9 +53,14 @@ function TeamPage({ team }: { team: RouteOutput<"GET /teams/:id"> }): ReactNode 
 export function TeamScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation("teams");
+  const names = useNames();
+  const query = useTeam(id);
+  const share = query.data && (
+    <ShareLinkButton title={names.team(query.data)} path={`/team/${id}`} />
+  );
   return (
-    <Screen title={t("team")} back={useBack()}>
-      <QueryView query={useTeam(id)}>{(team) => <TeamPage team={team} />}</QueryView>
+    <Screen title={t("team")} back={useBack()} action={share}>
+      <QueryView query={query}>{(team) => <TeamPage team={team} />}</QueryView>
     </Screen>
   );
 }

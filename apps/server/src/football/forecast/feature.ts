@@ -1,5 +1,5 @@
 import type { LikelyScore } from "@football/domain/api/forecast";
-import { HOUR, SECOND } from "@football/domain/time";
+import { hasPassed, HOUR, SECOND } from "@football/domain/time";
 import type { Context, Feature } from "../../platform/context";
 import type { Job } from "../../platform/jobs/job";
 import { refreshForecasts, someMatchLacksForecast } from "./refresh-forecasts";
@@ -12,7 +12,7 @@ function forecastJob(context: Context): Job {
     interval: 3 * SECOND,
     async run() {
       const current = { results: changes.version(["results"]), at: now() };
-      const outdated = current.results !== last.results || current.at - last.at >= HOUR;
+      const outdated = current.results !== last.results || hasPassed(HOUR, last.at, current.at);
       if (!outdated && !(await someMatchLacksForecast(context))) return;
       await refreshForecasts(context);
       last = current;

@@ -82,7 +82,7 @@ describeOnEachDatabase("forecasts", (start) => {
     await server.runJobs();
     const unknown = await awayWins(today);
 
-    for (const daysAgo of [30, 20, 10]) rout(daysAgo);
+    for (const daysAgo of [50, 40, 30, 20, 10]) rout(daysAgo);
     await server.runJobs();
     const atKickoff = await awayWins(today);
     expect(atKickoff).toBeGreaterThan(unknown + 0.2);

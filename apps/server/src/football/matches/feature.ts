@@ -1,3 +1,4 @@
+import { isBracketRound } from "@football/domain/bracket";
 import { supportedCompetitions } from "@football/domain/competitions";
 import { HOUR } from "@football/domain/time";
 import { cachedByKey } from "../../platform/cache";
@@ -41,8 +42,11 @@ export function matchesFeature(context: Context, readLineups: ReadLineups): Feat
       }));
       cached("GET /competitions/:id/standings", standings, async ({ params }) => {
         const id = supportedId(params.id);
+        const season = await seasonList(context, id);
         return {
-          items: arrangeStandings(await tablesOf(context, id), await seasonList(context, id)),
+          items: arrangeStandings(await tablesOf(context, id), season),
+          hasResults: season.some(({ playSeen }) => playSeen),
+          hasBracket: season.some(({ round }) => isBracketRound(round)),
         };
       });
       cached("GET /competitions/:id/scorers", scorers, async ({ params }) =>
