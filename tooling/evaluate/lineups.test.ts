@@ -35,7 +35,10 @@ withSharedData("the probable XI on a recorded season", (path) => {
     expect((await predictions(lines)).slice(0, 50)).toEqual(blind);
   });
 
-  it("gets 9.2 of England's starters right, with weights that never saw the team", () => {
-    expect(score(readCases(england)).heldOut).toBeGreaterThanOrEqual(9.2);
+  it("gets 9.2 of England's starters right and gives true chances, on teams it never saw", () => {
+    const { heldOut, widestGap, absenteesPicked } = score(readCases(england));
+    expect(heldOut).toBeGreaterThanOrEqual(9.2);
+    expect(widestGap).toBeLessThanOrEqual(5);
+    expect(absenteesPicked).toBe(0);
   }, 120_000);
 });

@@ -5,10 +5,10 @@ import { startPolling } from "../src/ingest/polling/polling";
 import type { TestServer } from "./test-server";
 
 /** One poll of the live scores and the watched matches, without the season's lists. */
-export const poll = (server: TestServer) => server.runJobs("live-scores", "match-details");
+export const poll = (server: TestServer) => server.runJobs("live-scores", "match-details", "appearances");
 
 export const importAll = (server: TestServer) =>
-  server.runJobs("live-scores", "match-details", "provider-refresh");
+  server.runJobs("live-scores", "match-details", "provider-refresh", "appearances");
 
 /** One reading of the Premier League's fixtures, without the other refreshes. */
 export async function readSeasonList({ context, standIn }: TestServer) {

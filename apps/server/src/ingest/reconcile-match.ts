@@ -22,6 +22,7 @@ interface Outcome {
   match: MatchRow;
   alerts: RaisedAlert[];
   changed: boolean;
+  /** In who is named, not just in their figures. */
   lineupsChanged: boolean;
 }
 
@@ -53,12 +54,12 @@ export async function reconcileMatch(
   const stored = known.match;
   const state = nextMatchState(stored, report, now);
   const { lineups = [], playerFigures = [], stats = [] } = report.details ?? {};
-  const { sheets, changed: lineupsChanged } =
+  const { sheets, sheetsChanged, changed: lineupsChanged } =
     report.details || report.events?.some(({ kind }) => kind === "sub")
       ? await storeLineups(trx, { matchId: report.id, lineups, playerFigures })
-      : { sheets: [], changed: false };
+      : { sheets: [], sheetsChanged: false, changed: false };
 
-  const events = reconcileEvents(state, known.events, report.events ?? [], sheets);
+  const events = reconcileEvents(state, known.events, report, sheets);
   const eventsChanged = listsDiffer(events, known.events);
   if (eventsChanged) await replaceEvents(trx, report.id, events);
 
@@ -84,5 +85,5 @@ export async function reconcileMatch(
     alertMemory: null,
   };
   const { alerts, alertMemory } = watchForAlerts(known, { match, events }, report, now);
-  return { match: { ...match, alertMemory }, alerts, changed, lineupsChanged };
+  return { match: { ...match, alertMemory }, alerts, changed, lineupsChanged: sheetsChanged };
 }

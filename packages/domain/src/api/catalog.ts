@@ -34,7 +34,7 @@ export type Team = z.infer<typeof teamSchema>;
 export const positionSchema = z.enum(["goalkeeper", "defender", "midfielder", "forward"]);
 export type Position = z.infer<typeof positionSchema>;
 
-const playerSchema = z.object({
+export const playerSchema = z.object({
   id: idSchema,
   name: z.string(),
   teamId: idSchema.nullable(),
@@ -165,12 +165,6 @@ export const catalogRoutes = {
     access: "public",
     params: idParams,
     response: teamSchema.extend({ squad: z.array(squadMemberSchema) }),
-  },
-  "GET /players/:id": {
-    summary: "A player",
-    access: "public",
-    params: idParams,
-    response: playerSchema,
   },
   "GET /search": {
     summary: "Competitions, teams and players by name or nickname, ignoring case and accents",

@@ -11,6 +11,7 @@ import { leagueRoutes } from "./leagues";
 import { lineupRoutes } from "./lineups";
 import { matchRoutes } from "./matches";
 import { newsRoutes } from "./news";
+import { playerRoutes } from "./players";
 import { predictionRoutes } from "./predictions";
 import { rumorRoutes } from "./rumors";
 
@@ -20,6 +21,7 @@ export const routes = {
   ...catalogRoutes,
   ...matchRoutes,
   ...lineupRoutes,
+  ...playerRoutes,
   ...forecastRoutes,
   ...alertRoutes,
   ...newsRoutes,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { positionSchema, teamSummarySchema } from "./catalog";
-import { idParams, idSchema, type RouteTable, timeSchema } from "./common";
+import { idParams, idSchema, listOf, type RouteTable, timeSchema } from "./common";
 
 /** Row 1 is the goalkeeper's; column 1 is the team's own left. */
 const slotSchema = z.object({ row: z.int(), column: z.int() });
@@ -17,7 +17,7 @@ const kitSchema = z.object({
 export type Kit = z.infer<typeof kitSchema>;
 
 /** A player whom the provider cannot identify has a name and no id. */
-const playerRefSchema = z.object({ playerId: idSchema.nullable(), name: z.string() });
+export const playerRefSchema = z.object({ playerId: idSchema.nullable(), name: z.string() });
 export type PlayerRef = z.infer<typeof playerRefSchema>;
 
 const namedPlayerSchema = playerRefSchema.extend({
@@ -59,8 +59,27 @@ const figureSchema = z.enum([
 ]);
 export type Figure = z.infer<typeof figureSchema>;
 
-const figuresSchema = z.partialRecord(figureSchema, z.number());
+export const figuresSchema = z.partialRecord(figureSchema, z.number());
 export type Figures = z.infer<typeof figuresSchema>;
+
+/** Something that the commentary tells of a player. A null minute was not reported. */
+const momentSchema = z.object({
+  kind: z.enum([
+    "on",
+    "off",
+    "goal",
+    "penalty_goal",
+    "own_goal",
+    "missed_penalty",
+    "assist",
+    "yellow",
+    "second_yellow",
+    "red",
+  ]),
+  minute: z.int().nullable(),
+  addedMinute: z.int().nullable(),
+});
+export type Moment = z.infer<typeof momentSchema>;
 
 const lineupPlayerSchema = namedPlayerSchema.extend({
   captain: z.boolean(),
@@ -81,6 +100,8 @@ const lineupPlayerSchema = namedPlayerSchema.extend({
   redCard: z.boolean(),
   /** Null for a red card shown to someone on the bench. */
   sentOffMinute: z.int().nullable(),
+  /** In the commentary's order, with added time. */
+  moments: z.array(momentSchema),
   rating: z.number().nullable(),
   /** Has the highest rating of both teams. */
   bestPlayer: z.boolean(),
@@ -113,6 +134,10 @@ const probablePlayerSchema = namedPlayerSchema.extend({
   isNew: z.boolean(),
   /** Starts in the team's last `recentMatches`. */
   recentStarts: z.int(),
+  /** That he starts, from 0 to 1. Null for a player whom no recent team sheet names. */
+  chance: z.number().nullable(),
+  /** Of a probable starter: the reserve who is likeliest to take his place. */
+  rival: playerRefSchema.extend({ chance: z.number() }).nullable(),
 });
 export type ProbablePlayer = z.infer<typeof probablePlayerSchema>;
 
@@ -123,6 +148,8 @@ const probableXiSchema = z.object({
   kit: kitSchema,
   recentMatches: z.int(),
   starters: z.array(probablePlayerSchema),
+  /** The rest of the squad, the likeliest first. */
+  reserves: z.array(probablePlayerSchema),
 });
 export type ProbableXi = z.infer<typeof probableXiSchema>;
 
@@ -153,20 +180,67 @@ const absenceReasonSchema = z.enum([
 ]);
 export type AbsenceReason = z.infer<typeof absenceReasonSchema>;
 
-const absenceSchema = playerRefSchema.extend({
+export const absenceSchema = playerRefSchema.extend({
   teamId: idSchema,
   photoUrl: z.string().nullable(),
   status: z.enum(["missing", "doubtful"]),
   reason: absenceReasonSchema,
+  /** When the provider last listed him. Null for a ban that we work out from a red card. */
+  asOf: timeSchema.nullable(),
+  /** He was listed for an earlier match, and nothing since says that he is fit. */
+  carried: z.boolean(),
 });
 export type Absence = z.infer<typeof absenceSchema>;
+
+/** What is known of a player as a match begins. The season is his team's, in all competitions. */
+const backgroundSchema = z.object({
+  playerId: idSchema,
+  age: z.int().nullable(),
+  nationality: z.string().nullable(),
+  goals: z.int(),
+  assists: z.int(),
+  /** One of the team's usual starters. */
+  regular: z.boolean(),
+});
+export type Background = z.infer<typeof backgroundSchema>;
+
+const teamBackgroundSchema = z.object({
+  teamId: idSchema,
+  /** The season's earlier results, and how many of them have a lineup to count. */
+  played: z.int(),
+  counted: z.int(),
+  /** Null until enough matches are counted to tell. */
+  regulars: z.int().nullable(),
+  players: z.array(backgroundSchema),
+});
+export type TeamBackground = z.infer<typeof teamBackgroundSchema>;
 
 const teamNewsSchema = z.object({
   /** Our own guess, for each team that has a history and has not announced its lineup. */
   probable: z.array(probableXiSchema),
   absences: z.array(absenceSchema),
+  backgrounds: z.array(teamBackgroundSchema),
 });
 export type TeamNews = z.infer<typeof teamNewsSchema>;
+
+const headlineSchema = z.object({
+  /** `regulars` are the usual starters, apart from any that another headline names. */
+  subject: z.enum(["top_scorer", "goalkeeper", "regulars"]),
+  /** `back` starts after missing the previous match's sheet. `starting` is all the regulars. */
+  place: z.enum(["bench", "missing", "back", "starting"]),
+  players: z.array(playerRefSchema),
+});
+export type Headline = z.infer<typeof headlineSchema>;
+
+/** What matters about an announced XI. */
+const selectionSchema = z.object({
+  teamId: idSchema,
+  /** Since the previous match; null if its lineup is not known. */
+  changes: z.int().nullable(),
+  /** The weightiest first. */
+  headlines: z.array(headlineSchema),
+});
+export type Selection = z.infer<typeof selectionSchema>;
 
 const lastLineupSchema = z.object({
   kickoff: timeSchema,
@@ -181,6 +255,18 @@ export const lineupRoutes = {
     access: "public",
     params: idParams,
     response: teamNewsSchema,
+  },
+  "GET /matches/:id/selections": {
+    summary: "What matters about each announced XI: who of note is on the bench, missing or back",
+    access: "public",
+    params: idParams,
+    response: listOf(selectionSchema),
+  },
+  "GET /teams/:id/absences": {
+    summary: "Who is missing or doubtful for the team's next match",
+    access: "public",
+    params: idParams,
+    response: listOf(absenceSchema),
   },
   "GET /teams/:id/last-lineup": {
     summary: "The team's lineup in its latest finished match that has one",

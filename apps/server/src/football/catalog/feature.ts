@@ -2,7 +2,7 @@ import { HOUR } from "@football/domain/time";
 import type { Context, Feature } from "../../platform/context";
 import { notFound } from "../../platform/http/api-error";
 import { catalogOf } from "./catalog";
-import { readPlayer, readSquad } from "./players";
+import { readSquad } from "./players";
 import { search } from "./search";
 import { readCompetitions, supportedId } from "./seasons";
 import { readEntrantIds, readTeams } from "./teams";
@@ -28,11 +28,6 @@ export function catalogFeature(context: Context): Feature {
         const [team] = await readTeams(db, [params.id]);
         if (!team) throw notFound("team");
         return { ...team, squad: await readSquad(db, team.id) };
-      });
-      router.cached("GET /players/:id", catalog, async ({ params }) => {
-        const player = await readPlayer(db, params.id);
-        if (!player) throw notFound("player");
-        return player;
       });
       router.cached("GET /search", catalog, ({ query }) => search(context, query.q));
     },

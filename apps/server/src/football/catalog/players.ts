@@ -37,9 +37,23 @@ function teamsOf(db: Database, rows: PlayerRow[]): Promise<Map<string, TeamSumma
   );
 }
 
-export async function readPlayer(db: Database, id: string): Promise<Player | undefined> {
-  const row = await db.selectFrom("players").selectAll().where("id", "=", id).executeTakeFirst();
-  return row && toPlayer(row, await teamsOf(db, [row]));
+/** With the number that he wears for his own team. */
+export async function readPlayer(
+  db: Database,
+  id: string,
+  now: number,
+): Promise<(SquadMember & { age: number | null }) | undefined> {
+  const row = await db
+    .selectFrom("players")
+    .leftJoin("squadPlaces", (join) =>
+      join.onRef("playerId", "=", "id").onRef("squadPlaces.teamId", "=", "players.teamId"),
+    )
+    .selectAll("players")
+    .select("number")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  return { ...toPlayer(row, await teamsOf(db, [row])), number: row.number, age: ageOf(row, now) };
 }
 
 /** By position, then shirt number. */

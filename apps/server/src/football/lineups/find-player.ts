@@ -25,3 +25,25 @@ export function findPlayer<Player extends Person>(
   );
   return alike.length === 1 ? alike[0] : undefined;
 }
+
+/** "Anuar" is part of "Anuar Tuhami", and "H. Guillamon Sanmartin" holds "Hugo Guillamón". */
+function overlaps(listed: string[], wanted: string[]): boolean {
+  const [first = "", ...rest] = wanted;
+  if (rest.length === 0) return first.length > 2 && listed.includes(first);
+  return listed.length > 1 && listed[0]!.startsWith(first) && rest.includes(listed.at(-1)!);
+}
+
+/** For a team's own events, which now and then give a player another id or only part of his name. */
+export function findTeamMate<Player extends Person>(
+  team: readonly Player[],
+  coach: Person | null,
+  wanted: Person,
+): Player | undefined {
+  const named = { id: null, name: wanted.name };
+  const found = findPlayer(team, wanted) ?? findPlayer(team, named);
+  if (found || wanted.name === null) return found;
+  const words = foldedWords(wanted.name);
+  const fits = ({ name }: Person): boolean => overlaps(foldedWords(name ?? ""), words);
+  const fitting = team.filter(fits);
+  return fitting.length === 1 && !(coach && fits(coach)) ? fitting[0] : undefined;
+}

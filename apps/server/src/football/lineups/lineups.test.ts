@@ -161,6 +161,29 @@ describe("a lineup during play", () => {
     expect(wearing(theirs, 1)).toMatchObject({ rating: 7.9, bestPlayer: false });
   });
 
+  it("keeps a change's added time, and tells cards without a minute last", async () => {
+    const { home, match, poll } = stage(await startTestServer(), -100 * MINUTE);
+    match.announceLineups();
+    match.card("home", "Yellow", { minute: -5, player: home.shirt(4) });
+    match.card("home", "Red", { minute: -5, player: home.shirt(4) });
+    match.card("home", "Yellow", { minute: 33, player: home.shirt(4) });
+    match.substitute("home", { off: home.shirt(4), on: home.shirt(13), minute: 90 }).addedMinute = 3;
+    match.finish();
+    const { lineups, events } = await poll();
+    expect(wearing(lineups[0], 4)).toMatchObject({
+      yellowCards: 2,
+      sentOffMinute: null,
+      moments: [
+        { kind: "yellow", minute: 33 },
+        { kind: "off", minute: 90, addedMinute: 3 },
+        { kind: "second_yellow", minute: null },
+      ],
+    });
+    const told = events.filter(({ type }) => type !== "commentary");
+    expect(told.map(({ type }) => type)).toEqual(["yellow", "sub", "red"]);
+    expect(told.at(-1)?.text).toContain("The minute was not reported.");
+  });
+
   it("takes only a player who is on the pitch off it for a red card", async () => {
     const { home, match, poll } = stage(await startTestServer(), -100 * MINUTE);
     match.announceLineups();

@@ -1,9 +1,9 @@
-import type { LineupPlayer, PlayerRef } from "@football/domain/api/lineups";
+import type { LineupPlayer, Moment, PlayerRef } from "@football/domain/api/lineups";
 import type { MatchStatus, StatusDetail } from "@football/domain/api/matches";
 import { isShootOutKick } from "../matches/events/event-order";
 import { otherPlayerOf, type Person, playerOf } from "../matches/events/people";
 import type { EventReport, LineupPlayerReport, LineupReport } from "../../provider/reports";
-import { findPlayer } from "./find-player";
+import { findPlayer, findTeamMate } from "./find-player";
 
 const HALF = 45;
 const FULL_TIME = 90;
@@ -28,6 +28,7 @@ type Marks = Pick<
   | "yellowCards"
   | "redCard"
   | "sentOffMinute"
+  | "moments"
 >;
 
 /** A listed player and what the match's events say of him. */
@@ -37,7 +38,7 @@ export interface Participant extends LineupPlayerReport {
   marks: Marks;
 }
 
-export const refOf = ({ id, name }: LineupPlayerReport): PlayerRef => ({ playerId: id, name });
+export const refOf = ({ id, name }: Pick<LineupPlayerReport, "id" | "name">): PlayerRef => ({ playerId: id, name });
 
 function participant(player: LineupPlayerReport, started: boolean): Participant {
   return {
@@ -56,6 +57,7 @@ function participant(player: LineupPlayerReport, started: boolean): Participant 
       yellowCards: 0,
       redCard: false,
       sentOffMinute: null,
+      moments: [],
     },
   };
 }
@@ -75,16 +77,16 @@ function minutesElapsed(clock: StateOfPlay, events: EventReport[]): number | nul
   return extraTime ? END_OF_EXTRA_TIME : FULL_TIME;
 }
 
-/** Now and then a team's events give one of its players another id than its lineup does. */
-function findIn(team: Participant[], event: EventReport, person: Person): Participant | undefined {
-  const found = findPlayer(team, person);
-  return found ?? (event.teamId === null ? undefined : findPlayer(team, { ...person, id: null }));
+type Find = (person: Person) => Participant | undefined;
+
+function note({ marks }: Participant, kind: Moment["kind"], event: EventReport): void {
+  marks.moments.push({ kind, minute: event.minute, addedMinute: event.addedMinute });
 }
 
-function substitute(team: Participant[], event: EventReport): void {
+function substitute(team: Participant[], find: Find, event: EventReport): void {
   const arriving = otherPlayerOf(event);
-  const leaver = findIn(team, event, playerOf(event));
-  let arrival = findIn(team, event, arriving);
+  const leaver = find(playerOf(event));
+  let arrival = find(arriving);
   // A substitution that contradicts the ones before it is a repeat or a mistake.
   if ((leaver && leaver.state !== "playing") || (arrival && arrival.state !== "bench")) return;
   if (leaver && !arrival && arriving.name !== null) {
@@ -96,36 +98,44 @@ function substitute(team: Participant[], event: EventReport): void {
     leaver.state = "left";
     leaver.marks.offMinute = event.minute;
     leaver.marks.replacedBy = arrival ? refOf(arrival) : null;
+    note(leaver, "off", event);
   }
   if (arrival) {
     arrival.state = "playing";
     arrival.marks.onMinute = event.minute;
     arrival.marks.cameOnFor = leaver ? refOf(leaver) : null;
+    note(arrival, "on", event);
   }
 }
 
 function sendOff(player: Participant, event: EventReport): void {
   player.marks.redCard = true;
   if (event.note === "second_yellow") player.marks.yellowCards = 2;
+  note(player, event.note === "second_yellow" ? "second_yellow" : "red", event);
   // A card without a minute was shown outside play.
   if (player.state !== "playing" || event.minute === null) return;
   player.state = "left";
   player.marks.sentOffMinute = event.minute;
 }
 
-function apply(team: Participant[], event: EventReport): void {
-  if (event.kind === "sub") return substitute(team, event);
+function apply(team: Participant[], find: Find, event: EventReport): void {
+  const { kind } = event;
+  if (kind === "sub") return substitute(team, find, event);
   // A card for the coaching staff finds nobody.
-  const player = findIn(team, event, playerOf(event));
-  if (event.kind === "goal") {
-    const assister = findIn(team, event, otherPlayerOf(event));
-    if (assister && assister !== player) assister.marks.assists++;
+  const player = find(playerOf(event));
+  if (kind === "goal") {
+    const assister = find(otherPlayerOf(event));
+    if (assister && assister !== player) {
+      assister.marks.assists++;
+      note(assister, "assist", event);
+    }
   }
-  if (!player) return;
-  if (event.kind === "goal" || event.kind === "penalty_goal") player.marks.goals++;
-  if (event.kind === "own_goal") player.marks.ownGoals++;
-  if (event.kind === "yellow") player.marks.yellowCards++;
-  if (event.kind === "red") sendOff(player, event);
+  if (!player || kind === "var" || kind === "shoot_out_goal" || kind === "shoot_out_miss") return;
+  if (kind === "red") return sendOff(player, event);
+  if (kind === "goal" || kind === "penalty_goal") player.marks.goals++;
+  if (kind === "own_goal") player.marks.ownGoals++;
+  if (kind === "yellow") player.marks.yellowCards = Math.min(2, player.marks.yellowCards + 1);
+  note(player, kind, event);
 }
 
 /** A change at half-time is reported at 46 minutes, with 45 played. */
@@ -133,7 +143,8 @@ const playedBefore = (minute: number | null): number | null =>
   minute === HALF + 1 ? HALF : minute;
 
 function minutesOf({ state, marks }: Participant, elapsed: number): number | null {
-  if (state === "bench") return null;
+  const swaps = marks.moments.filter(({ kind }) => kind === "on" || kind === "off");
+  if (state === "bench" || swaps.some(({ minute }) => minute === null)) return null;
   const end = Math.min(elapsed, playedBefore(marks.offMinute) ?? marks.sentOffMinute ?? elapsed);
   return Math.max(1, end - (playedBefore(marks.onMinute) ?? 0));
 }
@@ -151,7 +162,8 @@ export function playOut(
   for (const event of events) {
     // An own goal is listed under the team that gains it.
     const ours = (event.teamId === sheet.teamId) !== (event.kind === "own_goal");
-    if (ours || event.teamId === null) apply(team, event);
+    if (event.teamId === null) apply(team, (person) => findPlayer(team, person), event);
+    else if (ours) apply(team, (person) => findTeamMate(team, sheet.coach, person), event);
   }
   const elapsed = minutesElapsed(clock, events);
   if (elapsed !== null)

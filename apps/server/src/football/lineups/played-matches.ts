@@ -2,9 +2,10 @@ import type { Database } from "../../platform/database/schema";
 import { readTrackedEvents } from "../matches/events/event-store";
 import type { MatchRow } from "../matches/tables";
 import type { AbsenceReport, LineupReport } from "../../provider/reports";
+import { parseAbsences } from "./absences/store";
 import { type Participant, playOut } from "./play-out";
 import { isComplete } from "./sheet";
-import { parseAbsences, parseSheet } from "./store";
+import { parseSheet } from "./store";
 
 /** A finished match as one team lived it. */
 export interface PlayedMatch {

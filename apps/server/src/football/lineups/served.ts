@@ -1,13 +1,14 @@
 import type { Lineup, LineupPlayer } from "@football/domain/api/lineups";
 import { byPlace, layoutOf } from "@football/domain/lineup-layout";
 import type { Database } from "../../platform/database/schema";
-import type { EventReport, LineupReport, PlayerFiguresReport } from "../../provider/reports";
+import type { EventReport, LineupReport } from "../../provider/reports";
 import { findPlayer } from "./find-player";
 import { kitOf } from "./kit";
-import { type StateOfPlay, type Participant, playOut, refOf } from "./play-out";
+import { type Performance, performancesOf, type StoredLineup } from "./performances";
+import { refOf, type StateOfPlay } from "./play-out";
 import { type Photos, previousSheet, readPhotos } from "./queries";
 import { isComplete } from "./sheet";
-import { parseFigures, parseSheet } from "./store";
+import { parseLineup } from "./store";
 
 interface MatchFacts extends StateOfPlay {
   id: string;
@@ -16,41 +17,32 @@ interface MatchFacts extends StateOfPlay {
   kickoff: number;
 }
 
-interface TeamFacts {
-  sheet: LineupReport;
-  figures: PlayerFiguresReport[];
+interface TeamFacts extends StoredLineup {
   previous: LineupReport | null;
   photos: Photos;
 }
 
-function serve(players: Participant[], { figures, previous, photos }: TeamFacts): LineupPlayer[] {
-  const reports = new Map(
-    figures.map((report) => [findPlayer(players, { ...report, id: report.playerId }), report]),
-  );
-  return players.map((player) => {
-    const report = reports.get(player);
-    return {
-      ...refOf(player),
-      number: player.number ?? report?.number ?? null,
-      position: player.position,
-      photoUrl: photos.get(player.id) ?? report?.photoUrl ?? null,
-      hasPage: photos.has(player.id),
-      slot: player.slot,
-      captain: report?.captain ?? false,
-      isNew: player.started && previous !== null && !findPlayer(previous.starters, player),
-      ...player.marks,
-      // Events can miss a substitution that the provider's own count has.
-      minutes: player.marks.minutes ?? (report?.minutes || null),
-      rating: report?.rating ?? null,
-      bestPlayer: false,
-      figures: report?.figures ?? {},
-    };
-  });
+function serve(player: Performance, { previous, photos }: TeamFacts): LineupPlayer {
+  const { report } = player;
+  return {
+    ...refOf(player),
+    number: player.number ?? report?.number ?? null,
+    position: player.position,
+    photoUrl: photos.get(player.id) ?? report?.photoUrl ?? null,
+    hasPage: photos.has(player.id),
+    slot: player.slot,
+    captain: report?.captain ?? false,
+    isNew: player.started && previous !== null && !findPlayer(previous.starters, player),
+    ...player.marks,
+    rating: report?.rating ?? null,
+    bestPlayer: false,
+    figures: report?.figures ?? {},
+  };
 }
 
 function lineupOf(match: MatchFacts, team: TeamFacts, events: EventReport[]): Lineup {
   const { sheet, previous } = team;
-  const players = serve(playOut(sheet, events, match), team);
+  const players = performancesOf(team, events, match).map((player) => serve(player, team));
   const droppedOut = previous?.starters.filter((player) => !findPlayer(sheet.starters, player));
   return {
     matchId: match.id,
@@ -84,7 +76,7 @@ export async function readLineups(
   const rows = await db.selectFrom("lineups").selectAll().where("matchId", "=", match.id).execute();
   const teams = [match.homeTeamId, match.awayTeamId]
     .flatMap((teamId) => rows.find((row) => row.teamId === teamId) ?? [])
-    .map((row) => ({ sheet: parseSheet(row.sheet), figures: parseFigures(row.figures) }));
+    .map(parseLineup);
   const photos = await readPhotos(
     db,
     teams.flatMap(({ sheet }) => [...sheet.starters, ...sheet.subs].map(({ id }) => id)),

@@ -1,5 +1,6 @@
 import type { Database } from "../../platform/database/schema";
-import type { AbsenceReport, LineupReport, PlayerFiguresReport } from "../../provider/reports";
+import type { LineupReport, PlayerFiguresReport } from "../../provider/reports";
+import type { StoredLineup } from "./performances";
 import { mergeSheet } from "./sheet";
 
 interface ReportedLineups {
@@ -9,16 +10,16 @@ interface ReportedLineups {
 }
 
 export const parseSheet = (json: string): LineupReport => JSON.parse(json) as LineupReport;
-export const parseFigures = (json: string): PlayerFiguresReport[] =>
-  JSON.parse(json) as PlayerFiguresReport[];
-export const parseAbsences = (json: string | null | undefined): AbsenceReport[] =>
-  JSON.parse(json ?? "[]") as AbsenceReport[];
+export const parseLineup = (row: { sheet: string; figures: string }): StoredLineup => ({
+  sheet: parseSheet(row.sheet),
+  figures: JSON.parse(row.figures) as PlayerFiguresReport[],
+});
 
 /** Merges a reply into the stored lineups, and gives the best known sheet of each team. */
 export async function storeLineups(
   db: Database,
   { matchId, lineups, playerFigures }: ReportedLineups,
-): Promise<{ changed: boolean; sheets: LineupReport[] }> {
+): Promise<{ changed: boolean; sheetsChanged: boolean; sheets: LineupReport[] }> {
   const rows = await db.selectFrom("lineups").selectAll().where("matchId", "=", matchId).execute();
   const sheets = new Map(rows.map((row) => [row.teamId, parseSheet(row.sheet)]));
   for (const report of lineups) {
@@ -45,29 +46,7 @@ export async function storeLineups(
       )
       .execute();
   }
-  return { changed: changes.length > 0, sheets: [...sheets.values()] };
+  const sheetsChanged = changes.some(({ sheet }) => !rows.some((row) => row.sheet === sheet));
+  return { changed: changes.length > 0, sheetsChanged, sheets: [...sheets.values()] };
 }
 
-/** Replaces the lists of the matches asked about, and gives those that changed. None is emptied. */
-export async function storeAbsences(
-  db: Database,
-  { matchIds, absences }: { matchIds: string[]; absences: AbsenceReport[] },
-): Promise<string[]> {
-  const rows = matchIds.flatMap((matchId) => {
-    const listed = absences.filter((absence) => absence.matchId === matchId);
-    return listed.length > 0 ? { matchId, players: JSON.stringify(listed) } : [];
-  });
-  if (rows.length === 0) return [];
-  const written = await db
-    .insertInto("absences")
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict
-        .column("matchId")
-        .doUpdateSet((eb) => ({ players: eb.ref("excluded.players") }))
-        .whereRef("absences.players", "!=", "excluded.players"),
-    )
-    .returning("matchId")
-    .execute();
-  return written.map(({ matchId }) => matchId);
-}

@@ -1,36 +1,12 @@
-import { DAY, HOUR } from "@football/domain/time";
+import { DAY } from "@football/domain/time";
 import { describe, expect, it } from "vitest";
+import { shirts, stageSeason } from "../../../test/club-season";
 import { describeOnEachDatabase, startTestServer } from "../../../test/harness";
-import { importAll, poll } from "../../../test/match-day";
-import type { TestServer } from "../../../test/test-server";
-
-/** The home team has named the same eleven on the last four weekends; the visitors are new. */
-function stage(server: TestServer) {
-  const { standIn, clock } = server;
-  const home = standIn.team({ name: "Arsenal" });
-  const rival = standIn.team({ name: "Fulham" });
-  const past = [1, 2, 3, 4].map((weeks) =>
-    standIn
-      .match({ home, away: rival, kickoff: clock.now() - weeks * 7 * DAY })
-      .announceLineups()
-      .finish(),
-  );
-  const match = standIn.match({ home, kickoff: clock.now() + HOUR });
-  let imported = false;
-  async function news(id = match.id) {
-    await (imported ? poll(server) : importAll(server));
-    imported = true;
-    return server.call("GET /matches/:id/team-news", { params: { id: String(id) } });
-  }
-  return { home, rival, last: past[0]!, match, news };
-}
-
-const shirts = (players: { number: number | null }[] = []) =>
-  players.map(({ number }) => number ?? 0).sort((a, b) => a - b);
+import { importAll } from "../../../test/match-day";
 
 describeOnEachDatabase("team news", (start) => {
   it("guesses for a team with a history, until it announces its lineup", async () => {
-    const { home, match, news } = stage(await start());
+    const { home, match, news } = stageSeason(await start());
     match.absent("home", home.shirt(2));
     match.absent("home", home.shirt(12), { type: "Questionable", reason: "Illness" });
     const { probable, absences } = await news();
@@ -54,9 +30,30 @@ describeOnEachDatabase("team news", (start) => {
     expect(await news()).toMatchObject({ probable: [], absences: [{ reason: "knee" }] });
   });
 
+  it("gives each player's age, country and season, and the usual starters", async () => {
+    const { home, past, news } = stageSeason(await start());
+    Object.assign(home.shirt(9), { birthDate: "2001-12-31", nationality: "Ghana" });
+    for (const match of past.slice(1)) {
+      match.goal("home", { minute: 10, player: home.shirt(9), assist: home.shirt(7) });
+    }
+    const { backgrounds } = await news();
+    const of = (shirt: number) =>
+      backgrounds[0]?.players.find(({ playerId }) => playerId === String(home.shirt(shirt).id));
+    expect(backgrounds).toMatchObject([
+      { played: 4, counted: 4, regulars: 11 },
+      { played: 0, counted: 0, regulars: null },
+    ]);
+    expect(of(9)).toMatchObject({ nationality: "Ghana", goals: 3, assists: 0, regular: true });
+    expect(of(9)?.age).toBeLessThan(of(7)!.age!);
+    expect([of(7)?.assists, of(14)?.regular]).toEqual([3, false]);
+    // A past match knows only of the goals before it.
+    const earlier = (await news(past[2]!.id)).backgrounds[0];
+    expect(Math.max(...earlier!.players.map(({ goals }) => goals))).toBe(1);
+  });
+
   it("serves a team's last XI, and nothing before its first", async () => {
     const server = await start();
-    const { home, rival, last, match, news } = stage(server);
+    const { home, rival, last, match, news } = stageSeason(server);
     match.announceLineups();
     await news();
     const lastOf = (id: number) =>
@@ -71,8 +68,28 @@ describeOnEachDatabase("team news", (start) => {
 });
 
 describe("a probable XI", () => {
+  it("gives chances, the nearest rival for a place, and the rest of the squad", async () => {
+    const { home, past, news } = stageSeason(await startTestServer());
+    const signing = home.addPlayer({ firstname: "Nuno", lastname: "Novo" });
+    const listed = home.players.slice(0, 18);
+    for (const match of [past[1]!, past[3]!]) {
+      const starters = listed.slice(0, 11).with(1, home.shirt(13));
+      const substitutes = listed.filter((player) => !starters.includes(player));
+      match.announceLineup("home", { starters, substitutes });
+    }
+    const { starters, reserves } = (await news()).probable[0]!;
+    const leftBack = starters.find(({ slot }) => slot?.row === 2 && slot.column === 1)!;
+    const rival = reserves.find(({ playerId }) => playerId === leftBack.rival?.playerId)!;
+    expect(shirts([leftBack, rival])).toEqual([2, 13]);
+    expect(leftBack.rival?.chance).toBe(rival.chance);
+    expect(leftBack.chance).toBeGreaterThan(rival.chance!);
+    expect(leftBack.chance).toBeLessThan(starters[0]!.chance!);
+    expect(shirts([...starters, ...reserves])).toEqual(shirts(home.players));
+    expect(reserves.at(-1)).toMatchObject({ playerId: String(signing.id), chance: null });
+  });
+
   it("marks a doubtful starter who is still likely to play", async () => {
-    const { home, match, news } = stage(await startTestServer());
+    const { home, match, news } = stageSeason(await startTestServer());
     match.absent("home", home.shirt(9), { type: "Questionable" });
     const { probable } = await news();
     expect(shirts(probable[0]?.starters.filter(({ doubtful }) => doubtful))).toEqual([9]);
@@ -80,9 +97,9 @@ describe("a probable XI", () => {
 
   it("leaves out a player who was sent off, in that competition's next match only", async () => {
     const server = await startTestServer();
-    const { home, rival, last, news } = stage(server);
+    const { home, rival, last, news } = stageSeason(server);
     last.card("home", "Red", { minute: 70, player: home.shirt(6) });
-    const later = { home, away: rival, kickoff: server.clock.now() + 4 * DAY };
+    const later = { home, away: rival, round: "Regular Season - 6", kickoff: server.clock.now() + 4 * DAY };
     const others = [
       server.standIn.match(later),
       server.standIn.match({ ...later, competition: 2 }),
@@ -101,7 +118,7 @@ describe("a probable XI", () => {
   });
 
   it("leaves out a player who has joined another club", async () => {
-    const { home, rival, news } = stage(await startTestServer());
+    const { home, rival, news } = stageSeason(await startTestServer());
     rival.players.push(...home.players.splice(9, 1));
     const starters = (await news()).probable[0]?.starters;
     expect(starters).toHaveLength(11);

@@ -1,83 +1,64 @@
-import type { Absence, ProbableXi, TeamNews } from "@football/domain/api/lineups";
-import type { Database } from "../../platform/database/schema";
+import type { TeamBackground, TeamNews } from "@football/domain/api/lineups";
+import type { DataContext } from "../../platform/context";
 import { notFound } from "../../platform/http/api-error";
-import { type CalendarEntry, teamCalendar } from "../matches/queries";
+import { ageOf } from "../catalog/players";
+import { findMatch, teamCalendar } from "../matches/queries";
 import type { MatchRow } from "../matches/tables";
-import { absencesOf } from "./absences";
-import type { Guesser } from "./guesser";
-import { SEASON_BREAK } from "./model/bans";
-import { readPlayedMatches } from "./played-matches";
-import { readPhotos } from "./queries";
-import { parseAbsences, parseSheet } from "./store";
+import { readUnavailable, serveAbsences } from "./absences/absences";
+import { seasonSoFar } from "./appearances/season-so-far";
+import { guessXi } from "./probable/guesser";
+import { readSheet } from "./queries";
 
-/** The match whose cards bring bans for this one. */
-function previousInCompetition(match: MatchRow, calendar: CalendarEntry[]): string | undefined {
-  return calendar.findLast(
-    ({ competitionId, status, kickoff }) =>
-      competitionId === match.competitionId &&
-      status !== "postponed" &&
-      status !== "cancelled" &&
-      kickoff < match.kickoff &&
-      kickoff >= match.kickoff - SEASON_BREAK,
-  )?.id;
-}
-
-async function withPhotos(db: Database, { probable, absences }: TeamNews): Promise<TeamNews> {
-  const players = [...probable.flatMap(({ starters }) => starters), ...absences];
-  const photos = await readPhotos(
-    db,
-    players.map(({ playerId }) => playerId),
-  );
+async function readBackground(
+  context: DataContext,
+  { match, teamId }: { match: MatchRow; teamId: string },
+  playerIds: string[],
+): Promise<TeamBackground> {
+  const { played, counted, settled, players } = await seasonSoFar(context, { match, teamId });
+  const profiles =
+    playerIds.length === 0
+      ? []
+      : await context.db.selectFrom("players").selectAll().where("id", "in", playerIds).execute();
   return {
-    probable: probable.map((xi) => ({
-      ...xi,
-      starters: xi.starters.map((player) => ({
-        ...player,
-        photoUrl: photos.get(player.playerId) ?? null,
-        hasPage: photos.has(player.playerId),
-      })),
-    })),
-    absences: absences.map((absence) => ({
-      ...absence,
-      photoUrl: photos.get(absence.playerId) ?? absence.photoUrl,
-    })),
+    teamId,
+    played,
+    counted,
+    regulars: settled ? players.filter(({ regular }) => regular).length : null,
+    players: playerIds.map((playerId) => {
+      const profile = profiles.find(({ id }) => id === playerId);
+      const season = players.find((player) => player.playerId === playerId);
+      return {
+        playerId,
+        age: profile ? ageOf(profile, match.kickoff) : null,
+        nationality: profile?.nationality ?? null,
+        goals: season?.goals ?? 0,
+        assists: season?.assists ?? 0,
+        regular: season?.regular ?? false,
+      };
+    }),
   };
 }
 
-export async function readTeamNews(
-  db: Database,
-  guess: Guesser,
-  matchId: string,
-): Promise<TeamNews> {
-  const match = await db
-    .selectFrom("matches")
-    .leftJoin("absences", "absences.matchId", "matches.id")
-    .selectAll("matches")
-    .select("absences.players as absences")
-    .where("id", "=", matchId)
-    .executeTakeFirst();
+export async function readTeamNews(context: DataContext, matchId: string): Promise<TeamNews> {
+  const { db } = context;
+  const match = await findMatch(db, matchId);
   if (!match) throw notFound("match");
-  const sheets = await db
-    .selectFrom("lineups")
-    .select(["teamId", "sheet"])
-    .where("matchId", "=", matchId)
-    .execute();
-
-  const probable: ProbableXi[] = [];
-  const absences: Absence[] = [];
+  const news: TeamNews = { probable: [], absences: [], backgrounds: [] };
   for (const teamId of [match.homeTeamId, match.awayTeamId]) {
-    const announced = sheets.find((row) => row.teamId === teamId);
-    const reported = parseAbsences(match.absences).filter((row) => row.teamId === teamId);
+    const sheet = await readSheet(db, matchId, teamId);
     const calendar = await teamCalendar(db, teamId);
-    const previousId = previousInCompetition(match, calendar);
-    const [previous] = await readPlayedMatches(db, teamId, previousId ? [previousId] : []);
-    const banned = previous?.players.filter(({ marks }) => marks.redCard) ?? [];
-    const sheet = announced && parseSheet(announced.sheet);
-    absences.push(...absencesOf({ teamId, reported, banned, sheet }));
-    if (announced || match.status !== "scheduled") continue;
-    const bansApply = previous !== undefined;
-    const xi = await guess({ match, teamId, calendar, absences: reported, bansApply });
-    if (xi) probable.push(xi);
+    const { kickoff } = match;
+    const unavailable = await readUnavailable(db, { teamId, matchId, kickoff, calendar });
+    news.absences.push(...(await serveAbsences(db, unavailable, sheet)));
+
+    const awaited = !sheet && match.status === "scheduled";
+    const xi = awaited ? await guessXi(context, { ...unavailable, match, calendar }) : null;
+    if (xi) news.probable.push(xi);
+    const shown = [
+      ...(sheet ? [...sheet.starters, ...sheet.subs].map(({ id }) => id) : []),
+      ...(xi ? [...xi.starters, ...xi.reserves].map(({ playerId }) => playerId) : []),
+    ].filter((id) => id !== null);
+    news.backgrounds.push(await readBackground(context, { match, teamId }, shown));
   }
-  return withPhotos(db, { probable, absences });
+  return news;
 }

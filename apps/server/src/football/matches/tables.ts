@@ -64,6 +64,7 @@ declare module "../../platform/database/schema" {
       position: number;
       /** 1 for an event that was withdrawn. Readers must leave these out. */
       hidden: Generated<number>;
+      omissions: Generated<number>;
     };
     /** A match's statistics each time that they changed during play. */
     statReadings: {

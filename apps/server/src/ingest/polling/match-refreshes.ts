@@ -1,6 +1,6 @@
 import { DAY, HOUR, isoTime } from "@football/domain/time";
 import { inferEntrants } from "../../football/catalog/store-teams";
-import { storeAbsences } from "../../football/lineups/store";
+import { storeAbsences } from "../../football/lineups/absences/store";
 import { MAX_IDS_PER_REQUEST, type Provider } from "../../provider/provider";
 import type { MatchReport } from "../../provider/reports";
 import { byProviderId } from "../fixture-ids";
@@ -113,8 +113,8 @@ export function absences({ context, pace }: Polling, provider: Provider): Refres
         ...report,
         matchId: ourIds.get(report.matchId) ?? report.matchId,
       }));
-      const changed = await storeAbsences(context.db, { matchIds, absences: reports });
-      return changed.length > 0 ? ["lineups"] : [];
+      const changed = await storeAbsences(context.db, { matchIds, absences: reports }, context.now());
+      return changed ? ["lineups"] : [];
     },
   };
 }

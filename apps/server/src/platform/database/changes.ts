@@ -3,6 +3,7 @@ import type { Database } from "./schema";
 
 export const allTopics = [
   "alerts",
+  "appearances",
   "articles",
   "catalog",
   // Announced with `matches`, unless the match was in play and still is.

@@ -18,7 +18,8 @@ function periodAt(minute: number): Period {
 }
 
 function periodOf(event: TrackedEvent): Period {
-  return isShootOutKick(event) ? "shootOut" : periodAt(event.minute ?? 0);
+  // No period follows the shoot-out, so an event of unknown time comes after all the others.
+  return isShootOutKick(event) || event.minute === null ? "shootOut" : periodAt(event.minute);
 }
 
 function typeOf({ kind }: TrackedEvent): MatchEvent["type"] {
@@ -101,7 +102,9 @@ export function writeCommentary(
   const voice = createVoice(match, locale);
   const scoreIsKnown = goalsAddUp(voice, events);
   const played = events.map((event, index) => {
-    const text = eventLine(voice, { event, soFar: events.slice(0, index + 1) }, scoreIsKnown);
+    const told = eventLine(voice, { event, soFar: events.slice(0, index + 1) }, scoreIsKnown);
+    const timed = event.minute !== null || isShootOutKick(event);
+    const text = timed ? told : `${told} ${voice.t("minuteUnknown")}`;
     return { period: periodOf(event), line: fromEvent(match.id, event, text) };
   });
   const lastMinute = Math.max(0, ...played.map(({ line }) => line.minute ?? 0));

@@ -114,6 +114,9 @@ export function eventLine(voice: Voice, moment: Moment, scoreIsKnown: boolean): 
 }
 
 export function goalsAddUp(voice: Voice, events: TrackedEvent[]): boolean {
-  const { home, away } = tally(voice, events.filter(isGoal));
+  const goals = events.filter(isGoal);
+  // One of unknown time may have come before any of the others.
+  if (goals.length > 1 && goals.some(({ minute }) => minute === null)) return false;
+  const { home, away } = tally(voice, goals);
   return home === voice.match.homeScore && away === voice.match.awayScore;
 }

@@ -10,14 +10,21 @@ export function isShootOutKick({ kind }: Pick<EventReport, "kind">): boolean {
   return kind === "shoot_out_goal" || kind === "shoot_out_miss";
 }
 
-/** 45+3 comes before 46, and an unknown minute before both. */
+const byKnownTime = (a: Timed, b: Timed): number =>
+  Number(a.minute === null) - Number(b.minute === null);
+
+/** 45+3 comes before 46, and an unknown minute after both. */
 export function byMinute(a: Timed, b: Timed): number {
-  return (a.minute ?? -1) - (b.minute ?? -1) || (a.addedMinute ?? 0) - (b.addedMinute ?? 0);
+  return (
+    byKnownTime(a, b) ||
+    (a.minute ?? 0) - (b.minute ?? 0) ||
+    (a.addedMinute ?? 0) - (b.addedMinute ?? 0)
+  );
 }
 
 export function inTimeOrder<Event extends EventReport>(events: Event[]): Event[] {
   return events.toSorted(
-    (a, b) => Number(isShootOutKick(a)) - Number(isShootOutKick(b)) || byMinute(a, b),
+    (a, b) => byKnownTime(a, b) || Number(isShootOutKick(a)) - Number(isShootOutKick(b)) || byMinute(a, b),
   );
 }
 

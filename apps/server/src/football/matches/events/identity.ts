@@ -6,6 +6,8 @@ export interface TrackedEvent extends EventReport {
   id: string;
   /** No longer reported, or not borne out by the score. Kept so that it returns with its id. */
   hidden: boolean;
+  /** How many empty lists in a row have left it out, while it is still shown. */
+  omissions: number;
 }
 
 // How many minutes an edit may move an event, by what is known of its player.
@@ -69,6 +71,7 @@ export function identifyEvents(
       ...event,
       id: ids.get(index) ?? `${matchId}-${++issued}`,
       hidden: false,
+      omissions: 0,
     })),
     ...[...unmatched].map((event) => ({ ...event, hidden: true })),
   ];

@@ -25,12 +25,17 @@ function sheet(starters: string[], subs: string[]): LineupReport {
   return { teamId: "H", ...look, starters: starters.map(named), subs: subs.map(named) };
 }
 
+const listed = (events: EventReport[]) => ({
+  events,
+  details: { lineups: [], playerFigures: [], stats: [] },
+});
+
 const visible = (events: TrackedEvent[]) => events.filter(({ hidden }) => !hidden);
 
 /** The visible events after each list is reported in turn. */
 function after(...lists: EventReport[][]) {
   return visible(
-    lists.reduce<TrackedEvent[]>((known, list) => reconcileEvents(match, known, list, []), []),
+    lists.reduce<TrackedEvent[]>((known, list) => reconcileEvents(match, known, listed(list), []), []),
   );
 }
 
@@ -43,7 +48,7 @@ describe("event ids", () => {
     ["its direction", sub(60, "9", "14"), sub(61, "14", "9")],
     ["an unknown minute", event("yellow", null, "4"), event("yellow", 90, "4")],
   ])("survive an edit of %s", ([, before, edited]) => {
-    expect(after([before], [edited])).toEqual([{ ...edited, id: "7-1", hidden: false }]);
+    expect(after([before], [edited])).toEqual([{ ...edited, id: "7-1", hidden: false, omissions: 0 }]);
   });
 
   it("return with an event that had gone, and are never given to another", () => {
@@ -87,8 +92,30 @@ describe("a list of events", () => {
       event("goal", 120, "3", { addedMinute: 2 }),
       event("shoot_out_goal", 120, "4", { addedMinute: 1 }),
       event("shoot_out_miss", 120, "5", { addedMinute: 2 }),
+      event("red", null, "6"),
     ];
     expect(after(inOrder.toReversed())).toMatchObject(inOrder);
+  });
+
+  it("loses its last event to three empty lists in a row, and to no fewer", () => {
+    const card = [event("yellow", 5, "4")];
+    expect(after(card, [], [], card, [], [])).toHaveLength(1);
+    expect(after(card, [], [], [])).toEqual([]);
+    expect(after(card, [], [], [], card)).toMatchObject([{ id: "7-1" }]);
+  });
+
+  it("keeps its goals, and a long list, through any number of empty ones", () => {
+    const cards = ["2", "3", "4", "5"].map((player) => event("yellow", 5, player));
+    expect(after([event("goal", 5, "9")], [], [], [], [])).toHaveLength(1);
+    expect(after(cards, [], [], [], [])).toHaveLength(4);
+  });
+
+  it("is not emptied by a live list that carries no events", () => {
+    let known = after([event("yellow", 5, "4")]);
+    for (const events of [[], [], [], [], null]) {
+      known = reconcileEvents(match, known, { events, details: null }, []);
+    }
+    expect(visible(known)).toHaveLength(1);
   });
 
   it("loses a repeated card, and the yellow card of a sending-off", () => {
@@ -107,7 +134,7 @@ describe("a list of events", () => {
       event("goal", 30, "8"),
     ];
     const goalsAt = (homeScore: number) =>
-      visible(reconcileEvents({ ...match, homeScore }, [], reported, []))
+      visible(reconcileEvents({ ...match, homeScore }, [], listed(reported), []))
         .filter(({ kind }) => kind === "goal")
         .map(({ minute }) => minute);
     expect([goalsAt(2), goalsAt(1), goalsAt(0)]).toEqual([[10, 30], [30], []]);
@@ -121,13 +148,13 @@ describe("a list of events", () => {
     fc.assert(
       fc.property(fc.subarray(changes), (wrong) => {
         const reported = changes.map((each) => (wrong.includes(each) ? reversed(each) : each));
-        expect(reconcileEvents(match, [], reported, sheets)).toMatchObject(changes);
+        expect(reconcileEvents(match, [], listed(reported), sheets)).toMatchObject(changes);
       }),
       { seed: 1, numRuns: 40 },
     );
 
     const strangers = sub(85, "20", "21");
     const allReversed = [...changes, strangers].map(reversed);
-    expect(reconcileEvents(match, [], allReversed, sheets).at(-1)).toMatchObject(strangers);
+    expect(reconcileEvents(match, [], listed(allReversed), sheets).at(-1)).toMatchObject(strangers);
   });
 });

@@ -1,11 +1,14 @@
-import type { EventReport, LineupReport } from "../../../provider/reports";
+import type { LineupReport, MatchReport } from "../../../provider/reports";
 import { inTimeOrder, isGoal, isWithin } from "./event-order";
 import { identifyEvents, type TrackedEvent } from "./identity";
+import { OMISSIONS_TO_WITHDRAW } from "./omissions";
 import { withoutRepeats } from "./repeats";
 import { directSubstitutions } from "./substitutions";
 
 /** Several times what the longest match has. Comparing lists costs the square of this. */
 const MAX_EVENTS = 300;
+/** A longer list that turns up empty is a failure, however often it does. */
+const MOST_WITHDRAWN_AT_ONCE = 3;
 
 interface ScoredMatch {
   id: string;
@@ -30,18 +33,38 @@ function surplusGoals(
     .slice(score ?? Infinity);
 }
 
-/** Every event the match has had, the visible ones in time order. An empty report erases none. */
+/** Goals stay, since the score decides on them. */
+function afterEmptyList(known: TrackedEvent[], isFullReply: boolean): TrackedEvent[] {
+  const shown = known.filter(({ hidden }) => !hidden);
+  if (shown.length > MOST_WITHDRAWN_AT_ONCE) return known;
+  return known.map((event) => {
+    if (event.hidden || isGoal(event)) return event;
+    const omissions = Math.min(OMISSIONS_TO_WITHDRAW, event.omissions + 1);
+    // In some competitions the live list has no events where the full reply does.
+    return { ...event, omissions, hidden: isFullReply && omissions === OMISSIONS_TO_WITHDRAW };
+  });
+}
+
+function tracked(
+  matchId: string,
+  known: TrackedEvent[],
+  { events, details }: Pick<MatchReport, "events" | "details">,
+  sheets: LineupReport[],
+): TrackedEvent[] {
+  if (events === null) return known;
+  if (events.length === 0) return afterEmptyList(known, details !== null);
+  const tidied = withoutRepeats(inTimeOrder(events.slice(0, MAX_EVENTS)));
+  return identifyEvents(matchId, known, directSubstitutions(tidied, sheets));
+}
+
+/** Every event the match has had, the visible ones in time order. One empty list erases none. */
 export function reconcileEvents(
   match: ScoredMatch,
   known: TrackedEvent[],
-  reported: EventReport[],
+  report: Pick<MatchReport, "events" | "details">,
   sheets: LineupReport[],
 ): TrackedEvent[] {
-  const tidied = withoutRepeats(inTimeOrder(reported.slice(0, MAX_EVENTS)));
-  const events =
-    tidied.length > 0
-      ? identifyEvents(match.id, known, directSubstitutions(tidied, sheets))
-      : known;
+  const events = tracked(match.id, known, report, sheets);
   const surplus = new Set([
     ...surplusGoals(events, match.homeTeamId, match.homeScore),
     ...surplusGoals(events, match.awayTeamId, match.awayScore),

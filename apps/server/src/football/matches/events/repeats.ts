@@ -1,5 +1,5 @@
 import type { EventReport } from "../../../provider/reports";
-import { byMinute, isGoal, isWithin } from "./event-order";
+import { byMinute, inTimeOrder, isGoal, isWithin } from "./event-order";
 import { isSamePerson, playerOf } from "./people";
 
 function isSamePlayer(a: EventReport, b: EventReport): boolean {
@@ -17,7 +17,10 @@ function foldSecondYellows(events: EventReport[]): EventReport[] {
     folded.add(second);
     return { ...event, note: "second_yellow" };
   });
-  return marked.filter((event) => !folded.has(event));
+  // Within a minute, the red card may be listed before both yellows.
+  const isSecond = ({ note }: EventReport): boolean => note === "second_yellow";
+  const kept = marked.filter((event) => !folded.has(event));
+  return inTimeOrder([...kept.filter((event) => !isSecond(event)), ...kept.filter(isSecond)]);
 }
 
 function isRepeat(event: EventReport, earlier: EventReport): boolean {

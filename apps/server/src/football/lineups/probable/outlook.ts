@@ -1,18 +1,16 @@
-import type { ProbableXi } from "@football/domain/api/lineups";
-import { byPlace, STARTERS } from "@football/domain/lineup-layout";
+import type { SquadMember } from "@football/domain/api/catalog";
+import { STARTERS } from "@football/domain/lineup-layout";
 import { DAY } from "@football/domain/time";
-import type { AbsenceReport } from "../../provider/reports";
-import { findPlayer } from "./find-player";
-import { kitOf } from "./kit";
-import type { Availability, Fixture, PastMatch } from "./model/history";
-import { pickStarters } from "./model/pick-starters";
-import { placeProbable } from "./place-probable";
-import { type Participant, refOf } from "./play-out";
-import type { PlayedMatch } from "./played-matches";
+import type { AbsenceReport } from "../../../provider/reports";
+import { findPlayer } from "../find-player";
+import { type Prospect, prospectsFor } from "../model/chances";
+import type { Availability, Fixture, PastMatch } from "../model/history";
+import type { Participant } from "../play-out";
+import type { PlayedMatch } from "../played-matches";
+import type { Photos } from "../queries";
 
 /** The provider's "questionable" has no figure. This sits between the training data's usual two. */
 const DOUBTFUL_CHANCE = 0.65;
-const RECENT_MATCHES = 5;
 /** Squad lists lag behind debuts, so the last team sheet counts as well for this long. */
 const SHEET_TRUSTED_FOR = 21 * DAY;
 
@@ -20,13 +18,15 @@ export interface Outlook extends Omit<Fixture, "availability"> {
   teamId: string;
   /** The latest first. */
   played: PlayedMatch[];
-  absences: AbsenceReport[];
+  /** With the kickoff of the match that they were listed for. */
+  news: { absences: AbsenceReport[]; kickoff: number };
   /** The club's squad list, and those whom the catalogue now has at another club. */
-  squad: string[];
-  departed: string[];
+  squad: SquadMember[];
+  departed: ReadonlySet<string | null>;
+  photos: Photos;
 }
 
-const idOf = ({ id, name }: Pick<Participant, "id" | "name">): string => id ?? `name:${name}`;
+export const idOf = ({ id, name }: Pick<Participant, "id" | "name">): string => id ?? `name:${name}`;
 
 function availabilityOf(
   kickoff: number,
@@ -72,53 +72,20 @@ function pastMatchOf(
 
 /** Null where the squad list is missing, or too unlike the recent teams to be believed. */
 function currentSquad(outlook: Outlook, last: PlayedMatch): Set<string> | null {
-  const listed = new Set(outlook.squad);
+  const listed = new Set(outlook.squad.map(({ id }) => id));
   if (last.players.filter((player) => listed.has(idOf(player))).length < STARTERS / 2) return null;
   if (outlook.kickoff - last.match.kickoff > SHEET_TRUSTED_FOR) return listed;
-  const stayed = last.players.map(idOf).filter((id) => !outlook.departed.includes(id));
+  const stayed = last.players.map(idOf).filter((id) => !outlook.departed.has(id));
   return new Set([...listed, ...stayed]);
 }
 
-/** Null without a history, or where it does not name eleven who can play. Photos are left to add. */
-export function probableXi(outlook: Outlook): ProbableXi | null {
-  const { played, teamId } = outlook;
-  const [last] = played;
-  if (!last) return null;
-  const latest = new Map(
-    played.toReversed().flatMap(({ players }) => players.map((p) => [idOf(p), p] as const)),
-  );
-  const known = [...latest.values()];
-  const history = played.map((match) => pastMatchOf(match, known));
+/** Puts what is stored in the model's terms. `known` is everyone whom the played matches name. */
+export function prospectsOf(outlook: Outlook, last: PlayedMatch, known: Participant[]): Prospect[] {
+  const { played, news } = outlook;
   const availability = {
-    ...availabilityOf(outlook.kickoff, outlook.absences, known),
+    ...availabilityOf(news.kickoff, news.absences, known),
     squad: currentSquad(outlook, last),
   };
-  const picked = pickStarters({ ...outlook, availability }, history);
-  if (picked.length < STARTERS) return null;
-
-  const placed = placeProbable(
-    picked,
-    played.map(({ sheet }) => sheet),
-  );
-  const dressed = played.filter(({ sheet }) => sheet.kit !== null);
-  const alike = dressed.find(({ match }) => (match.homeTeamId === teamId) === outlook.home);
-  const starters = picked.map(({ id, position, roles, fitness }, index) => ({
-    ...refOf(latest.get(id)!),
-    number: latest.get(id)!.number,
-    position,
-    photoUrl: null,
-    hasPage: false,
-    slot: placed?.slots[index] ?? null,
-    doubtful: fitness < 1,
-    isNew: roles[0] !== "started",
-    recentStarts: roles.slice(0, RECENT_MATCHES).filter((role) => role === "started").length,
-  }));
-  return {
-    teamId,
-    formation: placed?.formation ?? null,
-    layout: placed ? "pitch" : "list",
-    kit: kitOf((alike ?? dressed[0] ?? last).sheet),
-    recentMatches: Math.min(RECENT_MATCHES, played.length),
-    starters: starters.sort(byPlace),
-  };
+  const history = played.map((match) => pastMatchOf(match, known));
+  return prospectsFor({ ...outlook, availability }, history);
 }
