@@ -35,6 +35,7 @@ const starters = slotsOf([1, 4, 3, 3]).map((slot, index): LineupPlayer => ({
   yellowCards: 0,
   redCard: false,
   sentOffMinute: null,
+  moments: [],
   rating: 7,
   bestPlayer: false,
   figures: { passes: 41 },
@@ -62,7 +63,7 @@ function showFinished(lineups: Lineup[]) {
     awayTeam: team("49", "Chelsea"),
     lineups,
   } as MatchDetail;
-  const api = { "GET /matches/:id/team-news": { probable: [], absences: [] } };
+  const api = { "GET /matches/:id/team-news": { probable: [], absences: [], backgrounds: [] } };
   return renderApp(<LineupsTab match={match} />, { api });
 }
 

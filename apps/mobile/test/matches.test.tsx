@@ -187,7 +187,7 @@ it("leads from a table to a team, its squad and a player", async () => {
         upcoming: [match(), match({ id: "2", status: "scheduled" })],
         results: [],
       },
-      "GET /players/:id": player,
+      "GET /players/:id": { ...player, age: 24, number: 9, absence: null, seasons: [], form: [] },
     },
   });
   fireEvent.press(await screen.findByText("Primeira Liga"));
@@ -196,7 +196,7 @@ it("leads from a table to a team, its squad and a player", async () => {
   expect(screen.getByText("Next match")).toBeOnTheScreen();
   fireEvent.press(screen.getByRole("tab", { name: "Squad" }));
   fireEvent.press(await screen.findByText("Rui Lago"));
-  expect(await screen.findByText("Forward · Spain")).toBeOnTheScreen();
+  expect(await screen.findByText("Number 9 · Forward · 24 years old · Spain")).toBeOnTheScreen();
 });
 
 it("redraws only the row whose score changed", async () => {

@@ -9,7 +9,12 @@ export function stageSeason(server: TestServer) {
   const rival = standIn.team({ name: "Fulham" });
   const past = [1, 2, 3, 4].map((weeks) =>
     standIn
-      .match({ home, away: rival, round: `Regular Season - ${5 - weeks}`, kickoff: clock.now() - weeks * 7 * DAY })
+      .match({
+        home,
+        away: rival,
+        round: `Regular Season - ${5 - weeks}`,
+        kickoff: clock.now() - weeks * 7 * DAY,
+      })
       .announceLineups()
       .finish(),
   );

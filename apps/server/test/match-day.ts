@@ -5,7 +5,8 @@ import { startPolling } from "../src/ingest/polling/polling";
 import type { TestServer } from "./test-server";
 
 /** One poll of the live scores and the watched matches, without the season's lists. */
-export const poll = (server: TestServer) => server.runJobs("live-scores", "match-details", "appearances");
+export const poll = (server: TestServer) =>
+  server.runJobs("live-scores", "match-details", "appearances");
 
 export const importAll = (server: TestServer) =>
   server.runJobs("live-scores", "match-details", "provider-refresh", "appearances");

@@ -45,10 +45,6 @@ export function useTeam(id: string): UseQueryResult<RouteOutput<"GET /teams/:id"
   return useServerQuery(routeQuery("GET /teams/:id", { params: { id } }, freshness.calm));
 }
 
-export function usePlayer(id: string): UseQueryResult<RouteOutput<"GET /players/:id">> {
-  return useServerQuery(routeQuery("GET /players/:id", { params: { id } }, freshness.calm));
-}
-
 export function useSearch(q: string): UseQueryResult<RouteOutput<"GET /search">> {
   return useServerQuery({
     ...routeQuery("GET /search", { query: { q } }, freshness.calm),

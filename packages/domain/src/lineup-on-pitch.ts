@@ -1,11 +1,11 @@
 import type { Lineup, LineupPlayer, PlayerRef } from "./api/lineups";
 
-function isSamePlayer(a: PlayerRef, b: PlayerRef): boolean {
+export function isSamePlayer(a: PlayerRef, b: PlayerRef): boolean {
   return a.playerId === b.playerId && (a.playerId !== null || a.name === b.name);
 }
 
 export function cameOn(sub: LineupPlayer): boolean {
-  return sub.onMinute !== null || sub.minutes !== null;
+  return sub.onMinute !== null || sub.minutes !== null || sub.cameOnFor !== null;
 }
 
 /** Who is on the pitch after the events so far. A substitute takes the slot of the one he replaced. */

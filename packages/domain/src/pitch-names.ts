@@ -1,7 +1,7 @@
 const PARTICLE = /^(d[aeiou]s?|del|della|l[aeo]|van|von|der|den|te[rn]|el|al|ben|mac|st\.?)$/i;
 const SUFFIX = /^(j[uú]nior|jr\.?|filho|neto)$/i;
 const LARGEST_SIZE = 12;
-const SMALLEST_SIZE = 9;
+export const SMALLEST_SIZE = 9;
 
 /** "F. de Jong" gives "de Jong", and "Vinícius Júnior" stays whole. */
 export function surname(name: string): string {
@@ -32,6 +32,14 @@ function ems(text: string): number {
 /** The largest font size at which a name wraps between its words and never inside one. */
 export function sizeForWholeWords(name: string, width: number): number {
   return Math.floor(width / Math.max(...name.split(/[ -]/).map(ems)));
+}
+
+/** One line at the smallest size. Letters go from the end of its name until all of it fits. */
+export function fitCaption(write: (name: string) => string, name: string, width: number): string {
+  const fits = (text: string): boolean => ems(text) * SMALLEST_SIZE <= width;
+  const letters = Array.from(name);
+  const cuts = letters.map((_, cut) => (cut === 0 ? name : `${letters.slice(0, -cut).join("")}.`));
+  return write(cuts.find((short) => fits(write(short))) ?? cuts.at(-1) ?? name);
 }
 
 /** A name on one line or two, at the largest size that fits the width. It may still be too long. */

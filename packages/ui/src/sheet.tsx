@@ -13,10 +13,13 @@ interface SheetProps {
   title: string;
   closeLabel: string;
   onClose: () => void;
+  /** A row of buttons that stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ open, title, closeLabel, onClose, children }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  const { open, title, closeLabel, onClose, footer, children } = props;
   const insets = useSafeAreaInsets();
   // A browser's Back leaves the screen, over which the sheet would stay.
   useEffect(() => {
@@ -66,6 +69,17 @@ export function Sheet({ open, title, closeLabel, onClose, children }: SheetProps
           >
             {children}
           </ScrollView>
+          {footer ? (
+            <Row
+              gap="$sm"
+              paddingHorizontal="$lg"
+              paddingVertical="$sm"
+              borderTopWidth={1}
+              borderColor="$divider"
+            >
+              {footer}
+            </Row>
+          ) : null}
         </Column>
       </KeyboardAvoidingView>
       {/* Last, since a browser gives the focus to what comes first. */}

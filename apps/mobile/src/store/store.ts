@@ -13,6 +13,8 @@ import { cacheReducer } from "./cache";
 import { departuresSlice } from "./departures";
 import { draftsSlice } from "./drafts";
 import { followsSlice } from "./follows";
+import { keptPicksSlice } from "./kept-picks";
+import { ownXisSlice } from "./own-xis";
 import { preferencesSlice } from "./preferences";
 import { readArticlesSlice } from "./read-articles";
 import { personLeft, sessionSlice } from "./session";
@@ -45,6 +47,8 @@ const personalParts = {
   drafts: draftsSlice.reducer,
   readArticles: readArticlesSlice.reducer,
   bells: bellsSlice.reducer,
+  keptPicks: keptPicksSlice.reducer,
+  ownXis: ownXisSlice.reducer,
   cache: cacheReducer,
 };
 

@@ -54,10 +54,13 @@ export async function reconcileMatch(
   const stored = known.match;
   const state = nextMatchState(stored, report, now);
   const { lineups = [], playerFigures = [], stats = [] } = report.details ?? {};
-  const { sheets, sheetsChanged, changed: lineupsChanged } =
-    report.details || report.events?.some(({ kind }) => kind === "sub")
-      ? await storeLineups(trx, { matchId: report.id, lineups, playerFigures })
-      : { sheets: [], sheetsChanged: false, changed: false };
+  const {
+    sheets,
+    sheetsChanged,
+    changed: lineupsChanged,
+  } = report.details || report.events?.some(({ kind }) => kind === "sub")
+    ? await storeLineups(trx, { matchId: report.id, lineups, playerFigures })
+    : { sheets: [], sheetsChanged: false, changed: false };
 
   const events = reconcileEvents(state, known.events, report, sheets);
   const eventsChanged = listsDiffer(events, known.events);

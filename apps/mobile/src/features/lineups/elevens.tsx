@@ -4,6 +4,7 @@ import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../i18n/use-names";
+import type { Layer } from "./layers";
 import { Legend } from "./legend";
 import { Pitch } from "./pitch";
 import { PlayerList } from "./player-list";
@@ -12,18 +13,30 @@ import { TeamStrip } from "./team-strip";
 
 export const canDraw = (side: Side): boolean => side.eleven?.layout === "pitch";
 
-function ElevenList({ side, onOpen }: { side: Side; onOpen: OpenPlayer }): ReactNode {
+interface ElevensProps {
+  sides: Side[];
+  asList: boolean;
+  layer: Layer;
+  /** Stands two drawn elevens side by side. */
+  wide?: boolean;
+  /** A button for each team's heading. */
+  action?: (side: Side) => ReactNode;
+  onOpen: OpenPlayer;
+}
+
+function ElevenList({ side, layer, action, onOpen }: ElevensProps & { side: Side }): ReactNode {
   const { t } = useTranslation("lineups");
   const team = useNames().team(side.team);
   const { lineup, probable, eleven } = side;
   return (
     <Card flush paddingBottom="$xs">
-      <TeamStrip side={side} />
+      <TeamStrip side={side} action={action?.(side)} />
       <Divider marginBottom="$xs" />
       <PlayerList
         label={t(probable ? "probableOf" : "elevenOf", { team })}
         players={eleven?.starters ?? []}
         side={side}
+        layer={layer}
         onOpen={onOpen}
       />
       {lineup && lineup.layout !== "pitch" && (
@@ -37,25 +50,20 @@ function ElevenList({ side, onOpen }: { side: Side; onOpen: OpenPlayer }): React
   );
 }
 
-interface ElevensProps {
-  sides: Side[];
-  asList: boolean;
-  onOpen: OpenPlayer;
-}
-
 /** Each team's eleven: on the pitch where its layout can be trusted, and otherwise as a list. */
-export function Elevens({ sides, asList, onOpen }: ElevensProps): ReactNode {
+export function Elevens(props: ElevensProps): ReactNode {
+  const { sides, asList, layer, wide = false } = props;
   const shown = sides.filter(({ eleven }) => eleven);
   const drawn = asList ? [] : shown.filter(canDraw);
   return (
     <>
       {shown.map((side) => {
         if (!drawn.includes(side)) {
-          return <ElevenList key={side.team.id} side={side} onOpen={onOpen} />;
+          return <ElevenList key={side.team.id} {...props} side={side} />;
         }
-        return side === drawn[0] && <Pitch key="pitch" sides={drawn} onOpen={onOpen} />;
+        return side === drawn[0] && <Pitch key="pitch" {...props} sides={drawn} sideways={wide} />;
       })}
-      <Legend players={shown.flatMap(({ eleven }) => eleven?.starters ?? [])} />
+      <Legend sides={shown} layer={layer} />
     </>
   );
 }

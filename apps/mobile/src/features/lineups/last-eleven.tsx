@@ -11,6 +11,7 @@ import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
 import { openMatch } from "../../navigation/links";
 import { Elevens } from "./elevens";
+import { ClubRecord } from "./own-xi/club-record";
 import { usePlayerSheet } from "./player-sheet";
 import type { Side } from "./sides";
 import { usePrefersList } from "./use-prefers-list";
@@ -21,7 +22,7 @@ export function LastEleven({ team, last }: { team: TeamSummary; last: LastLineup
   const opponent = useNames().team(last.opponent);
   const day = useFormat().day(last.kickoff);
   const kit = distinctKits(lineup.kit).home;
-  const sides: Side[] = [{ team, end: "bottom", kit, lineup, eleven: lineup }];
+  const sides: Side[] = [{ team, home: false, kit, lineup, eleven: lineup }];
   const { open, sheet } = usePlayerSheet(sides);
   return (
     <Column gap="$md">
@@ -31,7 +32,8 @@ export function LastEleven({ team, last }: { team: TeamSummary; last: LastLineup
           {t("last.against", { opponent, day })}
         </Text>
       </Column>
-      <Elevens sides={sides} asList={usePrefersList()} onOpen={open} />
+      <Elevens sides={sides} layer="match" asList={usePrefersList()} onOpen={open} />
+      <ClubRecord teamId={team.id} />
       <Button
         variant="outline"
         role="link"

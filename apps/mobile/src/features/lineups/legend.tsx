@@ -3,14 +3,15 @@ import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Star, markColors } from "./glyphs";
+import { type Layer, layerFor } from "./layers";
 import { DoubtMark, Mark, NewMark, ScoringMarks } from "./marks";
-import type { ShownPlayer } from "./sides";
+import type { ShownPlayer, Side } from "./sides";
 
 const entries = [
   {
     key: "isNew",
     mark: <NewMark />,
-    on: (p: ShownPlayer) => p.isNew && !p.doubtful && p.rating == null,
+    on: (p: ShownPlayer) => p.isNew && p.chance === undefined && p.rating == null,
   },
   { key: "doubtful", mark: <DoubtMark />, on: (p: ShownPlayer) => p.doubtful },
   {
@@ -27,7 +28,7 @@ const entries = [
 ] as const;
 
 /** Explains those of the less obvious marks that these players carry. */
-export function Legend({ players }: { players: ShownPlayer[] }): ReactNode {
+function MarkKey({ players }: { players: ShownPlayer[] }): ReactNode {
   const { t } = useTranslation("lineups");
   const shown = entries.filter(({ on }) => players.some(on));
   if (shown.length === 0) return null;
@@ -42,5 +43,31 @@ export function Legend({ players }: { players: ShownPlayer[] }): ReactNode {
         </Row>
       ))}
     </Row>
+  );
+}
+
+function useHint(sides: Side[], layer: Layer): string | null {
+  const { t } = useTranslation("lineups");
+  if (sides.some((side) => layerFor(side, layer) === "chance")) return t("layers.chanceHint");
+  if (layer !== "season") return null;
+  const total = (count: "played" | "counted"): number =>
+    sides.reduce((sum, { background }) => sum + (background?.[count] ?? 0), 0);
+  const cover = { counted: total("counted"), played: total("played") };
+  const partial = cover.counted < cover.played ? ` ${t("layers.seasonCover", cover)}` : "";
+  return t("layers.seasonHint") + partial;
+}
+
+export function Legend({ sides, layer }: { sides: Side[]; layer: Layer }): ReactNode {
+  const hint = useHint(sides, layer);
+  const marked = layer === "match" || layer === "chance" ? sides : [];
+  return (
+    <>
+      {hint !== null && (
+        <Text variant="caption" muted centered>
+          {hint}
+        </Text>
+      )}
+      <MarkKey players={marked.flatMap(({ eleven }) => eleven?.starters ?? [])} />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-export { LastEleven, MatchLineups } from "./parts";
+export { describeSelections, LastEleven, MatchLineups, PickTeamNews, PlayerRecord } from "./parts";
 
 /** A phone has the whole app already. */
 export function preload(): void {}

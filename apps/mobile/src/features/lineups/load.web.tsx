@@ -1,13 +1,17 @@
-// Two routes draw the pitch, which would otherwise put it in the first download.
+// Several routes use these parts, which would otherwise put them in the first download.
 import { lazy, type ReactNode } from "react";
 import { QueryView } from "../../components/query-view";
 import type * as Parts from "./parts";
 
 function missingParts(error: unknown): typeof Parts {
   const query = { data: undefined, error, refetch: () => window.location.reload() };
+  const Failure = (): ReactNode => <QueryView query={query}>{() => null}</QueryView>;
   return {
+    describeSelections: async () => [],
     LastEleven: () => null,
-    MatchLineups: (): ReactNode => <QueryView query={query}>{() => null}</QueryView>,
+    MatchLineups: Failure,
+    PickTeamNews: () => null,
+    PlayerRecord: Failure,
   };
 }
 
@@ -15,6 +19,11 @@ const load = (): Promise<typeof Parts> => import("./parts").catch(missingParts);
 
 export const LastEleven = lazy(async () => ({ default: (await load()).LastEleven }));
 export const MatchLineups = lazy(async () => ({ default: (await load()).MatchLineups }));
+export const PickTeamNews = lazy(async () => ({ default: (await load()).PickTeamNews }));
+export const PlayerRecord = lazy(async () => ({ default: (await load()).PlayerRecord }));
+
+export const describeSelections: typeof Parts.describeSelections = async (alert) =>
+  (await load()).describeSelections(alert);
 
 export function preload(): void {
   void load();

@@ -1,3 +1,5 @@
+import type { Moment } from "@football/domain/api/lineups";
+import { writeMinute } from "@football/domain/match-clock";
 import { Ball } from "@football/ui/ball";
 import { Row, type StackProps } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
@@ -54,19 +56,25 @@ export function Mark({ text, ink, fill, outlined, children, ...frame }: MarkProp
   );
 }
 
-function ratingColours(rating: number): { fill: string; ink: string } {
-  if (rating >= GOOD_RATING) return { fill: markColors.successFill, ink: markColors.success };
-  if (rating >= POOR_RATING) return { fill: markColors.warningFill, ink: markColors.warning };
-  return { fill: markColors.dangerFill, ink: markColors.danger };
+export const toneColours = {
+  good: { fill: markColors.successFill, ink: markColors.success },
+  fair: { fill: markColors.warningFill, ink: markColors.warning },
+  poor: { fill: markColors.dangerFill, ink: markColors.danger },
+};
+
+/** Of the rating as it is written, so that 6.96 has the colour of 7.0. */
+export function toneOfRating(rating: number): keyof typeof toneColours {
+  const written = Number(rating.toFixed(1));
+  return written >= GOOD_RATING ? "good" : written >= POOR_RATING ? "fair" : "poor";
 }
 
 const blue = { fill: markColors.action, ink: markColors.onAction };
 
-function RatingMark(props: { rating: number; best?: boolean; tight?: boolean }): ReactNode {
+export function RatingMark(props: { rating: number; best?: boolean; tight?: boolean }): ReactNode {
   const { rating, best, tight } = props;
   const text = useRatingText()(rating);
   return (
-    <Mark text={text} {...(best ? blue : ratingColours(Number(rating.toFixed(1))))}>
+    <Mark text={text} {...(best ? blue : toneColours[toneOfRating(rating)])}>
       {best && !tight && <Star />}
     </Mark>
   );
@@ -88,18 +96,23 @@ export function CaptainMark(): ReactNode {
 }
 
 /** When he left the pitch, or else when he came on. */
+export function lastSwapOf({ moments }: ShownPlayer): Moment | undefined {
+  return moments?.findLast(({ kind }) => kind === "on" || kind === "off");
+}
+
 export function SwapMark({ player, tight }: PlayerMarkProps): ReactNode {
-  const minute = player.offMinute ?? player.onMinute;
-  if (minute == null) return null;
+  const swap = lastSwapOf(player);
+  if (!swap) return null;
+  const minute = writeMinute(swap);
   return (
-    <Mark text={tight ? minute : `${minute}'`} paddingHorizontal={2}>
-      <SwapArrow direction={player.offMinute == null ? "on" : "off"} />
+    <Mark text={tight ? minute.replace("'", "") : minute} paddingHorizontal={tight ? 1 : 2}>
+      <SwapArrow direction={swap.kind === "on" ? "on" : "off"} />
     </Mark>
   );
 }
 
-export function CardMark({ player }: PlayerMarkProps): ReactNode {
-  const { yellowCards = 0, redCard = false } = player;
+export function CardMark(cards: Pick<ShownPlayer, "yellowCards" | "redCard">): ReactNode {
+  const { yellowCards = 0, redCard = false } = cards;
   if (yellowCards === 0 && !redCard) return null;
   return <Cards yellow={redCard ? yellowCards > 1 : true} red={redCard} />;
 }

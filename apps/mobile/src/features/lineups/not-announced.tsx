@@ -20,8 +20,9 @@ function useExpectation({ status, detail, kickoff }: Match): string {
   const now = useServerNow(MINUTE);
   const expected = Date.parse(kickoff) - USUAL_NOTICE;
   if (status === "postponed" || detail === "time_to_be_confirmed") return t("waiting.undated");
+  if (status !== "scheduled" || now >= Date.parse(kickoff)) return t("waiting.late");
   if (now >= expected) return t("waiting.due");
-  return t("waiting.expected", { time: format.time(expected) });
+  return t("waiting.expected", { time: format.time(expected), day: format.day(expected) });
 }
 
 /** Says what is still missing, and when to expect it. Alone on the page it is an empty state. */

@@ -1,15 +1,16 @@
-import { type Box, MARKS_HEIGHT } from "@football/domain/pitch-geometry";
-import { fitName } from "@football/domain/pitch-names";
-import type { DrawnShirt } from "@football/domain/shirt-colours";
+import { type Box, CAPTION_HEIGHT, MARKS_HEIGHT } from "@football/domain/pitch-geometry";
+import { fitCaption, fitName, shortName, SMALLEST_SIZE } from "@football/domain/pitch-names";
 import { Pressable } from "@football/ui/pressable";
 import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { markColors } from "./glyphs";
-import { CaptainMark, CardMark, ScoringMarks, StandingMark, SwapMark } from "./marks";
+import { type Layer, LayerMark } from "./layers";
+import { CaptainMark, CardMark, lastSwapOf, ScoringMarks, StandingMark, SwapMark } from "./marks";
 import { PlayerDisc } from "./player-disc";
-import type { ShownPlayer } from "./sides";
+import { shirtOf, type ShownPlayer, type Side } from "./sides";
 import { usePlayerWords } from "./use-player-words";
 
 const ROOM_FOR_TWO_MARKS = 66;
@@ -39,27 +40,85 @@ function MarkPlace({ side, top, room, children }: MarkPlaceProps): ReactNode {
   );
 }
 
+interface MarksProps {
+  player: ShownPlayer;
+  width: number;
+  disc: number;
+}
+
+function MatchMarks({ player, width, disc }: MarksProps): ReactNode {
+  const { goals, ownGoals, assists, yellowCards, redCard } = player;
+  const swap = lastSwapOf(player);
+  const tight = swap !== undefined && width < ROOM_FOR_TWO_MARKS + (swap.addedMinute ? 20 : 0);
+  // A change in added time leaves no room beside it in a narrow place, so the rating moves down.
+  const crowded = swap?.addedMinute != null && width < ROOM_FOR_TWO_MARKS;
+  const beside = (width - disc) / 2;
+  const middle = MARKS_HEIGHT + (disc - MARK_ROW) / 2;
+  const standing = <StandingMark player={player} tight={tight} />;
+  return (
+    <>
+      <MarkPlace side="left" top={1} room={beside + 13}>
+        <SwapMark player={player} tight={tight} />
+      </MarkPlace>
+      <MarkPlace side="right" top={player.rating == null ? 4 : 1} room={beside + 12}>
+        {!crowded && standing}
+      </MarkPlace>
+      <MarkPlace side="left" top={middle - 1} room={beside + 7}>
+        <CardMark yellowCards={yellowCards} redCard={redCard} />
+      </MarkPlace>
+      <MarkPlace side="right" top={middle - 1} room={beside + 5}>
+        {player.captain && !crowded && <CaptainMark />}
+        <ScoringMarks assists={assists} />
+        {crowded && standing}
+      </MarkPlace>
+      <MarkPlace side="right" top={MARKS_HEIGHT + disc - 13} room={beside + 10}>
+        <ScoringMarks goals={goals} ownGoals={ownGoals} />
+      </MarkPlace>
+    </>
+  );
+}
+
+function RivalCaption({ name, width }: { name: string; width: number }): ReactNode {
+  const { t } = useTranslation("lineups");
+  return (
+    <Text
+      color="$onNavyMuted"
+      fontSize={SMALLEST_SIZE}
+      lineHeight={CAPTION_HEIGHT}
+      marginTop={-1}
+      maxWidth={width}
+      numberOfLines={1}
+      allowFontScaling={false}
+    >
+      {fitCaption((short) => t("player.or", { name: short }), name, width)}
+    </Text>
+  );
+}
+
 interface PitchPlayerProps {
   player: ShownPlayer;
-  name: string;
-  shirt: DrawnShirt;
+  side: Side;
+  layer: Layer;
   cell: Box;
   disc: number;
   onPress: () => void;
 }
 
-export function PitchPlayer(props: PitchPlayerProps): ReactNode {
-  const { player, shirt, cell, disc, onPress } = props;
-  const { onMinute, offMinute, goals, ownGoals, assists } = player;
+export function PitchPlayer({
+  player,
+  side,
+  layer,
+  cell,
+  disc,
+  onPress,
+}: PitchPlayerProps): ReactNode {
   const words = usePlayerWords();
-  const { lines, fontSize } = fitName(props.name, cell.width);
-  const tight = cell.width < ROOM_FOR_TWO_MARKS && (offMinute ?? onMinute) != null;
-  const beside = (cell.width - disc) / 2;
-  const middle = MARKS_HEIGHT + (disc - MARK_ROW) / 2;
+  const teamMates = [...(side.eleven?.starters ?? []), ...(side.probable?.reserves ?? [])];
+  const { lines, fontSize } = fitName(shortName(player.name, teamMates), cell.width);
   return (
     <Column role="listitem" position="absolute" left={cell.x} top={cell.y}>
       <Pressable
-        {...spokenAs(words.spoken(player))}
+        {...spokenAs(words.spoken(player, side, layer))}
         width={cell.width}
         height={cell.height}
         alignItems="center"
@@ -69,24 +128,20 @@ export function PitchPlayer(props: PitchPlayerProps): ReactNode {
         onPress={onPress}
       >
         <Column paddingTop={MARKS_HEIGHT} paddingBottom={4}>
-          <PlayerDisc player={player} shirt={shirt} size={disc} edge={markColors.onNavy} />
+          <PlayerDisc
+            player={player}
+            shirt={shirtOf(player, side)}
+            size={disc}
+            edge={markColors.onNavy}
+          />
         </Column>
-        <MarkPlace side="left" top={1} room={beside + 13}>
-          <SwapMark player={player} tight={tight} />
-        </MarkPlace>
-        <MarkPlace side="right" top={player.rating == null ? 4 : 1} room={beside + 12}>
-          <StandingMark player={player} tight={tight} />
-        </MarkPlace>
-        <MarkPlace side="left" top={middle - 1} room={beside + 7}>
-          <CardMark player={player} />
-        </MarkPlace>
-        <MarkPlace side="right" top={middle - 1} room={beside + 5}>
-          {player.captain && <CaptainMark />}
-          <ScoringMarks assists={assists} />
-        </MarkPlace>
-        <MarkPlace side="right" top={MARKS_HEIGHT + disc - 13} room={beside + 10}>
-          <ScoringMarks goals={goals} ownGoals={ownGoals} />
-        </MarkPlace>
+        {layer === "match" ? (
+          <MatchMarks player={player} width={cell.width} disc={disc} />
+        ) : (
+          <MarkPlace side="right" top={1} room={(cell.width - disc) / 2 + 14}>
+            <LayerMark player={player} side={side} layer={layer} />
+          </MarkPlace>
+        )}
         {lines.map((line) => (
           <Text
             key={line}
@@ -105,6 +160,9 @@ export function PitchPlayer(props: PitchPlayerProps): ReactNode {
             {line}
           </Text>
         ))}
+        {layer === "chance" && player.rival && (
+          <RivalCaption name={shortName(player.rival.name, teamMates)} width={cell.width} />
+        )}
       </Pressable>
     </Column>
   );

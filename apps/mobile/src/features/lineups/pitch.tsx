@@ -1,15 +1,21 @@
 import { formationRows } from "@football/domain/lineup-layout";
-import { cellOf, type HalfPitch, halfPitchFor } from "@football/domain/pitch-geometry";
-import { shortName } from "@football/domain/pitch-names";
+import {
+  cellOf,
+  type End,
+  type HalfPitch,
+  halfPitchFor,
+  sidewaysHalfFor,
+} from "@football/domain/pitch-geometry";
 import { Card } from "@football/ui/card";
 import { Column } from "@football/ui/stack";
-import { COLUMN_WIDTH, space } from "@football/ui/theme";
+import { COLUMN_WIDTH, space, WIDE_COLUMN_WIDTH } from "@football/ui/theme";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useNames } from "../../i18n/use-names";
+import { type Layer, layerFor } from "./layers";
 import { PitchPlayer } from "./pitch-player";
-import { keyOf, type OpenPlayer, shirtOf, type Side } from "./sides";
+import { keyOf, type OpenPlayer, type Side } from "./sides";
 import { TeamStrip } from "./team-strip";
 import { Turf } from "./turf";
 
@@ -17,35 +23,43 @@ import { Turf } from "./turf";
 const NARROW_SCREEN = 360;
 const CARD_BORDERS = 2;
 
-const rowsOf = (side: Side): number[] => formationRows(side.eleven?.formation ?? null) ?? [];
+export const rowsOf = (side: Side): number[] => formationRows(side.eleven?.formation ?? null) ?? [];
 
-function Half(props: { side: Side; half: HalfPitch; onOpen: OpenPlayer }): ReactNode {
-  const { side, half, onOpen } = props;
+interface HalfProps {
+  side: Side;
+  half: HalfPitch;
+  end: End;
+  layer: Layer;
+  /** Names the eleven for a screen reader, if it is not the team's own or probable one. */
+  label?: string;
+  onOpen?: OpenPlayer;
+}
+
+export function Half({ side, half, end, layer, label, onOpen }: HalfProps): ReactNode {
   const { t } = useTranslation("lineups");
   const team = useNames().team(side.team);
-  const players = side.eleven?.starters ?? [];
   const rows = rowsOf(side);
   return (
-    <Column position="relative" height={half.height}>
-      <Turf half={half} end={side.end} board={side.probable !== undefined} />
+    <Column position="relative" width={half.width} height={half.height}>
+      <Turf half={half} end={end} board={!side.lineup} />
       {/* A screen reader meets the pitch as the team sheet, goalkeeper first. */}
       <Column
         role="list"
-        aria-label={t(side.probable ? "probableOf" : "elevenOf", { team })}
+        aria-label={label ?? t(side.probable ? "probableOf" : "elevenOf", { team })}
         position="absolute"
         inset={0}
       >
-        {players.map(
+        {side.eleven?.starters.map(
           (player) =>
             player.slot && (
               <PitchPlayer
                 key={keyOf(player)}
                 player={player}
-                name={shortName(player.name, players)}
-                shirt={shirtOf(player, side)}
-                cell={cellOf(player.slot, rows, half, side.end)}
+                side={side}
+                layer={layerFor(side, layer)}
+                cell={cellOf(player.slot, rows, half, end)}
                 disc={half.disc}
-                onPress={() => onOpen(player, side)}
+                onPress={() => onOpen?.(player, side)}
               />
             ),
         )}
@@ -54,17 +68,53 @@ function Half(props: { side: Side; half: HalfPitch; onOpen: OpenPlayer }): React
   );
 }
 
-/** One team's half, or both teams facing each other. It spans a padded page. */
-export function Pitch({ sides, onOpen }: { sides: Side[]; onOpen: OpenPlayer }): ReactNode {
-  const screen = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  const width = screen - 2 * (screen < NARROW_SCREEN ? space.sm : space.lg);
-  const half = halfPitchFor(width - CARD_BORDERS, sides.map(rowsOf));
+/** The width of a pitch that spans a padded page. */
+export function usePitchWidth(column: number): number {
+  const screen = Math.min(useWindowDimensions().width, column);
+  return screen - 2 * (screen < NARROW_SCREEN ? space.sm : space.lg);
+}
+
+interface PitchProps {
+  sides: Side[];
+  layer: Layer;
+  /** Lays the pitch on its side, in a column that the caller has widened. */
+  sideways: boolean;
+  action?: (side: Side) => ReactNode;
+  onOpen: OpenPlayer;
+}
+
+/** One team's half, or both teams facing each other. */
+export function Pitch({ sides, layer, sideways, action, onOpen }: PitchProps): ReactNode {
+  const width = usePitchWidth(sideways ? WIDE_COLUMN_WIDTH : COLUMN_WIDTH);
+  // Whatever the layer, so that the players hold still when it changes.
+  const captioned = sides.some(({ probable }) => probable);
+  const halfFor = sideways ? sidewaysHalfFor : halfPitchFor;
+  const half = halfFor(width - CARD_BORDERS, sides.map(rowsOf), captioned);
+  const [homeEnd, awayEnd] = sideways ? (["left", "right"] as const) : (["top", "bottom"] as const);
   return (
-    <Card flush testID="lineups-pitch" width={width} alignSelf="center" borderRadius="$feature">
+    <Card
+      flush
+      testID="lineups-pitch"
+      flexDirection={sideways ? "row" : "column"}
+      width={width}
+      alignSelf="center"
+      borderRadius="$feature"
+    >
       {sides.map((side, index) => (
-        <Column key={side.team.id} flexDirection={index === 0 ? "column" : "column-reverse"}>
-          <TeamStrip side={side} />
-          <Half side={side} half={half} onOpen={onOpen} />
+        <Column
+          key={side.team.id}
+          width={half.width}
+          flexDirection={index === 0 || sideways ? "column" : "column-reverse"}
+          justifyContent="space-between"
+        >
+          <TeamStrip side={side} action={action?.(side)} />
+          <Half
+            side={side}
+            half={half}
+            end={side.home ? homeEnd : awayEnd}
+            layer={layer}
+            onOpen={onOpen}
+          />
         </Column>
       ))}
     </Card>

@@ -6,6 +6,7 @@ import { useColors } from "@football/ui/theme-provider";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useNames } from "../../i18n/use-names";
+import { type Layer, layerFor, LayerMark } from "./layers";
 import { CaptainMark, CardMark, ScoringMarks, StandingMark } from "./marks";
 import { PlayerDisc } from "./player-disc";
 import { keyOf, type OpenPlayer, shirtOf, type ShownPlayer, type Side } from "./sides";
@@ -17,12 +18,15 @@ interface PlayerListProps {
   label: string;
   players: ShownPlayer[];
   side: Side;
+  layer: Layer;
   /** Smaller, and two to a line where they fit, for those of whom there is little to say. */
   compact?: boolean;
   onOpen: OpenPlayer;
 }
 
-export function PlayerList({ label, players, side, compact, onOpen }: PlayerListProps): ReactNode {
+export function PlayerList(props: PlayerListProps): ReactNode {
+  const { label, players, side, compact, onOpen } = props;
+  const layer = layerFor(side, props.layer);
   const words = usePlayerWords();
   const names = useNames();
   const { divider } = useColors();
@@ -31,13 +35,14 @@ export function PlayerList({ label, players, side, compact, onOpen }: PlayerList
   return (
     <Row role="list" aria-label={label} flexWrap="wrap" alignItems="stretch">
       {players.map((player) => {
-        const { goals, ownGoals, assists, position } = player;
+        const { goals, ownGoals, assists, yellowCards, redCard, position } = player;
         const movements = words.movements(player);
-        const captions = movements.length > 0 || !position ? movements : [names.position(position)];
+        const roles = movements.length > 0 || !position ? movements : [names.position(position)];
+        const captions = [...roles, ...(layer === "chance" ? words.rivalry(player) : [])];
         return (
           <Column key={keyOf(player)} role="listitem" width={paired ? "50%" : "100%"}>
             <Pressable
-              {...spokenAs(words.spoken(player))}
+              {...spokenAs(words.spoken(player, side, layer))}
               flexGrow={1}
               flexDirection="row"
               alignItems="center"
@@ -64,10 +69,16 @@ export function PlayerList({ label, players, side, compact, onOpen }: PlayerList
                 ))}
               </Column>
               <Row aria-hidden gap="$xs">
-                {player.captain && <CaptainMark />}
-                <ScoringMarks goals={goals} ownGoals={ownGoals} assists={assists} />
-                <CardMark player={player} />
-                <StandingMark player={player} />
+                {layer === "match" ? (
+                  <>
+                    {player.captain && <CaptainMark />}
+                    <ScoringMarks goals={goals} ownGoals={ownGoals} assists={assists} />
+                    <CardMark yellowCards={yellowCards} redCard={redCard} />
+                    <StandingMark player={player} />
+                  </>
+                ) : (
+                  <LayerMark player={player} side={side} layer={layer} />
+                )}
               </Row>
             </Pressable>
           </Column>

@@ -1,7 +1,6 @@
 import type { Absence, Lineup, PlayerRef } from "@football/domain/api/lineups";
 import { cameOn } from "@football/domain/lineup-on-pitch";
 import { Avatar, TeamBadge } from "@football/ui/avatar";
-import { Badge } from "@football/ui/badge";
 import { Card } from "@football/ui/card";
 import { Icon } from "@football/ui/icon";
 import { ListRow } from "@football/ui/list-row";
@@ -13,6 +12,8 @@ import Plus from "lucide-react-native/icons/circle-plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../i18n/use-names";
+import { AbsenceBadge, useAbsenceText } from "./absence";
+import type { Layer } from "./layers";
 import { PlayerList } from "./player-list";
 import type { OpenPlayer, Side } from "./sides";
 
@@ -65,13 +66,8 @@ function Changes({ lineup: { starters, droppedOut } }: { lineup: Lineup }): Reac
   );
 }
 
-function Bench(props: {
-  side: Side;
-  lineup: Lineup;
-  over: boolean;
-  onOpen: OpenPlayer;
-}): ReactNode {
-  const { side, lineup, over, onOpen } = props;
+function Bench(props: TeamDetailsProps & { lineup: Lineup }): ReactNode {
+  const { side, lineup, layer, over, onOpen } = props;
   const { t } = useTranslation("lineups");
   const used = lineup.subs
     .filter(cameOn)
@@ -90,6 +86,7 @@ function Bench(props: {
             label={title}
             players={players}
             side={side}
+            layer={layer}
             compact={compact}
             onOpen={onOpen}
           />
@@ -100,21 +97,17 @@ function Bench(props: {
 
 function Absences({ absences }: { absences: Absence[] }): ReactNode {
   const { t } = useTranslation("lineups");
+  const textOf = useAbsenceText();
   if (absences.length === 0) return null;
   return (
     <Group title={t("absences.title")}>
-      {absences.map(({ playerId, name, photoUrl, status, reason }) => (
+      {absences.map((absence) => (
         <ListRow
-          key={playerId ?? name}
-          title={name}
-          subtitle={t(`absences.reason.${reason}`)}
-          leading={<Avatar name={name} imageUrl={photoUrl} size={34} />}
-          trailing={
-            <Badge
-              tone={status === "missing" ? "danger" : "warning"}
-              label={t(`absences.${status}`)}
-            />
-          }
+          key={absence.playerId ?? absence.name}
+          title={absence.name}
+          subtitle={textOf(absence, absence.carried)}
+          leading={<Avatar name={absence.name} imageUrl={absence.photoUrl} size={34} />}
+          trailing={<AbsenceBadge absence={absence} />}
         />
       ))}
     </Group>
@@ -124,27 +117,31 @@ function Absences({ absences }: { absences: Absence[] }): ReactNode {
 interface TeamDetailsProps {
   side: Side;
   absences: Absence[];
+  layer: Layer;
+  /** Stands beside the other team's. */
+  wide: boolean;
   /** The match has finished. */
   over: boolean;
   onOpen: OpenPlayer;
 }
 
 /** What stands below the pitch for one team: changes, bench, coach and absences. */
-export function TeamDetails({ side, absences, over, onOpen }: TeamDetailsProps): ReactNode {
+export function TeamDetails(props: TeamDetailsProps): ReactNode {
+  const { side, absences, wide } = props;
   const { t } = useTranslation("lineups");
   const name = useNames().team(side.team);
   const { lineup } = side;
   const coach = lineup?.coach;
   if (!coach && !lineup?.droppedOut && !lineup?.subs.length && absences.length === 0) return null;
   return (
-    <>
+    <Column gap="$md" flexGrow={1} flexBasis={wide ? 0 : "auto"}>
       <SectionTitle
         title={name}
         leading={<TeamBadge name={name} imageUrl={side.team.badgeUrl} size={24} />}
       />
       <Card flush>
         {lineup && <Changes lineup={lineup} />}
-        {lineup && <Bench side={side} lineup={lineup} over={over} onOpen={onOpen} />}
+        {lineup && <Bench {...props} lineup={lineup} />}
         {coach && (
           <Group title={t("coach")}>
             <ListRow
@@ -155,6 +152,6 @@ export function TeamDetails({ side, absences, over, onOpen }: TeamDetailsProps):
         )}
         <Absences absences={absences} />
       </Card>
-    </>
+    </Column>
   );
 }

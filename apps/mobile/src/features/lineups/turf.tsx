@@ -1,4 +1,4 @@
-import type { End, HalfPitch } from "@football/domain/pitch-geometry";
+import { type End, type HalfPitch, isSideways } from "@football/domain/pitch-geometry";
 import { useColors } from "@football/ui/theme-provider";
 import type { ReactNode } from "react";
 import Svg, { G, Path, Rect } from "react-native-svg";
@@ -7,7 +7,7 @@ const STRIPES = 8;
 const CORNER = 14;
 
 /** The lines of the top half, whose edges are the touchlines. Boxes keep their real proportions. */
-function markings({ width, height }: HalfPitch): string {
+function markings(width: number, height: number): string {
   const middle = width / 2;
   const metre = Math.min(width, height) / 68;
   const box = (across: number, deep: number): string =>
@@ -36,24 +36,32 @@ interface TurfProps {
 export function Turf({ half, end, board }: TurfProps): ReactNode {
   const colors = useColors();
   const { width, height } = half;
-  const stripe = height / STRIPES;
-  const firstStripe = end === "top" ? 0 : stripe;
+  const [breadth, length] = isSideways(end) ? [height, width] : [width, height];
+  const stripe = length / STRIPES;
+  const firstStripe = end === "top" || end === "left" ? 0 : stripe;
+  // Every half is drawn as the top one, and then turned.
+  const turns: Record<End, string | undefined> = {
+    top: undefined,
+    bottom: `matrix(1 0 0 -1 0 ${height})`,
+    left: "matrix(0 1 1 0 0 0)",
+    right: `matrix(0 1 -1 0 ${width} 0)`,
+  };
   return (
     <Svg aria-hidden width={width} height={height}>
       <Rect width={width} height={height} fill={board ? colors.navy : colors.pitch} />
-      <G transform={end === "bottom" ? `translate(0 ${height}) scale(1 -1)` : undefined}>
+      <G transform={turns[end]}>
         {!board &&
           Array.from({ length: STRIPES / 2 }, (_, index) => (
             <Rect
               key={index}
               y={firstStripe + 2 * index * stripe}
-              width={width}
+              width={breadth}
               height={stripe}
               fill={colors.pitchStripe}
             />
           ))}
         <Path
-          d={markings(half)}
+          d={markings(breadth, length)}
           fill="none"
           stroke={colors.pitchLine}
           strokeOpacity={0.6}

@@ -1,7 +1,11 @@
+import type { Moment } from "@football/domain/api/lineups";
+import { writeMinute } from "@football/domain/match-clock";
 import { useTranslation } from "react-i18next";
+import { useFormat } from "../../i18n/use-format";
 import { useLocale } from "../../i18n/use-locale";
 import { useNames } from "../../i18n/use-names";
-import type { ShownPlayer } from "./sides";
+import type { Layer } from "./layers";
+import { backgroundOf, type ShownPlayer, type Side } from "./sides";
 
 const ratingFormats = new Map<string, Intl.NumberFormat>();
 
@@ -22,10 +26,16 @@ interface PlayerWords {
   identity: (player: ShownPlayer) => string[];
   /** When he came on and when he left. */
   movements: (player: ShownPlayer) => string[];
+  /** What happened, without its minute. */
+  moment: (player: ShownPlayer, moment: Moment) => string;
+  /** Who may start in his place. */
+  rivalry: (player: ShownPlayer) => string[];
+  /** What a layer shows of him, if that is known. */
+  fact: (player: ShownPlayer, side: Side, layer: Layer) => string[];
   /** Goals, assists, cards and his standing in the team. */
-  deeds: (player: ShownPlayer) => string[];
+  deeds: (player: Partial<ShownPlayer>) => string[];
   /** Everything that his marks show, for a screen reader. */
-  spoken: (player: ShownPlayer) => string;
+  spoken: (player: ShownPlayer, side: Side, layer: Layer) => string;
 }
 
 const present = (parts: (string | false | null | undefined)[]): string[] =>
@@ -34,6 +44,7 @@ const present = (parts: (string | false | null | undefined)[]): string[] =>
 export function usePlayerWords(): PlayerWords {
   const { t } = useTranslation("lineups");
   const names = useNames();
+  const format = useFormat();
   const ratingText = useRatingText();
 
   const identity: PlayerWords["identity"] = ({ number, position, captain }) =>
@@ -43,15 +54,45 @@ export function usePlayerWords(): PlayerWords {
       captain && t("player.captain"),
     ]);
 
-  const movements: PlayerWords["movements"] = (player) => {
-    const { onMinute, cameOnFor, offMinute, replacedBy, sentOffMinute } = player;
-    const on = { minute: onMinute, name: cameOnFor?.name };
-    const off = { minute: offMinute, name: replacedBy?.name };
-    return present([
-      onMinute != null && (cameOnFor ? t("player.onFor", on) : t("player.on", on)),
-      offMinute != null && (replacedBy ? t("player.offFor", off) : t("player.off", off)),
-      sentOffMinute != null && t("player.sentOff", { minute: sentOffMinute }),
-    ]);
+  const moment: PlayerWords["moment"] = ({ cameOnFor, replacedBy }, { kind }) => {
+    if (kind === "on" && cameOnFor) return t("moment.onFor", { name: cameOnFor.name });
+    if (kind === "off" && replacedBy) return t("moment.offFor", { name: replacedBy.name });
+    return t(`moment.${kind}`);
+  };
+
+  const movements: PlayerWords["movements"] = (player) =>
+    (player.moments ?? []).flatMap((each) => {
+      const { kind } = each;
+      const minute = writeMinute(each);
+      if (kind === "red" || kind === "second_yellow") {
+        return player.sentOffMinute == null ? [] : t("player.sentOff", { minute });
+      }
+      if (kind !== "on" && kind !== "off") return [];
+      if (each.minute === null) return moment(player, each);
+      const name = (kind === "on" ? player.cameOnFor : player.replacedBy)?.name;
+      return name ? t(`player.${kind}For`, { minute, name }) : t(`player.${kind}`, { minute });
+    });
+
+  const rivalry: PlayerWords["rivalry"] = ({ rival }) =>
+    rival ? [t("player.rival", { name: rival.name, chance: format.percent(rival.chance) })] : [];
+
+  const fact: PlayerWords["fact"] = (player, side, layer) => {
+    const known = backgroundOf(player, side);
+    const { chance } = player;
+    const facts: Record<Layer, string | false | null | undefined> = {
+      match: player.rating != null && t("player.rating", { rating: ratingText(player.rating) }),
+      chance: chance != null && t("player.chance", { chance: format.percent(chance) }),
+      age: known?.age != null && t("player.age", { count: known.age }),
+      nationality: known?.nationality && names.country(known.nationality),
+      season:
+        known &&
+        Boolean(side.background?.counted) &&
+        t("player.season", {
+          goals: t("player.goals", { count: known.goals }),
+          assists: t("player.assists", { count: known.assists }),
+        }),
+    };
+    return present([facts[layer]]);
   };
 
   const deeds: PlayerWords["deeds"] = (player) => {
@@ -68,14 +109,15 @@ export function usePlayerWords(): PlayerWords {
     ]);
   };
 
-  const spoken: PlayerWords["spoken"] = (player) =>
+  const spoken: PlayerWords["spoken"] = (player, side, layer) =>
     present([
       player.name,
       ...identity(player),
       ...movements(player),
       ...deeds(player),
-      player.rating != null && t("player.rating", { rating: ratingText(player.rating) }),
+      ...fact(player, side, layer),
+      ...(layer === "chance" ? rivalry(player) : []),
     ]).join(", ");
 
-  return { identity, movements, deeds, spoken };
+  return { identity, movements, moment, rivalry, fact, deeds, spoken };
 }

@@ -1,11 +1,14 @@
-import { usePlayer } from "@football/client/catalog";
-import type { Player } from "@football/domain/api/catalog";
+import { usePlayer } from "@football/client/players";
+import type { PlayerPage } from "@football/domain/api/players";
 import { Avatar, TeamBadge } from "@football/ui/avatar";
 import { Card } from "@football/ui/card";
 import { ListRow } from "@football/ui/list-row";
+import { Notice } from "@football/ui/notice";
 import { Screen, ScrollBody } from "@football/ui/screen";
+import { Skeleton } from "@football/ui/skeleton";
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import Cross from "lucide-react-native/icons/cross";
+import { type ReactNode, Suspense } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
@@ -13,21 +16,38 @@ import { openTeam } from "../../navigation/links";
 import { useBack } from "../../navigation/use-back";
 import { RelatedNews } from "../feed/related-news";
 import { playerTarget } from "../follows/use-follows";
+import { useAbsenceText } from "../lineups/absence";
+import { PlayerRecord } from "../lineups/load";
 import { PlayerRumors } from "../rumors/player-rumors";
 import { SubjectCard } from "./subject-card";
 
-function PlayerPage({ player }: { player: Player }): ReactNode {
-  const { t } = useTranslation("teams");
+function Page({ player }: { player: PlayerPage }): ReactNode {
+  const { t } = useTranslation(["teams", "lineups"]);
   const names = useNames();
-  const { id, name, team, position, nationality, photoUrl } = player;
+  const absenceText = useAbsenceText();
+  const { id, name, team, number, position, age, nationality, photoUrl, absence } = player;
+  const details = [
+    number === null ? null : t("lineups:player.number", { number }),
+    position && names.position(position),
+    age === null ? null : t("lineups:player.age", { count: age }),
+    nationality && names.country(nationality),
+  ];
   return (
     <ScrollBody>
       <SubjectCard
         picture={<Avatar name={name} imageUrl={photoUrl} size={72} />}
         name={name}
-        details={[position && names.position(position), nationality && names.country(nationality)]}
+        details={details}
         target={playerTarget(player)}
       />
+      {absence && (
+        <Notice
+          icon={Cross}
+          tone={absence.status === "missing" ? "danger" : "warning"}
+          title={t(`lineups:absences.${absence.status}`)}
+          message={absenceText(absence, true)}
+        />
+      )}
       {team && (
         <Card flush>
           <ListRow
@@ -39,6 +59,9 @@ function PlayerPage({ player }: { player: Player }): ReactNode {
         </Card>
       )}
       <PlayerRumors playerId={id} />
+      <Suspense fallback={<Skeleton height={320} borderRadius="$box" />}>
+        <PlayerRecord player={player} />
+      </Suspense>
       <RelatedNews subject="player" id={id} />
     </ScrollBody>
   );
@@ -49,7 +72,7 @@ export function PlayerScreen(): ReactNode {
   const { t } = useTranslation("teams");
   return (
     <Screen title={t("player")} back={useBack()}>
-      <QueryView query={usePlayer(id)}>{(player) => <PlayerPage player={player} />}</QueryView>
+      <QueryView query={usePlayer(id)}>{(player) => <Page player={player} />}</QueryView>
     </Screen>
   );
 }

@@ -1,8 +1,11 @@
+import { useTeamAbsences } from "@football/client/lineups";
 import type { Position, SquadMember } from "@football/domain/api/catalog";
+import type { Absence } from "@football/domain/api/lineups";
 import { Avatar } from "@football/ui/avatar";
 import { Card } from "@football/ui/card";
 import { ListRow } from "@football/ui/list-row";
 import { SectionTitle } from "@football/ui/section-title";
+import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import Users from "lucide-react-native/icons/users";
 import { Fragment, type ReactNode } from "react";
@@ -11,13 +14,44 @@ import { useNames } from "../../i18n/use-names";
 import { openPlayer } from "../../navigation/links";
 import { FollowButton } from "../follows/follow-button";
 import { playerTarget } from "../follows/use-follows";
+import { AbsenceBadge, useAbsenceText } from "../lineups/absence";
 import { NoMatchData } from "../matches/no-match-data";
 
 const positions: (Position | null)[] = ["goalkeeper", "defender", "midfielder", "forward", null];
 
-export function Squad({ squad }: { squad: SquadMember[] }): ReactNode {
-  const { t } = useTranslation("teams");
+interface MemberProps {
+  member: SquadMember;
+  absence: Absence | undefined;
+  divided: boolean;
+}
+
+function Member({ member, absence, divided }: MemberProps): ReactNode {
   const names = useNames();
+  const absenceText = useAbsenceText();
+  const country = member.nationality ? names.country(member.nationality) : undefined;
+  return (
+    <ListRow
+      title={member.name}
+      subtitle={absence ? absenceText(absence, true) : country}
+      leading={<Avatar name={member.name} imageUrl={member.photoUrl} />}
+      trailing={
+        <Column alignItems="flex-end" gap="$xxs">
+          <Text variant="label" muted tabular>
+            {member.number}
+          </Text>
+          {absence && <AbsenceBadge absence={absence} />}
+        </Column>
+      }
+      action={<FollowButton target={playerTarget(member)} compact />}
+      divided={divided}
+      onPress={() => openPlayer(member.id)}
+    />
+  );
+}
+
+export function Squad({ teamId, squad }: { teamId: string; squad: SquadMember[] }): ReactNode {
+  const { t } = useTranslation("teams");
+  const absences = useTeamAbsences(teamId).data?.items;
   if (squad.length === 0)
     return <NoMatchData icon={Users} title={t("noSquad.title")} hint={t("noSquad.hint")} />;
 
@@ -29,19 +63,11 @@ export function Squad({ squad }: { squad: SquadMember[] }): ReactNode {
         <SectionTitle title={t(`squad.${position ?? "others"}`)} />
         <Card flush>
           {members.map((member, index) => (
-            <ListRow
+            <Member
               key={member.id}
-              title={member.name}
-              subtitle={member.nationality ? names.country(member.nationality) : undefined}
-              leading={<Avatar name={member.name} imageUrl={member.photoUrl} />}
-              trailing={
-                <Text variant="label" muted tabular>
-                  {member.number}
-                </Text>
-              }
-              action={<FollowButton target={playerTarget(member)} compact />}
+              member={member}
+              absence={absences?.find(({ playerId }) => playerId === member.id)}
               divided={index > 0}
-              onPress={() => openPlayer(member.id)}
             />
           ))}
         </Card>

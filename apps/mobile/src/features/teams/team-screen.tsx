@@ -44,7 +44,7 @@ function TeamPage({ team }: { team: RouteOutput<"GET /teams/:id"> }): ReactNode 
       {tab === "overview" && <TeamOverview team={team} />}
       {tab === "matches" && <TeamFixtures team={team} />}
       {tab === "news" && <RelatedNews subject="team" id={team.id} untitled />}
-      {tab === "squad" && <Squad squad={team.squad} />}
+      {tab === "squad" && <Squad teamId={team.id} squad={team.squad} />}
       {tab === "transfers" && <TeamTransfers teamId={team.id} />}
     </ScrollBody>
   );

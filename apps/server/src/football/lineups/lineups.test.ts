@@ -167,7 +167,11 @@ describe("a lineup during play", () => {
     match.card("home", "Yellow", { minute: -5, player: home.shirt(4) });
     match.card("home", "Red", { minute: -5, player: home.shirt(4) });
     match.card("home", "Yellow", { minute: 33, player: home.shirt(4) });
-    match.substitute("home", { off: home.shirt(4), on: home.shirt(13), minute: 90 }).addedMinute = 3;
+    match.substitute("home", {
+      off: home.shirt(4),
+      on: home.shirt(13),
+      minute: 90,
+    }).addedMinute = 3;
     match.finish();
     const { lineups, events } = await poll();
     expect(wearing(lineups[0], 4)).toMatchObject({

@@ -38,7 +38,10 @@ export interface Participant extends LineupPlayerReport {
   marks: Marks;
 }
 
-export const refOf = ({ id, name }: Pick<LineupPlayerReport, "id" | "name">): PlayerRef => ({ playerId: id, name });
+export const refOf = ({ id, name }: Pick<LineupPlayerReport, "id" | "name">): PlayerRef => ({
+  playerId: id,
+  name,
+});
 
 function participant(player: LineupPlayerReport, started: boolean): Participant {
   return {

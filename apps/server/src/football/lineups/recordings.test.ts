@@ -94,7 +94,9 @@ withSharedData("lineups of the recorded matches", (path) => {
       const players = lineups.flatMap(everyone);
       const marks = players.flatMap(({ playerId, moments }) =>
         moments.flatMap(({ kind, minute, addedMinute }) =>
-          kind === "missed_penalty" ? [] : { playerId, what: [types[kind] ?? kind, minute, addedMinute].join() },
+          kind === "missed_penalty"
+            ? []
+            : { playerId, what: [types[kind] ?? kind, minute, addedMinute].join() },
         ),
       );
       const told = events.filter(({ type }) => type !== "commentary");
@@ -106,13 +108,16 @@ withSharedData("lineups of the recorded matches", (path) => {
         });
         const other = event.type === "sub" ? "on" : event.type === "goal" && "assist";
         const { otherPlayerId, otherPlayerName } = event;
-        const second = other && otherPlayerName ? [claim(other, otherPlayerId, otherPlayerName)] : [];
+        const second =
+          other && otherPlayerName ? [claim(other, otherPlayerId, otherPlayerName)] : [];
         return [claim(event.type, event.playerId, event.playerName), ...second];
       });
       // Those whose id is on a sheet first, since the others can be compared only by their minute.
       claims.sort((a, b) => Number(a.playerId === null) - Number(b.playerId === null));
       for (const { what, playerId, label } of claims) {
-        const index = marks.findIndex((m) => m.what === what && (playerId ?? m.playerId) === m.playerId);
+        const index = marks.findIndex(
+          (m) => m.what === what && (playerId ?? m.playerId) === m.playerId,
+        );
         if (index === -1) onNobody.push(label);
         else marks.splice(index, 1);
       }
@@ -121,8 +126,12 @@ withSharedData("lineups of the recorded matches", (path) => {
       const untimed = told.map(({ minute }) => minute === null);
       expect(untimed, `match ${id}`).toEqual(untimed.toSorted((a, b) => Number(a) - Number(b)));
       for (const { moments, ...player } of players) {
-        const count = (...kinds: string[]) => moments.filter(({ kind }) => kinds.includes(kind)).length;
-        expect([player.goals, player.assists, player.yellowCards, player.redCard], `match ${id}`).toEqual([
+        const count = (...kinds: string[]) =>
+          moments.filter(({ kind }) => kinds.includes(kind)).length;
+        expect(
+          [player.goals, player.assists, player.yellowCards, player.redCard],
+          `match ${id}`,
+        ).toEqual([
           count("goal", "penalty_goal"),
           count("assist"),
           count("yellow", "second_yellow"),

@@ -10,7 +10,9 @@ async function stage() {
   for (const played of past) played.goal("home", { minute: 10 });
   /** `changes` maps a usual starter's number to the one who takes his place. */
   async function announce(changes: Record<number, number>, bench: number[]) {
-    const starters = home.players.slice(0, 11).map((p) => home.shirt(changes[p.number!] ?? p.number!));
+    const starters = home.players
+      .slice(0, 11)
+      .map((p) => home.shirt(changes[p.number!] ?? p.number!));
     match.announceLineup("home", { starters, substitutes: bench.map((n) => home.shirt(n)) });
     await update();
     const params = { id: String(match.id) };

@@ -49,4 +49,3 @@ export async function storeLineups(
   const sheetsChanged = changes.some(({ sheet }) => !rows.some((row) => row.sheet === sheet));
   return { changed: changes.length > 0, sheetsChanged, sheets: [...sheets.values()] };
 }
-

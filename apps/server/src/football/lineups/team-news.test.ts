@@ -99,7 +99,12 @@ describe("a probable XI", () => {
     const server = await startTestServer();
     const { home, rival, last, news } = stageSeason(server);
     last.card("home", "Red", { minute: 70, player: home.shirt(6) });
-    const later = { home, away: rival, round: "Regular Season - 6", kickoff: server.clock.now() + 4 * DAY };
+    const later = {
+      home,
+      away: rival,
+      round: "Regular Season - 6",
+      kickoff: server.clock.now() + 4 * DAY,
+    };
     const others = [
       server.standIn.match(later),
       server.standIn.match({ ...later, competition: 2 }),

@@ -113,7 +113,11 @@ export function absences({ context, pace }: Polling, provider: Provider): Refres
         ...report,
         matchId: ourIds.get(report.matchId) ?? report.matchId,
       }));
-      const changed = await storeAbsences(context.db, { matchIds, absences: reports }, context.now());
+      const changed = await storeAbsences(
+        context.db,
+        { matchIds, absences: reports },
+        context.now(),
+      );
       return changed ? ["lineups"] : [];
     },
   };

@@ -4,7 +4,6 @@ import type { Prediction } from "@football/domain/api/predictions";
 import { Notice } from "@football/ui/notice";
 import { Skeleton } from "@football/ui/skeleton";
 import { Column } from "@football/ui/stack";
-import { router } from "expo-router";
 import Info from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";
 import { QueryView } from "../../../components/query-view";
@@ -33,9 +32,7 @@ function PickView({ match, saved }: PickViewProps): ReactNode {
       ))}
       {saved && window !== "open" && <Receipt match={match} pick={saved} />}
       <PickCard match={match} saved={saved} window={window} />
-      {window === "open" && (
-        <LineupsNotice match={match} onPress={() => router.setParams({ tab: "lineups" })} />
-      )}
+      {window === "open" && <LineupsNotice match={match} pick={saved} onMatch />}
       {window === "open" && <ForecastCard match={match} saved={saved} />}
       {match.playSeen && <FriendsCard match={match} />}
       {match.playSeen && <CrowdCard match={match} />}

@@ -10,7 +10,12 @@ function stage(server: TestServer) {
   const season = stageSeason(server);
   const { home, rival, match } = season;
   match.absent("home", home.shirt(9)).absent("home", home.shirt(6), { reason: "Yellow Cards" });
-  const sunday = server.standIn.match({ home, away: rival, round: "Regular Season - 6", kickoff: server.clock.now() + 5 * DAY });
+  const sunday = server.standIn.match({
+    home,
+    away: rival,
+    round: "Regular Season - 6",
+    kickoff: server.clock.now() + 5 * DAY,
+  });
   async function absentOn(id: number) {
     const { absences } = await season.news(id);
     return absences.map(({ playerId }) => Number(playerId) % 1000);

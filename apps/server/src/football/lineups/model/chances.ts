@@ -25,7 +25,10 @@ export function prospectsFor(
     .map((inputs, index) => {
       const candidate = candidates[index]!;
       const ruledOut = candidate.fitness === 0 || candidate.discipline.sentOff;
-      const sum = networks.reduce((all, net) => all + probability(net, activations(net, inputs)), 0);
+      const sum = networks.reduce(
+        (all, net) => all + probability(net, activations(net, inputs)),
+        0,
+      );
       return { ...candidate, ruledOut, chance: ruledOut ? 0 : sum / networks.length };
     })
     .sort((a, b) => b.chance - a.chance);

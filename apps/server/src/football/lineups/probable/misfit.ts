@@ -33,6 +33,7 @@ export function misfit({ id, position }: Player, spot: Spot, layouts: Layout[]):
       return slot ? spotOf(slot, rows) : [];
     })
     .map((had, age) => distanceBetween(had, spot) + age / 200);
-  if (distances.length === 0) return distanceBetween({ ...spot, depth: usualDepths[position] }, spot);
+  if (distances.length === 0)
+    return distanceBetween({ ...spot, depth: usualDepths[position] }, spot);
   return 0.7 * Math.min(...distances) + 0.3 * distances[0]!;
 }

@@ -26,7 +26,8 @@ export interface Outlook extends Omit<Fixture, "availability"> {
   photos: Photos;
 }
 
-export const idOf = ({ id, name }: Pick<Participant, "id" | "name">): string => id ?? `name:${name}`;
+export const idOf = ({ id, name }: Pick<Participant, "id" | "name">): string =>
+  id ?? `name:${name}`;
 
 function availabilityOf(
   kickoff: number,

@@ -24,7 +24,8 @@ export function byMinute(a: Timed, b: Timed): number {
 
 export function inTimeOrder<Event extends EventReport>(events: Event[]): Event[] {
   return events.toSorted(
-    (a, b) => byKnownTime(a, b) || Number(isShootOutKick(a)) - Number(isShootOutKick(b)) || byMinute(a, b),
+    (a, b) =>
+      byKnownTime(a, b) || Number(isShootOutKick(a)) - Number(isShootOutKick(b)) || byMinute(a, b),
   );
 }
 

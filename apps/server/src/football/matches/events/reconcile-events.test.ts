@@ -35,7 +35,10 @@ const visible = (events: TrackedEvent[]) => events.filter(({ hidden }) => !hidde
 /** The visible events after each list is reported in turn. */
 function after(...lists: EventReport[][]) {
   return visible(
-    lists.reduce<TrackedEvent[]>((known, list) => reconcileEvents(match, known, listed(list), []), []),
+    lists.reduce<TrackedEvent[]>(
+      (known, list) => reconcileEvents(match, known, listed(list), []),
+      [],
+    ),
   );
 }
 
@@ -48,7 +51,9 @@ describe("event ids", () => {
     ["its direction", sub(60, "9", "14"), sub(61, "14", "9")],
     ["an unknown minute", event("yellow", null, "4"), event("yellow", 90, "4")],
   ])("survive an edit of %s", ([, before, edited]) => {
-    expect(after([before], [edited])).toEqual([{ ...edited, id: "7-1", hidden: false, omissions: 0 }]);
+    expect(after([before], [edited])).toEqual([
+      { ...edited, id: "7-1", hidden: false, omissions: 0 },
+    ]);
   });
 
   it("return with an event that had gone, and are never given to another", () => {
