@@ -1,9 +1,9 @@
 import { once } from "node:events";
 import { createServer, type IncomingMessage, type ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
-import { afterAll, afterEach, beforeAll, expect, it, vi } from "vitest";
+import { afterAll, afterEach, beforeAll, expect, it, onTestFinished, vi } from "vitest";
 import { call, configureClient } from "./call";
-import { isOnline } from "./connection";
+import { isOnline, onConnectionDoubted } from "./connection";
 import { healthQuery } from "./health";
 import { createQueryClient } from "./query-client";
 import { routeQuery } from "./route-query";
@@ -54,12 +54,17 @@ it.each([
   ["a 5xx", () => reply(502, "Bad Gateway")],
   ["a Wi-Fi login page", () => reply(200, "<html>Log in</html>")],
   ["a dropped connection", () => (answer = (request) => request.destroy())],
-])("is offline after %s, until one request succeeds", async (_, breakServer) => {
+])("doubts the connection after %s, and lets health decide", async (_, breakServer) => {
+  const doubted = vi.fn();
+  onTestFinished(onConnectionDoubted(doubted));
   breakServer();
   await expect(call("GET /competitions", {})).rejects.toMatchObject({ name: "ApiError" });
-  expect(isOnline()).toBe(false);
+  expect([isOnline(), doubted.mock.calls.length]).toEqual([true, 1]);
+  await call("GET /health", {}).catch(() => {});
   reply(200, { items: [] });
   await call("GET /competitions", {});
+  expect([isOnline(), doubted.mock.calls.length]).toEqual([false, 2]);
+  await call("GET /health", {});
   expect(isOnline()).toBe(true);
 });
 

@@ -2,7 +2,7 @@ import type { Route, RouteInput, RouteOutput } from "@football/domain/api";
 import { SECOND } from "@football/domain/time";
 import axios, { type AxiosAdapter, type AxiosResponse } from "axios";
 import { ApiError, errorStatus, isOutage } from "./api-error";
-import { setOnline } from "./connection";
+import { noteRequest, setOnline } from "./connection";
 
 const TIMEOUT = 10 * SECOND;
 
@@ -80,12 +80,13 @@ export async function callAs<R extends Route>(
   input: RouteInput<R>,
   signal?: AbortSignal,
 ): Promise<RouteOutput<R>> {
+  const note = route === "GET /health" ? setOnline : noteRequest;
   try {
     const reply = await send(sessionToken, route, input as Input, signal);
-    setOnline(true);
+    note(true);
     return reply as RouteOutput<R>;
   } catch (error) {
-    if (error instanceof ApiError) setOnline(!isOutage(error));
+    if (error instanceof ApiError) note(!isOutage(error));
     throw error;
   }
 }
