@@ -1,12 +1,14 @@
-import { useMatch } from "@football/client/matches";
+import { errorStatus } from "@football/client/api-error";
+import { useListedMatch, useMatch } from "@football/client/matches";
 import type { MatchDetail } from "@football/domain/api/matches";
+import { useRefresh } from "@football/ui/refresh";
 import { Screen } from "@football/ui/screen";
 import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column } from "@football/ui/stack";
 import { useLocalSearchParams } from "expo-router";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { RefreshControl, ScrollView } from "react-native";
 import { QueryView } from "../../components/query-view";
 import { useLocale } from "../../i18n/use-locale";
 import { useNames } from "../../i18n/use-names";
@@ -44,7 +46,12 @@ function MatchPage({ match }: { match: MatchDetail }): ReactNode {
   const [tab, setTab] = useTabParam(tabs, firstTab);
   const Body = tabBodies[tab];
   return (
-    <ScrollView stickyHeaderIndices={[1]} tabIndex={0}>
+    <ScrollView
+      stickyHeaderIndices={[1]}
+      tabIndex={0}
+      style={{ flex: 1 }}
+      refreshControl={<RefreshControl {...useRefresh()} />}
+    >
       <MatchHeader match={match} />
       <Column padding="$sm" backgroundColor="$background">
         <SegmentedTabs
@@ -67,14 +74,16 @@ export function MatchScreen(): ReactNode {
   const { t } = useTranslation("matches");
   const names = useNames();
   const query = useMatch(id, useLocale());
-  const { data: match } = query;
+  const listed = useListedMatch(id, !query.data && errorStatus(query.error) !== 404);
+  const match = query.data ?? listed;
   return (
     <Screen
       navy
       title={match ? names.distinctCompetition(match.competitionId) : t("match")}
       back={useBack()}
-      action={match && <MatchActions match={match} />}
+      action={query.data && <MatchActions match={query.data} />}
     >
+      {listed && <MatchHeader match={listed} />}
       <QueryView query={query}>{(data) => <MatchPage key={id} match={data} />}</QueryView>
     </Screen>
   );
