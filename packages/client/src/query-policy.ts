@@ -1,3 +1,4 @@
+import { SECOND } from "@football/domain/time";
 import { isOutage } from "./api-error";
 import { freshness } from "./freshness";
 import type { Likeness } from "./likeness";
@@ -23,7 +24,7 @@ declare module "@tanstack/react-query" {
 export type Pace<Reply> = number | ((reply: Reply, repliedAt: number) => number);
 
 interface Watched<Reply> {
-  state: { data: Reply | undefined; dataUpdatedAt: number; error: unknown };
+  state: { data: Reply | undefined; dataUpdatedAt: number; errorUpdatedAt: number; error: unknown };
   getObserversCount: () => number;
 }
 
@@ -43,11 +44,21 @@ export interface PolicyOptions<Reply> {
 /** React Query's options that the policy decides. */
 export type PolicyOption = keyof PolicyOptions<unknown>;
 
-function nextPoll<Reply>(pace: Pace<Reply>, { state }: Watched<Reply>): number {
+function pause<Reply>(pace: Pace<Reply>, { state }: Watched<Reply>): number {
   const { data, dataUpdatedAt, error } = state;
   if (data === undefined) return isOutage(error) ? freshness.live : freshness.calm;
   const delay = typeof pace === "number" ? pace : pace(data, serverTimeOf(dataUpdatedAt));
   return isOutage(error) ? Math.min(delay, freshness.live) : delay;
+}
+
+/**
+ * What is left of the pause. React Query starts its timer again whenever this changes, as it does
+ * with each correction of the server's clock, so the whole pause might never run out.
+ */
+function nextPoll<Reply>(pace: Pace<Reply>, query: Watched<Reply>): number {
+  const { dataUpdatedAt, errorUpdatedAt } = query.state;
+  const waited = Math.max(0, Date.now() - Math.max(dataUpdatedAt, errorUpdatedAt));
+  return Math.max(SECOND, pause(pace, query) - waited);
 }
 
 export function policyOptions<Reply>(
