@@ -8,6 +8,13 @@ export function useLeaderboard(query: BoardQuery): UseQueryResult<Leaderboard> {
   return useServerQuery(routeQuery("GET /leaderboard", { query }, freshness.recent));
 }
 
+export function useBoardSeasons(competitionId = ""): UseQueryResult<{ items: string[] }> {
+  return useServerQuery({
+    ...routeQuery("GET /leaderboard/seasons", { query: { competitionId } }, freshness.calm),
+    enabled: competitionId !== "",
+  });
+}
+
 /** Asks again for whatever shows picks, points or ranks. */
 export function refreshGame(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries(

@@ -47,7 +47,9 @@ export function useLeagueMatches({
   enabled = true,
   live = true,
 }: MatchesOptions): UseQueryResult<{ items: Match[] }> {
-  const pace = live ? paceOfList : freshness.calm;
+  // The list also changes when a round locks, or an owner changes a league.
+  const pace: typeof paceOfList = (reply, repliedAt) =>
+    live ? Math.min(freshness.recent, paceOfList(reply, repliedAt)) : freshness.calm;
   return useServerQuery({
     ...routeQuery("GET /game/league-matches", { query: { leagueId } }, pace),
     enabled,

@@ -1,11 +1,12 @@
 import { z } from "zod";
-import { idSchema, type RouteTable } from "./common";
+import { idSchema, listOf, type RouteTable } from "./common";
 
-/** `season` is the current season of `competitionId`. */
+/** The period `season` is one of `competitionId`: by default its current one. */
 export const boardQuerySchema = z
   .object({
     period: z.enum(["overall", "week", "last_week", "season"]).default("overall"),
     competitionId: idSchema.optional(),
+    season: idSchema.optional(),
   })
   .refine(({ period, competitionId }) => period !== "season" || competitionId !== undefined, {
     message: "is needed for a season",
@@ -39,5 +40,11 @@ export const leaderboardRoutes = {
     access: "user",
     query: boardQuerySchema,
     response: leaderboardSchema,
+  },
+  "GET /leaderboard/seasons": {
+    summary: "A competition's past seasons that have a board, newest first",
+    access: "public",
+    query: z.object({ competitionId: idSchema }),
+    response: listOf(z.string()),
   },
 } satisfies RouteTable;

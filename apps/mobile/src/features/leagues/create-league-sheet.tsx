@@ -1,13 +1,12 @@
 import { useLeagueChange } from "@football/client/leagues";
 import { homeLeagues } from "@football/domain/competitions";
-import { Button } from "@football/ui/button";
 import { Sheet } from "@football/ui/sheet";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getRandomBytes } from "../../device/random";
 import { useLocale } from "../../i18n/use-locale";
 import { openLeague } from "../../navigation/links";
-import { ChangeError } from "./change-error";
+import { SubmitFooter } from "./change-error";
 import { type Definition, DefinitionFields, isComplete } from "./definition-fields";
 import { RemindersSwitch } from "./reminders-switch";
 import { useTimeZone } from "./use-time-zone";
@@ -51,11 +50,21 @@ export function CreateLeagueSheet(props: { open: boolean; onClose: () => void })
   }
 
   return (
-    <Sheet {...props} title={t("create.title")} closeLabel={t("common:close")}>
+    <Sheet
+      {...props}
+      title={t("create.title")}
+      closeLabel={t("common:close")}
+      footer={
+        <SubmitFooter
+          error={create.error}
+          label={t("create.submit")}
+          busy={create.isPending}
+          onPress={submit}
+        />
+      }
+    >
       <DefinitionFields value={draft} tried={tried} onChange={change} onSubmit={submit} />
       <RemindersSwitch value={draft.reminders} onChange={(reminders) => change({ reminders })} />
-      <ChangeError error={create.error} />
-      <Button label={t("create.submit")} busy={create.isPending} onPress={submit} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ const OVERALL = "overall";
 const WEEK_PREFIX = "week:";
 
 const weekBoard = (time: number): string => `${WEEK_PREFIX}${weekStart(time)}`;
-const seasonBoard = (competitionId: string, season: string): string =>
+export const seasonBoard = (competitionId: string, season: string): string =>
   `season:${competitionId}:${season}`;
 
 /** Only this week and last week are shown, so older weeks are not kept. */
@@ -24,7 +24,7 @@ export function boardsOfMatch(
 }
 
 export function boardOfQuery(
-  { period, competitionId = "" }: BoardQuery,
+  { period, competitionId = "", season }: BoardQuery,
   now: number,
   currentSeasons: ReadonlyMap<string, string>,
 ): string {
@@ -36,6 +36,6 @@ export function boardOfQuery(
     case "last_week":
       return weekBoard(now - WEEK);
     case "season":
-      return seasonBoard(competitionId, currentSeasons.get(competitionId) ?? "");
+      return seasonBoard(competitionId, season ?? currentSeasons.get(competitionId) ?? "");
   }
 }

@@ -1,5 +1,7 @@
 import { HOUR, SECOND } from "@football/domain/time";
+import { supportedId } from "../../football/catalog/seasons";
 import type { Context, Feature } from "../../platform/context";
+import { pastSeasonsOf } from "./past-seasons";
 import { pruneOldWeeks } from "./prune-weeks";
 import { createLeaderboardReader } from "./read-leaderboard";
 import { settleMatches } from "./settle";
@@ -10,6 +12,13 @@ export function leaderboardFeature(context: Context): Feature {
     routes(router) {
       router.route("GET /leaderboard", ({ query, session }) =>
         readLeaderboard(query, session.userId),
+      );
+      router.cached(
+        "GET /leaderboard/seasons",
+        { topics: ["leaderboard", "catalog"] },
+        async ({ query }) => ({
+          items: await pastSeasonsOf(context.db, supportedId(query.competitionId)),
+        }),
       );
     },
     jobs: () => [

@@ -1,11 +1,10 @@
 import { useLeagueChange } from "@football/client/leagues";
 import type { League } from "@football/domain/api/leagues";
-import { Button } from "@football/ui/button";
 import { Sheet } from "@football/ui/sheet";
 import { Text } from "@football/ui/text";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ChangeError } from "../change-error";
+import { SubmitFooter } from "../change-error";
 import { type Definition, DefinitionFields, isComplete } from "../definition-fields";
 
 interface EditLeagueProps {
@@ -36,7 +35,20 @@ export function EditLeagueSheet({ league, open, onClose }: EditLeagueProps): Rea
   }
 
   return (
-    <Sheet open={open} title={t("edit.title")} closeLabel={t("common:close")} onClose={onClose}>
+    <Sheet
+      open={open}
+      title={t("edit.title")}
+      closeLabel={t("common:close")}
+      onClose={onClose}
+      footer={
+        <SubmitFooter
+          error={change.error}
+          label={t("edit.submit")}
+          busy={change.isPending}
+          onPress={submit}
+        />
+      }
+    >
       <DefinitionFields
         value={value}
         since={league.startsAt}
@@ -47,8 +59,6 @@ export function EditLeagueSheet({ league, open, onClose }: EditLeagueProps): Rea
       <Text variant="small" muted>
         {t("edit.hint")}
       </Text>
-      <ChangeError error={change.error} />
-      <Button label={t("edit.submit")} busy={change.isPending} onPress={submit} />
     </Sheet>
   );
 }

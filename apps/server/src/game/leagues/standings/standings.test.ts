@@ -2,7 +2,7 @@ import { DAY } from "@football/domain/time";
 import { parse } from "csv-parse/sync";
 import { expect, test } from "vitest";
 import { send } from "../../../../test/api-caller";
-import { pick } from "../../../../test/game-world";
+import { finishMatch, pick } from "../../../../test/game-world";
 import { startTestServer } from "../../../../test/harness";
 import {
   foundLeague,
@@ -150,6 +150,40 @@ test("the owner ends a season once, and it is kept with those who were in it", a
   expect((await ana.call("GET /leagues/:id/seasons", { params })).items).toMatchObject([
     { season: 1, podium: [{ displayName: "Ben", rank: 1 }] },
   ]);
+});
+
+test("at the roll-over a league starts again, and its season and the public board stay readable", async () => {
+  const server = await startTestServer();
+  const { ana, params } = await foundLeague(server, premierLeague);
+  const [played, last] = await schedule(server, [{ hours: 1 }, { hours: 170, matchday: 2 }]);
+  await pick(ana, played.id, "1-0");
+  await playOut(server, played, "1-0");
+  const seasonNow = async () => (await ana.call("GET /leagues/:id", { params })).season;
+  server.standIn.rollOver();
+  await server.runJobs();
+  expect(await seasonNow()).toBe(1);
+  server.clock.advance(7 * DAY);
+  await finishMatch(server, String(last.id), "0-0");
+  await server.runDueJobs("league-seasons");
+
+  expect(await seasonNow()).toBe(2);
+  expect((await tableOf(ana, params))[0]).toBe("Ana –");
+  expect((await tableOf(ana, params, { season: 1 }))[0]).toBe("Ana 5");
+  const query = { period: "season", competitionId: "39" } as const;
+  expect((await server.call("GET /leaderboard/seasons", { query })).items).toEqual(["2026"]);
+  expect((await ana.call("GET /leaderboard", { query })).items).toEqual([]);
+  const past = await ana.call("GET /leaderboard", { query: { ...query, season: "2026" } });
+  expect(past.me).toMatchObject({ rank: 1, points: 5 });
+});
+
+test("the Predict tab keeps a round for some hours after its last match", async () => {
+  const server = await startTestServer();
+  const [last] = await schedule(server, [{ hours: 1 }, { hours: 170, matchday: 2 }]);
+  const shown = async () => (await server.call("GET /game/round", { query: {} })).round;
+  await playOut(server, last, "1-0");
+  expect(await shown()).toBe("Regular Season - 1");
+  server.clock.advance(DAY);
+  expect(await shown()).toBe("Regular Season - 2");
 });
 
 test("the export opens as a sheet in which names and scores stay text", async () => {
