@@ -159,7 +159,10 @@ describe("a fixture that the provider drops", () => {
     const [own, ...rest] = await askProvider(server, path);
     for (const items of [[{ ...own, teams: null }, ...rest], rest.slice(1), []]) {
       answer(server, path, items);
-      for (let count = 0; count < 4; count++) await readSeasonList(server);
+      for (let count = 0; count < 4; count++) {
+        const reading = readSeasonList(server);
+        await (items.length > 1 ? reading : expect(reading).rejects.toThrow("of 3 matches"));
+      }
       standIn.recover();
       expect(await pickOf(fan, id)).toMatchObject({ state: "open" });
     }

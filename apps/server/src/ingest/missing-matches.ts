@@ -8,6 +8,7 @@ import type { MatchRow } from "../football/matches/tables";
 import { differs } from "../platform/database/rows";
 import type { Database, Tables } from "../platform/database/schema";
 import type { MatchReport, Season } from "../provider/reports";
+import { ProviderError } from "../provider/wire/envelope";
 
 const LISTS_BEFORE_WITHDRAWAL = 3;
 const LONGEST_MATCH = 3 * HOUR;
@@ -45,7 +46,7 @@ export async function noteReported(trx: Database, matchIds: string[]): Promise<v
 
 /**
  * Cancels the fixtures that several lists in a row have left out, and says whether there were any.
- * A result stands. A list that has lost most of its matches is a failure, and counts for nothing.
+ * A result stands. A list that has lost most of its matches is a failure.
  */
 export async function withdrawUnlisted(
   trx: Database,
@@ -62,7 +63,12 @@ export async function withdrawUnlisted(
     .orderBy("id")
     .execute();
   const missing = expected.filter(({ id, providerId }) => !listedIds.has(providerId ?? id));
-  if (missing.length > expected.length / 2) return false;
+  if (missing.length > expected.length / 2) {
+    throw new ProviderError(
+      "request",
+      `The list has lost ${missing.length} of ${expected.length} matches.`,
+    );
+  }
 
   let changed = false;
   for (const match of missing) {
