@@ -1,3 +1,8 @@
+import { HOUR } from "@football/domain/time";
+import { moverOf } from "@football/server/press/news/ingest/mover";
+import { anchorToMatch } from "@football/server/press/stories/match-anchor";
+import { Schedule } from "@football/server/press/stories/schedule";
+import { standsApart } from "@football/server/press/stories/apart";
 import { likenessOf } from "@football/server/press/stories/likeness";
 import { profileOf, type StoryArticle } from "@football/server/press/stories/profile";
 import { createStoryIndex } from "@football/server/press/stories/story-index";
@@ -15,16 +20,40 @@ export function readStories(file: string | URL): Stories {
   return new Map(readTable<"id" | "story">(file).map(({ id, story }) => [id, story]));
 }
 
+export function readSchedule(file: string | URL): Schedule {
+  return new Schedule(
+    readTable<"kickoff" | "home" | "away">(file).map(({ kickoff, home, away }, index) => ({
+      id: String(index),
+      homeTeamId: home,
+      awayTeamId: away,
+      kickoff: Date.parse(kickoff),
+    })),
+  );
+}
+
 /** Tagged and oldest first, without other sports, as the server hands them to the index. */
-export function storyArticles(rows: readonly ArticleRow[], tagger: Tagger): StoryArticle[] {
+export function storyArticles(
+  rows: readonly ArticleRow[],
+  tagger: Tagger,
+  schedule = new Schedule([]),
+): StoryArticle[] {
   return rows
-    .flatMap((row) => {
-      const article = textOf(row);
-      const tags = tagger.tag(article);
+    .flatMap((row): StoryArticle | [] => {
       const time = row.date ?? row.firstSeen ?? "";
       // A time with no zone is read as UTC, so that every machine gives the same result.
       const publishedAt = Date.parse(/T[\d:.]+$/.test(time) ? `${time}Z` : time) || 0;
-      return tags.football ? { ...article, ...tags, id: row.id, publishedAt } : [];
+      const article = { ...textOf(row), publishedAt };
+      const tags = tagger.tag(article, (teamIds) => schedule.meetingOf(teamIds, publishedAt));
+      if (!tags.football) return [];
+      return {
+        ...article,
+        ...tags,
+        ...(!row.date && { firstSeenAt: publishedAt }),
+        id: row.id,
+        publisher: row.source,
+        matchId: anchorToMatch(article, tags, schedule)?.matchId ?? null,
+        mover: moverOf(article, tags),
+      };
     })
     .sort((one, other) => one.publishedAt - other.publishedAt);
 }
@@ -67,22 +96,52 @@ export function scoreStories(
 }
 
 /** Replays the labelled days, and learns from each story that the index would have weighed. */
-export function fitLikeness(articles: readonly StoryArticle[], stories: Stories): Weights {
+function likenessExamples(articles: readonly StoryArticle[], stories: Stories): Example[] {
   const shelf = new StoryShelf();
-  const examples = articles.flatMap((article): Example[] => {
+  return articles.flatMap((article): Example[] => {
     shelf.removeBefore(article.publishedAt - STORY_WINDOW);
     const profile = profileOf(article);
     const storyId = stories.get(article.id) ?? article.id;
-    const weighed = shelf.candidatesFor(profile).map((story) => {
-      const likeness = likenessOf(profile, story, shelf.rarity);
-      return {
-        features: Object.keys(likeness),
-        values: Object.values(likeness),
-        positive: story.id === storyId,
-      };
-    });
+    const weighed = shelf
+      .candidatesFor(profile)
+      .filter((story) => !standsApart(profile, story))
+      .map((story) => {
+        const likeness = likenessOf(profile, story, shelf.rarity);
+        return {
+          features: Object.keys(likeness),
+          values: Object.values(likeness),
+          positive: story.id === storyId,
+        };
+      });
     shelf.put(profile, storyId);
     return weighed;
   });
-  return fitLogistic(examples, { leastUses: 1, penaltyOf: () => 1, steps: 1000 });
+}
+
+/** The labelled days come in runs, with at least this long between them. */
+const PERIOD_GAP = 20 * HOUR;
+
+export function periodsOf(articles: readonly StoryArticle[]): StoryArticle[][] {
+  const periods: StoryArticle[][] = [];
+  articles.forEach((article, index) => {
+    const gap = article.publishedAt - (articles[index - 1]?.publishedAt ?? -Infinity);
+    if (gap > PERIOD_GAP) periods.push([]);
+    periods.at(-1)?.push(article);
+  });
+  return periods;
+}
+
+/** The same articles as a first poll of feeds without dates finds them: at once, in no order. */
+export function asBacklog(articles: readonly StoryArticle[]): StoryArticle[] {
+  const digestOf = ({ id }: StoryArticle): string => id.slice(id.indexOf("-"));
+  return articles
+    .map((article) => ({ ...article, publishedAt: 0, firstSeenAt: 0 }))
+    .sort((one, other) => (digestOf(one) < digestOf(other) ? -1 : 1));
+}
+
+export function fitLikeness(periods: readonly StoryArticle[][], stories: Stories): Weights {
+  const examples = periods
+    .flatMap((articles) => [articles, asBacklog(articles)])
+    .flatMap((articles) => likenessExamples(articles, stories));
+  return fitLogistic(examples, { leastUses: 1, penaltyOf: () => 3, steps: 600 });
 }

@@ -3,7 +3,7 @@ import { committedUsage } from "../tagging/linker/name-usage";
 import { looksLikeName, type Reading } from "../tagging/linker/reading";
 import { createReader } from "../tagging/tagger";
 import type { Category } from "../tagging/types";
-import { wordSet } from "../../football/catalog/words";
+import { continuesName, wordSet } from "../../football/catalog/words";
 
 export interface StoryArticle {
   id: string;
@@ -12,6 +12,9 @@ export interface StoryArticle {
   language: Language;
   /** Epoch milliseconds. */
   publishedAt: number;
+  /** The same as `publishedAt` if its feed gave no date. */
+  firstSeenAt?: number;
+  publisher?: string | undefined;
   category: Category;
   /** In order of first mention, as the tagger gives them. */
   teamIds: readonly string[];
@@ -23,9 +26,18 @@ export interface StoryArticle {
 }
 
 /** Teams, players, names and cues hold across languages; words and phrases do not. */
-export const comparedChannels = ["team", "player", "name", "word", "phrase", "cue"] as const;
-/** A fixture of ours is not weighed: it settles the story. */
-export const channels = [...comparedChannels, "match"] as const;
+export const comparedChannels = [
+  "team",
+  "player",
+  "name",
+  "coach",
+  "figure",
+  "word",
+  "phrase",
+  "cue",
+] as const;
+/** `side` holds the two leading teams. `match` is a fixture of ours. */
+export const channels = [...comparedChannels, "side", "mover", "match"] as const;
 export type Channel = (typeof channels)[number];
 
 /** Each term with its prominence: 1 in the headline, less in the summary. */
@@ -35,6 +47,8 @@ export type Terms = Map<string, number>;
 export interface Profile {
   article: StoryArticle;
   terms: Record<Channel, Terms>;
+  /** How many people, or other things with a name, the headline names. */
+  headlineNames: number;
 }
 
 const STEM_LENGTH = 6;
@@ -48,6 +62,10 @@ const genericNames = wordSet(`
   libertadores uefa fifa mls efl spl saudi saudita mercato foot football futebol futbol sky bbc
   sports record cmtv eurosport rmc live video monday tuesday wednesday thursday friday saturday sunday`);
 
+export function isDated({ publishedAt, firstSeenAt }: StoryArticle): boolean {
+  return publishedAt !== firstSeenAt;
+}
+
 export function byChannel<Value>(valueOf: (channel: Channel) => Value): Record<Channel, Value> {
   const entries = channels.map((channel) => [channel, valueOf(channel)]);
   return Object.fromEntries(entries) as Record<Channel, Value>;
@@ -59,6 +77,8 @@ const read = createReader({ teams: [], players: [] }, committedUsage);
 function channelOf(reading: Reading, index: number): Channel | undefined {
   const { key = "", capital = false } = reading.words[index] ?? {};
   if (reading.spanAt[index]?.teams.length) return undefined;
+  if (reading.spanAt[index]?.nonPlayer) return "coach";
+  if (/^\d{2,3}$/.test(key)) return "figure";
   if (genericNames.has(key)) return key.length > 2 ? "word" : undefined;
   if (looksLikeName(reading, index) && key.length > 2) return "name";
   return key.length >= SHORTEST_WORD || (key.length > 1 && (capital || /^\d/.test(key)))
@@ -74,6 +94,8 @@ export function profileOf(article: StoryArticle): Profile {
   };
 
   let previous = "";
+  let previousChannel: Channel | undefined;
+  let headlineNames = 0;
   reading.words.forEach((word, index) => {
     const prominence = word.field === "title" ? IN_HEADLINE : IN_SUMMARY;
     for (const cue of reading.cues[index] ?? []) note("cue", cue, prominence);
@@ -83,14 +105,21 @@ export function profileOf(article: StoryArticle): Profile {
       reading.spanAt[index]?.teams.find(({ doubtful }) => !doubtful);
     if (club) note("team", club.team.name, prominence);
     const channel = channelOf(reading, index);
+    const goesOn = continuesName(word) && previousChannel === "name";
+    if (channel === "name" && word.field === "title" && !goesOn) headlineNames++;
+    previousChannel = channel;
     if (!channel) return;
-    const stem = channel === "name" ? word.key : word.key.slice(0, STEM_LENGTH);
+    const stem =
+      channel === "name" || channel === "coach" ? word.key : word.key.slice(0, STEM_LENGTH);
     note(channel, stem, prominence);
+    if (channel === "coach") note("name", stem, prominence);
     if (word.gap !== "stop") note("phrase", `${previous} ${stem}`, prominence);
     previous = stem;
   });
   article.teamIds.forEach((id, index) => note("team", id, index < 2 ? 1 : IN_SUMMARY));
   article.playerIds.forEach((id, index) => note("player", id, index < 1 ? 1 : IN_SUMMARY));
+  for (const id of article.teamIds.slice(0, 2)) note("side", id, 1);
+  if (article.mover) note("mover", article.mover, 1);
   if (article.matchId) note("match", article.matchId, 1);
-  return { article, terms };
+  return { article, terms, headlineNames };
 }

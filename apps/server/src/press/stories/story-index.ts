@@ -1,5 +1,6 @@
 import { chanceFrom, type Weights } from "../../platform/linear-model";
-import { hasAnotherAngle, isAnotherMatch, likenessOf } from "./likeness";
+import { standsApart } from "./apart";
+import { likenessOf } from "./likeness";
 import committedWeights from "./likeness.weights.json" with { type: "json" };
 import { profileOf, type Profile, type StoryArticle } from "./profile";
 import type { Story } from "./story";
@@ -27,11 +28,11 @@ export interface StoryIndex {
 }
 
 /** Chosen by leaving out each labelled day in turn. */
-const LEAST_LIKENESS = 0.4;
-/** A wrong merge spoils two stories at once, so it needs more. */
-const LEAST_TO_MERGE = 0.55;
+const LEAST_LIKENESS = 0.5;
+/** The mean likeness of one story's articles to another, at which the two are one. */
+const LEAST_TO_MERGE = 0.4;
 /** An article this near to a second story is a reason to compare the two stories. */
-const LEAST_BRIDGE = 0.15;
+const LEAST_BRIDGE = 0.05;
 const MEMBERS_ASKED = 8;
 
 export function createStoryIndex(weights: Weights = committedWeights): StoryIndex {
@@ -39,8 +40,7 @@ export function createStoryIndex(weights: Weights = committedWeights): StoryInde
   const merges: StoryMerge[] = [];
 
   function chanceOf(profile: Profile, story: Story): number {
-    if (profile.article.matchId && story.terms.match.size > 0) return 0;
-    if (isAnotherMatch(profile, story) || hasAnotherAngle(profile, story)) return 0;
+    if (standsApart(profile, story)) return 0;
     return chanceFrom(likenessOf(profile, story, shelf.rarity), weights);
   }
 

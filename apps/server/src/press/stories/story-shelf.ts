@@ -20,15 +20,11 @@ const pull: Record<Channel, number> = {
   phrase: 0.5,
   cue: 0,
   match: 0,
+  coach: 1,
+  figure: 0.7,
+  mover: 3,
+  side: 1,
 };
-
-export function distanceTo(story: Story, { article }: Profile): number {
-  let distance = Infinity;
-  for (const member of story.members) {
-    distance = Math.min(distance, Math.abs(member.article.publishedAt - article.publishedAt));
-  }
-  return distance;
-}
 
 /** The recent stories, findable by their terms. */
 export class StoryShelf {
@@ -98,8 +94,7 @@ export class StoryShelf {
     }
     const candidates: Story[] = [];
     for (const [story] of [...overlaps].sort(([, one], [, other]) => other - one)) {
-      if (distanceTo(story, profile) <= STORY_WINDOW && candidates.push(story) === CANDIDATES)
-        break;
+      if (story.distanceTo(profile) <= STORY_WINDOW && candidates.push(story) === CANDIDATES) break;
     }
     return candidates;
   }

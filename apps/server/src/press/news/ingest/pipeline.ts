@@ -1,8 +1,6 @@
 import { DAY } from "@football/domain/time";
 import type { Context } from "../../../platform/context";
 import { inBatches } from "../../../platform/database/batches";
-import { subjectOf } from "../../rumors/names";
-import { readMove } from "../../rumors/reading/read-move";
 import type { Schedule } from "../../stories/schedule";
 import type { LanguageModel } from "../../tagging/language-model";
 import { createStoryIndex, STORY_WINDOW, type StoryIndex } from "../../stories/story-index";
@@ -13,6 +11,7 @@ import type { Source } from "../sources/sources";
 import type { ArticleRow } from "../tables";
 import { beatOf, latestVerdicts } from "./beat";
 import { type Draft, draftArticles } from "./drafts";
+import { moverOf } from "./mover";
 import { loadReader, type Reader, type Reading, textOf } from "./reader";
 import { scheduleOf } from "./schedule";
 import { type FinishedArticle, storeArticles } from "./store";
@@ -154,8 +153,7 @@ function placeInStory(stories: StoryIndex, draft: Draft, reading: Reading): Fini
     stories.remove(draft.id);
     return { draft, ...reading, mover: null, storyId: draft.id };
   }
-  const player = readMove(textOf(draft), tags)?.player;
-  const mover = player ? subjectOf(player) : null;
+  const mover = moverOf(textOf(draft), tags);
   const storyId = stories.assign({ ...draft, ...tags, matchId: match?.matchId ?? null, mover });
   return { draft, ...reading, mover, storyId };
 }

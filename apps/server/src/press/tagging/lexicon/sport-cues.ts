@@ -46,8 +46,8 @@ export const sportCues = {
   training: {
     en: "training train trains",
     es: "entrenamiento* entrena entreno sesion pretemporada convocatoria",
-    pt: "treino* treina treinou treinar convocados convocatoria",
-    fr: "entrainement* stage reprise",
+    pt: "treino* reapresenta* treina treinou treinar convocados convocatoria",
+    fr: "entrainement* stage reprise rentree seance des_loges",
   },
   injury: {
     en: "injur* surgery suspen*",
