@@ -30,6 +30,19 @@ withSharedData("accuracy on the held-out labels", (path) => {
     expect(all?.transfer?.f1).toBeGreaterThan(0.89);
   });
 
+  it("holds for the sport, from the text alone", { timeout: 60_000 }, () => {
+    const labels = readLabels(new URL("../labels/tagging-test-sport.tsv", import.meta.url));
+    const { rows, tagger } = material(labels);
+    const { all } = scoreTags(
+      rows.map((row) => ({
+        expected: { ...row, ...labels.get(row.id) },
+        found: labelsOf(tagger.tag(textOf({ ...row, url: null }))),
+      })),
+    );
+    expect(all?.football?.recall).toBeGreaterThan(0.98);
+    expect(all?.otherSport?.recall).toBeGreaterThan(0.92);
+  });
+
   it("holds for a day's stories", { timeout: 60_000 }, () => {
     const expected = readStories(new URL("../labels/stories-test.tsv", import.meta.url));
     const { rows, tagger } = material(expected);

@@ -60,12 +60,12 @@ export const priors: Record<ClassifierName, Weights> = {
     2: %football>0
     1.5: %turf>0, %footballPerson>0, %footballClubs>0, %clubAffairs
     1: %smallClub>0, %people>0, %playerAtHisClub, %perhapsPlayer
-    0.7: %turf>1, %footballClubs>1, %surePlayer, %knownName, %personInFull, %score football
-    -0.7: %podium>0, %podium>2, %unproven club stranger, %unproven nations
-    -1: %title otherSport, %podium>1, %unproven, %unproven podium, %the europeus, %offPitch>0, %offPitch>1
-    -1.5: %otherAthlete>1, %otherClub>1, %unproven offPitch, %score futsal, %silent lead
+    0.7: %turf>1, %footballClubs>1, %surePlayer, %fame>4, %fame>9, %personInFull, %score football
+    -0.7: %offPitch>0, %podium>0, %podium>2, %unproven club stranger, %unproven nations
+    -1: %title otherSport, %podium>1, %unproven, %unproven podium, %the europeus, %offPitch>1
+    -1.5: %otherAthlete>1, %otherClub>1, %score futsal, %silent lead
     -2: %otherSport>1, %the volta, %the mundiais
-    -2.5: %otherClub>0
+    -2.5: %otherClub>0, %only offPitch
     -4: %otherSport>0, %otherAthlete>0, %score tennis
     -5: %score handball`),
   women: weightsOf(`

@@ -11,6 +11,7 @@ const clubs = [
   ["nice", "Nice", "France"],
   ["sporting", "Sporting CP", "Portugal"],
   ["benfica", "Benfica", "Portugal"],
+  ["porto", "FC Porto", "Portugal"],
   ["mineiro", "Atletico-MG", "Brazil"],
   ["internacional", "Internacional", "Brazil"],
 ] as const;

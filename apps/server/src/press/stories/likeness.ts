@@ -2,7 +2,7 @@ import { DAY } from "@football/domain/time";
 import type { Measures } from "../../platform/linear-model";
 import { committedUsage } from "../tagging/linker/name-usage";
 import { angleMeasures, matchMeasures, moveMeasures } from "./event-measures";
-import { comparedChannels, isDated, type Profile } from "./profile";
+import { comparedChannels, isDated, type Channel, type Profile } from "./profile";
 import type { Story } from "./story";
 import { subjectChannels, termMeasures, type Rarity } from "./term-measures";
 

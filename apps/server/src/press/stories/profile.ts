@@ -1,9 +1,10 @@
 import type { Language } from "@football/domain/languages";
+import { inAnyLanguage } from "../tagging/lexicon/cue-words";
 import { committedUsage } from "../tagging/linker/name-usage";
 import { looksLikeName, type Reading } from "../tagging/linker/reading";
 import { createReader } from "../tagging/tagger";
 import type { Category } from "../tagging/types";
-import { continuesName, wordSet } from "../../football/catalog/words";
+import { continuesName } from "../../football/catalog/words";
 
 export interface StoryArticle {
   id: string;
@@ -56,11 +57,15 @@ const SHORTEST_WORD = 4;
 export const IN_HEADLINE = 1;
 const IN_SUMMARY = 0.5;
 // Competitions and the like head many stories, so they count as plain words.
-const genericNames = wordSet(`
-  al fc sc cf cd sad premier league liga laliga ligue serie bundesliga champions europa europe
-  conference cup copa coupe taca supercopa supertaca mundial world campeonato brasileirao betclic
-  libertadores uefa fifa mls efl spl saudi saudita mercato foot football futebol futbol sky bbc
-  sports record cmtv eurosport rmc live video monday tuesday wednesday thursday friday saturday sunday`);
+const genericNames = inAnyLanguage({
+  all: `al fc sc cf cd premier league liga laliga ligue serie bundesliga champions europa conference
+    libertadores uefa fifa mls spl eurosport live video`,
+  en: `cup world efl saudi football sky bbc sports monday tuesday wednesday thursday friday saturday
+    sunday`,
+  es: "copa supercopa mundial futbol",
+  pt: "sad taca supertaca campeonato brasileirao betclic saudita futebol record cmtv",
+  fr: "coupe europe mercato foot rmc",
+});
 
 export function isDated({ publishedAt, firstSeenAt }: StoryArticle): boolean {
   return publishedAt !== firstSeenAt;

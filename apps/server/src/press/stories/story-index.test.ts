@@ -61,6 +61,16 @@ describe("the story index", () => {
     expect(index.assign({ ...next, publishedAt: NOON + STORY_WINDOW / 2 })).toBe("next");
   });
 
+  it("gives a fixture one story however it is worded, and another fixture its own", () => {
+    const index = createStoryIndex();
+    const articles = [
+      { ...win, matchId: "1" },
+      { ...articleOf("quote", "pt", "«Merecíamos mais», diz o capitão"), matchId: "1" },
+      { ...win, id: "rematch", matchId: "2" },
+    ];
+    expect(articles.map((article) => index.assign(article))).toEqual(["win", "win", "rematch"]);
+  });
+
   it("opens a new story once the old one has gone quiet", () => {
     const index = createStoryIndex();
     index.assign(bid);

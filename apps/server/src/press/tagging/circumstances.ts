@@ -17,7 +17,7 @@ const byFiling: Record<Filing, number> = {
   offPitch: -4,
   otherSport: -Infinity,
 };
-const byBeat: Record<Beat, number> = { football: 1, sport: -0.5, general: -2 };
+const byBeat: Record<Beat, number> = { football: 1, sport: -0.5, general: -3 };
 const MATCH_SCHEDULED = 2;
 /** Mild, since we list neither friendlies nor domestic cups. */
 const SCORE_OF_NO_MATCH = -1;

@@ -8,7 +8,8 @@ import { scorelinesIn } from "./scorelines";
 /** Marks the signs that tell the sport and nothing else. */
 export const SPORT_PREFIX = "%";
 export const EVENT_PREFIX = "the ";
-const LEAST_MENTIONS = 5;
+/** In articles. Beyond the second figure a name is as good as a catalogue player's. */
+const [KNOWN, FAMOUS] = [4, 9];
 
 export const sportTellingCues: ReadonlySet<Cue> = new Set([
   "football",
@@ -79,11 +80,16 @@ function clubsOfOtherSides({ spans, cueCounts }: Reading): Team[] {
   );
 }
 
-/** Someone outside the catalogue whom the press names beside football clubs: a veteran, a director. */
-function isKnownInFootball({ words, usage }: Reading, { from, to }: Link): boolean {
-  const [first = "", last = ""] = [words[from]?.key, words[to - 1]?.key];
-  const { count, clubs } = to - from > 1 ? usage.person(first, last) : usage.alone(first);
-  return count >= LEAST_MENTIONS && clubs.length > 0;
+/** How often the press names beside football clubs someone whom the catalogue lacks. */
+function fameOutsideCatalog({ words, usage }: Reading, links: readonly Link[]): number {
+  let fame = 0;
+  for (const { kind, from, to } of links) {
+    if (kind !== "name") continue;
+    const [first = "", last = ""] = [words[from]?.key, words[to - 1]?.key];
+    const { count, clubs } = to - from > 1 ? usage.person(first, last) : usage.alone(first);
+    if (clubs.length > 0) fame = Math.max(fame, count);
+  }
+  return fame;
 }
 
 function castSigns(reading: Reading, links: readonly Link[], cueSigns: Features): Features {
@@ -99,13 +105,14 @@ function castSigns(reading: Reading, links: readonly Link[], cueSigns: Features)
   const has = (cue: Cue): boolean => cueSigns.includes(`${cue}>0`);
   const clubAffairs = has("boardroom") && clubs.length > 0;
   const hasFootballWord = provingCues.some(has) || clubAffairs;
-  const unproven = !hasFootballWord && people.length === 0 && footballClubs.size === 0;
-  const silent =
-    unproven &&
-    teams.length + clubs.length === 0 &&
-    !teamSportCues.some((cue) => cueCounts.has(cue));
+  const fame = fameOutsideCatalog(reading, links);
+  const ofTeamSport = teamSportCues.some((cue) => cueCounts.has(cue));
+  const unproven =
+    !hasFootballWord && people.length === 0 && fame <= FAMOUS && footballClubs.size === 0;
+  const silent = unproven && teams.length + clubs.length === 0 && !ofTeamSport;
   return [
     ...steps("footballClubs", footballClubs.size, [0, 1]),
+    ...steps("fame", fame, [KNOWN, FAMOUS]),
     ...steps("people", people.length, [0, 1]),
     ...present({
       personInFull: inFull.length > 0,
@@ -116,7 +123,6 @@ function castSigns(reading: Reading, links: readonly Link[], cueSigns: Features)
           ({ player: { team }, form }) => form !== "given" && team && clubs.includes(team),
         ),
       ),
-      knownName: links.some((link) => link.kind === "name" && isKnownInFootball(reading, link)),
       clubAffairs,
       silent,
       "silent lead": silent && words.at(-1)?.field === "text",
@@ -126,7 +132,7 @@ function castSigns(reading: Reading, links: readonly Link[], cueSigns: Features)
       "unproven club": unproven && clubs.length > 0,
       "unproven club stranger": unproven && clubs.length > 0 && hasStranger,
       "unproven podium": unproven && has("podium"),
-      "unproven offPitch": unproven && has("offPitch"),
+      "only offPitch": !ofTeamSport && people.length === 0 && has("offPitch"),
     }),
   ];
 }

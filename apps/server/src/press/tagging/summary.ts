@@ -1,3 +1,4 @@
+import type { Language } from "@football/domain/languages";
 import type { ArticleText } from "./types";
 import { keysOf, wordsOf } from "../../football/catalog/words";
 
@@ -8,15 +9,55 @@ const LONGEST_SENTENCE = 600;
 const SHORTEST_FRAGMENT = 5;
 const LONGEST_LEAD = 2000;
 
+/** What feeds put around a lead, as patterns. */
+interface Boilerplate {
+  /** How the footer that names the site starts, and how it goes on after the headline. */
+  footer: [opening: string, middle: string];
+  readMore: string;
+  /** How a sentence starts that says nothing. */
+  filler: string;
+}
+
+const boilerplates: Record<Language, Boilerplate> = {
+  en: {
+    footer: ["The post", "appeared first on"],
+    readMore: "Continue reading|Read more|Read the full (?:story|article)",
+    filler: "Photo by",
+  },
+  es: {
+    footer: ["La entrada", "(?:se publicó|aparece) primero en"],
+    readMore: "Leer(?: más)?|Seguir leyendo|Sigue leyendo",
+    filler: "Foto:",
+  },
+  pt: {
+    footer: ["O post|O conteúdo", "aparece(?:u)? primeiro em"],
+    readMore: "Le(?:ia|r) mais|Saiba mais",
+    filler: "Foto:|Acompanhe aqui",
+  },
+  fr: {
+    footer: ["L['’]article|Cet article", "est apparu en premier sur"],
+    readMore: "Lire la suite|Lire l['’]article|En savoir plus",
+    filler: "Photo :",
+  },
+};
+
+/** In any language, since a site's software often speaks another than its writers. */
+function anyOf(part: (boilerplate: Boilerplate) => string): string {
+  return `(?:${Object.values(boilerplates).map(part).join("|")})`;
+}
+
 const boilerplate = [
-  /\s*(?:The post|O post|O conteúdo|La entrada|L['’]article|Cet article) .{0,300}?(?:appeared first on|aparece(?:u)? primeiro em|(?:se publicó|aparece) primero en|est apparu en premier sur).*$/u,
+  new RegExp(
+    `\\s*${anyOf(({ footer }) => footer[0])} .{0,300}?${anyOf(({ footer }) => footer[1])}.*$`,
+    "u",
+  ),
   // The same footer, itself cut short.
   /(?<=\[…\]) The post .*$/u,
-  /\s*(?:Continue reading|Read more|Read the full (?:story|article)|Leer(?: más)?|Seguir leyendo|Sigue leyendo|Le(?:ia|r) mais|Saiba mais|Lire la suite|Lire l['’]article|En savoir plus)[\s.…»›>→]*$/u,
+  new RegExp(`\\s*${anyOf(({ readMore }) => readMore)}[\\s.…»›>→]*$`, "u"),
   /\s*\[\+\d+ chars\]$/u,
   /^\(?(?:EFE|AFP|Lusa|Reuters|Europa Press)\)? ?[.:–-]+ /u,
 ];
-const filler = /^(?:Photo by|Foto:|Photo :|Acompanhe aqui)/u;
+const filler = new RegExp(`^${anyOf((each) => each.filler)}`, "u");
 const cutMark = /\s*[[(]?(?:\.{2,3}|…)[\])]?$/u;
 const sentenceEnd = /[.!?]['"’”»)\s]*$/u;
 const endsInAbbreviation =

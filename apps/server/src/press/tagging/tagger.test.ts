@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { catalog } from "../../../test/tagging-catalog";
 import { createTagger } from "./tagger";
+import type { Beat, Meeting } from "./types";
 import { teamAliases } from "../../football/catalog/known-teams/team-aliases";
 
 const tagger = createTagger(catalog);
@@ -27,6 +28,8 @@ describe("teams", () => {
     ["en", "Messi scores twice for Inter Miami", []],
     ["es", "El Barcelona de Guayaquil gana en Ecuador", []],
     ["en", "Arsenal will hold their training camp in Portugal", ["arsenal"]],
+    ["pt", "Benfica já está no hotel no Porto para o jogo da Liga", ["benfica"]],
+    ["pt", "Câmara do Porto recebe os campeões de futebol do Sporting", ["sporting"]],
     ["pt", "Benfica B perde na II Liga", []],
   ])("leaves out words, places and other sides in %s: %s", (language, title, teamIds) => {
     expect(tag(language, title).teamIds).toEqual(teamIds);
@@ -73,6 +76,44 @@ describe("topic", () => {
     expect(tag(language, title).category).toBe(category);
   });
 
+  it.each([
+    ["Sporting vence Benfica por 31-28", "Leões isolam-se na liderança"],
+    ["Benfica contrata poste norte-americano", "Tem 2,08 metros e assina por um ano"],
+    ["Sporting goleia na Liga Placard", ""],
+    ["Kiko Costa renova com o Sporting", ""],
+    ["Portugal conquista título no futebol de praia", ""],
+  ])("knows a club's other sides by their words, people and scores: %s", (title, text) => {
+    expect(tag("pt", title, text).football).toBe(false);
+  });
+
+  it.each<[Language, string]>([
+    ["pt", "Sporting vence Benfica por 3-1"],
+    ["pt", "Benfica elimina Sporting nos penáltis (7-6)"],
+    ["pt", "Benfica mostra a camisola para 25-26"],
+    ["en", "Vinicius Jr and Real Madrid agree new contract"],
+  ])("keeps football that could pass for another sport in %s: %s", (language, title) => {
+    expect(tag(language, title).football).toBe(true);
+  });
+
+  it("lets the feed and our fixtures decide what the words leave open", () => {
+    const isFootball = (title: string, beat?: Beat, meeting?: Meeting) =>
+      tagger.tag({ language: "pt", title, text: "", beat }, () => meeting).football;
+    const [vague, derby] = ["Uma noite para esquecer", "Sporting bate Benfica por 5-4"];
+    expect([isFootball(vague, "football"), isFootball(vague, "general")]).toEqual([true, false]);
+    expect(isFootball(derby, "sport", "scheduled")).toBe(true);
+    expect(isFootball(derby, "sport", "unscheduled")).toBe(false);
+  });
+
+  it.each<[string[], boolean]>([
+    [["Deportes", "Balonmano"], false],
+    [["Deportes > Fútbol Sala", "Fútbol"], false],
+    [["Racing", "Fútbol"], true],
+    [["Fútbol", "Baloncesto"], true],
+  ])("takes the sport from the categories %j", (categories, football) => {
+    const article = { language: "es", title: "El Barça ficha a un delantero", text: "" } as const;
+    expect(tagger.tag({ ...article, categories }).football).toBe(football);
+  });
+
   it("tags no club in another sport", () => {
     const tags = tag("es", "El Barça gana en la Euroliga de baloncesto con un triple final");
     expect(tags).toMatchObject({ football: false, teamIds: [] });
@@ -82,6 +123,9 @@ describe("topic", () => {
     ["en", "Singer announces a new album and a world tour"],
     ["es", "El Gobierno sube los impuestos a la vivienda"],
     ["pt", "Bolsa fecha em queda com receio da inflação"],
+    ["pt", "Hotel de luxo no Porto vendido por 30 milhões"],
+    ["pt", "Filha de cantora nasceu no Porto"],
+    ["pt", "Deputados do PS exigem explicações ao líder do partido"],
     ["fr", "Un musée rouvre ses portes après deux ans de travaux"],
   ])("takes general news for no football in %s: %s", (language, title) => {
     expect(tag(language, title).football).toBe(false);

@@ -5,13 +5,13 @@ function region(language: Language, timeZone: string, feeds: [string, string][])
   return feeds.map(([name, url]) => ({ name, url, language, timeZone }));
 }
 
-/** Polled when `NEWS_SOURCES` names no file. */
+/** Polled when `NEWS_SOURCES` names no file. Only Record and UOL have no football feed that we know of. */
 export const shippedSources = withPublishers([
   ...region("en", "Europe/London", [
     ["BBC Sport", "https://feeds.bbci.co.uk/sport/football/rss.xml"],
     ["The Guardian", "https://www.theguardian.com/football/rss"],
     ["The Guardian", "https://www.theguardian.com/football/transfer-window/rss"],
-    ["Sky Sports", "https://www.skysports.com/rss/12040"],
+    ["Sky Sports", "https://www.skysports.com/rss/11095"],
     ["The Independent", "https://www.independent.co.uk/sport/football/rss"],
     ["talkSPORT", "https://talksport.com/football/feed/"],
     ["Mirror", "https://www.mirror.co.uk/sport/football/rss.xml"],
@@ -37,8 +37,7 @@ export const shippedSources = withPublishers([
   ]),
   ...region("es", "America/Argentina/Buenos_Aires", [
     ["Olé", "https://www.ole.com.ar/rss/futbol-primera"],
-    ["Infobae", "https://www.infobae.com/arc/outboundfeeds/rss/category/deportes/"],
-    ["TN", "https://tn.com.ar/rss/deportes/"],
+    ["Olé", "https://www.ole.com.ar/rss/futbol-internacional/"],
     ["Clarín", "https://www.clarin.com/rss/deportes/futbol/"],
   ]),
   ...region("pt", "America/Sao_Paulo", [

@@ -30,7 +30,7 @@ export const footballCues = {
       meio_campo relvado* relva gramado* estadio* onze sad saf clausula olheiro* videoarbitr*
       impedimento escanteio cabeceamento descontos acrescimos compensacao balneario
       alvalade seixal olival alcochete jamor maracana equipa_b sub_23 emprestimo emprestado
-      cedencia milhoes arbitragem distrital benfica_b sporting_b porto_b braga_b revelacao
+      cedencia arbitragem distrital benfica_b sporting_b porto_b braga_b revelacao
       titularidade baliza pre_eliminatoria golaco expuls* de_cabeca lateral_direito lateral_esquerdo`,
     fr: `attaquant* milieu_de defenseur* buteur* pelouse hors_jeu corner coup_franc
       des_princes velodrome`,
@@ -75,7 +75,7 @@ export const footballCues = {
       dow_jones ibovespa inflacao imposto* economia cientist* homicid* exercito sismo hotel hoteis
       restaurante* incendio* fogos bombeiro* autarquic* autarca* legislativas presidenciais ps psd
       cds pcp bloco_de partido partidos andre_ventura bolsonaro lula stf influencer
-      apresentador* novela bebe gravida gravidez namorad* casamento biquini concerto* festival
+      apresentador* novela bebe gravida gravidez namorad* casamento biquini concerto*
       turista* turismo habitacao sns ipma meteorolog* temperaturas totoloto mega_sena loteria
       greve combustiveis despiste atropel* imigra* tarifas reality`,
     fr: `album chanteu* chanson acteur actrice film cinema roman musee ministre* parlement senat*

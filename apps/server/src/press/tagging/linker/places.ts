@@ -18,11 +18,13 @@ const thingsInTown = inAnyLanguage({
   all: "hotel restaurant restaurante festival",
   en: "arrested born lands landed",
   es: "detenido nacio aterriza aterrizo funeral concierto",
-  pt: "detido julgado nasceu aterra aterrou abre casa casas funeral concerto incendio",
+  pt: "detido julgado nasceu aterra aterrou abre funeral concerto incendio",
   fr: "interpelle ne atterrit obseques concert",
 });
 const of = inAnyLanguage({ en: "of", es: "de", pt: "de do da", fr: "de d du" });
 const within = inAnyLanguage({ en: "in", es: "en", pt: "em no na", fr: "a au" });
+/** In words: "hotel de luxo no Porto". */
+const REACH = 4;
 const sportCues: readonly Cue[] = ["football", "turf", "role", "match", "goal", "staff", "market"];
 
 /** Signs that a club's bare name stands for its town. */
@@ -30,7 +32,9 @@ export function placeSigns({ words, cueCounts }: Reading, { from }: Span): Featu
   const [noun = "", preposition = ""] = [from - 2, from - 1].map((at) => words[at]?.key);
   return present({
     "place institution": institutions.has(noun) && of.has(preposition),
-    "place inside": thingsInTown.has(noun) && within.has(preposition),
+    "place inside":
+      within.has(preposition) &&
+      words.slice(Math.max(0, from - REACH), from).some(({ key }) => thingsInTown.has(key)),
     "place offPitch": cueCounts.has("offPitch") && !sportCues.some((cue) => cueCounts.has(cue)),
   });
 }

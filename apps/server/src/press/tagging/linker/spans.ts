@@ -1,13 +1,8 @@
+import { inAnyLanguage } from "../lexicon/cue-words";
 import type { Language } from "@football/domain/languages";
 import { itemsOf } from "../../../football/catalog/known-teams/notation";
 import { lookalikes, nonPlayers } from "../lexicon/people";
-import {
-  continuesName,
-  keysOf,
-  nameKey,
-  wordSet,
-  type Word,
-} from "../../../football/catalog/words";
+import { continuesName, keysOf, nameKey, type Word } from "../../../football/catalog/words";
 import type { PlayerName } from "./player-names";
 import type { TeamName, TeamNames } from "./team-names";
 
@@ -40,7 +35,12 @@ const surnamesOf = (name: string): string[] => [
   ...keysOf(name).slice(-1),
 ];
 export const nonPlayerSurnames = new Set(itemsOf(nonPlayers).flatMap(surnamesOf));
-const selectionWords = wordSet("selecao seleccion selection combinado escrete");
+const selectionWords = inAnyLanguage({
+  en: "",
+  es: "seleccion combinado",
+  pt: "selecao escrete",
+  fr: "selection",
+});
 
 /** "Sporting-Braga" is a fixture, though "Sporting Braga" is one club. */
 function isFixture(words: readonly Word[], teams: TeamNames): boolean {
