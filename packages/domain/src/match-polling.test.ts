@@ -22,6 +22,13 @@ it.each([
   expect(pollDelay([match(status, minutesAway)], now)).toBe(delay);
 });
 
+it("asks often for lineups that are due, and rests once they are out", () => {
+  const delay = (minutesAway: number, lineupsOut: boolean) =>
+    pollDelay([{ ...match("scheduled", minutesAway), lineupsOut }], now);
+  expect([delay(92, false), delay(60, false)]).toEqual([2 * MINUTE + SECOND, 15 * SECOND]);
+  expect(delay(60, true)).toBe(5 * MINUTE);
+});
+
 it("keeps the pace of a list's most urgent match", () => {
   expect(pollDelay([match("finished", -200), match("live", -5)], now)).toBe(15 * SECOND);
   expect(pollDelay([], now)).toBe(5 * MINUTE);

@@ -6,7 +6,10 @@ const RESTING_POLL = 5 * MINUTE;
 // A match without live coverage can stay "scheduled" for days after it was played.
 const LONGEST_WAIT_FOR_KICKOFF = HOUR;
 
-type Timing = Pick<Match, "status" | "kickoff">;
+/** Teams name their XIs from about this long before kickoff, one at a time. */
+const LINEUPS_FROM = 90 * MINUTE;
+
+type Timing = Pick<Match, "status" | "kickoff"> & Partial<Pick<Match, "lineupsOut">>;
 
 /** Breaks count as play. */
 export function isInPlay({ status }: Pick<Match, "status">): boolean {
@@ -17,7 +20,8 @@ function delayFor(match: Timing, now: number): number {
   if (isInPlay(match)) return LIVE_POLL;
   const untilKickoff = Date.parse(match.kickoff) - now;
   if (match.status !== "scheduled" || untilKickoff < -LONGEST_WAIT_FOR_KICKOFF) return RESTING_POLL;
-  return untilKickoff > 0 ? Math.min(untilKickoff + SECOND, RESTING_POLL) : LIVE_POLL;
+  const untilNews = match.lineupsOut === false ? untilKickoff - LINEUPS_FROM : untilKickoff;
+  return untilNews > 0 ? Math.min(untilNews + SECOND, RESTING_POLL) : LIVE_POLL;
 }
 
 /** How long a screen that shows these matches waits before it asks again. */

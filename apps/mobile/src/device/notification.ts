@@ -1,8 +1,18 @@
+/** What a tap on a notification, or on one of its buttons, does. */
+export interface Outcome {
+  /** The screen that it opens. */
+  path?: string;
+  /** For the store. */
+  action?: { type: string; payload: string };
+}
+
 export interface DeviceNotification {
   title: string;
   body: string;
   /** The screen that a tap opens. */
   path: string;
+  /** Buttons. A browser's own notifications show none. */
+  choices?: (Outcome & { label: string })[];
 }
 
 export interface Reminder extends DeviceNotification {

@@ -6,11 +6,13 @@ import { Platform } from "react-native";
 import {
   type DeviceNotification,
   nearestReminders,
+  type Outcome,
   type Permission,
   type Reminder,
 } from "./notification";
 
 const CHANNEL = "matches";
+const CHOICES = "choices";
 
 /** A phone shows its own banner over the open app, so no toast is needed beside it. */
 export const bannersOverApp: boolean = true;
@@ -56,8 +58,23 @@ function content({
   title,
   body,
   path,
+  choices,
 }: DeviceNotification): Notifications.NotificationContentInput {
-  return { title, body, sound: true, data: { path } };
+  return { title, body, sound: true, data: { path, choices } };
+}
+
+/** The system draws the buttons of a category that was named beforehand. */
+async function categoryFor({
+  choices,
+}: DeviceNotification): Promise<{ categoryIdentifier?: string }> {
+  if (!choices) return {};
+  const buttons = choices.map(({ label, path }, index) => ({
+    identifier: String(index),
+    buttonTitle: label,
+    options: { opensAppToForeground: path !== undefined },
+  }));
+  await Notifications.setNotificationCategoryAsync(CHOICES, buttons);
+  return { categoryIdentifier: CHOICES };
 }
 
 export async function showNotification(
@@ -66,7 +83,7 @@ export async function showNotification(
 ): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: key,
-    content: content(notification),
+    content: { ...content(notification), ...(await categoryFor(notification)) },
     trigger: Platform.OS === "android" ? { channelId: CHANNEL } : null,
   });
 }
@@ -101,12 +118,17 @@ export function scheduleReminders(reminders: readonly Reminder[]): Promise<void>
 }
 
 /** Reports taps on notifications, including the one that started the app. Returns how to stop. */
-export function onNotificationOpened(listener: (path: string) => void): () => void {
+export function onNotificationOpened(listener: (outcome: Outcome) => void): () => void {
   function opened(response: Notifications.NotificationResponse | null): void {
-    const path = response?.notification.request.content.data?.path;
+    if (!response) return;
+    const { identifier, content: shown } = response.notification.request;
+    const { path, choices } = (shown.data ?? {}) as Partial<DeviceNotification>;
     if (typeof path !== "string") return;
     Notifications.clearLastNotificationResponse();
-    listener(path);
+    const choice = choices?.[Number(response.actionIdentifier)];
+    // Android leaves a notification in place when one of its buttons is pressed.
+    if (choice) void Notifications.dismissNotificationAsync(identifier);
+    listener(choice ?? { path });
   }
   opened(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(opened);

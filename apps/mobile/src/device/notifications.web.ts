@@ -2,6 +2,7 @@ import { DAY } from "@football/domain/time";
 import {
   type DeviceNotification,
   nearestReminders,
+  type Outcome,
   type Permission,
   type Reminder,
 } from "./notification";
@@ -32,7 +33,7 @@ export async function requestPermission(): Promise<void> {
   if ("Notification" in window) await Notification.requestPermission();
 }
 
-let onOpened: ((path: string) => void) | undefined;
+let onOpened: ((outcome: Outcome) => void) | undefined;
 
 export async function showNotification(
   key: string,
@@ -43,7 +44,7 @@ export async function showNotification(
   try {
     new Notification(title, options).addEventListener("click", () => {
       window.focus();
-      onOpened?.(path);
+      onOpened?.({ path });
     });
   } catch {
     // Mobile browsers notify only through the service worker.
@@ -67,7 +68,7 @@ export function scheduleReminders(reminders: readonly Reminder[]): Promise<void>
   return Promise.resolve();
 }
 
-export function onNotificationOpened(listener: (path: string) => void): () => void {
+export function onNotificationOpened(listener: (outcome: Outcome) => void): () => void {
   onOpened = listener;
   return () => {
     onOpened = undefined;

@@ -30,6 +30,8 @@ jest.mock("expo-notifications", () => ({
   getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
   setNotificationChannelAsync: jest.fn(async () => null),
+  setNotificationCategoryAsync: jest.fn(async () => null),
+  dismissNotificationAsync: jest.fn(async () => {}),
   setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: jest.fn(async () => "id"),
   cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),

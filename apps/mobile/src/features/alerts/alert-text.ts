@@ -6,6 +6,7 @@ import type { DeviceNotification } from "../../device/notification";
 import { i18n } from "../../i18n/i18n";
 import { createNames, type Names } from "../../i18n/names";
 import { matchPath } from "../../navigation/links";
+import { pickKept } from "../../store/kept-picks";
 
 const symbols: Record<Alert["type"], string> = {
   goal: "⚽",
@@ -49,7 +50,11 @@ function howTheTieStands(t: TFunction<"alerts">, names: Names, alert: Alert): st
 }
 
 /** An alert in the language on screen, with a line on the user's pick if there is one. */
-export function describeAlert(alert: Alert, pickLine: string | null): DeviceNotification {
+export function describeAlert(
+  alert: Alert,
+  pickLine: string | null,
+  teamNews: string[] = [],
+): DeviceNotification {
   const t = i18n.getFixedT(null, "alerts");
   const names = createNames(i18n.getFixedT(null, "names"));
   const { type, homeTeam, awayTeam, homeScore, awayScore, matchId } = alert;
@@ -68,5 +73,11 @@ export function describeAlert(alert: Alert, pickLine: string | null): DeviceNoti
   ];
 
   const path = matchPath(matchId, type === "lineups" ? type : undefined);
-  return { title, body: parts.filter(Boolean).join(" · "), path };
+  const body = [parts.filter(Boolean).join(" · "), ...teamNews].join("\n");
+  if (type !== "lineups" || pickLine === null) return { title, body, path };
+  const choices = [
+    { label: i18n.t("lineups:pick.keep"), action: pickKept(matchId) },
+    { label: i18n.t("lineups:pick.change"), path: matchPath(matchId, "predict") },
+  ];
+  return { title, body, path, choices };
 }

@@ -13,7 +13,10 @@ import type { PushGateway } from "./push-gateway";
 export const ALERT_POLL_INTERVAL = 10 * SECOND;
 
 /** Polls the server's one alert log and picks from it here, so follows never leave the device. */
-export function createLocalGateway(store: AppStore): PushGateway {
+export function createLocalGateway(
+  store: AppStore,
+  onLineups?: (matchId: string) => void,
+): PushGateway {
   let { alerts: prefs } = store.getState().preferences;
   let registration: { deviceId: string; pushToken: string; language: Language } | undefined;
 
@@ -26,6 +29,8 @@ export function createLocalGateway(store: AppStore): PushGateway {
   async function readLog(signal: AbortSignal): Promise<Release> {
     const after = store.getState().alerts.cursor ?? undefined;
     const { items, cursor } = await call("GET /alerts", { query: { after } }, signal);
+    // Whoever has the match open wants its lineups, with an alert or without.
+    for (const { type, matchId } of items) if (type === "lineups") onLineups?.(matchId);
     const { alerts, bells, follows, preferences } = store.getState();
     const chosen = chooseAlerts(items, {
       prefs,

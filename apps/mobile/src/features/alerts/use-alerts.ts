@@ -1,6 +1,5 @@
 import { useOnline } from "@football/client/connection";
 import type { Alert } from "@football/domain/api/alerts";
-import { router } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { nameChannel, onNotificationOpened, systemName } from "../../device/notifications";
@@ -11,7 +10,7 @@ import { useAppSelector } from "../../store/hooks";
 import { useAppData } from "../accounts/use-session";
 import { usePickLine } from "../picks/use-pick-line";
 import { createLocalGateway } from "./local-gateway";
-import { raiseAlert } from "./raise-alert";
+import { carryOut, raiseAlert, refreshMatch } from "./raise-alert";
 
 function newDeviceId(): string {
   return Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, "0")).join("");
@@ -24,7 +23,9 @@ function tryLater(): void {}
 export function useAlerts(): void {
   const { t } = useTranslation("alerts");
   const app = useAppData();
-  const [gateway] = useState(() => createLocalGateway(app.store));
+  const [gateway] = useState(() =>
+    createLocalGateway(app.store, (matchId) => refreshMatch(app, matchId)),
+  );
   const deviceId = useAppSelector((state) => state.alerts.deviceId);
   const prefs = useAppSelector((state) => state.preferences.alerts);
   const userId = useAppSelector((state) => state.session.profile?.id);
@@ -47,6 +48,5 @@ export function useAlerts(): void {
   useEffect(() => void nameChannel(t("channel")), [t]);
   useEffect(() => void gateway.setPrefs(prefs).catch(tryLater), [gateway, prefs]);
   useEffect(() => gateway.onReceive((alert) => receive(alert)), [gateway]);
-  // Unlike `push`, this stays on the screen if it is open already.
-  useEffect(() => onNotificationOpened((path) => router.navigate(path)), []);
+  useEffect(() => onNotificationOpened((outcome) => carryOut(app, outcome)), [app]);
 }

@@ -6,6 +6,7 @@ import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CardNotes } from "./card-notes";
+import { LineupsNotice } from "../lineups/lineups-notice";
 import { MatchSummary } from "./match-summary";
 import { lockReason } from "./match-window";
 import { PointsBadge } from "./points-badge";
@@ -48,6 +49,7 @@ export function PickSummaryCard({ match, pick, open = false }: PickSummaryCardPr
           </Text>
         )}
       </MatchSummary>
+      {open && <LineupsNotice match={match} pick={pick} margin="$sm" marginTop={0} />}
       {notes.length > 0 && (
         <Column gap="$xs" padding="$md" paddingTop={0}>
           <CardNotes notes={notes} />

@@ -17,6 +17,7 @@ import { openMatch } from "../../../navigation/links";
 import { pickText } from "../../picks/pick-text";
 import { pickInForce } from "../../picks/unsent-pick";
 import { CardNotes } from "../card-notes";
+import { LineupsNotice } from "../../lineups/lineups-notice";
 import { GoalStepper } from "../goal-stepper";
 import { MatchMoment } from "../match-summary";
 import { ScoreChip } from "../score-chip";
@@ -115,6 +116,7 @@ export function RoundCard({
         </Row>
       ))}
       <CardNotes notes={notes} />
+      <LineupsNotice match={match} pick={saved} margin="$xs" marginLeft={0} />
     </Card>
   );
 }
