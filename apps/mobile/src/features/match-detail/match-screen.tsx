@@ -8,7 +8,7 @@ import { Column } from "@football/ui/stack";
 import { useLocalSearchParams } from "expo-router";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl, ScrollView } from "react-native";
+import { RefreshControl, ScrollView, View } from "react-native";
 import { QueryView } from "../../components/query-view";
 import { useLocale } from "../../i18n/use-locale";
 import { useNames } from "../../i18n/use-names";
@@ -22,6 +22,7 @@ import { FactsTab } from "./facts-tab";
 import { MatchActions } from "./match-actions";
 import { MatchHeader } from "./match-header";
 import { StatsTab } from "./stats-tab";
+import { useTabScroll } from "./use-tab-scroll";
 
 const tabs = ["commentary", "lineups", "stats", "facts", "predict"] as const;
 type Tab = (typeof tabs)[number];
@@ -45,14 +46,18 @@ function MatchPage({ match }: { match: MatchDetail }): ReactNode {
   const [firstTab] = useState(() => likeliestTab(match));
   const [tab, setTab] = useTabParam(tabs, firstTab);
   const Body = tabBodies[tab];
+  const { page, header } = useTabScroll(tab);
   return (
     <ScrollView
+      {...page}
       stickyHeaderIndices={[1]}
       tabIndex={0}
       style={{ flex: 1 }}
       refreshControl={<RefreshControl {...useRefresh()} />}
     >
-      <MatchHeader match={match} />
+      <View {...header}>
+        <MatchHeader match={match} />
+      </View>
       <Column padding="$sm" backgroundColor="$background">
         <SegmentedTabs
           label={t("tabs.label")}
