@@ -1,5 +1,5 @@
+/// <reference types="expo/types/metro-require" />
 import { type ThemeName, themes } from "@football/ui/theme";
-import { ctx as routes } from "expo-router/_ctx";
 
 const AFTER_FIRST_SCREEN = 2000;
 
@@ -11,6 +11,7 @@ async function keepForOffline(): Promise<void> {
 
 /** A screen whose code is here opens at once. Behind a skeleton, React holds it for 300 ms. */
 async function fetchOtherScreens(): Promise<void> {
+  const routes = require.context("../app", true, /\.tsx$/, "lazy");
   for (const route of routes.keys()) await routes(route);
 }
 

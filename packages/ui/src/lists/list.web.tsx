@@ -3,7 +3,7 @@
 import { type ReactNode, useDeferredValue, useImperativeHandle, useRef } from "react";
 import { useMargin } from "../centred-column";
 import type { LongListProps } from "./props";
-import { Rows } from "./rows";
+import { NO_ANCHOR, Rows } from "./rows";
 
 export function LongList<Item>(props: LongListProps<Item>): ReactNode {
   const { ref, testID, inset, header, footer, ...content } = props;
@@ -30,7 +30,7 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
     >
       {header}
       {rows}
-      {footer}
+      <div style={NO_ANCHOR}>{footer}</div>
     </div>
   );
 }

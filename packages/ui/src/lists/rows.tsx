@@ -8,6 +8,8 @@ import { Slot } from "./slot";
 const ROWS_IN_BLOCK = 20;
 /** Titles and tabs take the rest. */
 const SHARE_OF_WINDOW = 0.7;
+/** For what follows the rows. A browser would hold it in place, and so skip each page that comes. */
+export const NO_ANCHOR = { overflowAnchor: "none" } as const;
 
 interface EndProps {
   items: readonly unknown[];
@@ -20,7 +22,7 @@ function End({ items, nearness, onNear }: EndProps): ReactNode {
   const element = useRef<HTMLDivElement>(null);
   const moved = useEffectEvent((near: boolean) => near && onNear?.());
   useEffect(() => nearness.watch(element.current!, (near) => moved(near)), [nearness, items]);
-  return <div ref={element} />;
+  return <div ref={element} style={NO_ANCHOR} />;
 }
 
 interface RowsProps<Item> extends LongListProps<Item> {

@@ -71,9 +71,11 @@ function Line({
           </Text>
         ) : null}
       </Column>
-      <Text variant="small" weight={isGoal(event) ? "semibold" : "regular"} flex={1}>
-        <UnbrokenScores text={event.text} />
-      </Text>
+      <UnbrokenScores
+        text={event.text}
+        variant="small"
+        weight={isGoal(event) ? "semibold" : "regular"}
+      />
       {team && <TeamBadge name={team.name} imageUrl={team.badgeUrl} size={20} />}
     </Row>
   );
