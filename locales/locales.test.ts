@@ -93,7 +93,7 @@ it("keeps French punctuation on the line of the word before it", () => {
 });
 
 it("uses every key", () => {
-  const sources = ["apps/mobile/src", "apps/server/src"].flatMap((folder) =>
+  const sources = ["apps/mobile/src", "apps/server/src", "packages/domain/src"].flatMap((folder) =>
     readdirSync(join(here, "..", folder), { recursive: true, encoding: "utf8" })
       .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
       .map((file) => readFileSync(join(here, "..", folder, file), "utf8")),

@@ -10,8 +10,8 @@ import { ScrollView } from "react-native";
 import { useNames } from "../../i18n/use-names";
 import { TieCard } from "./tie-card";
 
-const TIE_WIDTH = 192;
-const LINK_WIDTH = 10;
+const TIE_WIDTH = 174;
+const LINK_WIDTH = 8;
 
 /** The line from a tie towards the next. Two that meet each draw half of the fork. */
 function Link({ feeds, index }: { feeds: BracketRound["feeds"]; index: number }): ReactNode {

@@ -1,4 +1,5 @@
 import { useCompetitions, useStandings } from "@football/client/catalog";
+import { seasonName } from "@football/domain/season-name";
 import { Screen } from "@football/ui/screen";
 import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column } from "@football/ui/stack";
@@ -61,7 +62,12 @@ export function CompetitionScreen(): ReactNode {
   if (query.data && !competition) return <NotFoundScreen />;
   const countryAndSeason = (
     <Text variant="caption" muted paddingRight="$sm" textAlign="right">
-      {[names.competitionCountry(id), competition?.season].filter(Boolean).join("\n")}
+      {[
+        names.competitionCountry(id),
+        competition?.season && seasonName({ competitionId: id, season: competition.season }),
+      ]
+        .filter(Boolean)
+        .join("\n")}
     </Text>
   );
   return (

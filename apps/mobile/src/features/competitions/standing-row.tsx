@@ -1,11 +1,12 @@
 import type { Standing } from "@football/domain/api/catalog";
+import { sizeForWholeWords } from "@football/domain/pitch-names";
 import { TeamBadge } from "@football/ui/avatar";
 import { Icon } from "@football/ui/icon";
 import { Pressable } from "@football/ui/pressable";
 import { spokenAs } from "@football/ui/spoken";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import type { ColorName } from "@football/ui/theme";
+import { type ColorName, space } from "@football/ui/theme";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactNode } from "react";
@@ -18,6 +19,11 @@ import { placeOf, type TableColumn } from "./table-columns";
 
 export const POSITION_WIDTH = 32;
 const NARROW_WINDOW = 360;
+export const FORM_WIDTH = 131;
+/** The page's padding, the position and the row's own edges. */
+const ROW_FRAME = 2 * space.lg + POSITION_WIDTH + 6;
+const BADGE_SIZE = 22;
+const NAME_SIZES = { usual: 12, smallest: 10 };
 
 interface StandingRowProps {
   row: Standing;
@@ -36,7 +42,15 @@ export function StandingRow({
 }: StandingRowProps): ReactNode {
   const { t } = useTranslation(["competitions", "matches"]);
   const names = useNames();
-  const narrow = useWindowDimensions().width < NARROW_WINDOW;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const narrow = windowWidth < NARROW_WINDOW;
+  const teamName = names.shortTeam(row.team);
+  const besideName = (narrow ? 0 : BADGE_SIZE + space.sm) + (showsForm ? FORM_WIDTH : 0);
+  const nameRoom = columns.reduce(
+    (room, { width }) => room - width,
+    windowWidth - ROW_FRAME - besideName,
+  );
+  const fitting = sizeForWholeWords(teamName, nameRoom / fontScale);
   const { position, zone } = placeOf(row);
   const climb = row.position - position;
   const playing = row.live?.inPlay && t("playing", row.live.inPlay);
@@ -83,10 +97,14 @@ export function StandingRow({
           />
         )}
       </Column>
-      {!narrow && <TeamBadge name={row.team.name} imageUrl={row.team.badgeUrl} size={22} />}
+      {!narrow && <TeamBadge name={row.team.name} imageUrl={row.team.badgeUrl} size={BADGE_SIZE} />}
       <Column flex={1} marginLeft={narrow ? 0 : "$sm"}>
-        <Text variant="caption" weight={highlighted ? "bold" : "semibold"}>
-          {names.shortTeam(row.team)}
+        <Text
+          variant="caption"
+          weight={highlighted ? "bold" : "semibold"}
+          fontSize={Math.max(NAME_SIZES.smallest, Math.min(NAME_SIZES.usual, fitting))}
+        >
+          {teamName}
         </Text>
         {playing ? (
           <Text variant="micro" weight="semibold" color="$live">
@@ -107,6 +125,8 @@ export function StandingRow({
           variant="caption"
           weight={decisive ? "bold" : "regular"}
           tabular
+          // Montserrat's equal digits stand so far apart that two columns would read as one.
+          letterSpacing={-0.8}
           centered
           minWidth={width}
         >

@@ -2,10 +2,11 @@ import type { Standing } from "@football/domain/api/catalog";
 import { Card } from "@football/ui/card";
 import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
+import { space } from "@football/ui/theme";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format";
-import { POSITION_WIDTH, StandingRow } from "./standing-row";
+import { FORM_WIDTH, POSITION_WIDTH, StandingRow } from "./standing-row";
 import { columnsOf, hasView, placeOf, type TableView } from "./table-columns";
 import { zoneColorsOf, ZoneLegend } from "./zones";
 
@@ -52,7 +53,7 @@ export function StandingsTable({
             {t("team")}
           </Text>
           {view === "form" && (
-            <Text variant="micro" weight="semibold" muted minWidth={127}>
+            <Text variant="micro" weight="semibold" muted minWidth={FORM_WIDTH - space.xs}>
               {t("newestFirst")}
             </Text>
           )}

@@ -30,8 +30,8 @@ const columnsByView: Record<TableView, ColumnName[]> = {
 };
 
 const UNKNOWN = "–";
-const DIGIT_WIDTH = 8.5;
-const COLUMN_GAP = 9;
+const DIGIT_WIDTH = 7.6;
+const COLUMN_GAP = 10;
 /** In digits, for the headings that are longer than their figures. */
 const headingLengths: Partial<Record<ColumnName, number>> = {
   difference: 2.5,

@@ -4,7 +4,7 @@ import { EmptyState, type EmptyStateProps } from "@football/ui/empty-state";
 import { Icon } from "@football/ui/icon";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import { space } from "@football/ui/theme";
+import { space, TAP_SIZE } from "@football/ui/theme";
 import { inGroupsOf, LongList } from "@football/ui/long-list";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
@@ -35,7 +35,7 @@ function Tile({ target, note, onOpen }: Candidate): ReactNode {
       minHeight={102}
       margin="$xs"
       paddingTop="$md"
-      paddingBottom="$sm"
+      paddingBottom={onOpen ? TAP_SIZE - space.xs : "$sm"}
       paddingHorizontal={3}
       borderRadius="$tile"
       borderColor={following ? "$action" : "$divider"}
@@ -76,7 +76,7 @@ function renderRow(candidates: Candidate[]): ReactElement {
         <Column key={slot} position="relative" width={`${100 / COLUMNS}%`}>
           <Tile {...candidate} />
           {candidate.onOpen && (
-            <Column position="absolute" top={0} right={-space.xxs}>
+            <Column position="absolute" bottom={space.xs} alignSelf="center">
               <FollowButton target={candidate.target} compact />
             </Column>
           )}
@@ -98,7 +98,7 @@ export function FollowGrid({ candidates, empty }: FollowGridProps): ReactNode {
       items={inGroupsOf(COLUMNS, candidates)}
       keyOf={(row) => row.map(({ target }) => target.targetId).join()}
       renderItem={renderRow}
-      rowHeight={110}
+      rowHeight={candidates[0]?.onOpen ? 140 : 110}
       inset={{ paddingHorizontal: space.lg - space.xs, paddingBottom: space.md }}
     />
   );

@@ -11,6 +11,7 @@ import Cross from "lucide-react-native/icons/cross";
 import { type ReactNode, Suspense } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
+import { ShareLinkButton } from "../../components/share-link-button";
 import { useNames } from "../../i18n/use-names";
 import { openTeam } from "../../navigation/links";
 import { useBack } from "../../navigation/use-back";
@@ -70,9 +71,11 @@ function Page({ player }: { player: PlayerPage }): ReactNode {
 export function PlayerScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation("teams");
+  const query = usePlayer(id);
+  const share = query.data && <ShareLinkButton title={query.data.name} path={`/player/${id}`} />;
   return (
-    <Screen title={t("player")} back={useBack()}>
-      <QueryView query={usePlayer(id)}>{(player) => <Page player={player} />}</QueryView>
+    <Screen title={t("player")} back={useBack()} action={share}>
+      <QueryView query={query}>{(player) => <Page player={player} />}</QueryView>
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import { useTeamMatches } from "@football/client/matches";
 import type { RouteOutput } from "@football/domain/api";
 import type { Team } from "@football/domain/api/catalog";
+import type { Match } from "@football/domain/api/matches";
 import { isInPlay } from "@football/domain/match-polling";
 import { Card } from "@football/ui/card";
 import { ListRow } from "@football/ui/list-row";
 import { SectionTitle } from "@football/ui/section-title";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
-import { Fragment, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
 import { useNames } from "../../i18n/use-names";
@@ -17,26 +18,36 @@ import { MatchListCard } from "../matches/match-list-card";
 import { NoMatchData } from "../matches/no-match-data";
 import { TablePlace } from "./table-place";
 
-function Schedule({ upcoming, results }: RouteOutput<"GET /teams/:id/matches">): ReactNode {
+function Matches({ title, matches }: { title: string; matches: Match[] }): ReactNode {
+  if (matches.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={title} />
+      <MatchListCard matches={matches} mixed />
+    </>
+  );
+}
+
+function Schedule({
+  team,
+  upcoming,
+  results,
+}: RouteOutput<"GET /teams/:id/matches"> & { team: Team }): ReactNode {
   const { t } = useTranslation("teams");
-  if (upcoming.length + results.length === 0) {
-    return (
-      <NoMatchData icon={CalendarOff} title={t("noMatches.title")} hint={t("noMatches.hint")} />
-    );
-  }
-  const sections = [
-    ["playingNow", upcoming.filter(isInPlay)],
-    ["nextMatch", upcoming.filter((match) => !isInPlay(match)).slice(0, 1)],
-    ["lastResults", results],
-  ] as const;
-  return sections
-    .filter(([, matches]) => matches.length > 0)
-    .map(([name, matches]) => (
-      <Fragment key={name}>
-        <SectionTitle title={t(name)} />
-        <MatchListCard matches={matches} mixed />
-      </Fragment>
-    ));
+  return (
+    <>
+      {upcoming.length + results.length === 0 && (
+        <NoMatchData icon={CalendarOff} title={t("noMatches.title")} hint={t("noMatches.hint")} />
+      )}
+      <Matches title={t("playingNow")} matches={upcoming.filter(isInPlay)} />
+      <Matches
+        title={t("nextMatch")}
+        matches={upcoming.filter((match) => !isInPlay(match)).slice(0, 1)}
+      />
+      <TablePlace team={team} />
+      <Matches title={t("lastResults")} matches={results} />
+    </>
+  );
 }
 
 export function TeamOverview({ team }: { team: Team }): ReactNode {
@@ -45,9 +56,8 @@ export function TeamOverview({ team }: { team: Team }): ReactNode {
   return (
     <>
       <QueryView query={useTeamMatches(team.id)}>
-        {(matches) => <Schedule {...matches} />}
+        {(matches) => <Schedule team={team} {...matches} />}
       </QueryView>
-      <TablePlace team={team} />
       <LastXi team={team} />
       {team.competitionIds.length > 0 && (
         <>

@@ -5,7 +5,7 @@ import { prepared } from "../../platform/database/prepared";
 import { notFound } from "../../platform/http/api-error";
 import type { Router } from "../../platform/http/router";
 import { ownMatchId } from "../../football/matches/own-id";
-import { matchTopics } from "../../football/matches/served";
+import { matchReplies } from "../../football/matches/served";
 import { readCrowd } from "./crowd";
 import { createHistoryReader } from "./history";
 import { openPrediction, selectPicks, toPrediction } from "./read-picks";
@@ -55,9 +55,7 @@ function serveOverviews(router: Router, context: Context): void {
   router.cached("GET /predictions/:matchId/crowd", { topics: ["matches", "picks"] }, ({ params }) =>
     readCrowd(context, params.matchId),
   );
-  router.cached("GET /game/round", { topics: matchTopics }, ({ query }) =>
-    readRound(context, query),
-  );
+  router.cached("GET /game/round", matchReplies, ({ query }) => readRound(context, query));
   // Not cached by address, since each fan follows other teams.
   router.route("GET /game/team-matches", async ({ query }) => ({
     items: await readTeamMatches(context, query.teams),

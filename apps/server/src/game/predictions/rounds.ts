@@ -3,13 +3,11 @@ import type { Match } from "@football/domain/api/matches";
 import type { Round } from "@football/domain/api/predictions";
 import { supportedCompetitions } from "@football/domain/competitions";
 import { currentRound, roundsOf } from "@football/domain/rounds";
-import { DAY, HOUR, isoTime } from "@football/domain/time";
+import { DAY, HOUR } from "@football/domain/time";
 import { supportedId } from "../../football/catalog/seasons";
-import { cachedByKey } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
-import { matchesBetween, seasonMatches } from "../../football/matches/queries";
-import { matchTopics, serveMatches } from "../../football/matches/served";
-import type { MatchRow } from "../../football/matches/tables";
+import { matchesBetween } from "../../football/matches/queries";
+import { matchList, seasonList } from "../../football/matches/lists";
 
 /** A round that has just ended stays for its points to be read, unless the next is upon it. */
 const STAYS_AFTER_KICKOFF = 6 * HOUR;
@@ -37,23 +35,19 @@ export async function readRound(
   context: DataContext,
   query: ParsedInput<"GET /game/round">["query"],
 ): Promise<Round> {
-  const { db, now } = context;
+  const { now } = context;
   const competitionId = supportedId(query.competitionId ?? (await defaultCompetitionId(context)));
-  const season = await seasonMatches(db, competitionId);
-  const calendar = season.map(({ round, status, kickoff }) => ({
-    round,
-    status,
-    kickoff: isoTime(kickoff),
-  }));
-  const rounds = roundsOf(calendar);
-  const isJustOver = ({ status, kickoff }: MatchRow): boolean =>
-    status === "finished" && kickoff > now() - STAYS_AFTER_KICKOFF;
-  const current = currentRound(calendar, now());
+  const season = await seasonList(context, competitionId);
+  const rounds = roundsOf(season);
+  const isJustOver = ({ status, kickoff }: Match): boolean =>
+    status === "finished" && Date.parse(kickoff) > now() - STAYS_AFTER_KICKOFF;
+  const current = currentRound(season, now());
   const before = rounds[rounds.indexOf(current ?? "") - 1];
   const stays =
     season.some((match) => match.round === before && isJustOver(match)) &&
     !season.some(
-      ({ round, kickoff }) => round === current && kickoff < now() + STAYS_AFTER_KICKOFF,
+      ({ round, kickoff }) =>
+        round === current && Date.parse(kickoff) < now() + STAYS_AFTER_KICKOFF,
     );
   const round = rounds.find((name) => name === query.round) ?? (stays ? before : current) ?? null;
   const index = rounds.indexOf(round ?? "");
@@ -62,19 +56,12 @@ export async function readRound(
     round,
     previous: rounds[index - 1] ?? null,
     following: rounds[index + 1] ?? null,
-    items: await serveMatches(
-      db,
-      season.filter((match) => match.round === round),
-    ),
+    items: season.filter((match) => match.round === round),
   };
 }
 
-const fortnightFrom = cachedByKey(
-  { topics: matchTopics, keyOf: String, limit: 2 },
-  async ({ db }, day: number) => {
-    const range = { from: day * DAY - TEAMS_LOOK_BACK, to: (day + 1) * DAY + TEAMS_LOOK_AHEAD };
-    return serveMatches(db, await matchesBetween(db, range));
-  },
+const fortnightFrom = matchList((db, day: number) =>
+  matchesBetween(db, { from: day * DAY - TEAMS_LOOK_BACK, to: (day + 1) * DAY + TEAMS_LOOK_AHEAD }),
 );
 
 /** Every fan's list is cut from one copy of the fortnight, which is read again when it changes. */
