@@ -2,7 +2,7 @@ import { DAY } from "@football/domain/time";
 import type { Measures } from "../../platform/linear-model";
 import { committedUsage } from "../tagging/linker/name-usage";
 import { angleMeasures, matchMeasures, moveMeasures } from "./event-measures";
-import { comparedChannels, isDated, type Channel, type Profile } from "./profile";
+import { isDated, type Channel, type Profile } from "./profile";
 import type { Story } from "./story";
 import { subjectChannels, termMeasures, type Rarity } from "./term-measures";
 
@@ -83,11 +83,9 @@ function combinedMeasures(measures: Measures, profile: Profile, story: Story): M
 
 /** How well an article fits a story. */
 export function likenessOf(profile: Profile, story: Story, rarity: Rarity): Measures {
-  const measures = generalMeasures(profile, story);
-  for (const channel of comparedChannels)
-    Object.assign(measures, termMeasures(channel, profile, story, rarity));
-  Object.assign(
-    measures,
+  const measures = Object.assign(
+    termMeasures(profile, story, rarity),
+    generalMeasures(profile, story),
     moveMeasures(profile, story),
     matchMeasures(profile, story),
     angleMeasures(profile, story),

@@ -33,7 +33,6 @@ const LEAST_LIKENESS = 0.5;
 const LEAST_TO_MERGE = 0.4;
 /** An article this near to a second story is a reason to compare the two stories. */
 const LEAST_BRIDGE = 0.05;
-const MEMBERS_ASKED = 8;
 
 export function createStoryIndex(weights: Weights = committedWeights): StoryIndex {
   const shelf = new StoryShelf();
@@ -47,7 +46,7 @@ export function createStoryIndex(weights: Weights = committedWeights): StoryInde
   /** A preview and a report may open two stories, which only later articles show to be one. */
   function mergeIfOne(story: Story, other: Story): Story {
     if (story.terms.match.size > 0 && other.terms.match.size > 0) return story;
-    const asked = [...other.members].slice(-MEMBERS_ASKED);
+    const asked = other.latest();
     const total = asked.reduce((sum, member) => sum + chanceOf(member, story), 0);
     if (total / asked.length < LEAST_TO_MERGE) return story;
     const [smaller, larger] =

@@ -6,11 +6,12 @@ const LATEST_MEMBERS = 8;
 export class Story {
   readonly members = new Set<Profile>();
   readonly terms = byChannel((): Terms => new Map());
+  private latestMembers: Profile[] | undefined;
 
   constructor(readonly id: string) {}
 
-  latest(): Profile[] {
-    return [...this.members].slice(-LATEST_MEMBERS);
+  latest(): readonly Profile[] {
+    return (this.latestMembers ??= [...this.members].slice(-LATEST_MEMBERS));
   }
 
   /** How much of the story has the term, from 0 to 1. */
@@ -30,6 +31,7 @@ export class Story {
   /** Tells `onTerm` of each term that the story did not have. */
   add(profile: Profile, onTerm: (channel: Channel, term: string) => void): void {
     this.members.add(profile);
+    this.latestMembers = undefined;
     for (const channel of channels) {
       for (const [term, prominence] of profile.terms[channel]) {
         const sum = this.terms[channel].get(term) ?? 0;
@@ -42,6 +44,7 @@ export class Story {
   /** Tells `onTerm` of each term that the story no longer has. */
   remove(profile: Profile, onTerm: (channel: Channel, term: string) => void): void {
     this.members.delete(profile);
+    this.latestMembers = undefined;
     for (const channel of channels) {
       for (const [term, prominence] of profile.terms[channel]) {
         const sum = (this.terms[channel].get(term) ?? 0) - prominence;

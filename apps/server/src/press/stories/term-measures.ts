@@ -1,5 +1,5 @@
 import type { Measures } from "../../platform/linear-model";
-import type { Channel, Profile, Terms } from "./profile";
+import { byChannel, comparedChannels, type Channel, type Profile, type Terms } from "./profile";
 import type { Story } from "./story";
 
 export type Rarity = (channel: Channel, term: string) => number;
@@ -8,6 +8,18 @@ export const subjectChannels: readonly Channel[] = ["team", "player", "name"];
 
 /** In a large story, a term that fewer of its articles have changes no measure. */
 const LEAST_SHARE = 0.1;
+
+const kinds = [
+  "cosine",
+  "total",
+  "nearest",
+  "strongest",
+  "unmatched",
+  "missing",
+  "conflict",
+] as const;
+/** "team cosine" and the like, made once, since joining them took most of a comparison's time. */
+const measureNames = byChannel((channel) => kinds.map((kind) => `${channel} ${kind}`));
 
 interface WeighedTerm {
   term: string;
@@ -26,13 +38,8 @@ function nearestMember(ours: readonly WeighedTerm[], theirs: readonly Terms[]): 
   return Math.max(...shares);
 }
 
-/** How the article's terms of one kind compare with the story's. */
-export function termMeasures(
-  channel: Channel,
-  profile: Profile,
-  story: Story,
-  rarityOf: Rarity,
-): Measures {
+/** In the order of `kinds`. The last four are for the subject channels alone. */
+function compare(channel: Channel, profile: Profile, story: Story, rarityOf: Rarity): number[] {
   const ours = [...profile.terms[channel]].map(([term, prominence]): WeighedTerm => {
     const rarity = rarityOf(channel, term);
     return { term, rarity, weight: rarity * prominence };
@@ -55,23 +62,20 @@ export function termMeasures(
     theirSquares += weight ** 2;
     if (!profile.terms[channel].has(term)) missing = Math.max(missing, weight);
   }
-  const measures = {
-    cosine: theirSquares && total && Math.min(1, total / Math.sqrt(ourSquares * theirSquares)),
-    total: Math.sqrt(total),
-    nearest:
-      total &&
-      nearestMember(
-        ours,
-        story.latest().map(({ terms }) => terms[channel]),
-      ),
-    ...(subjectChannels.includes(channel) && {
-      strongest,
-      unmatched,
-      missing,
-      conflict: Math.min(unmatched, missing),
-    }),
-  };
-  return Object.fromEntries(
-    Object.entries(measures).map(([name, value]) => [`${channel} ${name}`, value]),
-  );
+  const cosine = theirSquares && total && Math.min(1, total / Math.sqrt(ourSquares * theirSquares));
+  const latest = story.latest().map(({ terms }) => terms[channel]);
+  const overlap = [cosine, Math.sqrt(total), total && nearestMember(ours, latest)];
+  if (!subjectChannels.includes(channel)) return overlap;
+  return [...overlap, strongest, unmatched, missing, Math.min(unmatched, missing)];
+}
+
+/** How the article's terms of each kind compare with the story's. Those that are zero are left out. */
+export function termMeasures(profile: Profile, story: Story, rarityOf: Rarity): Measures {
+  const measures: Measures = {};
+  for (const channel of comparedChannels) {
+    compare(channel, profile, story, rarityOf).forEach((value, kind) => {
+      if (value !== 0) measures[measureNames[channel][kind]!] = value;
+    });
+  }
+  return measures;
 }

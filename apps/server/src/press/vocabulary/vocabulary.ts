@@ -4,18 +4,22 @@ import { french } from "./french";
 import { createPhraseFinder, type PhraseFinder, withoutOverlaps } from "./phrases";
 import { portuguese } from "./portuguese";
 import { spanish } from "./spanish";
+import { createTopicFinder, type TopicFinder } from "./topics";
 import type { Cue, Wording } from "./wording";
 
 export interface Vocabulary extends Wording {
   /** The cues among words from which the articles have been dropped. */
   findCues: PhraseFinder<Cue>;
-  /** The same, and those that overlap them. */
-  findAllCues: PhraseFinder<Cue>;
+  findTopics: TopicFinder;
 }
 
 function compile(wording: Wording): Vocabulary {
   const findAllCues = createPhraseFinder(wording.cues);
-  return { ...wording, findAllCues, findCues: (words) => withoutOverlaps(findAllCues(words)) };
+  return {
+    ...wording,
+    findCues: (words) => withoutOverlaps(findAllCues(words)),
+    findTopics: createTopicFinder(wording),
+  };
 }
 
 /** How each language's press words a transfer. The tagger and the reader of moves both go by it. */

@@ -1,7 +1,6 @@
 import type { Language } from "@football/domain/languages";
 import { addTo } from "@football/domain/groups";
 import { wordSet, type Word } from "../../../football/catalog/words";
-import { topicsOfCues } from "../../vocabulary/topics";
 import { vocabularies } from "../../vocabulary/vocabulary";
 import type { Topic } from "../../vocabulary/wording";
 import type { CueWords } from "./cue-words";
@@ -49,7 +48,7 @@ function cueFinder(language: Language): (word: Word, next: Word | undefined) => 
   };
 }
 
-const finders = {
+const finders: Record<Language, ReturnType<typeof cueFinder>> = {
   en: cueFinder("en"),
   es: cueFinder("es"),
   pt: cueFinder("pt"),
@@ -59,7 +58,7 @@ const finders = {
 /** The cues that start at each word. */
 export function cuesOf(words: readonly Word[], language: Language): (readonly Cue[])[] {
   const cues = words.map((word, index) => finders[language](word, words[index + 1]));
-  for (const { at, topic } of topicsOfCues(words, vocabularies[language])) {
+  for (const { at, topic } of vocabularies[language].findTopics(words)) {
     const others = cues[at] ?? none;
     if (!others.includes(topic)) cues[at] = [topic, ...others];
   }
