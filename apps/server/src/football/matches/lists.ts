@@ -8,7 +8,7 @@ import type { DataContext } from "../../platform/context";
 import { byKey } from "../../platform/database/rows";
 import type { Database } from "../../platform/database/schema";
 import { matchesInPlay, seasonMatches } from "./queries";
-import { matchTopics, serveMatches } from "./served";
+import { loadMatches, matchTopics, serveMatches } from "./served";
 import type { MatchRow } from "./tables";
 
 const MAX_KEPT_MATCHES = 15_000;
@@ -36,7 +36,10 @@ export function matchList<Input>(
     const matches = await keptList(context, input);
     if (!matches.some(isInPlay)) return matches;
     const inPlay = await inPlayOf(context);
-    return matches.map((match) => inPlay.get(match.id) ?? match);
+    // A match can have ended before the end is announced, and the kept copy has an old score.
+    const endedIds = matches.filter((match) => isInPlay(match) && !inPlay.has(match.id)).map(({ id }) => id);
+    const ended = byKey(await loadMatches(context.db, endedIds), "id");
+    return matches.map((match) => inPlay.get(match.id) ?? ended.get(match.id) ?? match);
   };
 }
 

@@ -3,15 +3,15 @@ import type { Match } from "@football/domain/api/matches";
 import type { DataContext } from "../../platform/context";
 import { notFound } from "../../platform/http/api-error";
 import { catalogOf } from "../catalog/catalog";
-import { matchList, seasonList } from "./lists";
+import { readSeasons } from "../catalog/seasons";
+import { matchList } from "./lists";
 import { readMatches, resultsOf, teamCalendar, upcomingOf } from "./queries";
 
 const SHORT_LIST_LENGTH = 5;
 
-async function competitionsOf(context: DataContext, teamId: string): Promise<string[]> {
-  const team = (await catalogOf(context)).teams.get(teamId);
-  if (!team) throw notFound("team");
-  return team.competitionIds;
+async function knownId(context: DataContext, teamId: string): Promise<string> {
+  if (!(await catalogOf(context)).teams.has(teamId)) throw notFound("team");
+  return teamId;
 }
 
 const nextAndLast = matchList(async (db, teamId: string, now) => {
@@ -26,22 +26,22 @@ export async function nextAndLastMatches(
   context: DataContext,
   teamId: string,
 ): Promise<RouteOutput<"GET /teams/:id/matches">> {
-  await competitionsOf(context, teamId);
-  const matches = await nextAndLast(context, teamId);
+  const matches = await nextAndLast(context, await knownId(context, teamId));
   return {
     upcoming: matches.filter(({ status }) => status !== "finished"),
     results: matches.filter(({ status }) => status === "finished"),
   };
 }
 
-/** A team's matches in the current season of each of its competitions, by kickoff. */
+const thisSeason = matchList(async (db, teamId: string) => {
+  const seasons = await readSeasons(db);
+  const current = (await teamCalendar(db, teamId)).filter((entry) =>
+    seasons.some(({ competitionId, season }) => competitionId === entry.competitionId && season === entry.season),
+  );
+  return readMatches(db, current.map(({ id }) => id));
+});
+
+/** A team's matches in each competition's current season, by kickoff. */
 export async function teamFixtures(context: DataContext, teamId: string): Promise<Match[]> {
-  const matches: Match[] = [];
-  for (const competitionId of await competitionsOf(context, teamId)) {
-    const season = await seasonList(context, competitionId);
-    matches.push(
-      ...season.filter((match) => [match.homeTeamId, match.awayTeamId].includes(teamId)),
-    );
-  }
-  return matches.sort((a, b) => a.kickoff.localeCompare(b.kickoff));
+  return thisSeason(context, await knownId(context, teamId));
 }
