@@ -37,7 +37,9 @@ export function matchList<Input>(
     if (!matches.some(isInPlay)) return matches;
     const inPlay = await inPlayOf(context);
     // A match can have ended before the end is announced, and the kept copy has an old score.
-    const endedIds = matches.filter((match) => isInPlay(match) && !inPlay.has(match.id)).map(({ id }) => id);
+    const endedIds = matches
+      .filter((match) => isInPlay(match) && !inPlay.has(match.id))
+      .map(({ id }) => id);
     const ended = byKey(await loadMatches(context.db, endedIds), "id");
     return matches.map((match) => inPlay.get(match.id) ?? ended.get(match.id) ?? match);
   };

@@ -36,9 +36,15 @@ export async function nextAndLastMatches(
 const thisSeason = matchList(async (db, teamId: string) => {
   const seasons = await readSeasons(db);
   const current = (await teamCalendar(db, teamId)).filter((entry) =>
-    seasons.some(({ competitionId, season }) => competitionId === entry.competitionId && season === entry.season),
+    seasons.some(
+      ({ competitionId, season }) =>
+        competitionId === entry.competitionId && season === entry.season,
+    ),
   );
-  return readMatches(db, current.map(({ id }) => id));
+  return readMatches(
+    db,
+    current.map(({ id }) => id),
+  );
 });
 
 /** A team's matches in each competition's current season, by kickoff. */
