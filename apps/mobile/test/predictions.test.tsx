@@ -13,6 +13,7 @@ import { captureRef } from "react-native-view-shot";
 import { teamTarget } from "../src/features/follows/use-follows";
 import { ShareButton } from "../src/features/predictions/share/share-button";
 import type { ApiTable } from "./support/fake-api";
+import { arsenal, matchAgainst } from "./support/matches";
 import { renderApp, testProfile } from "./support/render-app";
 
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
@@ -22,41 +23,6 @@ jest.mock("expo-haptics", () => ({
   selectionAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
 }));
-
-const team = (id: string, name: string) => ({
-  id,
-  name,
-  shortName: name,
-  badgeUrl: `http://127.0.0.1/${id}.png`,
-  national: false,
-});
-const arsenal = team("42", "Arsenal");
-
-function matchAgainst(id: string, opponent: string, kickoff = Date.now() + DAY): Match {
-  return {
-    id,
-    competitionId: "39",
-    season: "2026",
-    round: "Regular Season - 7",
-    homeTeamId: arsenal.id,
-    awayTeamId: id,
-    homeTeam: arsenal,
-    awayTeam: team(id, opponent),
-    kickoff: isoTime(kickoff),
-    status: "scheduled",
-    detail: null,
-    minute: null,
-    addedMinute: null,
-    homeScore: null,
-    awayScore: null,
-    regularScore: null,
-    shootOut: null,
-    playSeen: false,
-    lineupsOut: false,
-    probabilities: null,
-    updatedAt: isoTime(0),
-  };
-}
 
 const saved: Prediction = {
   id: testProfile.id,

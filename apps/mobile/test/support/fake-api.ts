@@ -63,7 +63,8 @@ export function answerApi(table: ApiTable): ApiRequest[] {
         const reply = replies[request.route];
         if (!reply) throw new ApiError("not_found", request.route, 404);
         const data: unknown = typeof reply === "function" ? await reply(request) : reply;
-        return { ...response, status: 200, data };
+        const headers = typeof data === "string" ? { "content-type": "text/csv" } : {};
+        return { ...response, headers, status: 200, data };
       } catch (error) {
         if (!(error instanceof ApiError) || error.status === 0) throw error;
         const { status, code, message } = error;
