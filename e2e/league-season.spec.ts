@@ -78,7 +78,7 @@ test("three members play two rounds and a roll-over, and are chased by mail", as
 
   await test.step("Ben goes from the link through sign-in to the open round", async () => {
     await ben.goto(league.inviteUrl);
-    for (const text of ["The Office", "Premier League · England", "2 members"]) {
+    for (const text of ["The Office", "Premier League (England)", "2 members"]) {
       await expect(ben.getByText(text)).toBeVisible();
     }
     await button(ben, "Sign in to join").click();

@@ -85,7 +85,7 @@ test("an owner edits the league, removes a member, hands it over and leaves", as
   await tab(page, "Members").click();
   await button(page, "Edit the league").click();
   await page.getByRole("textbox", { name: "League name" }).fill("Third floor");
-  await button(page, "Premier League · England").click();
+  await button(page, "Premier League (England)").click();
   await page.getByRole("checkbox", { name: /Champions League/ }).click();
   await button(page, "Save").click();
   await expect(page.getByRole("heading", { name: "Third floor" })).toBeVisible();

@@ -53,7 +53,12 @@ function row(member: typeof me, rank: number, live: Partial<LeagueRow> = {}): Le
   return { ...member, rank, points: 20, exactScores, roundWins: 0, ...same, ...live };
 }
 
-const table: LeagueTable = { items: [row(dan, 1), row(me, 2)], live: false, stakes: [], recap: null };
+const table: LeagueTable = {
+  items: [row(dan, 1), row(me, 2)],
+  live: false,
+  stakes: [],
+  recap: null,
+};
 const open = matchAgainst("1", "Chelsea");
 const api: ApiTable = {
   "GET /leagues": { items: [], removals: [], demoCode: null },
@@ -101,7 +106,8 @@ test("Create sends the same id again after a lost reply", async () => {
   fireEvent.changeText(screen.getByLabelText("League name"), "The Office");
   await press(/^Competitions: /);
   await press(/Champions League/, "checkbox");
-  const sent = () => requests.flatMap(({ route, body }) => (route === "POST /leagues" ? [body] : []));
+  const sent = () =>
+    requests.flatMap(({ route, body }) => (route === "POST /leagues" ? [body] : []));
   for (const count of [1, 2]) {
     await press("Create");
     await waitFor(() => expect(sent()).toHaveLength(count));
@@ -119,7 +125,10 @@ test("a live table is provisional, explains a tie and says which goal is needed"
     live: true,
     stakes: [{ ...stake, kind: "pass", rivals: [dan], takesLead: false }],
   };
-  await renderApp("/league/office", { signedIn: true, api: { ...api, "GET /leagues/:id/table": live } });
+  await renderApp("/league/office", {
+    signedIn: true,
+    api: { ...api, "GET /leagues/:id/table": live },
+  });
   expect(
     await screen.findByText("One more Arsenal goal and you pass Dan for the round"),
   ).toBeOnTheScreen();
@@ -172,7 +181,9 @@ test("the recap is shared as a picture, and the export as a file", async () => {
     },
   });
   await press("Share the recap");
-  expect(await screen.findByTestId("share-card", { includeHiddenElements: true })).toHaveTextContent(
+  expect(
+    await screen.findByTestId("share-card", { includeHiddenElements: true }),
+  ).toHaveTextContent(
     /The OfficeMatchday 7DanWinner · 12 points.*Ana · up 2 places.*No\. 2 of 2, 9 points/,
   );
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));

@@ -51,6 +51,18 @@ it("makes a round of each leg, and one of groups that play side by side", () => 
   ]);
 });
 
+it("does not keep a matchday open for a match that is played after the next one", () => {
+  const first = [0, 0, 1, 7].map((day) => fixture("Regular Season - 1", day));
+  const second = [3, 4, 4].map((day) => fixture("Regular Season - 2", day));
+  const [matchday] = matchdaysOf([...first, ...second]);
+  expect(matchday?.matches.map(({ rearranged }) => rearranged)).toEqual([
+    false,
+    false,
+    false,
+    true,
+  ]);
+});
+
 it("lets a round begin and end without the matches that were moved out of it", () => {
   const played = { status: "finished", playSeen: true } as const;
   const stateOf = (...matches: Fixture[]) => {

@@ -2,7 +2,10 @@
 import type { MatchStatus } from "./api/matches";
 import { WEEK, weekStart } from "./game-week";
 import { groupBy } from "./groups";
-import { isoTime } from "./time";
+import { DAY, isoTime } from "./time";
+
+/** Matchdays whose middles are this close are played side by side, as a league's play-off groups are. */
+const SIDE_BY_SIDE = 2.5 * DAY;
 
 export interface Fixture {
   id: string;
@@ -56,27 +59,38 @@ function matchdayName(round: string): string {
   return round.replace(/^(Group|League) [A-Z] - /, "$1 Stage - ");
 }
 
-/** The most matches that follow each other with less than a week between any two. */
+/** The most matches, postponed ones aside, that follow each other with no week between any two. */
 function mainRun<Match extends Fixture>(matches: Match[]): Match[] {
+  const asPlanned = matches.filter(({ wasPostponed }) => !wasPostponed);
   const runs: Match[][] = [];
-  for (const [index, match] of matches.entries()) {
-    if (match.kickoff - (matches[index - 1]?.kickoff ?? -Infinity) > WEEK) runs.push([]);
+  let previous = -Infinity;
+  for (const match of asPlanned.length > 0 ? asPlanned : matches) {
+    if (match.kickoff - previous > WEEK) runs.push([]);
     runs.at(-1)?.push(match);
+    previous = match.kickoff;
   }
   return longest(runs);
 }
 
-function toMatchday<Match extends Fixture>(
-  matches: Match[],
-  { season, name, leg }: { season: string; name: string; leg: number | null },
-): Matchday<Match> {
-  const asPlanned = matches.filter(({ wasPostponed }) => !wasPostponed);
-  const run = mainRun(asPlanned.length > 0 ? asPlanned : matches);
+const middleOf = (run: Fixture[]): number => run[run.length >> 1]?.kickoff ?? 0;
+
+interface Part<Match> extends Pick<Matchday<Match>, "name" | "leg"> {
+  matches: Match[];
+  run: Match[];
+}
+
+/** `middles` are those of all the season's matchdays. One is over by the middle of the next. */
+function toMatchday<Match extends Fixture>(part: Part<Match>, middles: number[]): Matchday<Match> {
+  const { name, leg, matches } = part;
+  const overtakenAt = Math.min(
+    ...middles.filter((time) => time > middleOf(part.run) + SIDE_BY_SIDE),
+  );
+  const run = part.run.filter(({ kickoff }) => kickoff < overtakenAt);
   const [first = 0, last = 0] = [run[0]?.kickoff, run.at(-1)?.kickoff];
   const [inBusiestWeek] = longest(groupBy(run, ({ kickoff }) => weekStart(kickoff)).values());
-  const slug = name.toLowerCase().replace(/\W+/g, "-").slice(-48);
+  const id = `${matches[0]?.season}-${name.toLowerCase().replace(/\W+/g, "-").slice(-48)}`;
   return {
-    id: leg === 2 ? `${season}-${slug}-leg-2` : `${season}-${slug}`,
+    id: leg === 2 ? `${id}-leg-2` : id,
     name,
     leg,
     week: weekStart(inBusiestWeek?.kickoff ?? first),
@@ -98,13 +112,17 @@ function legsOf<Match extends Fixture>(matches: Match[]): Match[][] {
 
 /** Takes the whole of one competition's season. */
 export function matchdaysOf<Match extends Fixture>(matches: readonly Match[]): Matchday<Match>[] {
-  const season = matches[0]?.season ?? "";
   const byName = groupBy([...matches].sort(byKickoff), ({ round }) => matchdayName(round));
-  return [...byName].flatMap(([name, named]) =>
-    legsOf(named).map((ofLeg, index, legs) =>
-      toMatchday(ofLeg, { season, name, leg: legs.length > 1 ? index + 1 : null }),
-    ),
+  const parts = [...byName].flatMap(([name, named]) =>
+    legsOf(named).map((ofLeg, index, legs) => ({
+      name,
+      leg: legs.length > 1 ? index + 1 : null,
+      matches: ofLeg,
+      run: mainRun(ofLeg),
+    })),
   );
+  const middles = parts.map(({ run }) => middleOf(run));
+  return parts.map((part) => toMatchday(part, middles));
 }
 
 /** The matches that make a round. If only rearranged ones are left of it, they do. */

@@ -35,4 +35,3 @@ export function matchAgainst(id: string, opponent: string, kickoff = Date.now() 
     updatedAt: isoTime(0),
   };
 }
-

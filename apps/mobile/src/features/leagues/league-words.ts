@@ -45,7 +45,9 @@ export function useCompetitionsLine(): (ids: string[] | null, limit?: number) =>
   const { t } = useTranslation("leagues");
   const names = useNames();
   const list = useNameList();
-  return (ids, limit) => (ids ? list(ids.map(names.distinctCompetition), limit) : t("allMatches"));
+  // In a list, a country after a dot would read as one more item.
+  const nameOf = (id: string): string => names.distinctCompetition(id).replace(/ · (.+)/, " ($1)");
+  return (ids, limit) => (ids ? list(ids.map(nameOf), limit) : t("allMatches"));
 }
 
 /** "Premier League · 8 members" */

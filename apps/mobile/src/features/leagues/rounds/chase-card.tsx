@@ -18,7 +18,8 @@ import { useProfile } from "../../accounts/use-profile";
 import { ChangeError } from "../change-error";
 import { useRoundWords } from "../round-words";
 
-const NAMES_SHOWN = 12;
+const NAMES_SHOWN = 6;
+const NAMES_IN_MESSAGE = 20;
 
 interface ChaseProps {
   league: League;
@@ -66,7 +67,7 @@ export function ChaseCard({ league, grid }: ChaseProps): ReactNode {
       t("chase.message", {
         league: league.name,
         round: title(round),
-        names: people(others, NAMES_SHOWN),
+        names: people(others, NAMES_IN_MESSAGE),
       }),
       // "Today" would be untrue by the time that some read it.
       deadline &&

@@ -68,7 +68,7 @@ function Grid({ grid, matches, onMember }: GridProps): ReactNode {
       return <PickCell key={match.id} cell={cell} match={match} label={label} />;
     });
   function showLiveMatch(): void {
-    const x = Math.max(0, matches.findIndex(isInPlay) - 0.5) * CELL_WIDTH;
+    const x = Math.max(0, matches.findIndex(isInPlay) - 1) * CELL_WIDTH;
     columns.current?.scrollTo({ x, animated: false });
   }
 
@@ -87,6 +87,7 @@ function Grid({ grid, matches, onMember }: GridProps): ReactNode {
       <ScrollView
         ref={columns}
         horizontal
+        snapToInterval={CELL_WIDTH}
         contentContainerStyle={{ flexGrow: 1 }}
         onLayout={showLiveMatch}
       >

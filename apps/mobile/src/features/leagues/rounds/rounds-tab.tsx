@@ -25,8 +25,9 @@ function Round({ league, shown, roundId }: RoundProps): ReactNode {
           {grid.live && <LiveCard stakes={grid.stakes} />}
           {grid.recap && <RecapCard league={league} recap={grid.recap} />}
           {!grid.live && <ChaseCard league={league} grid={grid} />}
+          {grid.recap && <TieNotes rows={grid.items} />}
           <PickGrid grid={grid} shown={shown} />
-          <TieNotes rows={grid.items} />
+          {!grid.recap && <TieNotes rows={grid.items} />}
           {grid.live && <ChaseCard league={league} grid={grid} />}
         </>
       )}

@@ -65,16 +65,16 @@ test("a reminder is in the member's language and time, with the last round's rec
   expect(html).not.toContain(name);
 });
 
-test("a refused mail is tried again, and only a POST to its link unsubscribes", async () => {
-  const inbox = await startSmtpInbox();
+test("a deferred mail is tried again, and only a POST to its link unsubscribes", async () => {
+  const busy = Object.assign(new Error("Try again later"), { responseCode: 451 });
+  const refusals = [busy];
+  const inbox = await startSmtpInbox({ onRcptTo: (_to, _session, done) => done(refusals.pop()) });
   onTestFinished(inbox.close);
   const server = await startTestServer({ environment: { SMTP_URL: inbox.url } });
   const { ana, params } = await foundLeague(server);
   await schedule(server, [{ hours: 5 }]);
   await subscribe(ana, params);
-  inbox.refusing = true;
   await expect(server.runJobs("league-reminders")).rejects.toThrow("stay due");
-  inbox.refusing = false;
   await server.runJobs("league-reminders");
 
   expect(inbox.mails).toHaveLength(1);

@@ -25,20 +25,25 @@ async function claim({ db, now }: Context, key: Omit<DueMail, "mail">): Promise<
   return claimed !== undefined;
 }
 
-/** Says whether the mail is done with. If it surely did not go, and yet might, it is due again. */
-async function deliver(context: Context, { mail, ...key }: DueMail): Promise<boolean> {
-  if (!(await claim(context, key))) return true;
+/** `failed`: it may have gone, or would be refused again. `unsent`: it surely did not go, and is due again. */
+type Outcome = "done" | "failed" | "unsent";
+
+async function deliver(context: Context, { mail, ...key }: DueMail): Promise<Outcome> {
+  if (!(await claim(context, key))) return "done";
   try {
     await context.mailer.send(mail, "bulk");
-    return true;
+    return "done";
   } catch (error) {
     if (!(error instanceof MailError)) throw error;
-    if (error.badRecipient || error.mayArrive) return true;
+    if (error.badRecipient) return "done";
+    // A wrong password is refused for good too, but only until the operator mends it.
+    const isAboutMail = error.code === "EENVELOPE" || error.code === "EMESSAGE";
+    if (error.mayArrive || (error.permanent && isAboutMail)) return "failed";
     await context.db
       .deleteFrom("leagueMails")
       .where((eb) => eb.and(key))
       .execute();
-    return false;
+    return "unsent";
   }
 }
 
@@ -62,9 +67,9 @@ export async function sendOnce(
         isComplete = false;
         return;
       }
-      const isDone = await deliver(context, due);
-      failures = isDone ? 0 : failures + 1;
-      isComplete &&= isDone;
+      const outcome = await deliver(context, due);
+      failures = outcome === "done" ? 0 : failures + 1;
+      if (outcome === "unsent") isComplete = false;
     }
   }
   const workers = Array.from({ length: BULK_CONNECTIONS }, work);

@@ -30,9 +30,12 @@ export interface LeagueFixture extends Fixture, LockFacts {
 
 export interface Round extends CalendarRound<LeagueFixture> {
   state: RoundState;
+  /** Two rounds with the same stamp give the same points and winners. */
+  stamp: string;
 }
 
 const topics = ["matches", "leaderboard"] as const;
+const MATCHES_KEPT = 500_000;
 
 async function loadFixtures(db: Database, season: Season): Promise<LeagueFixture[]> {
   const rows = await db
@@ -91,8 +94,12 @@ const storedSeasons = cachedValue(["matches"], ({ db }) =>
     .execute(),
 );
 
-/** The rounds of a league's season, in playing order. */
-export async function roundsOf(context: DataContext, scope: Scope): Promise<Round[]> {
+function stampOf({ matches, endsAt }: CalendarRound<LeagueFixture>): string {
+  const scored = matches.filter(({ result }) => result !== null);
+  return hash("sha1", scored.map(({ stamp, kickoff }) => `${stamp}${kickoff > endsAt}`).join());
+}
+
+async function loadRounds(context: DataContext, scope: Scope): Promise<Round[]> {
   const { competitionIds, competitionSeasons, startsAt, endsAt } = scope;
   const matchdays: Matchday<LeagueFixture>[] = [];
   const stored = await storedSeasons(context);
@@ -107,14 +114,19 @@ export async function roundsOf(context: DataContext, scope: Scope): Promise<Roun
   const weekly = competitionIds?.length !== 1;
   return roundsFrom(matchdays, { weekly, from: startsAt ?? -Infinity, until: endsAt ?? Infinity })
     .filter(({ matches }) => matches.some(({ status }) => status !== "cancelled"))
-    .map((round) => ({ ...round, state: roundState(round.matches) }));
+    .map((round) => ({ ...round, state: roundState(round.matches), stamp: stampOf(round) }));
 }
 
-/** Two rounds with the same stamp give the same points and winners. */
-export function stampOf({ matches, endsAt }: Round): string {
-  const scored = matches.filter(({ result }) => result !== null);
-  return hash("sha1", scored.map(({ stamp, kickoff }) => `${stamp}${kickoff > endsAt}`).join());
-}
+/** The rounds of a league's season, in playing order. */
+export const roundsOf = cachedByKey(
+  {
+    topics,
+    keyOf: (scope: Scope) => JSON.stringify(scope),
+    limit: MATCHES_KEPT,
+    sizeOf: (rounds: Round[]) => rounds.reduce((size, { matches }) => size + matches.length, 1),
+  },
+  loadRounds,
+);
 
 export async function notePostponements({ db, changes }: DataContext): Promise<void> {
   const unnoted = await db

@@ -12,7 +12,7 @@ import {
 import { isoTime } from "@football/domain/time";
 import { cachedByKey } from "../../../platform/cache";
 import type { DataContext } from "../../../platform/context";
-import { type Round, stampOf } from "../seasons/calendar";
+import type { Round } from "../seasons/calendar";
 import type { LeagueSeason } from "../seasons/open-season";
 import { picksOf } from "./member-picks";
 
@@ -69,7 +69,7 @@ const sumsOf = cachedByKey(
     topics: ["picks"],
     limit: SUMS_KEPT,
     sizeOf: ({ tallies }: RoundSums) => tallies.size + 5,
-    keyOf: ({ round, roster }: RoundOfMembers) => `${roster} ${stampOf(round)}`,
+    keyOf: ({ round, roster }: RoundOfMembers) => `${roster} ${round.stamp}`,
   },
   sumRound,
 );

@@ -48,7 +48,8 @@ export async function readGrid(
   const unpickedOf = unpickedBy(picks, open);
   const late = members
     .map((member) => ({ member, unpicked: unpickedOf(member.userId) }))
-    .filter(({ unpicked }) => unpicked.length > 0);
+    .filter(({ unpicked }) => unpicked.length > 0)
+    .sort((one, other) => other.unpicked.length - one.unpicked.length);
   const deadline = firstLock([...new Set(late.flatMap(({ unpicked }) => unpicked))]);
   return {
     ...(await readTable(context, standings, view)),
