@@ -115,7 +115,11 @@ export function RoundCard({
           />
         </Row>
       ))}
-      <CardNotes notes={notes} />
+      {notes.length > 0 && (
+        <Column gap="$xs" paddingVertical="$xs">
+          <CardNotes notes={notes} />
+        </Column>
+      )}
       <LineupsNotice match={match} pick={saved} margin="$xs" marginLeft={0} />
     </Card>
   );
