@@ -29,7 +29,7 @@ function judgePlan({ plan, active, endsAt, dayLimit }: AccountReport, now: numbe
   }
   return dayLimit < COMFORTABLE_CALLS
     ? warning(
-        `${terms}. Scores will be polled less often, and the first import takes days. Ultra avoids both.`,
+        `${terms}. Scores will be polled less often, and a busy day leaves little to spare. Ultra has room.`,
       )
     : ok(terms);
 }

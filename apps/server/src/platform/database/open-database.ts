@@ -5,7 +5,7 @@ import type { JobLock } from "../jobs/job";
 import { OperatorError } from "../operator-error";
 import { libsqlDialect, libsqlJobLock } from "./libsql";
 import { migrations } from "./migrations";
-import { postgresDialect, postgresJobLock } from "./postgres";
+import { patientPostgresDialect, postgresDialect, postgresJobLock } from "./postgres";
 import type { Database, Engine, Tables } from "./schema";
 import { readState } from "./state";
 
@@ -39,6 +39,12 @@ async function readVersion(db: Database): Promise<string | undefined> {
   );
 }
 
+async function migrate(db: Database, version: string): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateTo(version);
+  if (error) throw error;
+}
+
 async function connect<Result>(
   url: string,
   prepare: (db: Database) => Promise<Result>,
@@ -59,10 +65,12 @@ async function connect<Result>(
 /** Connects, making the database if need be, and brings its schema up to a version: the latest by default. */
 export function openDatabase(url: string, version = latestVersion): Promise<Database> {
   return connect(url, async (db) => {
-    await readVersion(db);
-    const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-    const { error } = await migrator.migrateTo(version);
-    if (error) throw error;
+    if ((await readVersion(db)) === version) return db;
+    if (engineOf(url) === "libsql") await migrate(db, version);
+    else {
+      const patient = new Kysely<Tables>({ dialect: patientPostgresDialect(url) });
+      await migrate(patient, version).finally(() => patient.destroy());
+    }
     return db;
   });
 }

@@ -14,6 +14,18 @@ export function postgresDialect(connectionString: string): Dialect {
   return new PostgresDialect({ pool: new WatchfulPool(connectionString) });
 }
 
+/** Without the limits on a statement's time, for migrations, which may rewrite every pick. */
+export function patientPostgresDialect(connectionString: string): Dialect {
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 5 * SECOND,
+    keepAlive: true,
+  });
+  // Without listeners a dropped connection would end the process. Its query fails by itself.
+  pool.on("error", () => {}).on("connect", (client) => client.on("error", () => {}));
+  return new PostgresDialect({ pool });
+}
+
 /** An advisory lock on a connection of its own, which PostgreSQL frees when its holder is gone. */
 export function postgresJobLock(connectionString: string): JobLock {
   let client: pg.Client | undefined;
