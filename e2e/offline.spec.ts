@@ -80,7 +80,10 @@ test("offline past midnight, the days keep their matches and one opens under its
   const days = page.getByRole("tablist", { name: "Match days" });
   await open("/matches");
   await expect(page.getByText("Chelsea")).toBeVisible();
-  await days.getByRole("tab").nth(TODAY + 1).click();
+  await days
+    .getByRole("tab")
+    .nth(TODAY + 1)
+    .click();
   await expect(page.getByText("Fulham")).toBeVisible();
   await expect.poll(() => page.evaluate(async () => Boolean(await caches.match("/")))).toBe(true);
 
@@ -90,7 +93,10 @@ test("offline past midnight, the days keep their matches and one opens under its
   await expect(days.getByRole("tab", { selected: true })).toContainText("Today");
   await expect(page.getByText("Fulham")).toBeVisible();
   await expect(page.getByText(/^Offline, updated .*23:5\d$/)).toBeVisible();
-  await days.getByRole("tab").nth(TODAY - 1).click();
+  await days
+    .getByRole("tab")
+    .nth(TODAY - 1)
+    .click();
   await page.getByText("Chelsea").click();
   await expect(page.getByTestId("match-header")).toContainText("Chelsea");
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();

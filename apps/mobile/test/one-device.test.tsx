@@ -48,7 +48,9 @@ const step = fc.oneof(
   { weight: 2, arbitrary: fc.constantFrom("waits", "waits", "restarts") },
 );
 
-async function play(steps: (typeof step extends fc.Arbitrary<infer Step> ? Step : never)[]) {
+type Step = typeof step extends fc.Arbitrary<infer Drawn> ? Drawn : never;
+
+async function play(steps: Step[]) {
   const server = createAccountsServer();
   await renderApp(<Everything />, { api: server.api });
   /** Whose each piece of data is. Null is a guest's, which the next account takes. */
@@ -129,6 +131,8 @@ test("nothing of one user is shown to or stored for another, and every token lef
   const numRuns = Number(process.env.FUZZ_RUNS ?? 8);
   await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 25, maxLength: 25 }), play), {
     seed: 13,
+    // A reply to one user that comes when the next has signed in is too rare to be drawn.
+    examples: [[["ana signs in", "slow", "saves a change", "bea signs in", "waits"]]],
     numRuns,
     endOnFailure: true,
   });

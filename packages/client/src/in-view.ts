@@ -27,21 +27,23 @@ function useShown<Value>(read: (shown: Query[]) => Value): Value {
     (listener: () => void) => cache.subscribe(({ type }) => changesOfView.has(type) && listener()),
     [cache],
   );
-  return useSyncExternalStore(subscribe, () =>
-    read(cache.findAll({ predicate: isInView })),
-  );
+  return useSyncExternalStore(subscribe, () => read(cache.findAll({ predicate: isInView })));
 }
 
 /** Whether a reply in view is old because asking again met an outage. */
 export function useScreenIsStuck(): boolean {
-  return useShown((shown) => shown.some(({ state }) => state.data !== undefined && isOutage(state.error)));
+  return useShown((shown) =>
+    shown.some(({ state }) => state.data !== undefined && isOutage(state.error)),
+  );
 }
 
 /** When the oldest reply in view came, by the device's clock. The catalogue counts only alone. */
 export function useScreenUpdatedAt(): number | undefined {
   return useShown((shown) => {
     const moving = shown.filter((query) => !isCatalog(query));
-    const times = (moving.length > 0 ? moving : shown).flatMap(({ state }) => state.dataUpdatedAt || []);
+    const times = (moving.length > 0 ? moving : shown).flatMap(
+      ({ state }) => state.dataUpdatedAt || [],
+    );
     return times.length > 0 ? Math.min(...times) : undefined;
   });
 }
