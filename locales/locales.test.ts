@@ -109,7 +109,7 @@ it("uses every key", () => {
 
   const unused = [...english.keys()].filter((key) => {
     const full = key.replace(PLURAL, "");
-    const short = full.replace(/^\w+:/, "");
+    const short = full.replace(/^[\w-]+:/, "");
     // A list of wordings is used by its own key.
     return [full, short, short.replace(/\.\d+$/, "")].every(
       (name) => !written.has(name) && !built.some((pattern) => pattern.test(name)),

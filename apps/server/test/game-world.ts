@@ -38,7 +38,7 @@ export async function importMatches(server: TestServer, count: number, competiti
 export async function changeMatch(server: TestServer, id: string, change: MatchChange) {
   await server.db.updateTable("matches").set(change).where("id", "=", id).execute();
   await recheckResults(server.db, [id]);
-  await server.context.changes.announce("matches");
+  await server.context.changes.announce("matches", "fixtures");
 }
 
 /** Stores a result as the provider's job would, without scoring it. */

@@ -14,12 +14,16 @@ export type Tallies = ReadonlyMap<string, Tally>;
 
 export const noPoints: Tally = { points: 0, exactScores: 0 };
 
-function add(tallies: Map<string, Tally>, userId: string, gain: Tally): void {
-  const { points, exactScores } = tallies.get(userId) ?? noPoints;
-  tallies.set(userId, {
-    points: points + gain.points,
-    exactScores: exactScores + gain.exactScores,
-  });
+function add(tallies: Map<string, Tally>, userId: string, { points, exactScores }: Tally): void {
+  const sum = tallies.get(userId);
+  if (!sum) return void tallies.set(userId, { points, exactScores });
+  sum.points += points;
+  sum.exactScores += exactScores;
+}
+
+export function tallyOf(pick: PickedGoals, score: Score): Tally {
+  const tier = tierOf(scoreOfPick(pick), score);
+  return { points: tierPoints[tier], exactScores: Number(tier === "exact") };
 }
 
 /** Picks of a match that has no score are left out. */
@@ -30,9 +34,7 @@ export function tallyPicks(
   const tallies = new Map<string, Tally>();
   for (const pick of picks) {
     const score = scores.get(pick.matchId);
-    if (!score) continue;
-    const tier = tierOf(scoreOfPick(pick), score);
-    add(tallies, pick.userId, { points: tierPoints[tier], exactScores: Number(tier === "exact") });
+    if (score) add(tallies, pick.userId, tallyOf(pick, score));
   }
   return tallies;
 }
@@ -41,14 +43,6 @@ export function sumTallies(parts: readonly Tallies[]): Tallies {
   const sum = new Map<string, Tally>();
   for (const part of parts) for (const [userId, tally] of part) add(sum, userId, tally);
   return sum;
-}
-
-export function subtractTallies(whole: Tallies, part: Tallies): Tallies {
-  const rest = new Map(whole);
-  for (const [userId, { points, exactScores }] of part) {
-    add(rest, userId, { points: -points, exactScores: -exactScores });
-  }
-  return rest;
 }
 
 export function ranksOf(tallies: Tallies): Map<string, number> {

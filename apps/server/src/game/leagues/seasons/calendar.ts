@@ -34,7 +34,7 @@ export interface Round extends CalendarRound<LeagueFixture> {
   stamp: string;
 }
 
-const topics = ["matches", "leaderboard"] as const;
+const topics = ["fixtures", "leaderboard"] as const;
 const MATCHES_KEPT = 500_000;
 
 async function loadFixtures(db: Database, season: Season): Promise<LeagueFixture[]> {
@@ -84,7 +84,7 @@ const matchdaysIn = cachedByKey(
   },
 );
 
-const storedSeasons = cachedValue(["matches"], ({ db }) =>
+const storedSeasons = cachedValue(["fixtures"], ({ db }) =>
   db
     .selectFrom("matches")
     .select(({ fn }) => ["competitionId", "season", fn.max("kickoff").as("lastKickoff")])
@@ -142,5 +142,5 @@ export async function notePostponements({ db, changes }: DataContext): Promise<v
     .values(unnoted)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await changes.announce("matches");
+  await changes.announce("fixtures");
 }

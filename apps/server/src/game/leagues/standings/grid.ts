@@ -11,7 +11,7 @@ import { firstLock, isOpen } from "../seasons/open-round";
 import { isVisibleTo } from "../visible-picks";
 import { serveRound } from "./count-rounds";
 import { picksOf, unpickedBy } from "./member-picks";
-import type { Standings } from "./standings";
+import { narrowTo, type Standings } from "./standings";
 import { readTable } from "./table";
 
 function cellsOf(
@@ -43,7 +43,12 @@ export async function readGrid(
   const fixtures = counted.round.matches;
   const matchIds = fixtures.map(({ id }) => id);
   const matches = await lookUpMatches(context, matchIds);
-  const picks = await picksOf(context.db, members, fixtures);
+  const { live } = narrowTo(standings, view.roundId);
+  const unread = fixtures.filter(({ id }) => !live.some(({ match }) => match.id === id));
+  const picks = [
+    ...live.flatMap((match) => match.picks),
+    ...(await picksOf(context.db, members, unread)),
+  ];
   const open = fixtures.filter((match) => isOpen(match, context.now()));
   const unpickedOf = unpickedBy(picks, open);
   const late = members

@@ -39,7 +39,7 @@ export function stakesOf(standings: Standings, matches: LiveMatch[], userId: str
   const stakes = matches.filter(countsGoals).flatMap(({ match, score, picks, roundId: ownRound }) =>
     sides.flatMap((side) =>
       [ownRound, null].flatMap((roundId) => {
-        const goal = { matchId: match.id, side, score, picks };
+        const goal = { side, score, picks };
         const overtaking = afterOneMoreGoal(tableOf(roundId), goal, userId);
         if (!overtaking) return [];
         const { kind, takesLead, rivalIds } = overtaking;
