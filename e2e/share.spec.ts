@@ -66,7 +66,7 @@ test("Share hands the share sheet a picture of the teams and the score, even wit
         };
       }),
   );
-  await page.getByRole("button", { name: "Share" }).click();
+  await page.getByText("Share", { exact: true }).click();
   const sharedPng = Buffer.from(await shared);
   await info.attach("shared", { body: sharedPng, contentType: "image/png" });
   const open21 = await inspect(page, sharedPng);
@@ -74,7 +74,7 @@ test("Share hands the share sheet a picture of the teams and the score, even wit
   // A browser without a share sheet downloads the picture.
   await open(`/match/${second.id}?tab=predict`);
   const download = page.waitForEvent("download");
-  await page.getByRole("button", { name: "Share" }).click();
+  await page.getByText("Share", { exact: true }).click();
   const scored03 = await inspect(page, await readFile(await (await download).path()));
   await expect(page.getByText("Picture downloaded")).toBeVisible();
 

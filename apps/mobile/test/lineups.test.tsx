@@ -1,10 +1,15 @@
-import type { Lineup, LineupPlayer } from "@football/domain/api/lineups";
+import type { Lineup, LineupPlayer, ProbableXi } from "@football/domain/api/lineups";
 import type { MatchDetail } from "@football/domain/api/matches";
 import { slotsOf } from "@football/domain/lineup-layout";
-import { fireEvent, screen } from "expo-router/testing-library";
+import { shareAsync } from "expo-sharing";
+import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { AccessibilityInfo, Dimensions } from "react-native";
+import { captureRef } from "react-native-view-shot";
 import { LineupsTab } from "../src/features/lineups/lineups-tab";
 import { renderApp } from "./support/render-app";
+
+jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn(async () => "/tmp/xi.png") }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const team = (id: string, name: string) => ({
   id,
@@ -54,18 +59,22 @@ const lineup: Lineup = {
   droppedOut: null,
 };
 
-function showFinished(lineups: Lineup[]) {
+function show(facts: Partial<MatchDetail>, probable: ProbableXi[] = [], restart = false) {
   const match = {
     id: "1",
-    status: "finished",
     kickoff: "2026-03-14T15:00:00Z",
     homeTeam: team("42", "Arsenal"),
     awayTeam: team("49", "Chelsea"),
-    lineups,
+    homeScore: null,
+    awayScore: null,
+    lineups: [],
+    ...facts,
   } as MatchDetail;
-  const api = { "GET /matches/:id/team-news": { probable: [], absences: [], backgrounds: [] } };
-  return renderApp(<LineupsTab match={match} />, { api });
+  const api = { "GET /matches/:id/team-news": { probable, absences: [], backgrounds: [] } };
+  return renderApp(<LineupsTab match={match} />, { api, restart });
 }
+
+const showFinished = (lineups: Lineup[]) => show({ status: "finished", lineups });
 
 function setDevice({ screenReader = false, fontScale = 1 }) {
   jest.spyOn(AccessibilityInfo, "isScreenReaderEnabled").mockResolvedValue(screenReader);
@@ -104,4 +113,47 @@ test("five starters are a list marked incomplete", async () => {
 test("a finished match without lineups says that they are unavailable", async () => {
   await showFinished([]);
   expect(await screen.findByText("Lineups unavailable")).toBeOnTheScreen();
+});
+
+test("a change in added time keeps its minute on the pitch and the sheet, which steps on", async () => {
+  const off = { kind: "off" as const, minute: 90, addedMinute: 3 };
+  const changed = starters.with(8, { ...starters[8]!, offMinute: 90, moments: [off] });
+  await showFinished([{ ...lineup, starters: changed }]);
+  fireEvent.press(await screen.findByRole("button", { name: /Number 9, Off at 90\+3'/ }));
+  expect(screen.getByText("90+3'")).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole("button", { name: "Next player: First Surname10" }));
+  expect(screen.getByRole("heading", { name: "First Surname10" })).toBeOnTheScreen();
+});
+
+test("a match in play does not promise lineups that are late", async () => {
+  await show({ status: "live" });
+  expect(await screen.findByText(/not reported before kickoff/)).toBeOnTheScreen();
+});
+
+test("a fan's XI is shared, outlasts a restart and is scored", async () => {
+  const guessed = (player: LineupPlayer) => {
+    const { playerId, name, number, position, photoUrl, hasPage, slot, isNew } = player;
+    const guess = { doubtful: false, recentStarts: 5, chance: 0.9, rival: null };
+    return { playerId, name, number, position, photoUrl, hasPage, slot, isNew, ...guess };
+  };
+  const newcomer = { ...starters[8]!, playerId: "19", name: "Nuno Novo", number: 19 };
+  const probable = {
+    ...lineup,
+    recentMatches: 5,
+    starters: starters.map(guessed),
+    reserves: [guessed({ ...newcomer, slot: null })],
+  };
+  await show({ status: "scheduled" }, [probable]);
+  fireEvent.press(await screen.findByRole("button", { name: "Edit as your own XI: Arsenal" }));
+  fireEvent.press(screen.getAllByRole("button", { name: /Number 9$/ }).at(-1)!);
+  fireEvent.press(screen.getByText("Nuno Novo"));
+  fireEvent.press(screen.getByRole("button", { name: "Save my XI" }));
+  fireEvent.press(screen.getByRole("button", { name: /^Share as a picture: My XI/ }));
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(captureRef).toHaveBeenCalledTimes(1);
+
+  screen.unmount();
+  const announced = { ...lineup, starters: starters.with(8, newcomer) };
+  await show({ status: "scheduled", lineups: [announced] }, [], true);
+  expect(await screen.findByText("You got 11 of 11; our model got 10")).toBeOnTheScreen();
 });

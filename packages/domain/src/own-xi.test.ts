@@ -48,6 +48,13 @@ test("a change of formation keeps the defence, and each winger on his side", () 
   ]);
 });
 
+test("a back three keeps both centre-backs, and a full-back moves up", () => {
+  const xi = inFormation({ formation: "4-3-3", starters }, "3-4-2-1");
+  const rowsOf = (...numbers: number[]) => numbers.map((number) => slotOf(xi, number)?.row);
+  expect(rowsOf(3, 4)).toEqual([2, 2]);
+  expect(rowsOf(2, 5)).toContain(3);
+});
+
 test("any edits leave eleven different players in a whole formation, the goalkeeper in goal", () => {
   const edit = fc.oneof(
     fc.constantFrom(...usualFormations),

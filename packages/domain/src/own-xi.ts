@@ -1,7 +1,7 @@
-import type { NamedPlayer, PlayerRef, ProbableXi } from "./api/lineups";
+import type { NamedPlayer, PlayerRef, ProbableXi, Slot } from "./api/lineups";
 import { byPlace, formationRows, slotsOf } from "./lineup-layout";
 import { isSamePlayer } from "./lineup-on-pitch";
-import { assign, distanceBetween, type Spot, spotOf, usualDepths } from "./pitch-spots";
+import { assign, distanceBetween, spotOf, usualDepths } from "./pitch-spots";
 
 export const usualFormations = [
   "4-3-3",
@@ -34,6 +34,14 @@ function ownPlayer({ playerId, name, number, position, slot }: OwnPlayer): OwnPl
   return { playerId, name, number, position, slot };
 }
 
+/** What it costs to bring a full-back inside, so that a back three keeps its centre-backs. */
+const LEAVING_THE_FLANK = 0.2;
+
+function isOnFlank({ row, column }: Slot, rows: number[]): boolean {
+  const inRow = rows[row - 1]!;
+  return inRow >= 4 && (column === 1 || column === inRow);
+}
+
 /** Everyone moves to the place that is nearest to the one he had, or else to his position's. */
 export function inFormation(
   { formation: before, starters }: { formation: string | null; starters: OwnPlayer[] },
@@ -41,13 +49,15 @@ export function inFormation(
 ): OwnXi {
   const [from, rows] = [formationRows(before), formationRows(formation)!];
   const slots = slotsOf(rows);
-  const had = ({ slot, position }: OwnPlayer): Spot =>
-    slot && from
-      ? spotOf(slot, from)
-      : { across: 0.5, depth: usualDepths[position ?? "midfielder"] };
-  const fit = assign(
-    starters.map((player) => slots.map((slot) => distanceBetween(had(player), spotOf(slot, rows)))),
-  );
+  function costOf({ slot: had, position }: OwnPlayer, slot: Slot): number {
+    const spot = spotOf(slot, rows);
+    if (!had || !from) {
+      return distanceBetween({ across: 0.5, depth: usualDepths[position ?? "midfielder"] }, spot);
+    }
+    const comesInside = isOnFlank(had, from) && !isOnFlank(slot, rows);
+    return distanceBetween(spotOf(had, from), spot) + (comesInside ? LEAVING_THE_FLANK : 0);
+  }
+  const fit = assign(starters.map((player) => slots.map((slot) => costOf(player, slot))));
   const placed = starters.map((player, at) => ({
     ...ownPlayer(player),
     slot: slots[fit.slots[at]!]!,

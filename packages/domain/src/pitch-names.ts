@@ -22,7 +22,7 @@ export function shortName(name: string, teamMates: readonly { name: string }[]):
 /** Roughly how many ems Montserrat SemiBold needs. Text cannot be measured before it is drawn. */
 function ems(text: string): number {
   return Array.from(text).reduce((sum, letter) => {
-    if (/[mwMW]/.test(letter)) return sum + 1.05;
+    if (/[mwMW…]/.test(letter)) return sum + 1.05;
     if (/[iíìïıjlłI.' ]/.test(letter)) return sum + 0.3;
     if (/[frt-]/.test(letter)) return sum + 0.42;
     return sum + (letter === letter.toLowerCase() ? 0.65 : 0.76);
@@ -38,7 +38,14 @@ export function sizeForWholeWords(name: string, width: number): number {
 export function fitCaption(write: (name: string) => string, name: string, width: number): string {
   const fits = (text: string): boolean => ems(text) * SMALLEST_SIZE <= width;
   const letters = Array.from(name);
-  const cuts = letters.map((_, cut) => (cut === 0 ? name : `${letters.slice(0, -cut).join("")}.`));
+  const cuts = letters.map((_, cut) =>
+    cut === 0
+      ? name
+      : `${letters
+          .slice(0, -cut)
+          .join("")
+          .replace(/[ .-]+$/, "")}…`,
+  );
   return write(cuts.find((short) => fits(write(short))) ?? cuts.at(-1) ?? name);
 }
 

@@ -86,6 +86,10 @@ describe.each(releases)("the database of release %s", (release) => {
       expect(detail).toMatchObject({ status: "finished", homeScore: 2, awayScore: 1 });
       expect(detail.events.map(({ type }) => type)).toContain("goal");
       expect(detail.lineups[0]?.starters).toHaveLength(11);
+      await server.runJobs("appearances");
+      const scorer = detail.lineups[0]?.starters.find(({ goals }) => goals > 0);
+      const page = await call("GET /players/:id", { params: { id: scorer?.playerId ?? "" } });
+      expect(page.seasons).toMatchObject([{ appearances: 1, goals: scorer?.goals }]);
       const badge = /\/pictures\/(.+)/.exec(detail.homeTeam.badgeUrl ?? "")?.[1] ?? "";
       expect(
         await server.db.selectFrom("pictures").select("source").where("id", "=", badge).execute(),

@@ -148,8 +148,8 @@ export function PitchPlayer({
             weight="semibold"
             color="$onNavy"
             fontSize={fontSize}
-            lineHeight={15}
-            marginTop={-2.5}
+            lineHeight={16.5}
+            marginTop={-4}
             maxWidth={cell.width}
             numberOfLines={1}
             allowFontScaling={false}

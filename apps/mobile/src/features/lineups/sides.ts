@@ -35,6 +35,10 @@ export interface Side {
   background?: TeamBackground;
 }
 
+export type GuessedSide = Side & { probable: ProbableXi };
+
+export const isGuessed = (side: Side): side is GuessedSide => side.probable !== undefined;
+
 export type OpenPlayer = (player: ShownPlayer, side: Side) => void;
 
 export function sidesOf(match: MatchDetail, news: TeamNews | undefined): Side[] {

@@ -23,7 +23,7 @@ export function SubjectCard({ picture, name, details, target }: SubjectCardProps
             {name}
           </Text>
           <Text variant="small" color="$onNavyMuted">
-            {details.filter(Boolean).join(" · ")}
+            {details.filter(Boolean).join("\u00a0· ")}
           </Text>
         </Column>
       </Row>

@@ -1,4 +1,3 @@
-import type { Absence } from "@football/domain/api/lineups";
 import type { MatchDetail } from "@football/domain/api/matches";
 import { missesOf } from "@football/domain/own-xi";
 import { TeamBadge } from "@football/ui/avatar";
@@ -6,24 +5,22 @@ import { Card } from "@football/ui/card";
 import { ListRow } from "@football/ui/list-row";
 import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../../i18n/use-names";
 import { ShareLineup } from "../share/share-lineup";
-import type { Side } from "../sides";
+import { type GuessedSide, isGuessed, type Side } from "../sides";
 import { ClubRecord } from "./club-record";
-import { type GuessedSide, OwnXiEditor } from "./own-xi-editor";
 import { useSavedXi, withOwnXi } from "./use-own-xi";
 
 interface OwnXiProps {
   match: MatchDetail;
-  absences: Absence[];
+  onEdit: (side: Side) => void;
 }
 
-function TeamRow({ match, side, absences }: OwnXiProps & { side: GuessedSide }): ReactNode {
+function TeamRow({ match, side, onEdit }: OwnXiProps & { side: GuessedSide }): ReactNode {
   const { t } = useTranslation("lineups");
   const team = useNames().team(side.team);
-  const [editing, setEditing] = useState(false);
   const saved = useSavedXi(match.id, side.team.id);
   const count = saved && missesOf(saved.starters, side.probable.starters).length;
   const difference = count ? t("own.differs", { count }) : t("own.same");
@@ -35,22 +32,12 @@ function TeamRow({ match, side, absences }: OwnXiProps & { side: GuessedSide }):
         subtitle={saved && `${saved.formation} · ${difference}`}
         leading={<TeamBadge name={team} imageUrl={side.team.badgeUrl} size={28} />}
         action={saved && <ShareLineup match={match} side={withOwnXi(side, saved)} title="own" />}
-        onPress={() => setEditing(true)}
+        onPress={() => onEdit(side)}
       />
       <ClubRecord teamId={side.team.id} paddingHorizontal="$md" paddingBottom="$sm" />
-      {editing && (
-        <OwnXiEditor
-          match={match}
-          side={side}
-          absences={absences}
-          onClose={() => setEditing(false)}
-        />
-      )}
     </Column>
   );
 }
-
-const isGuessed = (side: Side): side is GuessedSide => side.probable !== undefined;
 
 /** The way into the fan's own XI, for each team that has not announced. */
 export function OwnXiCard({ sides, ...props }: OwnXiProps & { sides: Side[] }): ReactNode {

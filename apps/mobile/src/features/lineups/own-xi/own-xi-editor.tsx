@@ -1,4 +1,4 @@
-import type { Absence, ProbableXi } from "@football/domain/api/lineups";
+import type { Absence } from "@football/domain/api/lineups";
 import type { MatchDetail } from "@football/domain/api/matches";
 import {
   inFormation,
@@ -21,11 +21,9 @@ import { useNames } from "../../../i18n/use-names";
 import { useAppDispatch } from "../../../store/hooks";
 import { xiRemoved, xiSaved } from "../../../store/own-xis";
 import { Half, rowsOf, usePitchWidth } from "../pitch";
-import type { Side } from "../sides";
+import type { GuessedSide } from "../sides";
 import { Replacements } from "./replacements";
 import { useSavedXi, withOwnXi } from "./use-own-xi";
-
-export type GuessedSide = Side & { probable: ProbableXi };
 
 interface OwnXiEditorProps {
   match: MatchDetail;

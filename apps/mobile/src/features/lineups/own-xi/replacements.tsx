@@ -11,9 +11,8 @@ import { useTranslation } from "react-i18next";
 import { useNames } from "../../../i18n/use-names";
 import { AbsenceBadge, useAbsenceText } from "../absence";
 import { PlayerDisc } from "../player-disc";
-import { keyOf, shirtOf, type ShownPlayer } from "../sides";
+import { type GuessedSide, keyOf, shirtOf, type ShownPlayer } from "../sides";
 import { usePlayerWords } from "../use-player-words";
-import type { GuessedSide } from "./own-xi-editor";
 
 interface ReplacementsProps {
   leaving: OwnPlayer;

@@ -10,9 +10,9 @@ import { useNames } from "../../../i18n/use-names";
 import { toneOfRating } from "../marks";
 import { useRatingText } from "../use-player-words";
 
-const TALLEST_BAR = 96;
+const TALLEST_BAR = 150;
 /** Nearly all ratings lie above this, so bars from zero would look alike. */
-const FLOOR = 4;
+const FLOOR = 5;
 const fills = { good: "$live", fair: "$gold", poor: "$redCard" } as const;
 
 /** Recent ratings, oldest first, each over its opponent's badge. */

@@ -28,13 +28,16 @@ function LogRow({ match, divided }: { match: PlayerMatch; divided: boolean }): R
   const score =
     goalsFor === null || goalsAgainst === null
       ? []
-      : [scoreText({ home: goalsFor, away: goalsAgainst })];
-  const result = [
-    ...score,
-    t(match.home ? "page.home" : "page.away"),
-    format.shortDate(match.kickoff),
-  ];
-  const competition = names.competition(match.competitionId);
+      : [
+          t(
+            `page.result.${goalsFor > goalsAgainst ? "won" : goalsFor < goalsAgainst ? "lost" : "drew"}`,
+            {
+              score: scoreText({ home: goalsFor, away: goalsAgainst }),
+            },
+          ),
+        ];
+  const result = [...score, t(match.home ? "page.home" : "page.away")];
+  const competition = `${format.shortDate(match.kickoff)} · ${names.competition(match.competitionId)}`;
   const part = minutes === null ? t(`page.role.${role}`) : t("page.minutes", { minutes });
   const spoken = [
     names.team(opponent),

@@ -4,6 +4,7 @@ import type { TFunction } from "i18next";
 
 /** More are counted and not named. */
 const MOST_NAMED = 2;
+const MOST_HEADLINES = 3;
 
 function clauseOf(t: TFunction<"lineups">, { subject, place, players }: Headline): string {
   if (place === "starting") return t("headline.fullStrength");
@@ -23,7 +24,10 @@ export function headlineText(
     if (changes === null) return null;
     return changes === 0 ? t("changes.none") : t("changes.title", { count: changes });
   }
-  const text = headlines.map((headline) => clauseOf(t, headline)).join(t("headline.separator"));
+  const text = headlines
+    .slice(0, MOST_HEADLINES)
+    .map((headline) => clauseOf(t, headline))
+    .join(t("headline.separator"));
   // A surname such as "de Jong" may open it too.
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -33,7 +33,7 @@ export function MatchHeadlines({ match }: { match: MatchDetail }): ReactNode {
   return (
     <Card gap="$sm" padding="$md">
       <Text role="heading" aria-level={2} variant="label">
-        {pick ? t("pick.question") : t("headline.title")}
+        {pick ? t("pick.question") : t(match.playSeen ? "headline.before" : "headline.title")}
       </Text>
       <Headlines match={match} selections={selections} />
       {pick ? <KeepOrChange pick={pick} onChange={openPredict} /> : predict}

@@ -45,16 +45,20 @@ export function PickTeamNews({ match, pick, onMatch, ...frame }: PickTeamNewsPro
         flexDirection="row"
         alignItems="center"
         gap="$sm"
-        marginBottom={-8}
-        paddingVertical="$xs"
+        paddingTop="$sm"
         onPress={() =>
           onMatch ? router.setParams({ tab: "lineups" }) : openMatch(match.id, "lineups")
         }
       >
         <Icon icon={Shirt} size={18} color="link" />
-        <Text variant="small" weight="semibold" color="$link" flex={1}>
-          {`${t("notice.out")} ${timeLeft}`}
-        </Text>
+        <Column flex={1}>
+          <Text variant="label" color="$link">
+            {t("notice.out")}
+          </Text>
+          <Text variant="caption" muted>
+            {timeLeft}
+          </Text>
+        </Column>
         <Icon icon={ChevronRight} size={18} color="link" />
       </Pressable>
       <Headlines match={match} selections={selections} />
