@@ -144,7 +144,8 @@ test("a round shows who has picked, and offers a nudge to the share sheet", asyn
     round,
     matches: [open, matchAgainst("2", "Everton")],
     picks: { dan: { "1": "hidden" as const } },
-    missing: [{ ...dan, unpicked: 1, mailed: true }],
+    missing: [{ ...dan, unpicked: 1 }],
+    mailable: 1,
     deadline: open.kickoff,
     nudged: false,
   };

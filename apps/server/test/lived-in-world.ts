@@ -29,9 +29,12 @@ export async function liveIn(server: TestServer) {
   const { standIn, clock } = server;
   const { arsenal, porto, juventus, valadim, report } = await transferMarket(server);
   const rivals = standIn.team({ name: "Harbour Town" });
-  const arsenalIn = (wait: number) =>
-    standIn.match({ home: arsenal, away: rivals, kickoff: clock.now() + wait });
-  const [played, coming] = [arsenalIn(HOUR), arsenalIn(2 * DAY)];
+  const arsenalIn = (wait: number, round: string) =>
+    standIn.match({ home: arsenal, away: rivals, kickoff: clock.now() + wait, round });
+  const [played, coming] = [
+    arsenalIn(HOUR, "Regular Season - 1"),
+    arsenalIn(2 * DAY, "Regular Season - 2"),
+  ];
   const live = standIn.match({
     home: porto,
     away: juventus,

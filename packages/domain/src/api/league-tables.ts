@@ -94,8 +94,10 @@ const gridSchema = tableSchema.extend({
   matches: z.array(matchSchema),
   /** By user id, then match id. Another member's pick is `"hidden"` until play has been seen. */
   picks: z.record(z.string(), z.record(z.string(), gridPickSchema.or(z.literal("hidden")))),
-  /** Members with a match of the round still to pick. `mailed`: they take reminder mails. */
-  missing: z.array(memberSchema.extend({ unpicked: z.int(), mailed: z.boolean() })),
+  /** Members with a match of the round still to pick. */
+  missing: z.array(memberSchema.extend({ unpicked: z.int() })),
+  /** How many of them take reminder mails. */
+  mailable: z.int(),
   /** The first lock among the matches that they have to pick. */
   deadline: timeSchema.nullable(),
   /** Whether the owner's extra reminder has been used. */

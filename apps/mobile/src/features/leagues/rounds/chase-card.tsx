@@ -29,7 +29,7 @@ interface ChaseProps {
 function MailButton({ league, grid }: ChaseProps): ReactNode {
   const { t } = useTranslation("leagues");
   const nudge = useLeagueChange("POST /leagues/:id/rounds/:roundId/nudge");
-  const count = grid.missing.filter(({ mailed }) => mailed).length;
+  const count = grid.mailable;
   const used = grid.nudged || nudge.isSuccess;
   if (used || count === 0) {
     return (

@@ -17,7 +17,7 @@ import { writeReminder } from "./reminder-mail";
 import { type Mailing, subscribersAwaiting } from "./subscriptions";
 
 /** A day ahead, a mail comes at an hour when football is played, and so when people are awake. */
-export const REMINDER_LEAD = DAY;
+const REMINDER_LEAD = DAY;
 
 export interface DueMail extends Mailing {
   userId: string;

@@ -61,7 +61,12 @@ export async function readGrid(
     round: serveRound(counted),
     matches: matchIds.flatMap((id) => matches.get(id) ?? []),
     picks: cellsOf(picks, matches, view.userId),
-    missing: late.map(({ member, unpicked }) => ({ ...member, unpicked: unpicked.length })),
+    missing: late.map(({ member: { userId, displayName }, unpicked }) => ({
+      userId,
+      displayName,
+      unpicked: unpicked.length,
+    })),
+    mailable: late.filter(({ member }) => member.mailed).length,
     deadline: deadline === null ? null : isoTime(deadline),
     nudged: await wasNudged(context.db, { leagueId, roundId: view.roundId }),
   };
