@@ -65,7 +65,8 @@ export const priors: Record<ClassifierName, Weights> = {
     -1: %title otherSport, %podium>1, %unproven, %unproven podium, %the europeus, %offPitch>1
     -1.5: %otherAthlete>1, %otherClub>1, %score futsal, %silent lead
     -2: %otherSport>1, %the volta, %the mundiais
-    -2.5: %otherClub>0, %only offPitch
+    -2.5: %only offPitch, %courtSigning
+    -3: %otherClub>0
     -4: %otherSport>0, %otherAthlete>0, %score tennis
     -5: %score handball`),
   women: weightsOf(`

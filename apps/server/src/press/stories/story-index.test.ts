@@ -71,6 +71,18 @@ describe("the story index", () => {
     expect(articles.map((article) => index.assign(article))).toEqual(["win", "win", "rematch"]);
   });
 
+  it("joins the reports of one player's move, however little else they share", () => {
+    const index = createStoryIndex();
+    const reports = [
+      articleOf("first", "pt", "Águias pensam em Brandqvist para o meio-campo"),
+      articleOf("second", "fr", "Une offre imminente pour le Suédois"),
+    ];
+    const stories = reports.map((report) =>
+      index.assign({ ...report, category: "transfer", mover: "name:brandqvist" }),
+    );
+    expect(stories).toEqual(["first", "first"]);
+  });
+
   it("opens a new story once the old one has gone quiet", () => {
     const index = createStoryIndex();
     index.assign(bid);

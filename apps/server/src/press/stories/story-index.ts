@@ -1,4 +1,4 @@
-import { chanceFrom, type Weights } from "../../platform/linear-model";
+import { chanceFrom, type Measures, type Weights } from "../../platform/linear-model";
 import { standsApart } from "./apart";
 import { likenessOf } from "./likeness";
 import committedWeights from "./likeness.weights.json" with { type: "json" };
@@ -33,6 +33,15 @@ const LEAST_LIKENESS = 0.5;
 const LEAST_TO_MERGE = 0.4;
 /** An article this near to a second story is a reason to compare the two stories. */
 const LEAST_BRIDGE = 0.05;
+/** A story is about a move when this much of it reports the move. The rest is reactions. */
+const LEAST_MOVER_SHARE = 0.3;
+
+/** Outside the catalogue a mover is only a surname, which another club's player may share. */
+function isSameMove({ article }: Profile, likeness: Measures): boolean {
+  const mayBeNamesake =
+    !article.playerIds.includes(article.mover ?? "") && likeness["no team shared"] === 1;
+  return (likeness["same mover"] ?? 0) >= LEAST_MOVER_SHARE && !mayBeNamesake;
+}
 
 export function createStoryIndex(weights: Weights = committedWeights): StoryIndex {
   const shelf = new StoryShelf();
@@ -40,7 +49,10 @@ export function createStoryIndex(weights: Weights = committedWeights): StoryInde
 
   function chanceOf(profile: Profile, story: Story): number {
     if (standsApart(profile, story)) return 0;
-    return chanceFrom(likenessOf(profile, story, shelf.rarity), weights);
+    const likeness = likenessOf(profile, story, shelf.rarity);
+    const chance = chanceFrom(likeness, weights);
+    // The same move is enough to join. Likeness still chooses between several such stories.
+    return isSameMove(profile, likeness) ? LEAST_LIKENESS + (1 - LEAST_LIKENESS) * chance : chance;
   }
 
   /** A preview and a report may open two stories, which only later articles show to be one. */

@@ -11,6 +11,8 @@ const ASSUMED_STORIES = 100;
 const RAREST = 300;
 // A term in more stories than this finds none of them, and walking its list would cost the most.
 const MOST_HOLDERS = 150;
+// Or a name whose story had once split would look common, and keep the parts from joining.
+const LEAST_FOR_NAMES = 0.8;
 const CANDIDATES = 6;
 const pull: Record<Channel, number> = {
   team: 3,
@@ -69,7 +71,8 @@ export class StoryShelf {
   readonly rarity = (channel: Channel, term: string): number => {
     const others = Math.max(0, (this.holders[channel].get(term)?.size ?? 0) - 1);
     const share = others / (this.stories.size + ASSUMED_STORIES);
-    return Math.log(share + 1 / RAREST) / Math.log(1 / RAREST);
+    const rarity = Math.log(share + 1 / RAREST) / Math.log(1 / RAREST);
+    return channel === "player" || channel === "name" ? Math.max(rarity, LEAST_FOR_NAMES) : rarity;
   };
 
   /** The story that holds a fixture's articles. */

@@ -12,7 +12,7 @@ export interface Circumstances {
 
 // In log-odds. They are set by hand, since the training labels partly come from these same signs.
 const byFiling: Record<Filing, number> = {
-  football: 4,
+  football: 2.5,
   women: 1,
   offPitch: -4,
   otherSport: -Infinity,

@@ -79,6 +79,7 @@ describe("topic", () => {
   it.each([
     ["Sporting vence Benfica por 31-28", "Leões isolam-se na liderança"],
     ["Benfica contrata poste norte-americano", "Tem 2,08 metros e assina por um ano"],
+    ["Benfica reforça-se com poste que passou pelo Sporting", ""],
     ["Sporting goleia na Liga Placard", ""],
     ["Kiko Costa renova com o Sporting", ""],
     ["Portugal conquista título no futebol de praia", ""],

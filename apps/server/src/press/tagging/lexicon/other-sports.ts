@@ -63,6 +63,13 @@ export const otherSportCues = {
       quinte navigateur* vendee_globe salary_cap six_nations coupe_davis rebonds
       monoplace* tennisman aviron petanque sprinteu* slalom football_americain`,
   },
+  /** Positions that are other words in football, such as the goalpost, until someone signs one. */
+  courtRole: {
+    en: "guard lock prop hooker flanker",
+    es: "escolta pivot",
+    pt: "poste pivo pivot fixo oposto oposta libero",
+    fr: "pivot pilier interieur",
+  },
   /** Commoner in other sports, but not unknown in football. */
   podium: {
     all: `open gp mvp all_star giro vuelta sprint ranking km kg indoor pole moto motos masters major
