@@ -43,11 +43,14 @@ withSharedData("accuracy on the held-out labels", (path) => {
     expect(all?.otherSport?.recall).toBeGreaterThan(0.92);
   });
 
-  it("holds for a day's stories", { timeout: 60_000 }, () => {
-    const expected = readStories(new URL("../labels/stories-test.tsv", import.meta.url));
+  it.each([
+    ["stories-test.tsv", 0.89],
+    ["stories-test-backlog.tsv", 0.73],
+  ])("holds for the stories of %s", { timeout: 60_000 }, (table, leastPrecision) => {
+    const expected = readStories(new URL(`../labels/${table}`, import.meta.url));
     const { rows, tagger } = material(expected);
     const { precision, recall } = scoreStories(expected, cluster(storyArticles(rows, tagger)));
-    expect(precision).toBeGreaterThan(0.88);
-    expect(recall).toBeGreaterThan(0.75);
+    expect(precision).toBeGreaterThan(leastPrecision);
+    expect(recall).toBeGreaterThan(0.8);
   });
 });
