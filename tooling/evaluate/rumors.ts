@@ -1,9 +1,9 @@
 import { groupBy } from "@football/domain/groups";
-import { peakHeatOf } from "@football/server/press/rumors/heat";
-import { isClear, type Report, reportsOf } from "@football/server/press/rumors/move";
+import { peakHeatOf } from "@football/server/press/rumors/evidence/heat";
+import { type Report, reportsOf } from "@football/server/press/rumors/move";
 import { subjectOf } from "@football/server/press/rumors/names";
-import { readMove } from "@football/server/press/rumors/reading/read-move";
-import { sagasOf } from "@football/server/press/rumors/saga";
+import { readMoves } from "@football/server/press/rumors/reading/read-move";
+import { sagasOf } from "@football/server/press/rumors/evidence/saga";
 import { createTagger } from "@football/server/press/tagging/tagger";
 import { Command } from "commander";
 import { readCorpus } from "../tagging/corpus";
@@ -13,10 +13,12 @@ function listHottest(folder: string, { count }: { count: number }): void {
   const { catalog, all } = readCorpus(folder);
   const tagger = createTagger(catalog);
   const reports = all.flatMap((row): Report[] => {
-    const move = readMove(textOf(row), tagger.tag(textOf(row)));
     const publishedAt = Date.parse(row.date ?? row.firstSeen ?? "");
-    if (!isClear(move) || Number.isNaN(publishedAt)) return [];
-    return reportsOf(move, { articleId: row.id, publisher: row.source ?? "", publishedAt });
+    if (Number.isNaN(publishedAt)) return [];
+    const source = { articleId: row.id, publisher: row.source ?? "", sourceName: "", publishedAt };
+    return readMoves(textOf(row), tagger.tag(textOf(row))).flatMap((move, position) =>
+      reportsOf(move, { ...source, position }),
+    );
   });
   const titles = new Map(all.map(({ id, title }) => [id, title]));
   const sagas = [...groupBy(reports, ({ player }) => subjectOf(player)).values()]

@@ -1,4 +1,5 @@
 import type { Alert, NotificationPrefs } from "./api/alerts";
+import type { TransferAlert } from "./api/rumors";
 
 /** A bell switched on or off by hand. Off mutes a followed team's match. */
 export interface Bell {
@@ -54,4 +55,16 @@ export function chooseAlerts(log: readonly Alert[], listener: Listener): Alert[]
     if (wanted) raised.add(alertKey(alert));
     return wanted;
   });
+}
+
+/** Whether the move is a followed rumor, or a followed player's or club's. */
+export function isFollowedMove(
+  { rumorId, player, from, to }: TransferAlert,
+  followed: Record<"rumorIds" | "playerIds" | "teamIds", readonly string[]>,
+): boolean {
+  return (
+    followed.rumorIds.some((id) => id === rumorId) ||
+    followed.playerIds.some((id) => id === player.id) ||
+    followed.teamIds.some((id) => id === to.id || id === from?.id)
+  );
 }

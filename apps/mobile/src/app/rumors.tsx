@@ -1,1 +1,1 @@
-export { RumorBoardScreen as default } from "../features/rumors/rumor-board-screen";
+export { TransferCentreScreen as default } from "../features/rumors/transfer-centre-screen";

@@ -10,9 +10,17 @@ interface AlertsState {
   cursor: string | null;
   /** The keys of the latest alerts raised on this device. */
   raised: string[];
+  /** The keys of the latest transfer alerts that the log held, raised or not. */
+  transfersSeen: string[];
 }
 
-const initialState: AlertsState = { deviceId: null, asked: false, cursor: null, raised: [] };
+const initialState: AlertsState = {
+  deviceId: null,
+  asked: false,
+  cursor: null,
+  raised: [],
+  transfersSeen: [],
+};
 
 export const alertsSlice = createSlice({
   name: "alerts",
@@ -20,6 +28,9 @@ export const alertsSlice = createSlice({
   reducers: {
     deviceIdChosen(state, { payload }: PayloadAction<string>) {
       state.deviceId = payload;
+    },
+    transfersSeen(state, { payload }: PayloadAction<string[]>) {
+      state.transfersSeen = payload;
     },
     permissionAsked(state) {
       state.asked = true;
@@ -32,4 +43,4 @@ export const alertsSlice = createSlice({
   },
 });
 
-export const { deviceIdChosen, permissionAsked, alertLogRead } = alertsSlice.actions;
+export const { deviceIdChosen, permissionAsked, alertLogRead, transfersSeen } = alertsSlice.actions;

@@ -9,6 +9,7 @@ export interface Preferences {
   theme: "system" | "light" | "dark";
   onboarded: boolean;
   alerts: NotificationPrefs;
+  transferAlerts: boolean;
   spoilerDelay: SpoilerDelay;
   /** Remind before a followed team's match that has no pick yet. */
   reminders: boolean;
@@ -21,6 +22,7 @@ const initialState: Preferences = {
   theme: "system",
   onboarded: false,
   alerts: { goal: true, redCard: true, kickoff: true, fullTime: true, lineups: true },
+  transferAlerts: true,
   spoilerDelay: 0,
   reminders: true,
   roundScope: null,

@@ -12,6 +12,7 @@ import { bellsSlice } from "./bells";
 import { cacheReducer } from "./cache";
 import { departuresSlice } from "./departures";
 import { draftsSlice } from "./drafts";
+import { followedRumorsSlice } from "./followed-rumors";
 import { followsSlice } from "./follows";
 import { keptPicksSlice } from "./kept-picks";
 import { ownXisSlice } from "./own-xis";
@@ -44,6 +45,7 @@ const deviceParts = {
 const personalParts = {
   account: accountSlice.reducer,
   follows: followsSlice.reducer,
+  followedRumors: followedRumorsSlice.reducer,
   drafts: draftsSlice.reducer,
   readArticles: readArticlesSlice.reducer,
   bells: bellsSlice.reducer,

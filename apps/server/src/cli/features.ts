@@ -15,6 +15,7 @@ import { followsFeature } from "../people/follows/feature";
 import type { Context, Feature } from "../platform/context";
 import { newsFeature } from "../press/news/feature";
 import { rumorsFeature } from "../press/rumors/feature";
+import { readTransferAlerts } from "../press/rumors/transfer-alerts";
 import { appLinksFeature } from "./app-links/feature";
 import { healthFeature } from "./health/feature";
 
@@ -26,7 +27,7 @@ export function createFeatures(context: Context): Feature[] {
     picturesFeature(context),
     matchesFeature(context, readLineups),
     lineupsFeature(context),
-    alertsFeature(context),
+    alertsFeature(context, readTransferAlerts),
     forecastFeature(context),
     newsFeature(context),
     rumorsFeature(context),

@@ -3,6 +3,7 @@
 import type { Place, Position, Tally } from "@football/domain/api/catalog";
 import type { AbsenceReason, Figures } from "@football/domain/api/lineups";
 import type { MatchStat, MatchStatus, Score, StatusDetail } from "@football/domain/api/matches";
+import type { Fee } from "@football/domain/api/rumors";
 
 export interface Season {
   competitionId: string;
@@ -191,6 +192,7 @@ export interface TransferReport {
   /** Midnight UTC on the day of the move. */
   date: number;
   kind: "transfer" | "free" | "loan" | "loan_return" | "unknown";
+  fee: Fee | null;
   from: { id: string | null; name: string | null };
   to: { id: string | null; name: string | null };
 }

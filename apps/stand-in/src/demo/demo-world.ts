@@ -139,9 +139,7 @@ export class DemoWorld implements World {
   }
 
   transfers(): Transfer[] {
-    return this.universe.market.moves
-      .filter(({ date }) => date <= this.now())
-      .map(({ fee, ...move }) => ({ ...move, type: `€ ${fee}M` }));
+    return this.universe.market.moves.filter(({ date }) => date <= this.now());
   }
 
   imageUrl(kind: string, id: number): string {

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { teamSummarySchema } from "./catalog";
 import { doneSchema, idSchema, languageSchema, type RouteTable, timeSchema } from "./common";
 import { scoreSchema } from "./matches";
+import { transferAlertSchema } from "./rumors";
 
 const alertSchema = z.object({
   /** Unique within its match. */
@@ -49,7 +50,12 @@ export const alertRoutes = {
         .regex(/^\d{1,15}$/)
         .optional(),
     }),
-    response: z.object({ items: z.array(alertSchema), cursor: z.string() }),
+    response: z.object({
+      items: z.array(alertSchema),
+      cursor: z.string(),
+      /** Every transfer alert of the last five minutes, if there is one. The cursor does not count them. */
+      transfers: z.array(transferAlertSchema).optional(),
+    }),
   },
   "PUT /devices/:deviceId": {
     summary: "Store a device's registration and alert preferences",

@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { rumorSorts, rumorStages } from "../rumor-stages";
+import { progressStages, rumorSorts, rumorStages } from "../rumor-stages";
+import { positionSchema } from "./catalog";
 import {
   idListSchema,
   idParams,
@@ -28,11 +29,14 @@ const partySchema = z.object({
 });
 export type MoveParty = z.infer<typeof partySchema>;
 
+const parties = { player: partySchema, from: partySchema.nullable(), to: partySchema };
+const playerFacts = { position: positionSchema.nullable(), age: z.int().nullable() };
+
 const moveFields = {
-  player: partySchema,
-  from: partySchema.nullable(),
-  to: partySchema,
+  ...parties,
   stage: stageSchema,
+  /** Two publishers assert this stage or a later one, or the provider has the record. */
+  corroborated: z.boolean(),
   kind: kindSchema.nullable(),
   /** The provider has recorded the transfer. Without that, `official` is only reported as done. */
   confirmed: z.boolean(),
@@ -48,7 +52,10 @@ export type ArticleMove = z.infer<typeof articleMoveSchema>;
 
 const rumorSchema = z.object({
   ...moveFields,
+  ...playerFacts,
   id: idSchema,
+  /** The publisher on whose word alone the stage stands. */
+  claimedBy: z.string().nullable(),
   playerId: idSchema.nullable(),
   fromTeamId: idSchema.nullable(),
   toTeamId: idSchema.nullable(),
@@ -56,7 +63,7 @@ const rumorSchema = z.object({
   stale: z.boolean(),
   /** The provider has recorded a transfer to another club. The stage is then `denied`. */
   closed: z.boolean(),
-  /** The lowest and highest reported fee, by value. Their currencies can differ. */
+  /** The lowest and highest reported fee, in the currency that most reports use. */
   fees: z.object({ low: feeSchema, high: feeSchema }).nullable(),
   /** Independent publishers, however many reports or feeds each has. */
   sourceCount: z.int(),
@@ -71,19 +78,20 @@ const reportSchema = z.object({
   sourceName: z.string(),
   url: z.string(),
   language: languageSchema,
-  /** Null unless the article is in the language asked for. */
-  title: z.string().nullable(),
+  title: z.string(),
   stage: stageSchema,
   fee: feeSchema.nullable(),
   publishedAt: timeSchema,
-  /** How many of the publisher's settled rumors came true. Null until ten have settled. */
+  /** How many of the publisher's settled rumors others bore out. Null until ten have settled. */
   trackRecord: z.object({ cameTrue: z.int(), settled: z.int() }).nullable(),
 });
 export type RumorReport = z.infer<typeof reportSchema>;
 
 const rumorPageSchema = rumorSchema.extend({
-  /** The furthest stage reported before a denial or closure; otherwise the present stage. */
-  reached: stageSchema.exclude(["denied"]).nullable(),
+  /** The furthest stage that was reported or recorded, whatever came of it. */
+  reached: z.enum(progressStages).nullable(),
+  /** The stages that some report gave, in order. */
+  reported: z.array(z.enum(progressStages)),
   /** The provider's record that confirmed or closed the rumor. */
   transfer: z.object({ to: partySchema, date: z.iso.date() }).nullable(),
   /** Newest first, at most 100. */
@@ -92,22 +100,57 @@ const rumorPageSchema = rumorSchema.extend({
 });
 export type RumorPage = z.infer<typeof rumorPageSchema>;
 
+/** A move in the provider's records. */
+const dealSchema = z.object({
+  ...parties,
+  ...playerFacts,
+  id: z.string(),
+  date: z.iso.date(),
+  kind: kindSchema.nullable(),
+  fee: feeSchema.nullable(),
+  /** The rumor that it confirmed, if the press told of it. */
+  rumorId: idSchema.nullable(),
+});
+export type Deal = z.infer<typeof dealSchema>;
+
+/** A move has been corroborated at this stage, confirmed, denied, or closed by a move elsewhere. */
+export const transferAlertSchema = z.object({
+  ...parties,
+  key: z.string(),
+  rumorId: idSchema.nullable(),
+  stage: stageSchema,
+  confirmed: z.boolean(),
+  closed: z.boolean(),
+});
+export type TransferAlert = z.infer<typeof transferAlertSchema>;
+
+const listQuery = languageQuery.extend({
+  teams: idListSchema,
+  players: idListSchema,
+  competition: idSchema.optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{1,6}$/, "must be the `next` of an earlier page")
+    .optional(),
+});
+
 export const rumorRoutes = {
   "GET /rumors": {
-    summary: "The rumor board; `teams` and `players` keep the rumors that involve any of them",
+    summary: "The rumor board; `teams`, `players` and `rumors` keep those that match any of them",
     access: "public",
-    query: languageQuery.extend({
-      teams: idListSchema,
-      players: idListSchema,
-      competition: idSchema.optional(),
+    query: listQuery.extend({
+      rumors: idListSchema,
+      /** Rumors that have gone quiet are at no stage. */
       stage: stageSchema.optional(),
       sort: z.enum(rumorSorts).default("hottest"),
-      cursor: z
-        .string()
-        .regex(/^\d{1,6}$/, "must be the `next` of an earlier page")
-        .optional(),
     }),
     response: listOf(rumorSchema).extend({ total: z.int() }),
+  },
+  "GET /transfers": {
+    summary: "Done deals from the provider's records, newest first, filtered as the rumors are",
+    access: "public",
+    query: listQuery,
+    response: listOf(dealSchema),
   },
   "GET /rumors/:id": {
     summary: "A rumor with its reports and the rival suitors",
@@ -117,10 +160,15 @@ export const rumorRoutes = {
     response: rumorPageSchema,
   },
   "GET /teams/:id/rumors": {
-    summary: "Moves to and from a team, hottest first",
+    summary: "A team's done deals of the last half year, and its rumors, hottest first",
     access: "public",
     params: idParams,
-    response: z.object({ ins: z.array(rumorSchema), outs: z.array(rumorSchema) }),
+    response: z.object({
+      arrivals: z.array(dealSchema),
+      departures: z.array(dealSchema),
+      ins: z.array(rumorSchema),
+      outs: z.array(rumorSchema),
+    }),
   },
   "GET /players/:id/rumors": {
     summary: "A player's rumors, hottest first",

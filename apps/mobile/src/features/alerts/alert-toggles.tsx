@@ -10,12 +10,22 @@ export function AlertToggles(): ReactNode {
   const { t } = useTranslation("alerts");
   const dispatch = useAppDispatch();
   const alerts = useAppSelector((state) => state.preferences.alerts);
-  return kinds.map((kind) => (
-    <SwitchRow
-      key={kind}
-      label={t(`toggle.${kind}`)}
-      value={alerts[kind]}
-      onChange={(on) => dispatch(preferencesChanged({ alerts: { ...alerts, [kind]: on } }))}
-    />
-  ));
+  const transferAlerts = useAppSelector((state) => state.preferences.transferAlerts);
+  return (
+    <>
+      {kinds.map((kind) => (
+        <SwitchRow
+          key={kind}
+          label={t(`toggle.${kind}`)}
+          value={alerts[kind]}
+          onChange={(on) => dispatch(preferencesChanged({ alerts: { ...alerts, [kind]: on } }))}
+        />
+      ))}
+      <SwitchRow
+        label={t("toggle.transfers")}
+        value={transferAlerts}
+        onChange={(on) => dispatch(preferencesChanged({ transferAlerts: on }))}
+      />
+    </>
+  );
 }

@@ -1,6 +1,8 @@
 import { call } from "@football/client/call";
 import { serverNow } from "@football/client/server-clock";
 import { alertKey, chooseAlerts } from "@football/domain/alert-choice";
+import type { Alert } from "@football/domain/api/alerts";
+import type { TransferAlert } from "@football/domain/api/rumors";
 import type { Language } from "@football/domain/languages";
 import { type Release, releaseAlerts } from "@football/domain/spoiler-delay";
 import { SECOND } from "@football/domain/time";
@@ -9,6 +11,7 @@ import { alertLogRead } from "../../store/alerts";
 import { selectFollowedIds } from "../../store/follows";
 import type { AppStore } from "../../store/store";
 import type { PushGateway } from "./push-gateway";
+import { takeTransferAlerts } from "./transfer-alerts";
 
 export const ALERT_POLL_INTERVAL = 10 * SECOND;
 
@@ -26,9 +29,15 @@ export function createLocalGateway(
     await call("PUT /devices/:deviceId", { params: { deviceId }, body: { ...rest, prefs } });
   }
 
-  async function readLog(signal: AbortSignal): Promise<Release> {
+  async function readLog(
+    signal: AbortSignal,
+  ): Promise<Omit<Release, "due"> & { due: (Alert | TransferAlert)[] }> {
     const after = store.getState().alerts.cursor ?? undefined;
-    const { items, cursor } = await call("GET /alerts", { query: { after } }, signal);
+    const {
+      items,
+      cursor,
+      transfers = [],
+    } = await call("GET /alerts", { query: { after } }, signal);
     // Whoever has the match open wants its lineups, with an alert or without.
     for (const { type, matchId } of items) if (type === "lineups") onLineups?.(matchId);
     const { alerts, bells, follows, preferences } = store.getState();
@@ -42,7 +51,7 @@ export function createLocalGateway(
     // The cursor stays before a held alert, so the log itself keeps it through a restart.
     const readTo = wait === null ? cursor : (after ?? cursor);
     store.dispatch(alertLogRead({ cursor: readTo, raised: due.map(alertKey) }));
-    return { due, wait };
+    return { due: [...due, ...takeTransferAlerts(store, transfers)], wait };
   }
 
   return {

@@ -1,4 +1,5 @@
 import type { Alert, NotificationPrefs } from "@football/domain/api/alerts";
+import type { TransferAlert } from "@football/domain/api/rumors";
 import type { Language } from "@football/domain/languages";
 import type { Permission } from "../../device/notification";
 
@@ -8,5 +9,5 @@ export interface PushGateway {
   register: (deviceId: string, token: string, language: Language) => Promise<Permission>;
   setPrefs: (prefs: NotificationPrefs) => Promise<void>;
   /** Hands over each alert meant for this device, once and in order. Returns how to stop. */
-  onReceive: (handler: (alert: Alert) => Promise<void>) => () => void;
+  onReceive: (handler: (alert: Alert | TransferAlert) => Promise<void>) => () => void;
 }

@@ -1,13 +1,15 @@
 import { alertKey } from "@football/domain/alert-choice";
 import type { Alert } from "@football/domain/api/alerts";
+import type { TransferAlert } from "@football/domain/api/rumors";
 import { showToast } from "@football/ui/toast";
 import { router } from "expo-router";
 import { AppState } from "react-native";
-import type { Outcome } from "../../device/notification";
+import type { DeviceNotification, Outcome } from "../../device/notification";
 import { bannersOverApp, readPermission, showNotification } from "../../device/notifications";
 import type { AppData } from "../accounts/session";
 import { describeSelections } from "../lineups/load";
 import { describeAlert } from "./alert-text";
+import { describeTransfer } from "./transfer-alerts";
 
 export function refreshMatch({ queryClient }: AppData, id: string): void {
   void queryClient.invalidateQueries({ queryKey: ["GET /matches"] });
@@ -29,7 +31,17 @@ export async function raiseAlert(
   refreshMatch(app, alert.matchId);
 
   const teamNews = alert.type === "lineups" ? await describeSelections(alert) : [];
-  const notification = describeAlert(alert, pickLine, teamNews);
+  await notify(app, alertKey(alert), describeAlert(alert, pickLine, teamNews));
+}
+
+export async function raiseTransferAlert(app: AppData, alert: TransferAlert): Promise<void> {
+  for (const route of ["GET /rumors", "GET /rumors/:id", "GET /transfers"]) {
+    void app.queryClient.invalidateQueries({ queryKey: [route] });
+  }
+  await notify(app, alert.key, describeTransfer(alert));
+}
+
+async function notify(app: AppData, key: string, notification: DeviceNotification): Promise<void> {
   const granted = (await readPermission(app.store.getState().alerts.asked)) === "granted";
 
   if (AppState.currentState !== "background" && !(granted && bannersOverApp)) {
@@ -41,5 +53,5 @@ export async function raiseAlert(
       actions: choices?.map((choice) => ({ ...choice, onPress: () => carryOut(app, choice) })),
     });
   }
-  if (granted) await showNotification(alertKey(alert), notification);
+  if (granted) await showNotification(key, notification);
 }

@@ -1,5 +1,6 @@
 import { useOnline } from "@football/client/connection";
 import type { Alert } from "@football/domain/api/alerts";
+import type { TransferAlert } from "@football/domain/api/rumors";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { nameChannel, onNotificationOpened, systemName } from "../../device/notifications";
@@ -10,7 +11,7 @@ import { useAppSelector } from "../../store/hooks";
 import { useAppData } from "../accounts/use-session";
 import { usePickLine } from "../picks/use-pick-line";
 import { createLocalGateway } from "./local-gateway";
-import { carryOut, raiseAlert, refreshMatch } from "./raise-alert";
+import { carryOut, raiseAlert, raiseTransferAlert, refreshMatch } from "./raise-alert";
 
 function newDeviceId(): string {
   return Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, "0")).join("");
@@ -33,9 +34,10 @@ export function useAlerts(): void {
   const online = useOnline();
   const pickLine = usePickLine();
 
-  const receive = useEffectEvent(async (alert: Alert) => {
+  const receive = useEffectEvent(async (alert: Alert | TransferAlert) => {
+    if ("key" in alert) return raiseTransferAlert(app, alert);
     const aboutPick = alert.type === "lineups" || alert.type === "full_time";
-    await raiseAlert(app, alert, aboutPick ? await pickLine(alert.matchId) : null);
+    return raiseAlert(app, alert, aboutPick ? await pickLine(alert.matchId) : null);
   });
 
   useEffect(() => {

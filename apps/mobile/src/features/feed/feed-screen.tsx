@@ -16,7 +16,7 @@ import { QueryView } from "../../components/query-view";
 import { useLanguage } from "../../i18n/use-locale";
 import { openSearch } from "../../navigation/links";
 import { useAppSelector } from "../../store/hooks";
-import { RumorBoardEntry } from "../rumors/rumor-board-entry";
+import { TransferCentreButton, TransferCentreCard } from "../rumors/transfer-centre-entry";
 import { SearchButton } from "../search/search-button";
 import { chooseFeed } from "./feed-choice";
 import { FeedSkeleton } from "./feed-skeleton";
@@ -70,10 +70,11 @@ export function FeedScreen(): ReactNode {
           }}
         />
       )}
+      <TransferCentreButton />
       <SearchButton />
     </Row>
   );
-  const opener = chip === "transfers" ? <RumorBoardEntry /> : invites && <PickTeams />;
+  const opener = chip === "transfers" ? <TransferCentreCard /> : invites && <PickTeams />;
   const header = (
     <Column paddingHorizontal="$lg" paddingTop="$xs" paddingBottom={opener ? "$md" : 0}>
       {opener}

@@ -6,7 +6,6 @@ import {
   rumorStages,
 } from "@football/domain/rumor-stages";
 import { PickerChip } from "@football/ui/picker-chip";
-import { SegmentedTabs } from "@football/ui/segmented-tabs";
 import { Column, Row } from "@football/ui/stack";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,8 +14,10 @@ import { useNames } from "../../i18n/use-names";
 
 export const ANY = "any";
 
+const scopes = ["all", "following"] as const;
+
 export interface Filters {
-  scope: "all" | "following";
+  scope: (typeof scopes)[number];
   sort: RumorSort;
   stage: RumorStage | typeof ANY;
   competition: string;
@@ -29,10 +30,12 @@ const withoutTransfers = new Set(["5", "14", "531"]);
 
 interface BoardFiltersProps {
   filters: Filters;
+  /** Done deals have no stage, and come newest first. */
+  forRumors: boolean;
   onChange: (filters: Filters) => void;
 }
 
-export function BoardFilters({ filters, onChange }: BoardFiltersProps): ReactNode {
+export function BoardFilters({ filters, forRumors, onChange }: BoardFiltersProps): ReactNode {
   const { t } = useTranslation(["rumors", "common"]);
   const names = useNames();
   const competitions = supportedCompetitions
@@ -45,38 +48,39 @@ export function BoardFilters({ filters, onChange }: BoardFiltersProps): ReactNod
           : names.competition(id),
     }));
   return (
-    <Column gap="$xs" paddingBottom="$xs">
-      <Column paddingHorizontal="$lg">
-        <SegmentedTabs
-          label={t("board.scope")}
-          options={[
-            { value: "all", label: t("board.all") },
-            { value: "following", label: t("board.following") },
-          ]}
-          value={filters.scope}
-          onChange={(scope) => onChange({ ...filters, scope })}
-        />
-      </Column>
+    <Column paddingBottom="$xs">
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <Row gap="$sm" paddingHorizontal="$lg">
-          <PickerChip
-            label={t("board.sort")}
+          <PickerChip<Filters["scope"]>
+            label={t("board.scope")}
             closeLabel={t("common:close")}
-            options={rumorSorts.map((value) => ({ value, label: t(`sort.${value}`) }))}
-            value={filters.sort}
-            onChange={(sort) => onChange({ ...filters, sort })}
+            options={scopes.map((value) => ({ value, label: t(`board.${value}`) }))}
+            value={filters.scope}
+            anyValue="all"
+            onChange={(scope) => onChange({ ...filters, scope })}
           />
-          <PickerChip<Filters["stage"]>
-            label={t("board.stage")}
-            closeLabel={t("common:close")}
-            options={[
-              { value: ANY, label: t("board.anyStage") },
-              ...rumorStages.map((value) => ({ value, label: t(`stageFilter.${value}`) })),
-            ]}
-            value={filters.stage}
-            anyValue={ANY}
-            onChange={(stage) => onChange({ ...filters, stage })}
-          />
+          {forRumors && (
+            <>
+              <PickerChip
+                label={t("board.sort")}
+                closeLabel={t("common:close")}
+                options={rumorSorts.map((value) => ({ value, label: t(`sort.${value}`) }))}
+                value={filters.sort}
+                onChange={(sort) => onChange({ ...filters, sort })}
+              />
+              <PickerChip<Filters["stage"]>
+                label={t("board.stage")}
+                closeLabel={t("common:close")}
+                options={[
+                  { value: ANY, label: t("board.anyStage") },
+                  ...rumorStages.map((value) => ({ value, label: t(`stageFilter.${value}`) })),
+                ]}
+                value={filters.stage}
+                anyValue={ANY}
+                onChange={(stage) => onChange({ ...filters, stage })}
+              />
+            </>
+          )}
           <PickerChip<string>
             label={t("board.competition")}
             closeLabel={t("common:close")}

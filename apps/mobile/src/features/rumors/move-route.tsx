@@ -5,6 +5,7 @@ import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import type { ReactNode } from "react";
+import { useNames } from "../../i18n/use-names";
 
 interface MoveRouteProps {
   move: Pick<Rumor, "from" | "to">;
@@ -20,16 +21,17 @@ function Club({
   compact?: boolean;
   buyer?: boolean;
 }): ReactNode {
+  const name = useNames().team(club);
   return (
     <Row gap={compact ? "$xs" : "$sm"} flexShrink={1} minWidth={0}>
-      <TeamBadge name={club.name} imageUrl={club.imageUrl} size={compact ? 18 : 26} />
+      <TeamBadge name={name} imageUrl={club.imageUrl} size={compact ? 18 : 26} />
       <Text
         variant={compact ? "caption" : "small"}
         weight={buyer ? "semibold" : "regular"}
         muted={!buyer}
         flexShrink={1}
       >
-        {club.name}
+        {name}
       </Text>
     </Row>
   );

@@ -2,7 +2,7 @@ import { usePlayerRumors } from "@football/client/rumors";
 import { SectionTitle } from "@football/ui/section-title";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RumorRows } from "./rumor-rows";
+import { RumorRows } from "./move-rows";
 
 /** The clubs that a player is linked with. With none, it takes no room. */
 export function PlayerRumors({ playerId }: { playerId: string }): ReactNode {

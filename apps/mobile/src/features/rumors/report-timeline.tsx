@@ -1,4 +1,5 @@
 import type { RumorReport } from "@football/domain/api/rumors";
+import { Badge } from "@football/ui/badge";
 import { Button } from "@football/ui/button";
 import { Icon } from "@football/ui/icon";
 import { Pressable } from "@football/ui/pressable";
@@ -10,6 +11,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { openLink } from "../../device/links";
 import { useFormat } from "../../i18n/use-format";
+import { useLanguage } from "../../i18n/use-locale";
 import { statusLooks } from "./stage-badge";
 import { joinFacts, useMoveWords } from "./use-move-words";
 
@@ -19,7 +21,8 @@ function ReportRow({ report, last }: { report: RumorReport; last: boolean }): Re
   const { t } = useTranslation("rumors");
   const format = useFormat();
   const words = useMoveWords();
-  const { sourceName, title, stage, fee, trackRecord } = report;
+  const { sourceName, title, language, stage, fee, trackRecord } = report;
+  const isForeign = useLanguage() !== language;
   const { icon, tone } = statusLooks[stage];
   const { fill, text } = tones[tone];
   return (
@@ -51,15 +54,20 @@ function ReportRow({ report, last }: { report: RumorReport; last: boolean }): Re
             {sourceName}
           </Text>
           <Icon icon={ExternalLink} size={13} color="muted" />
+          {isForeign && (
+            <Badge
+              role="img"
+              aria-label={t(`writtenIn.${language}`)}
+              label={language.toUpperCase()}
+              tone="warning"
+              paddingVertical={0}
+            />
+          )}
         </Row>
-        <Text variant="small" muted={title === null}>
-          {title ?? t(`writtenIn.${report.language}`)}
+        <Text variant="small">{title}</Text>
+        <Text variant="caption" muted>
+          {trackRecord ? t("page.trackRecord", trackRecord) : t("page.noTrackRecord")}
         </Text>
-        {trackRecord && (
-          <Text variant="caption" muted>
-            {t("page.trackRecord", trackRecord)}
-          </Text>
-        )}
       </Column>
     </Pressable>
   );

@@ -30,6 +30,7 @@ function PartyLink({
 }
 
 function Club({ club, caption }: { club: MoveParty; caption: string }): ReactNode {
+  const name = useMoveWords().club(club);
   return (
     <PartyLink
       kind="team"
@@ -39,13 +40,13 @@ function Club({ club, caption }: { club: MoveParty; caption: string }): ReactNod
       justifyContent="flex-start"
       gap="$sm"
     >
-      <TeamBadge name={club.name} imageUrl={club.imageUrl} size={52} />
+      <TeamBadge name={name} imageUrl={club.imageUrl} size={52} />
       <Column>
         <Text variant="caption" color="$onNavyMuted" centered>
           {caption}
         </Text>
         <Text variant="label" color="$onNavy" centered>
-          {club.name}
+          {name}
         </Text>
       </Column>
     </PartyLink>
@@ -66,11 +67,11 @@ export function RumorHero({ rumor }: { rumor: Rumor }): ReactNode {
           <Text variant="heading" color="$onNavy">
             {player.name}
           </Text>
-          {terms ? (
-            <Text variant="small" color="$onNavyMuted">
-              {terms}
+          {[words.player(rumor), terms].filter(Boolean).map((line) => (
+            <Text key={line} variant="small" color="$onNavyMuted">
+              {line}
             </Text>
-          ) : null}
+          ))}
         </Column>
       </PartyLink>
       <Row

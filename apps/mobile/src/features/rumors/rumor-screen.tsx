@@ -1,40 +1,26 @@
 import { useRumor } from "@football/client/rumors";
 import type { RumorPage } from "@football/domain/api/rumors";
-import { IconButton } from "@football/ui/icon-button";
 import { Screen, ScrollBody } from "@football/ui/screen";
 import { SectionTitle } from "@football/ui/section-title";
 import { Skeleton, SkeletonRows } from "@football/ui/skeleton";
 import { Text } from "@football/ui/text";
-import { showToast } from "@football/ui/toast";
 import { useLocalSearchParams } from "expo-router";
-import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
-import { useShareTitle } from "../../components/use-share-title";
-import { shareLink } from "../../device/links";
-import { serverUrl } from "../../device/server-url";
-import { useLanguage } from "../../i18n/use-locale";
+import { ShareLinkButton } from "../../components/share-link-button";
 import { rumorPath } from "../../navigation/links";
 import { useBack } from "../../navigation/use-back";
+import { FollowRumor } from "./follow-rumor";
+import { RumorRows } from "./move-rows";
 import { ReportTimeline } from "./report-timeline";
 import { RumorHero } from "./rumor-hero";
-import { RumorRows } from "./rumor-rows";
 import { StageTracker } from "./stage-tracker";
 import { useMoveWords } from "./use-move-words";
 
 function ShareButton({ rumor }: { rumor: RumorPage }): ReactNode {
-  const { t } = useTranslation(["rumors", "common"]);
-  const title = useShareTitle(useMoveWords().sentence(rumor));
-
-  function share(): void {
-    shareLink(title, serverUrl + rumorPath(rumor.id)).then(
-      (outcome) => outcome === "copied" && showToast(t("page.linkCopied")),
-      () => showToast(t("common:error.unexpected"), { tone: "danger" }),
-    );
-  }
-
-  return <IconButton icon={Share2} label={t("page.share")} onPress={share} />;
+  const title = useMoveWords().sentence(rumor);
+  return <ShareLinkButton title={title} path={rumorPath(rumor.id)} />;
 }
 
 function RumorSkeleton(): ReactNode {
@@ -49,7 +35,7 @@ function RumorSkeleton(): ReactNode {
 export function RumorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation("rumors");
-  const query = useRumor(id, useLanguage());
+  const query = useRumor(id);
   return (
     <Screen
       title={t("page.title")}
@@ -61,6 +47,7 @@ export function RumorScreen(): ReactNode {
           <ScrollBody>
             <RumorHero rumor={rumor} />
             <StageTracker rumor={rumor} />
+            <FollowRumor rumor={rumor} />
             {rumor.rivals.length > 0 && (
               <>
                 <SectionTitle title={t("page.rivals")} />

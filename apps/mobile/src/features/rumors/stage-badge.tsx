@@ -12,9 +12,14 @@ import Signpost from "lucide-react-native/icons/signpost";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { type MoveState, type Status, statusOf } from "./status";
+import { isLoneClaim, type MoveState, type Status, statusOf } from "./status";
 
-export const statusLooks: Record<Status, { tone: Tone; icon: IconShape }> = {
+interface Looks {
+  tone: Tone;
+  icon: IconShape;
+}
+
+export const statusLooks: Record<Status, Looks> = {
   interest: { tone: "info", icon: Eye },
   talks: { tone: "info", icon: MessagesSquare },
   bid: { tone: "warning", icon: Banknote },
@@ -26,8 +31,13 @@ export const statusLooks: Record<Status, { tone: Tone; icon: IconShape }> = {
   stale: { tone: "neutral", icon: Moon },
 };
 
+/** A deal takes its colour only once it is corroborated. */
+export function looksOf(move: MoveState): Looks {
+  const looks = statusLooks[statusOf(move)];
+  return isLoneClaim(move) ? { ...looks, tone: "neutral" } : looks;
+}
+
 export function StageBadge({ move }: { move: MoveState }): ReactNode {
   const { t } = useTranslation("rumors");
-  const status = statusOf(move);
-  return <Badge label={t(`status.${status}`)} flexShrink={1} {...statusLooks[status]} />;
+  return <Badge label={t(`status.${statusOf(move)}`)} flexShrink={1} {...looksOf(move)} />;
 }

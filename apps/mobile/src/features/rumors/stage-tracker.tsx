@@ -1,26 +1,31 @@
 import type { RumorPage } from "@football/domain/api/rumors";
-import { progressRank, progressStages } from "@football/domain/rumor-stages";
+import { progressRank, type ProgressStage, progressStages } from "@football/domain/rumor-stages";
 import { Icon } from "@football/ui/icon";
 import { Notice } from "@football/ui/notice";
 import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useFormat } from "../../i18n/use-format";
-import { statusLooks } from "./stage-badge";
-import { statusOf } from "./status";
+import { looksOf, statusLooks } from "./stage-badge";
+import { isLoneClaim, statusOf } from "./status";
+import { useMoveWords } from "./use-move-words";
 
 const DISC_SIZE = 34;
 
 function Steps({ rumor }: { rumor: RumorPage }): ReactNode {
   const { t } = useTranslation("rumors");
-  const reached = progressRank(rumor.reached);
-  const halted = rumor.stage === "denied" || rumor.stale;
+  const halted = rumor.stage === "denied" || rumor.stale || isLoneClaim(rumor);
+  // A claim that later reports have outweighed is no step forward.
+  const current = rumor.stage === "denied" ? rumor.reached : rumor.stage;
+  const isMarked = (stage: ProgressStage | undefined): boolean =>
+    stage !== undefined &&
+    (stage === current ||
+      (rumor.reported.includes(stage) && progressRank(stage) < progressRank(current)));
   const fill = halted ? "$muted" : rumor.confirmed ? "$live" : "$action";
   return (
     <Row role="list" aria-label={t("board.stage")} alignItems="flex-start">
       {progressStages.map((stage, index) => {
-        const passed = index <= reached;
+        const passed = isMarked(stage);
         const label = t(`step.${stage}`);
         return (
           <Column
@@ -37,7 +42,7 @@ function Steps({ rumor }: { rumor: RumorPage }): ReactNode {
                 flex={1}
                 height={3}
                 opacity={index > 0 ? 1 : 0}
-                backgroundColor={passed ? fill : "$track"}
+                backgroundColor={passed && isMarked(progressStages[index - 1]) ? fill : "$track"}
               />
               <Column
                 width={DISC_SIZE}
@@ -57,12 +62,12 @@ function Steps({ rumor }: { rumor: RumorPage }): ReactNode {
                 flex={1}
                 height={3}
                 opacity={index < progressStages.length - 1 ? 1 : 0}
-                backgroundColor={index < reached ? fill : "$track"}
+                backgroundColor={passed && isMarked(progressStages[index + 1]) ? fill : "$track"}
               />
             </Row>
             <Text
               variant="micro"
-              weight={index === reached ? "semibold" : "regular"}
+              weight={stage === current ? "semibold" : "regular"}
               muted={!passed}
               centered
             >
@@ -78,14 +83,14 @@ function Steps({ rumor }: { rumor: RumorPage }): ReactNode {
 /** How far the move has come, and what that means. */
 export function StageTracker({ rumor }: { rumor: RumorPage }): ReactNode {
   const { t } = useTranslation("rumors");
-  const format = useFormat();
+  const words = useMoveWords();
   const status = statusOf(rumor);
-  const { icon, tone } = statusLooks[status];
+  const { icon, tone } = looksOf(rumor);
   const { transfer } = rumor;
-  const meaning = t(`meaning.${status}`, {
-    club: (transfer ?? rumor).to.name,
-    // A day with no zone is read as local time, so it stays that day everywhere.
-    date: transfer && format.date(new Date(`${transfer.date}T12:00`)),
+  const meaning = t(`meaning.${isLoneClaim(rumor) ? "loneClaim" : status}`, {
+    club: words.club((transfer ?? rumor).to),
+    date: transfer && words.day(transfer.date),
+    publisher: rumor.claimedBy,
   });
   return (
     <Column gap="$md" paddingTop="$sm">

@@ -10,7 +10,7 @@ import type { Database } from "../../platform/database/schema";
 import type { RaisedAlert } from "./tables";
 
 /** Later than this, an alert is no longer news. */
-const ALERT_LIFE = 5 * MINUTE;
+export const ALERT_LIFE = 5 * MINUTE;
 const KEPT_FOR = 7 * DAY;
 
 async function latestCursor(db: Database): Promise<number> {

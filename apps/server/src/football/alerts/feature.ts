@@ -1,3 +1,4 @@
+import type { TransferAlert } from "@football/domain/api/rumors";
 import { HOUR, MINUTE, SECOND } from "@football/domain/time";
 import type { Context, Feature } from "../../platform/context";
 import { spend } from "../../platform/http/rate-limit";
@@ -7,12 +8,18 @@ import { pruneDevices, registerDevice } from "./devices";
 // Guests can write here. The limit leaves room for many fans behind one carrier's address.
 const registrationsByClient = { name: "devices", count: 600, period: MINUTE };
 
-export function alertsFeature(context: Context): Feature {
+export function alertsFeature(
+  context: Context,
+  readTransferAlerts: (context: Context) => Promise<TransferAlert[]>,
+): Feature {
   return {
     routes(router) {
-      router.cached("GET /alerts", { topics: ["alerts"], maxAge: SECOND }, ({ query }) =>
-        readAlerts(context, query.after === undefined ? undefined : Number(query.after)),
-      );
+      router.cached("GET /alerts", { topics: ["alerts"], maxAge: SECOND }, async ({ query }) => {
+        if (query.after === undefined) return readAlerts(context, undefined);
+        const transfers = await readTransferAlerts(context);
+        const log = await readAlerts(context, Number(query.after));
+        return transfers.length > 0 ? { ...log, transfers } : log;
+      });
       router.route("PUT /devices/:deviceId", async ({ params, body, session, client }) => {
         await spend(context, registrationsByClient, client);
         await registerDevice(context, { ...body, ...params, userId: session?.userId ?? null });

@@ -1,8 +1,8 @@
 import type { ArticleMove } from "@football/domain/api/rumors";
 import { catalogOf } from "../../football/catalog/catalog";
 import type { DataContext } from "../../platform/context";
-import { ledgerOf } from "./ledger";
-import { isPlausible, presentMove } from "./present";
+import { isLead, ledgerOf } from "./ledger";
+import { isListed, presentMove } from "./present";
 
 /** Looks up an article's move strip. It is good until "rumors" or "catalog" changes. */
 export async function articleMoves(
@@ -11,7 +11,7 @@ export async function articleMoves(
   const [{ sagasByArticle }, catalog] = await Promise.all([ledgerOf(context), catalogOf(context)]);
   return (articleId) => {
     const saga = sagasByArticle.get(articleId);
-    const report = saga?.reports.find((each) => each.articleId === articleId);
-    return saga && report && isPlausible(catalog, saga) ? presentMove(catalog, saga, report) : null;
+    const report = saga?.reports.find((each) => each.articleId === articleId && isLead(each));
+    return saga && report && isListed(catalog, saga) ? presentMove(catalog, saga, report) : null;
   };
 }

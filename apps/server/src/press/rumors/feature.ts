@@ -1,49 +1,52 @@
-import type { Rumor } from "@football/domain/api/rumors";
-import { HOUR } from "@football/domain/time";
-import { catalogOf } from "../../football/catalog/catalog";
+import { HOUR, MINUTE, SECOND } from "@football/domain/time";
 import type { Context, Feature } from "../../platform/context";
-import { JsonText } from "../../platform/http/reply";
-import { Board } from "./board";
-import { ledgerOf } from "./ledger";
-import { presentRumor } from "./present";
+import type { Job } from "../../platform/jobs/job";
+import { boardOf, PAGE_SIZE } from "./board/board";
+import { listDeals, readWindow } from "./deals/done-deals";
 import { pruneRumors } from "./prune";
-import { createRumorPages } from "./rumor-page";
-import type { Saga } from "./saga";
+import { rereadReports } from "./reread";
+import { readRumorPage } from "./rumor-page";
+import { detectTransferAlerts } from "./transfer-alerts";
 
-const MAX_PER_LIST = 20;
 const topics = ["rumors", "catalog"] as const;
 
+function createAlertJob(context: Context): Job {
+  let seen: number | undefined;
+  return {
+    name: "transfer-alerts",
+    interval: 5 * SECOND,
+    async run() {
+      const version = context.changes.version(["rumors"]);
+      if (version !== seen) await detectTransferAlerts(context);
+      seen = version;
+    },
+  };
+}
+
 export function rumorsFeature(context: Context): Feature {
-  const { changes, now } = context;
-  const readPage = createRumorPages(context);
-  const board = changes.derive<Board>(topics, async (previous) => {
-    const [catalog, ledger] = await Promise.all([catalogOf(context), ledgerOf(context)]);
-    return new Board(catalog, ledger.sagas.values(), now(), previous);
-  });
-
-  async function list(sagas: Saga[]): Promise<Rumor[]> {
-    const catalog = await catalogOf(context);
-    return sagas.slice(0, MAX_PER_LIST).map((saga) => presentRumor(catalog, saga, now()));
-  }
-
+  const { now } = context;
   return {
     routes({ route, cached }) {
-      // Not cached by URL, which would keep a guest's follows on the server.
-      route("GET /rumors", async ({ query }) => new JsonText((await board()).page(query, now())));
-      cached("GET /rumors/:id", { topics }, ({ params, query }) =>
-        readPage(params.id, query.language),
-      );
+      // These two are not cached by URL, which would keep a guest's follows on the server.
+      route("GET /rumors", async ({ query }) => (await boardOf(context)).page(query, now()));
+      route("GET /transfers", ({ query }) => listDeals(context, query));
+      cached("GET /rumors/:id", { topics }, ({ params }) => readRumorPage(context, params.id));
       cached("GET /teams/:id/rumors", { topics }, async ({ params: { id } }) => {
-        const sagas = (await board()).involving("team", id, now());
+        const rumors = (await boardOf(context)).involving("team", id, now());
         return {
-          ins: await list(sagas.filter(({ to }) => to.id === id)),
-          outs: await list(sagas.filter(({ to }) => to.id !== id)),
+          ...(await readWindow(context, id)),
+          ins: rumors.filter(({ toTeamId }) => toTeamId === id).slice(0, PAGE_SIZE),
+          outs: rumors.filter(({ toTeamId }) => toTeamId !== id).slice(0, PAGE_SIZE),
         };
       });
       cached("GET /players/:id/rumors", { topics }, async ({ params: { id } }) => ({
-        items: await list((await board()).involving("player", id, now())),
+        items: (await boardOf(context)).involving("player", id, now()).slice(0, PAGE_SIZE),
       }));
     },
-    jobs: () => [{ name: "prune-rumors", interval: HOUR, run: () => pruneRumors(context) }],
+    jobs: () => [
+      { name: "reread-reports", interval: MINUTE, run: (signal) => rereadReports(context, signal) },
+      createAlertJob(context),
+      { name: "prune-rumors", interval: HOUR, run: () => pruneRumors(context) },
+    ],
   };
 }

@@ -7,7 +7,7 @@ export interface Named {
   name: string;
 }
 
-/** An article's lead move. Whatever the article leaves unclear is null. */
+/** A move that an article tells of. Whatever the article leaves unclear is null. */
 export interface Move {
   player: Named | null;
   /** He is in the catalogue, or the article shows that the name is a player's. */
@@ -32,28 +32,31 @@ export function isClear(move: Move | null): move is ClearMove {
   return Boolean(move?.player && move.to && move.stage);
 }
 
+/** What a publisher's article claims of one move. */
 export interface Report extends Omit<ClearMove, "otherSuitors"> {
   articleId: string;
+  /** Which of the article's moves it is. The lead one is 0. */
+  position: number;
   /** The same for all of one publisher's feeds. */
   publisher: string;
+  sourceName: string;
   publishedAt: number;
-  /** The article leads with another club, and only lists this one among the suitors. */
+  /** The clause is about another club, and only lists this one among the suitors. */
   inPassing?: boolean;
 }
 
-/** An article's report of its lead move, and one of interest for each further suitor. */
+/** The report of a move, and one of interest for each further suitor. */
 export function reportsOf(
   { otherSuitors = [], ...move }: ClearMove,
-  source: Pick<Report, "articleId" | "publisher" | "publishedAt">,
+  source: Omit<Report, keyof Move>,
 ): Report[] {
-  const lead = { ...move, ...source };
+  const main = { ...move, ...source };
   const interest = { stage: "interest", kind: null, fee: null, inPassing: true } as const;
-  return [lead, ...otherSuitors.map((to) => ({ ...lead, ...interest, to }))];
+  return [main, ...otherSuitors.map((to) => ({ ...main, ...interest, to }))];
 }
 
-/** The articles whose lead move is among these reports. */
-export function leadArticleIds(reports: readonly Report[]): string[] {
-  return reports.flatMap(({ articleId, inPassing }) => (inPassing ? [] : articleId));
+export function countPublishers(reports: readonly Report[]): number {
+  return new Set(reports.map(({ publisher }) => publisher)).size;
 }
 
 /** A completed move in the provider's records. */

@@ -1,9 +1,11 @@
 import type { ArticleMove, MoveParty, Rumor } from "@football/domain/api/rumors";
+import { progressRank } from "@football/domain/rumor-stages";
 import { isoTime } from "@football/domain/time";
 import type { Catalog } from "../../football/catalog/catalog";
-import type { Named, Report } from "./move";
+import { ageOf } from "../../football/catalog/players";
+import { countPublishers, type Named, type Report } from "./move";
 import { isSameClub } from "./names";
-import { isStale, type Saga } from "./saga";
+import { isStale, type Saga } from "./evidence/saga";
 
 export function clubParty({ teams }: Catalog, { id, name }: Named): MoveParty {
   const team = id === null ? undefined : teams.get(id);
@@ -12,32 +14,41 @@ export function clubParty({ teams }: Catalog, { id, name }: Named): MoveParty {
     : { id: null, name, imageUrl: null };
 }
 
-function playerParty({ players }: Catalog, { id, name }: Named): MoveParty {
+export function playerParty({ players }: Catalog, { id, name }: Named): MoveParty {
   const player = id === null ? undefined : players.get(id);
   return player
     ? { id, name: player.name, imageUrl: player.photoUrl }
     : { id: null, name, imageUrl: null };
 }
 
+export function playerFacts(
+  { players }: Catalog,
+  { id }: Named,
+  now: number,
+): Pick<Rumor, "position" | "age"> {
+  const player = players.get(id ?? "");
+  return { position: player?.position ?? null, age: player ? ageOf(player, now) : null };
+}
+
 /** Where no report names the seller, it is the player's club, as long as he has not moved yet. */
-export function sellerOf(catalog: Catalog, { player, from, to, record }: Saga): Named | null {
+function sellerOf(catalog: Catalog, { player, from, to, record }: Saga): Named | null {
   if (from || record || player.id === null) return from;
   const team = catalog.teams.get(catalog.players.get(player.id)?.teamId ?? "");
   return team && !team.national && !isSameClub(team, to) ? team : null;
 }
 
 /**
- * Nobody courts a player whom they already have, so such a rumor is a misreading. Only a deal at
- * its very end can be one that the catalogue has caught up with.
+ * Whether fans are shown the rumor. A move to the player's own club is a misreading or a renewal,
+ * unless it is a deal with a seller that the catalogue has caught up with.
  */
-export function isPlausible({ players }: Catalog, { player, from, to, stage }: Saga): boolean {
-  const ownClub = player.id === null ? null : players.get(player.id)?.teamId;
-  return (
-    !ownClub || ownClub !== to.id || stage === "official" || (stage === "agreed" && from !== null)
-  );
+export function isListed({ players }: Catalog, saga: Saga): boolean {
+  const { player, from, to, stage, confirmed, vouched } = saga;
+  const isOwnClub = to.id !== null && players.get(player.id ?? "")?.teamId === to.id;
+  const hasMoved = confirmed || (from !== null && (stage === "official" || stage === "agreed"));
+  return vouched && (!isOwnClub || hasMoved);
 }
 
-function partiesOf(catalog: Catalog, saga: Saga): Pick<Rumor, "player" | "from" | "to"> {
+export function partiesOf(catalog: Catalog, saga: Saga): Pick<Rumor, "player" | "from" | "to"> {
   const seller = sellerOf(catalog, saga);
   return {
     player: playerParty(catalog, saga.player),
@@ -47,7 +58,7 @@ function partiesOf(catalog: Catalog, saga: Saga): Pick<Rumor, "player" | "from" 
 }
 
 export function presentRumor(catalog: Catalog, saga: Saga, now: number): Rumor {
-  const { id, stage, kind, confirmed, record, fees, reports } = saga;
+  const { id, stage, corroborated, claimedBy, kind, confirmed, record, fees, reports } = saga;
   const parties = partiesOf(catalog, saga);
   return {
     id,
@@ -55,13 +66,16 @@ export function presentRumor(catalog: Catalog, saga: Saga, now: number): Rumor {
     fromTeamId: parties.from?.id ?? null,
     toTeamId: parties.to.id,
     ...parties,
+    ...playerFacts(catalog, saga.player, now),
     stage,
+    corroborated,
+    claimedBy,
     kind,
     confirmed,
     stale: isStale(saga, now),
     closed: record !== null && !confirmed,
     fees,
-    sourceCount: new Set(reports.map(({ publisher }) => publisher)).size,
+    sourceCount: countPublishers(reports),
     reportCount: reports.length,
     firstReportedAt: isoTime(saga.firstReportedAt),
     updatedAt: isoTime(saga.lastReportedAt),
@@ -74,5 +88,11 @@ export function presentMove(
   { stage, kind, fee }: Report,
 ): ArticleMove {
   const confirmed = saga.confirmed && stage === "official";
-  return { rumorId: saga.id, ...partiesOf(catalog, saga), stage, kind, fee, confirmed };
+  const standing = saga.milestone?.stage;
+  const corroborated =
+    stage === "denied" || standing === "denied"
+      ? saga.stage === stage && saga.corroborated
+      : progressRank(standing ?? null) >= progressRank(stage);
+  const parties = partiesOf(catalog, saga);
+  return { rumorId: saga.id, ...parties, stage, corroborated, kind, fee, confirmed };
 }

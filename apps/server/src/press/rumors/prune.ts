@@ -3,26 +3,25 @@ import { sql } from "kysely";
 import type { DataContext } from "../../platform/context";
 import { inBatches } from "../../platform/database/batches";
 import type { Database } from "../../platform/database/schema";
+import type { Saga } from "./evidence/saga";
+import { tallyTrackRecords } from "./evidence/track-records";
 import { ledgerOf } from "./ledger";
-import { leadArticleIds } from "./move";
-import { withdrawMoves } from "./reports";
-import type { Saga } from "./saga";
-import { loadSagas } from "./subjects";
-import { tallyTrackRecords } from "./track-records";
+import type { Report } from "./move";
+import { reviseSubjects } from "./subjects";
 
 /** Long enough for a pre-contract signed in January to be confirmed in July. */
 const KEEP_RUMORS = 210 * DAY;
 const KEEP_TRANSFERS = 800 * DAY;
+/** Longer than anything counts as news, so that no alert is raised a second time. */
+const KEEP_ALERTS = 30 * DAY;
 
-/** An article goes with the rumor that it leads with, and takes its further suitors along. */
-function isDue({ lastReportedAt, reports }: Saga, now: number): boolean {
-  return now - lastReportedAt > KEEP_RUMORS && leadArticleIds(reports).length > 0;
+/** A claim goes with the rumor that it is about, and takes its further suitors along. */
+function ownClaims({ reports }: Saga): Report[] {
+  return reports.filter(({ inPassing }) => !inPassing);
 }
 
-async function pruneSubjects(db: Database, subjects: string[], now: number): Promise<void> {
-  const sagas = [...(await loadSagas(db, subjects)).values()].flat();
-  const old = sagas.filter((saga) => isDue(saga, now));
-  for (const [publisher, { cameTrue, settled }] of tallyTrackRecords(old, now)) {
+async function keepTrackRecords(db: Database, sagas: Saga[], now: number): Promise<void> {
+  for (const [publisher, { cameTrue, settled }] of tallyTrackRecords(sagas, now)) {
     await db
       .insertInto("prunedTrackRecords")
       .values({ publisher, cameTrue, settled })
@@ -34,35 +33,67 @@ async function pruneSubjects(db: Database, subjects: string[], now: number): Pro
       )
       .execute();
   }
-  await withdrawMoves(
-    db,
-    old.flatMap(({ reports }) => leadArticleIds(reports)),
-  );
-  await db
-    .deleteFrom("rumorSubjects")
-    .where("subject", "in", subjects)
-    .where(
-      "subject",
-      "not in",
-      db.selectFrom("rumorReports").select("subject").where("subject", "in", subjects),
-    )
-    .execute();
+}
+
+async function deleteClaims(db: Database, claims: Report[]): Promise<void> {
+  const subjects: string[] = [];
+  for (const { articleId, position } of claims) {
+    const deleted = await db
+      .deleteFrom("rumorClaims")
+      .where("articleId", "=", articleId)
+      .where("position", "=", position)
+      .returning("subject")
+      .execute();
+    subjects.push(...deleted.map(({ subject }) => subject));
+    const remaining = db.selectFrom("rumorClaims").select("articleId");
+    await db
+      .deleteFrom("rumorReports")
+      .where("articleId", "=", articleId)
+      .where("articleId", "not in", remaining.where("articleId", "=", articleId))
+      .execute();
+  }
+  await reviseSubjects(db, subjects);
 }
 
 /** Deletes old rumors, keeping what they added to each publisher's track record. */
 export async function pruneRumors(context: DataContext): Promise<void> {
   const { db, changes } = context;
   const now = context.now();
-  const { subjects } = await ledgerOf(context);
-  const due = [...subjects].flatMap(([subject, { sagas }]) =>
-    sagas.length === 0 || sagas.some((saga) => isDue(saga, now)) ? subject : [],
+  const due = [...(await ledgerOf(context)).sagas.values()].filter(
+    (saga) => now - saga.lastReportedAt > KEEP_RUMORS && ownClaims(saga).length > 0,
   );
-  await inBatches(due, 200, async (batch) => {
-    await db.transaction().execute((transaction) => pruneSubjects(transaction, batch, now));
+  await inBatches(due, 50, async (batch) => {
+    await db.transaction().execute(async (trx) => {
+      await keepTrackRecords(trx, batch, now);
+      await deleteClaims(trx, batch.flatMap(ownClaims));
+    });
     await changes.announce("rumors");
   });
+  const empty = [...(await ledgerOf(context)).subjects.values()].filter(
+    ({ reports }) => reports.length === 0,
+  );
+  await inBatches(empty, 200, (batch) =>
+    db
+      .deleteFrom("rumorSubjects")
+      // One that has been revised meanwhile has reports again.
+      .where(
+        "subject",
+        "in",
+        batch.map(({ subject }) => subject),
+      )
+      .where(
+        "revision",
+        "in",
+        batch.map(({ revision }) => revision),
+      )
+      .execute(),
+  );
   await db
     .deleteFrom("transfers")
     .where("date", "<", now - KEEP_TRANSFERS)
+    .execute();
+  await db
+    .deleteFrom("transferAlerts")
+    .where("detectedAt", "<", now - KEEP_ALERTS)
     .execute();
 }

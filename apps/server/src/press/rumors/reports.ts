@@ -1,56 +1,66 @@
 import { inBatches } from "../../platform/database/batches";
 import type { Database, Tables } from "../../platform/database/schema";
-import { isClear, type Move } from "./move";
+import type { ClearMove } from "./move";
 import { subjectOf } from "./names";
 import { reviseSubjects } from "./subjects";
 
+/** Raise it when the reader changes its mind about stored reports, and they are read again. */
+export const READER_VERSION = 2;
 const BATCH_SIZE = 500;
 
-export type MoveEntry = Omit<Tables["rumorReports"], "subject" | "move"> & {
-  move: Move | null;
-};
+export type MoveEntry = Omit<Tables["rumorReports"], "readerVersion"> & { moves: ClearMove[] };
 
 async function deleteReports(db: Database, articleIds: readonly string[]): Promise<string[]> {
   const subjects: string[] = [];
   await inBatches(articleIds, BATCH_SIZE, async (batch) => {
-    const rows = await db
-      .deleteFrom("rumorReports")
+    await db.deleteFrom("rumorReports").where("articleId", "in", batch).execute();
+    const claims = await db
+      .deleteFrom("rumorClaims")
       .where("articleId", "in", batch)
       .returning("subject")
       .execute();
-    subjects.push(...rows.map(({ subject }) => subject));
+    subjects.push(...claims.map(({ subject }) => subject));
   });
   return subjects;
 }
 
 /**
- * Replaces what these articles said before. An unclear move leaves a plain article.
+ * Replaces what these articles said before. One with no clear move stays a plain article.
  * Returns whether the caller must announce "rumors" after its commit.
  */
 export async function saveMoves(db: Database, entries: readonly MoveEntry[]): Promise<boolean> {
   const latest = new Map(entries.map((entry) => [entry.articleId, entry]));
-  const rows = [...latest.values()].flatMap(
-    ({ articleId, move, publisher, publishedAt, sourceName, language, title, url }) =>
-      isClear(move)
-        ? {
-            articleId,
-            subject: subjectOf(move.player),
-            move: JSON.stringify(move),
-            publisher,
-            publishedAt,
-            sourceName,
-            language,
-            title,
-            url,
-          }
-        : [],
+  const reporting = [...latest.values()].filter(({ moves }) => moves.length > 0);
+  const reports = reporting.map(
+    ({ articleId, publisher, publishedAt, sourceName, language, title, lead, url }) => ({
+      articleId,
+      publisher,
+      publishedAt,
+      sourceName,
+      language,
+      title,
+      lead,
+      url,
+      readerVersion: READER_VERSION,
+    }),
+  );
+  const claims = reporting.flatMap(({ articleId, moves }) =>
+    moves.map((move, position) => ({
+      articleId,
+      position,
+      subject: subjectOf(move.player),
+      move: JSON.stringify(move),
+    })),
   );
   const subjects = [
     ...(await deleteReports(db, [...latest.keys()])),
-    ...rows.map(({ subject }) => subject),
+    ...claims.map(({ subject }) => subject),
   ];
-  await inBatches(rows, BATCH_SIZE, (batch) =>
+  await inBatches(reports, BATCH_SIZE, (batch) =>
     db.insertInto("rumorReports").values(batch).execute(),
+  );
+  await inBatches(claims, BATCH_SIZE, (batch) =>
+    db.insertInto("rumorClaims").values(batch).execute(),
   );
   await reviseSubjects(db, subjects);
   return subjects.length > 0;

@@ -1,16 +1,16 @@
 import type { RumorPage, RumorReport } from "@football/domain/api/rumors";
-import type { Language } from "@football/domain/languages";
 import { HOUR, isoTime } from "@football/domain/time";
 import { catalogOf } from "../../football/catalog/catalog";
+import { cachedByKey } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
 import type { Database } from "../../platform/database/schema";
 import { notFound } from "../../platform/http/api-error";
-import { heatOf } from "./heat";
+import { heatOf } from "./evidence/heat";
 import { type Ledger, ledgerOf } from "./ledger";
 import { isShortFor, subjectOf } from "./names";
-import { clubParty, isPlausible, presentRumor } from "./present";
-import { RUMOR_WINDOW, type Saga } from "./saga";
-import { shownTrackRecord, tallyTrackRecords, type TrackRecords } from "./track-records";
+import { clubParty, isListed, presentRumor } from "./present";
+import { RUMOR_WINDOW, type Saga } from "./evidence/saga";
+import { shownTrackRecord, tallyTrackRecords, type TrackRecords } from "./evidence/track-records";
 
 const MAX_REPORTS = 100;
 
@@ -36,10 +36,11 @@ function rivalsOf({ subjects }: Ledger, saga: Saga): Saga[] {
 async function timelineOf(
   db: Database,
   saga: Saga,
-  language: Language,
   trackRecords: TrackRecords,
 ): Promise<RumorReport[]> {
-  const reports = saga.reports.slice(-MAX_REPORTS).reverse();
+  // An article may name one player in two ways, and so report his move twice.
+  const byArticle = new Map(saga.reports.map((report) => [report.articleId, report]));
+  const reports = [...byArticle.values()].slice(-MAX_REPORTS).reverse();
   const rows = await db
     .selectFrom("rumorReports")
     .select(["articleId", "sourceName", "language", "title", "url"])
@@ -55,7 +56,6 @@ async function timelineOf(
     if (!article) return [];
     return {
       ...article,
-      title: article.language === language ? article.title : null,
       stage,
       fee,
       publishedAt: isoTime(publishedAt),
@@ -64,40 +64,32 @@ async function timelineOf(
   });
 }
 
-export function createRumorPages(
-  context: DataContext,
-): (id: string, language: Language) => Promise<RumorPage> {
-  // Counting takes every rumor, and a rumor settles by the day, so one count serves many pages.
-  let tally: { ledger: Ledger; hour: number; records: TrackRecords } | undefined;
-  function trackRecordsAt(ledger: Ledger, now: number): TrackRecords {
-    const hour = Math.floor(now / HOUR);
-    if (tally?.ledger !== ledger || tally.hour !== hour) {
-      tally = {
-        ledger,
-        hour,
-        records: tallyTrackRecords(ledger.sagas.values(), now, ledger.prunedTrackRecords),
-      };
-    }
-    return tally.records;
-  }
+/** Counting takes every rumor, and a rumor settles by the day, so one count serves many pages. */
+const trackRecordsOf = cachedByKey<void, TrackRecords>(
+  { topics: ["rumors"], maxAge: HOUR, limit: 1, keyOf: () => "all" },
+  async (context): Promise<TrackRecords> => {
+    const { sagas, prunedTrackRecords } = await ledgerOf(context);
+    return tallyTrackRecords(sagas.values(), context.now(), prunedTrackRecords);
+  },
+);
 
-  return async (id, language) => {
-    const [ledger, catalog] = await Promise.all([ledgerOf(context), catalogOf(context)]);
-    const saga = ledger.sagas.get(id);
-    if (!saga) throw notFound("rumor");
-    const now = context.now();
-    const { record } = saga;
-    return {
-      ...presentRumor(catalog, saga, now),
-      reached: saga.reached,
-      transfer: record && {
-        to: clubParty(catalog, record.to),
-        date: isoTime(record.date).slice(0, 10),
-      },
-      reports: await timelineOf(context.db, saga, language, trackRecordsAt(ledger, now)),
-      rivals: rivalsOf(ledger, saga)
-        .filter((rival) => isPlausible(catalog, rival))
-        .map((rival) => presentRumor(catalog, rival, now)),
-    };
+export async function readRumorPage(context: DataContext, id: string): Promise<RumorPage> {
+  const [ledger, catalog] = await Promise.all([ledgerOf(context), catalogOf(context)]);
+  const saga = ledger.sagas.get(id);
+  if (!saga || !isListed(catalog, saga)) throw notFound("rumor");
+  const now = context.now();
+  const { record, reported, confirmed } = saga;
+  return {
+    ...presentRumor(catalog, saga, now),
+    reached: confirmed ? "official" : (reported.at(-1) ?? null),
+    reported,
+    transfer: record && {
+      to: clubParty(catalog, record.to),
+      date: isoTime(record.date).slice(0, 10),
+    },
+    reports: await timelineOf(context.db, saga, await trackRecordsOf(context)),
+    rivals: rivalsOf(ledger, saga)
+      .filter((rival) => isListed(catalog, rival))
+      .map((rival) => presentRumor(catalog, rival, now)),
   };
 }

@@ -11,7 +11,7 @@ import { hideArticle, unhideArticle } from "../news/editor";
 import { articleMoves } from "./article-moves";
 import { ledgerOf } from "./ledger";
 import type { ClearMove } from "./move";
-import { type MoveEntry, saveMoves } from "./reports";
+import { type MoveEntry, READER_VERSION, saveMoves } from "./reports";
 
 async function board(
   { call }: Pick<TestServer, "call">,
@@ -42,15 +42,19 @@ function entry(articleId: string, publishedAt: number, move: Partial<ClearMove>)
     language: "en",
     title: articleId,
     url: `https://news.example/${articleId}`,
-    move: {
-      player: { id: null, name: articleId },
-      from: null,
-      to,
-      stage: "talks",
-      kind: null,
-      fee: null,
-      ...move,
-    },
+    lead: "",
+    moves: [
+      {
+        player: { id: null, name: articleId },
+        vouched: true,
+        from: null,
+        to,
+        stage: "talks",
+        kind: null,
+        fee: null,
+        ...move,
+      },
+    ],
   };
 }
 
@@ -76,13 +80,16 @@ describeOnEachDatabase("rumors", (start) => {
       toTeamId: "42",
       confirmed: false,
       sourceCount: 3,
-      fees: { low: { amount: 50e6, currency: "EUR" }, high: { amount: 52e6, currency: "GBP" } },
+      corroborated: false,
+      claimedBy: "Evening Courier",
+      reported: ["interest", "bid", "agreed"],
+      fees: { low: { amount: 52e6, currency: "GBP" }, high: { amount: 52e6, currency: "GBP" } },
       rivals: [{ toTeamId: "496", fromTeamId: "212" }],
     });
     expect(page.reports.map(({ title }) => title)).toEqual([
       "Arsenal s'intéresse à Tiago Valadim",
-      null,
-      null,
+      "Arsenal agree £52m fee with Porto for Tiago Valadim",
+      "Arsenal oferece 50 milhões de euros por Tiago Valadim, do FC Porto",
     ]);
 
     server.standIn.transfer({ player: valadim, from: porto, to: arsenal });
@@ -90,6 +97,45 @@ describeOnEachDatabase("rumors", (start) => {
     expect(await board(server)).toMatchObject([
       { toTeamId: "42", stage: "official", confirmed: true },
       { toTeamId: "496", stage: "denied", confirmed: false, closed: true },
+    ]);
+  });
+
+  it("give each move of a round-up its own clubs, stage and fee", async () => {
+    const server = await start();
+    const { report } = await transferMarket(server);
+    await report("en", "Arsenal agree £40m fee for Tiago Valadim and close in on Nuno Quaresmo");
+    expect(await board(server, { sort: "fee" })).toMatchObject([
+      { player: { name: "Tiago Valadim" }, stage: "agreed", fees: { low: { amount: 40e6 } } },
+      { player: { name: "Nuno Quaresmo" }, toTeamId: "42", stage: "talks", fees: null },
+    ]);
+  });
+
+  it("are read again after an upgrade, so that false cards go and missed ones come", async () => {
+    const server = await start();
+    const { valadim, quaresmo } = await transferMarket(server);
+    const now = server.clock.now();
+    const misread = (title: string, id: number | null) => ({
+      ...entry(title, now, {
+        player: id ? { id: String(id), name: "Valadim" } : { id: null, name: "Stamford Bridge" },
+        to: { id: "42", name: "Arsenal" },
+        stage: "official",
+      }),
+      title,
+    });
+    await save(server, [
+      misread("Arsenal agree deal to play home games at Stamford Bridge", null),
+      misread("Arsenal fail to sign Tiago Valadim as Juventus bid for Nuno Quaresmo", valadim.id),
+    ]);
+    await server.db.updateTable("rumorReports").set({ readerVersion: 1 }).execute();
+    expect(await stages(server)).toEqual(["Arsenal official", "Arsenal official"]);
+
+    await server.runJobs("reread-reports");
+    expect((await board(server, { stage: "official" })).length).toBe(0);
+    expect(await board(server, { teams: "496" })).toMatchObject([
+      { playerId: String(quaresmo.id), stage: "bid" },
+    ]);
+    expect(await server.db.selectFrom("rumorReports").select("readerVersion").execute()).toEqual([
+      { readerVersion: READER_VERSION },
     ]);
   });
 
@@ -134,10 +180,13 @@ describeOnEachDatabase("rumors", (start) => {
         const age = from === 0 ? 300 * DAY : 200 * DAY;
         return [
           entry(`${player.name}-a`, now - age, { player }),
-          entry(`${player.name}-b`, now - age + HOUR, {
-            player,
-            stage: index < 4 ? "official" : "denied",
-          }),
+          ...["diario", "folha"].map((publisher) => ({
+            ...entry(`${player.name}-${publisher}`, now - age + HOUR, {
+              player,
+              stage: index < 4 ? "official" : "denied",
+            }),
+            publisher,
+          })),
         ];
       }).flat();
     await save(server, [...settle(0, 6), ...settle(6, 11), entry("Fresh", now, {})]);
@@ -159,7 +208,7 @@ it("filters and sorts the board, and lists a team's and a player's rumors", asyn
   await report("en", "Arsenal bid €20m for Tiago Valadim");
   await report("es", "El Arsenal ofrece 20 millones por Tiago Valadim");
   await report("en", "Juventus bid €35m for Nuno Quaresmo");
-  await report("en", "Hammarby in talks to sign Olle Brandqvist from Elfsborg");
+  await report("en", "Hammarby in talks to sign winger Olle Brandqvist from Elfsborg");
 
   expect(await stages(server)).toEqual(["Arsenal bid", "Juventus bid", "Hammarby talks"]);
   expect(await stages(server, { sort: "latest" })).toEqual([
@@ -193,6 +242,7 @@ it("filters and sorts the board, and lists a team's and a player's rumors", asyn
 
   server.clock.advance(22 * DAY);
   expect((await board(server)).map(({ stale }) => stale)).toEqual([true, true, true]);
+  expect(await stages(server, { stage: "bid" })).toEqual([]);
 });
 
 it("lists no move to the club that the player is already at", async () => {
@@ -203,6 +253,28 @@ it("lists no move to the club that the player is already at", async () => {
     entry("a", server.clock.now(), { player, to: { id: "212", name: "Porto" } }),
   ]);
   expect(await stages(server)).toEqual([]);
+});
+
+it("lists nobody of whom no report shows that he is a player", async () => {
+  const server = await startTestServer();
+  const { report } = await transferMarket(server);
+  await report("en", "Arsenal in talks to sign Olle Brandqvist");
+  await report("en", "Arsenal agree transfer deal with Roc Nation");
+  expect(await stages(server)).toEqual([]);
+  await report("es", "El Arsenal negocia el fichaje del extremo Olle Brandqvist");
+  expect(await board(server)).toMatchObject([
+    { player: { name: "Olle Brandqvist" }, sourceCount: 2 },
+  ]);
+});
+
+it("gives a first name or a surname alone to the player whom others link with that club", async () => {
+  const server = await startTestServer();
+  const { valadim } = await transferMarket(server);
+  const about = (name: string, id: string | null) =>
+    entry(name, server.clock.now(), { player: { id, name }, to: { id: "42", name: "Arsenal" } });
+  await save(server, [about("Tiago", null)]);
+  await save(server, [about("Valadim", String(valadim.id))]);
+  expect(await board(server)).toMatchObject([{ playerId: String(valadim.id), reportCount: 2 }]);
 });
 
 it("pages the board, and refuses what it does not know", async () => {
@@ -233,7 +305,7 @@ it("gives the same rumors for the same articles in any order of arrival", async 
     age: fc.constantFrom(0, HOUR, 8 * DAY, 30 * DAY, 130 * DAY),
     publisher: fc.constantFrom("courier", "diario", "folha"),
     move: fc.record({
-      player: named("Valadim", "Tiago Valadim", "Rui Valadim", "Nuno Quaresmo"),
+      player: named("Tiago", "Valadim", "Tiago Valadim", "Rui Valadim", "Nuno Quaresmo"),
       from: fc.option(clubs),
       to: clubs,
       stage: fc.constantFrom("interest", "talks", "bid", "agreed", "official", "denied"),
@@ -257,6 +329,7 @@ it("gives the same rumors for the same articles in any order of arrival", async 
 
   async function rumorsAfter(arrivals: MoveEntry[][]) {
     await server.db.deleteFrom("rumorReports").execute();
+    await server.db.deleteFrom("rumorClaims").execute();
     await server.db.deleteFrom("rumorSubjects").execute();
     for (const entries of arrivals) {
       await save(server, entries);

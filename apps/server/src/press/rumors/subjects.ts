@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { groupBy } from "@football/domain/groups";
 import { inBatches } from "../../platform/database/batches";
-import type { Database } from "../../platform/database/schema";
-import { type ClearMove, reportsOf, type TransferRecord } from "./move";
-import { type Saga, sagasOf } from "./saga";
+import type { Database, Tables } from "../../platform/database/schema";
+import { type ClearMove, type Report, reportsOf, type TransferRecord } from "./move";
 
 /** Marks the subjects as changed. Call it in the transaction that changes them. */
 export async function reviseSubjects(db: Database, subjects: readonly string[]): Promise<void> {
@@ -18,37 +17,43 @@ export async function reviseSubjects(db: Database, subjects: readonly string[]):
   );
 }
 
-/** Each subject's rumors, worked out from what is stored now. */
-export async function loadSagas(
+/** All that is stored about one subject. */
+export interface Dossier {
+  reports: Report[];
+  records: TransferRecord[];
+}
+
+export function recordOf(row: Tables["transfers"]): TransferRecord {
+  return {
+    date: row.date,
+    from: row.fromName === null ? null : { id: row.fromTeamId, name: row.fromName },
+    to: { id: row.toTeamId, name: row.toName },
+    kind: row.kind,
+  };
+}
+
+export async function loadDossiers(
   db: Database,
   subjects: readonly string[],
-): Promise<Map<string, Saga[]>> {
-  const reportRows = await db
-    .selectFrom("rumorReports")
-    .select(["subject", "articleId", "move", "publisher", "publishedAt"])
+): Promise<(subject: string) => Dossier> {
+  const claims = await db
+    .selectFrom("rumorClaims")
+    .innerJoin("rumorReports", "rumorReports.articleId", "rumorClaims.articleId")
+    .selectAll("rumorClaims")
+    .select(["publisher", "sourceName", "publishedAt"])
     .where("subject", "in", subjects)
     .execute();
-  const transferRows = await db
+  const transfers = await db
     .selectFrom("transfers")
     .selectAll()
     .where("playerId", "in", subjects)
     .execute();
-  const reportsBySubject = groupBy(reportRows, ({ subject }) => subject);
-  const transfersByPlayer = groupBy(transferRows, ({ playerId }) => playerId);
-
-  return new Map(
-    subjects.map((subject) => {
-      const reports = (reportsBySubject.get(subject) ?? []).flatMap(
-        ({ articleId, move, publisher, publishedAt }) =>
-          reportsOf(JSON.parse(move) as ClearMove, { articleId, publisher, publishedAt }),
-      );
-      const records = (transfersByPlayer.get(subject) ?? []).map((row): TransferRecord => ({
-        date: row.date,
-        from: row.fromName === null ? null : { id: row.fromTeamId, name: row.fromName },
-        to: { id: row.toTeamId, name: row.toName },
-        kind: row.kind,
-      }));
-      return [subject, sagasOf(reports, records)];
-    }),
-  );
+  const claimsBySubject = groupBy(claims, ({ subject }) => subject);
+  const transfersByPlayer = groupBy(transfers, ({ playerId }) => playerId);
+  return (subject) => ({
+    reports: (claimsBySubject.get(subject) ?? []).flatMap(
+      ({ subject: _subject, move, ...source }) => reportsOf(JSON.parse(move) as ClearMove, source),
+    ),
+    records: (transfersByPlayer.get(subject) ?? []).map(recordOf),
+  });
 }

@@ -1,4 +1,4 @@
-import type { MoveKind } from "@football/domain/api/rumors";
+import type { Currency, MoveKind } from "@football/domain/api/rumors";
 import type { Language } from "@football/domain/languages";
 
 declare module "../../platform/database/schema" {
@@ -8,15 +8,23 @@ declare module "../../platform/database/schema" {
     /** Each holds what a timeline shows, since a rumor outlives its articles. */
     rumorReports: {
       articleId: string;
-      subject: string;
-      /** A `ClearMove` as JSON. */
-      move: string;
       publisher: string;
       publishedAt: number;
       sourceName: string;
       language: Language;
       title: string;
+      /** The opening sentences, kept so that a later reader can read the report again. */
+      lead: string;
       url: string;
+      readerVersion: number;
+    };
+    /** Each move that a report tells of. */
+    rumorClaims: {
+      articleId: string;
+      position: number;
+      subject: string;
+      /** A `ClearMove` as JSON. */
+      move: string;
     };
     transfers: {
       playerId: string;
@@ -26,7 +34,20 @@ declare module "../../platform/database/schema" {
       fromName: string | null;
       fromTeamId: string | null;
       kind: MoveKind | null;
+      /** For a player outside the catalogue. */
+      playerName: string | null;
+      feeAmount: number | null;
+      feeCurrency: Currency | null;
     };
+    /** Every milestone that has been announced, so that none is announced twice. */
+    transferAlerts: {
+      key: string;
+      /** A `TransferAlert` as JSON. */
+      alert: string;
+      detectedAt: number;
+    };
+    /** One row: what happened before this time is history, and sets off no alert. */
+    transferWatch: { id: number; since: number };
     /** What the rumors that have been pruned added to each publisher's track record. */
     prunedTrackRecords: { publisher: string; cameTrue: number; settled: number };
   }

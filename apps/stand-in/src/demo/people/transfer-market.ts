@@ -28,7 +28,8 @@ export interface Move {
   from: Club;
   to: Club;
   date: number;
-  fee: number;
+  /** As the provider words it: a fee, "Loan" or "Free". */
+  type: string;
 }
 
 /**
@@ -53,6 +54,8 @@ const PLOTS = [
 const FIRST_SAGA = -45;
 const SELLING_LEAGUES = [39, 140, 135, 61, 78, 94, 88, 71, 128];
 const TARGET_SHIRTS = [4, 8, 11];
+/** Reserves, so that no earlier match turns on a player who had yet to arrive. */
+const NEWCOMER_SHIRTS = [24, 25, 27];
 const FIRST_FREE_SHIRT = 28;
 const RECORD_DELAY = 3 * HOUR;
 
@@ -63,6 +66,25 @@ export interface TransferMarket {
   moves: Move[];
   clubAt(this: void, player: Footballer, time: number): Club;
   squadAt(this: void, club: Club, time: number): Footballer[];
+}
+
+/** How each club's reserves came to it in the months before the demo began. No paper told of it. */
+function quietDeals(genesis: Genesis, people: People): Move[] {
+  return LEAGUES.flatMap(({ clubs }) =>
+    clubs.flatMap((to) => {
+      const dice = genesis.dice("newcomers", to.id);
+      const sellers = dice.shuffled(clubs.filter((club) => club !== to));
+      return people
+        .staffOf(to)
+        .players.filter(({ number }) => NEWCOMER_SHIRTS.includes(number ?? 0))
+        .map((player, index): Move => {
+          const fee = `€ ${Math.max(1, Math.round((player.quality - 62) * dice.between(0.3, 0.9)))}M`;
+          const date = genesis.createdAt - dice.between(12, 170) * DAY;
+          const type = dice.pick([fee, fee, "Loan", "Free"]);
+          return { player, from: cyclic(sellers, index), to, date, type };
+        });
+    }),
+  );
 }
 
 export function openTransferMarket(genesis: Genesis, people: People): TransferMarket {
@@ -102,7 +124,9 @@ export function openTransferMarket(genesis: Genesis, people: People): TransferMa
       if (!plot.includes("record")) return [];
       const { steps } = plotSaga(FIRST_SAGA + turn, player.firstClub, plot);
       const { suitor, at, fee } = found(steps.at(-1));
-      return [{ player, from: player.firstClub, to: suitor, date: at + RECORD_DELAY, fee }];
+      return [
+        { player, from: player.firstClub, to: suitor, date: at + RECORD_DELAY, type: `€ ${fee}M` },
+      ];
     })
     .sort((a, b) => a.date - b.date);
   const moveOf = new Map(moves.map((move) => [move.player.id, move]));
@@ -129,7 +153,7 @@ export function openTransferMarket(genesis: Genesis, people: People): TransferMa
   ]);
 
   return {
-    moves,
+    moves: [...quietDeals(genesis, people), ...moves].sort((a, b) => a.date - b.date),
     clubAt,
     squadAt: (club, time) => everyoneAt(club).filter((player) => clubAt(player, time) === club),
     sagasUntil(time, days) {

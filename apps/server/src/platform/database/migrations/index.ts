@@ -11,6 +11,7 @@ import * as fixtures from "./010-fixtures";
 import * as leagues from "./011-leagues";
 import * as matchFigures from "./012-match-figures";
 import * as players from "./013-players";
+import * as rumorClaims from "./014-rumor-claims";
 import * as badgesAndPhotos from "./009-badges-and-photos";
 import * as articleEvidence from "./016-article-evidence";
 
@@ -29,5 +30,6 @@ export const migrations: Record<string, Migration> = {
   "011-leagues": leagues,
   "012-match-figures": matchFigures,
   "013-players": players,
+  "014-rumor-claims": rumorClaims,
   "016-article-evidence": articleEvidence,
 };

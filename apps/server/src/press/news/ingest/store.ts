@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import type { DataContext } from "../../../platform/context";
 import type { Database } from "../../../platform/database/schema";
-import { readMove } from "../../rumors/reading/read-move";
+import { readMoves } from "../../rumors/reading/read-move";
 import { saveMoves } from "../../rumors/reports";
 import type { StoryMerge } from "../../stories/story-index";
 import type { Tags } from "../../tagging/types";
@@ -68,7 +68,7 @@ export function reportMoves(
     articles.map(({ draft, tags }) => ({
       ...draft,
       articleId: draft.id,
-      move: readMove(textOf(draft), tags),
+      moves: readMoves(textOf(draft), tags),
     })),
   );
 }

@@ -1,6 +1,6 @@
 import type { Fee } from "@football/domain/api/rumors";
 import { type RumorStage, rumorStages } from "@football/domain/rumor-stages";
-import { couldBeFee } from "../fees";
+import { couldBeFee } from "../evidence/fees";
 import { classOf, contextFeatures, isVerb, placeOf, type Scene, sidesOf, toneOf } from "./context";
 import { option, type Option } from "./choices";
 import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";

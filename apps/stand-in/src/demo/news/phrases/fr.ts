@@ -8,7 +8,7 @@ const wordings: Phrasebook["wordings"] = {
       {club} - {other} : les trois duels à suivre
       Un vrai test pour {the other} sur la pelouse {of club}`,
     leads: `{the club} reçoit {the other} {competition}, avec {player} comme principal atout.
-      {the other} se déplace sur le terrain {of club} {competition} et devra contenir {player} pendant tout le match.
+      {the other} se déplace sur le terrain {of club} {competition} et devra surveiller {player}.
       {coach} hésite encore sur son onze avant le match {of club} contre {the other} {competition}.`,
     followUps: `« Nous les respectons, mais nous sommes chez nous », a prévenu l'entraîneur.
       La bataille du milieu devrait donner le ton.
@@ -40,8 +40,8 @@ const wordings: Phrasebook["wordings"] = {
       {the other} s'incline face {to club}
       {the club} vient à bout {of other}`,
     leads: `{player} a marqué à la {minute}e minute et {the club} a battu {the other} {score} {competition}.
-      {the club} a dominé {the other} ({score}) grâce à un but décisif inscrit par {player}.
-      {player} a marqué et lancé {the club} vers un succès {score} contre {the other} {competition}.`,
+      {the club} a dominé {the other} ({score}) grâce à un but décisif signé {player}.
+      Un but signé {player} a lancé {the club} vers un succès {score} contre {the other} {competition}.`,
     followUps: `Les joueurs ont défendu leur avantage sans trembler.
       {the other} a poussé en fin de match, sans trouver la dernière passe.
       Une victoire de patience plus que de panache.`,
@@ -52,7 +52,7 @@ const wordings: Phrasebook["wordings"] = {
       {the other} coule face {to club}
       {surname} et {the club} corrigent {the other}`,
     leads: `{the club} a surclassé {the other} {score} {competition}, avec {player} parmi les buteurs.
-      {the other} n'a pas existé face {to club}, qui l'emporte {score} avec un but inscrit par {player}.`,
+      {the other} n'a pas existé face {to club}, qui l'emporte {score} avec un but signé {player}.`,
     followUps: `{coach} a salué le meilleur match de la saison.
       L'addition aurait pu être plus lourde encore.
       Le suspense n'a pas duré.`,
@@ -83,7 +83,7 @@ const wordings: Phrasebook["wordings"] = {
       {the other} n'a rien pu faire contre {surname}
       {club} - {other} ({score}) : le show {surname}`,
     leads: `{player} a inscrit un doublé lors du succès {score} {of club} contre {the other} {competition}.
-      {player} a marqué deux buts et porté {the club} face {to other} ({score}).`,
+      Deux buts signés {player} ont porté {the club} face {to other} ({score}).`,
     followUps: `Il a quitté la pelouse sous les applaudissements.
       « Avec lui, tout paraît simple », a résumé {coach}.`,
   },

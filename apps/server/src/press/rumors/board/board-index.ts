@@ -1,38 +1,45 @@
+import type { Rumor } from "@football/domain/api/rumors";
 import { addTo } from "@football/domain/groups";
 import type { RumorSort } from "@football/domain/rumor-stages";
-import type { Catalog } from "../../football/catalog/catalog";
-import { feeValue } from "./fees";
-import { heatOf } from "./heat";
-import { sellerOf } from "./present";
-import type { Saga } from "./saga";
+import type { Catalog } from "../../../football/catalog/catalog";
+import { feeValue } from "../evidence/fees";
+import { heatOf } from "../evidence/heat";
+import { presentRumor } from "../present";
+import type { Saga } from "../evidence/saga";
 
 export interface Card {
   saga: Saga;
   leads: Record<RumorSort, number>;
-  /** Its player, clubs, competitions and stage. */
+  /** Its id, player, clubs and competitions, and its stage unless it has gone quiet. */
   keys: string[];
-  rendered?: { json: Buffer; stale: boolean };
+  rumor: Rumor;
 }
 
-export function keyOf(kind: "team" | "player" | "competition" | "stage", id: string): string {
+export function keyOf(
+  kind: "team" | "player" | "rumor" | "competition" | "stage",
+  id: string,
+): string {
   return `${kind} ${id}`;
 }
 
-export function cardOf(catalog: Catalog, saga: Saga): Card {
-  const teamIds = [sellerOf(catalog, saga)?.id, saga.to.id].flatMap((id) => id ?? []);
+export function cardOf(catalog: Catalog, saga: Saga, now: number): Card {
+  const rumor = presentRumor(catalog, saga, now);
+  const teamIds = [rumor.fromTeamId, rumor.toTeamId].flatMap((id) => id ?? []);
   const competitionIds = teamIds.flatMap((id) => catalog.teams.get(id)?.competitionIds ?? []);
   return {
     saga,
+    rumor,
     leads: {
       hottest: heatOf(saga),
       latest: saga.lastReportedAt,
       fee: saga.fees ? feeValue(saga.fees.high) : -1,
     },
     keys: [
+      keyOf("rumor", saga.id),
       ...teamIds.map((id) => keyOf("team", id)),
       ...competitionIds.map((id) => keyOf("competition", id)),
       ...(saga.player.id ? [keyOf("player", saga.player.id)] : []),
-      keyOf("stage", saga.stage),
+      ...(rumor.stale ? [] : [keyOf("stage", saga.stage)]),
     ],
   };
 }

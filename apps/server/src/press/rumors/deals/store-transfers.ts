@@ -1,8 +1,9 @@
 import type { MoveKind } from "@football/domain/api/rumors";
-import { inBatches } from "../../platform/database/batches";
-import type { Database } from "../../platform/database/schema";
-import type { TransferReport } from "../../provider/reports";
-import { reviseSubjects } from "./subjects";
+import { sql } from "kysely";
+import { inBatches } from "../../../platform/database/batches";
+import type { Database } from "../../../platform/database/schema";
+import type { TransferReport } from "../../../provider/reports";
+import { reviseSubjects } from "../subjects";
 
 const kinds: Partial<Record<TransferReport["kind"], MoveKind>> = {
   transfer: "permanent",
@@ -10,12 +11,15 @@ const kinds: Partial<Record<TransferReport["kind"], MoveKind>> = {
   free: "free",
 };
 
+/** What the provider may add or correct later. */
+const details = ["kind", "playerName", "feeAmount", "feeCurrency"] as const;
+
 /** Keeps the provider's records. Returns whether the caller must announce "rumors" after its commit. */
 export async function storeTransfers(
   db: Database,
   reports: readonly TransferReport[],
 ): Promise<boolean> {
-  const rows = reports.flatMap(({ playerId, date, kind, from, to }) =>
+  const rows = reports.flatMap(({ playerId, playerName, date, kind, fee, from, to }) =>
     // The end of a loan decides nothing about where a player goes next.
     to.name === null || kind === "loan_return" || (to.id !== null && to.id === from.id)
       ? []
@@ -27,14 +31,32 @@ export async function storeTransfers(
           fromName: from.name,
           fromTeamId: from.id,
           kind: kinds[kind] ?? null,
+          playerName,
+          feeAmount: fee?.amount ?? null,
+          feeCurrency: fee?.currency ?? null,
         },
   );
+  // One statement may not write a row twice.
+  const distinct = new Map(rows.map((row) => [`${row.playerId} ${row.date} ${row.toName}`, row]));
   let changed = false;
-  await inBatches(rows, 500, async (batch) => {
+  await inBatches([...distinct.values()], 500, async (batch) => {
     const added = await db
       .insertInto("transfers")
       .values(batch)
-      .onConflict((conflict) => conflict.doNothing())
+      .onConflict((conflict) =>
+        conflict
+          .columns(["playerId", "date", "toName"])
+          .doUpdateSet(
+            Object.fromEntries(details.map((name) => [name, sql.ref(`excluded.${name}`)])),
+          )
+          .where((eb) =>
+            eb.or(
+              details.map((name) =>
+                eb(`transfers.${name}`, "is distinct from", eb.ref(`excluded.${name}`)),
+              ),
+            ),
+          ),
+      )
       .returning("playerId")
       .execute();
     if (added.length === 0) return;
@@ -51,7 +73,7 @@ export async function storeTransfers(
       db,
       rumored.map(({ subject }) => subject),
     );
-    changed ||= rumored.length > 0;
+    changed = true;
   });
   return changed;
 }

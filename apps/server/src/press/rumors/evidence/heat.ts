@@ -13,14 +13,21 @@ const stageWeights: Record<RumorStage, number> = {
   denied: 0.5,
 };
 
+/** One publisher's word for a deal weighs no more than what others bear out. */
+function weightOf({ stage, corroborated, milestone }: Saga): number {
+  const isLoneDeal = !corroborated && (stage === "agreed" || stage === "official");
+  return stageWeights[isLoneDeal ? (milestone?.stage ?? "interest") : stage];
+}
+
 /** The heat just after the last report. Each publisher counts once, by its latest report. */
-export function peakHeatOf({ reports, stage, lastReportedAt }: Saga): number {
+export function peakHeatOf(saga: Saga): number {
+  const { reports, lastReportedAt } = saga;
   const latest = new Map(reports.map(({ publisher, publishedAt }) => [publisher, publishedAt]));
   const voices = [...latest.values()].reduce(
     (sum, time) => sum + 2 ** ((time - lastReportedAt) / HALF_LIFE),
     0,
   );
-  return voices * stageWeights[stage];
+  return voices * weightOf(saga);
 }
 
 /** All rumors cool alike, so the logarithm of their heat at one fixed time orders them at any time. */

@@ -1,7 +1,7 @@
-import { progressRank } from "@football/domain/rumor-stages";
-import type { DataContext } from "../../platform/context";
-import { ledgerOf } from "./ledger";
-import { STALE_AFTER } from "./saga";
+import { rumorStages } from "@football/domain/rumor-stages";
+import type { DataContext } from "../../../platform/context";
+import { ledgerOf } from "../ledger";
+import { STALE_AFTER } from "../evidence/saga";
 
 /** The clubs whose transfer records could settle a live rumor, the likeliest first. */
 export async function teamsAwaitingTransfers(context: DataContext): Promise<string[]> {
@@ -14,7 +14,7 @@ export async function teamsAwaitingTransfers(context: DataContext): Promise<stri
     )
     .sort(
       (one, other) =>
-        progressRank(other.reached) - progressRank(one.reached) ||
+        rumorStages.indexOf(other.stage) - rumorStages.indexOf(one.stage) ||
         other.lastReportedAt - one.lastReportedAt,
     )
     .flatMap(({ from, to }) => to.id ?? from?.id ?? []);

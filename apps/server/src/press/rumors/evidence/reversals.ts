@@ -1,7 +1,7 @@
 import { groupBy } from "@football/domain/groups";
 import { DAY } from "@football/domain/time";
-import type { Report, TransferRecord } from "./move";
-import { clubKey, isSameClub } from "./names";
+import type { Report, TransferRecord } from "../move";
+import { clubKey, isSameClub } from "../names";
 
 const NEARBY = 21 * DAY;
 

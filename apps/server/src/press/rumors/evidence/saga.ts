@@ -5,8 +5,9 @@ import { groupBy } from "@football/domain/groups";
 import { rumorStages } from "@football/domain/rumor-stages";
 import { DAY } from "@football/domain/time";
 import { feeRange } from "./fees";
-import type { Named, Report, TransferRecord } from "./move";
-import { clubKey, isSameClub, isShortFor, subjectOf } from "./names";
+import type { Named, Report, TransferRecord } from "../move";
+import { clubKey, isSameClub, isShortFor, subjectOf } from "../names";
+import { mostReported } from "./most-reported";
 import { mendReversals } from "./reversals";
 import { type Progress, progressOf } from "./stage";
 
@@ -24,6 +25,8 @@ const CLOSES_FROM = 14 * DAY;
 export interface Saga extends Progress {
   id: string;
   player: Named;
+  /** He is in the catalogue, or some report shows that the name is a player's. */
+  vouched: boolean;
   from: Named | null;
   to: Named;
   kind: MoveKind | null;
@@ -43,7 +46,11 @@ function compareReports(one: Report, other: Report): number {
   return (
     one.publishedAt - other.publishedAt ||
     rumorStages.indexOf(one.stage) - rumorStages.indexOf(other.stage) ||
-    (one.articleId < other.articleId ? -1 : 1)
+    (one.articleId === other.articleId
+      ? one.position - other.position
+      : one.articleId < other.articleId
+        ? -1
+        : 1)
   );
 }
 
@@ -75,19 +82,13 @@ function splitAtSilences(reports: readonly Report[]): Run[] {
   return runs;
 }
 
-/** The selling club that most reports name; the earliest named on a tie. */
-function agreedSeller(reports: readonly Report[]): Named | null {
-  const sellers = groupBy(
-    reports.flatMap(({ from }) => from ?? []),
-    clubKey,
-  );
-  return [...sellers.values()].sort((one, other) => other.length - one.length)[0]?.[0] ?? null;
-}
-
 function sagaOf(id: string, player: Named, reports: Run, records: readonly TransferRecord[]): Saga {
   const [{ to, publishedAt: firstReportedAt }] = reports;
   const lastReportedAt = reports.at(-1)?.publishedAt ?? firstReportedAt;
-  const seller = agreedSeller(reports);
+  const seller = mostReported(
+    reports.flatMap(({ from }) => from ?? []),
+    clubKey,
+  );
   const confirming = records.find(
     (record) =>
       isSameClub(record.to, to) &&
@@ -102,17 +103,23 @@ function sagaOf(id: string, player: Named, reports: Run, records: readonly Trans
       record.date <= lastReportedAt + RUMOR_WINDOW,
   );
   const record = confirming ?? closing ?? null;
-  const reported = progressOf(reports);
-  const progress: Progress = confirming
-    ? { stage: "official", reached: "official" }
-    : { stage: closing ? "denied" : reported.stage, reached: reported.reached };
+  const stage = confirming ? "official" : "denied";
+  const settled: Partial<Progress> | null = record && {
+    stage,
+    corroborated: true,
+    claimedBy: null,
+    milestone: { stage, at: record.date },
+  };
   return {
-    ...progress,
+    ...progressOf(reports),
+    ...settled,
     id,
     player,
+    vouched: player.id !== null || reports.some(({ vouched }) => vouched),
     from: confirming?.from ?? seller ?? record?.from ?? null,
     to,
-    kind: confirming?.kind ?? reports.findLast(({ kind }) => kind)?.kind ?? null,
+    kind:
+      confirming?.kind ?? mostReported(reports.flatMap(({ kind }) => kind ?? []).reverse(), String),
     fees: feeRange(reports.flatMap(({ fee }) => fee ?? [])),
     record,
     confirmed: Boolean(confirming),
