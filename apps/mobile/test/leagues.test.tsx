@@ -168,6 +168,7 @@ test("the recap is shared as a picture, and the export as a file", async () => {
     winners: [dan],
     winningPoints: 12,
     formerWinners: [],
+    outstanding: 0,
     climber: { ...me, places: 2 },
     loneExact: null,
     me: { rank: 2, points: 9, exactScores: 0, seasonRank: 2 },

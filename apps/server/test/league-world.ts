@@ -82,3 +82,13 @@ export async function gridOf(fan: Fan, params: Params, index = 0) {
     query: {},
   });
 }
+
+/** Leaves every trace that a league can keep of a fan who has a scored pick: a mail, a season, a removal. */
+export async function beRemovedAfterASeason(server: TestServer, fan: Fan) {
+  const owner = await server.signIn();
+  const { id, code } = await owner.call("POST /leagues", { body: { name: "Old friends" } });
+  await fan.call("POST /leagues/join", { body: { code, reminders: true } });
+  await schedule(server, [{ hours: 1 }]);
+  await owner.call("POST /leagues/:id/seasons", { params: { id }, body: { ends: 1 } });
+  await owner.call("DELETE /leagues/:id/members/:userId", { params: { id, userId: fan.id } });
+}

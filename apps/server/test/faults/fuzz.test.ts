@@ -29,6 +29,7 @@ async function knownValues(server: TestServer, world: LivedInWorld): Promise<Kno
     [/ userId$/, ids(ana, bruno)],
     [/ (displayName|name)$/, ["Bruno", "Zoë ⚽", "100% _x_"]],
     [/ (matchId|matchIds)$|\/matches\/.* id$/, matchIds],
+    [/^PUT \/predictions.* teams$/, [undefined, { homeTeamId: "42", awayTeamId: "212" }]],
     [/ (teams|targetId)$|\/teams\/.* id$/, ids(arsenal, porto)],
     [/ players$|\/players\/.* id$/, ids(valadim)],
     [/ competition(Id)?$|\/competitions\/.* id$/, ["39", "2", "71"]],

@@ -5,6 +5,7 @@ import { sql } from "kysely";
 import { expect, it, onTestFinished } from "vitest";
 import { dumpTables } from "../dump-tables";
 import { describeOnEachDatabase, startTestServer } from "../harness";
+import { beRemovedAfterASeason } from "../league-world";
 import { liveIn } from "../lived-in-world";
 import { createScratchDatabase } from "../scratch-database";
 import type { TestServer } from "../test-server";
@@ -19,6 +20,7 @@ describeOnEachDatabase("a fan who has used everything", (start) => {
   it("is in no table once the account is deleted, and the others' game goes on", async () => {
     const server = await start();
     const { ana, bruno } = await liveIn(server);
+    await beRemovedAfterASeason(server, ana);
     await server.call("POST /auth/email-link", { body: { email: ana.email } });
     const traces = [ana.id, ana.email, "Simões", "simoes", "of-ana"];
     const aboutUsers = (await server.db.introspection.getTables())

@@ -17,13 +17,13 @@ import { schemaOf } from "../sql-dump";
 const releases = readdirSync(import.meta.dirname).filter((name) => /^\d/.test(name));
 
 /** The database as the release left it, with none of the later migrations. */
-async function unpack(release: string, engine: Engine) {
+async function unpack(release: string, engine: Engine, moreSql = "") {
   const read = (name: string) => readFileSync(join(import.meta.dirname, release, name), "utf8");
   const { url, folder, remove } = await createScratchDatabase(engine);
   onTestFinished(remove);
   const path = engine === "libsql" ? url : join(folder, "released.db");
   const file = new Libsql(path);
-  file.exec(read("database.sql"));
+  file.exec(read("database.sql") + moreSql);
   const [lastMigration] = file.prepare("select max(name) from kysely_migration").pluck().all();
   file.close();
 
@@ -102,5 +102,20 @@ describe.each(releases)("the database of release %s", (release) => {
       await server.runJobs();
       expect(await call("GET /leaderboard", { query: {} })).toMatchObject({ me: { points: 10 } });
     });
+  });
+});
+
+describeOnEachDatabase("a league from 0.1.0", (start, engine) => {
+  it("keeps its table: of all time, or of its one competition's season", async () => {
+    const narrow = `update leagues set "competitionId" = '2' where name = 'Family';`;
+    const { token, ...options } = await unpack("0.1.0", engine, narrow);
+    const server = await start(options);
+    await server.runDueJobs("league-seasons");
+
+    const { items } = await createCaller(() => server.url, token)("GET /leagues");
+    expect(items.sort((one, other) => one.name.localeCompare(other.name))).toMatchObject([
+      { name: "Family", competitionIds: ["2"], startsAt: null, season: 1, me: { points: 0 } },
+      { name: "The Office", competitionIds: null, season: 1, me: { rank: 1, points: 5 } },
+    ]);
   });
 });

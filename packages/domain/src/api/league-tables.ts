@@ -60,6 +60,8 @@ const recapSchema = z.object({
   winners: z.array(memberSchema),
   winningPoints: z.int(),
   formerWinners: z.array(memberSchema),
+  /** How many of its rearranged matches have no result yet. */
+  outstanding: z.int(),
   climber: memberSchema.extend({ places: z.int() }).nullable(),
   /** The only member to have this match's score. */
   loneExact: memberSchema.extend({ match: matchSchema }).nullable(),

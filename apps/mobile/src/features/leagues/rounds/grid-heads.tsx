@@ -1,7 +1,9 @@
+import { useServerNow } from "@football/client/server-clock";
 import type { Match } from "@football/domain/api/matches";
 import { isInPlay } from "@football/domain/match-polling";
 import { countingScore } from "@football/domain/points";
 import { scoreText } from "@football/domain/score-text";
+import { DAY, HOUR } from "@football/domain/time";
 import { TeamBadge } from "@football/ui/avatar";
 import { Pressable } from "@football/ui/pressable";
 import { spokenAs } from "@football/ui/spoken";
@@ -31,7 +33,9 @@ export function MatchHead({ match }: { match: Match }): ReactNode {
   const { status } = useMatchWords(match);
   const score = countingScore(match);
   const isOff = match.status === "postponed" || match.status === "cancelled";
-  const waiting = isOff ? t("grid.off") : format.weekday(match.kickoff);
+  const isThisWeek = Date.parse(match.kickoff) < useServerNow(HOUR) + 6 * DAY;
+  const day = isThisWeek ? format.weekday(match.kickoff) : format.shortDate(match.kickoff);
+  const waiting = isOff ? t("grid.off") : day;
   const teams = [match.homeTeam, match.awayTeam];
   const title = teams.map((team) => names.team(team)).join(` ${score ? scoreText(score) : "–"} `);
   const live = isInPlay(match);
@@ -59,7 +63,7 @@ export function MatchHead({ match }: { match: Match }): ReactNode {
         backgroundColor={live ? "$live" : undefined}
       >
         <Text
-          variant="caption"
+          variant={score ? "caption" : "micro"}
           weight={score ? "bold" : "regular"}
           color={live ? "$onLive" : score ? "$color" : "$muted"}
           numberOfLines={1}

@@ -41,7 +41,11 @@ function Grid({ grid, matches, onMember }: GridProps): ReactNode {
   const width = useWideColumn(window >= WIDE_WINDOW);
   const columns = useRef<ScrollView>(null);
   const rows = liveRows(grid.items);
-  const line = { borderBottomWidth: 1, borderColor: "$divider" } satisfies StackProps;
+  const line = {
+    borderBottomWidth: 1,
+    borderColor: "$divider",
+    justifyContent: "space-around",
+  } satisfies StackProps;
 
   const lines = (head: ReactNode, body: (row: LiveRow) => ReactNode): ReactNode =>
     rows.map((row, index) => (

@@ -58,6 +58,11 @@ export function RecapCard({ league, recap }: { league: League; recap: Recap }): 
               {t("recap.changed", { names: people(recap.formerWinners) })}
             </Text>
           )}
+          {recap.outstanding > 0 && (
+            <Text variant="caption" color="$onNavyMuted">
+              {t("recap.outstanding", { count: recap.outstanding })}
+            </Text>
+          )}
           {facts.map(({ icon, label, text }) => (
             <Row key={label} gap="$md">
               <Icon icon={icon} size={18} color="onNavyMuted" />

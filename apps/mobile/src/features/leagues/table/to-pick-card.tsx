@@ -10,7 +10,7 @@ import { isUnpicked, useRoundEntries } from "../../predictions/round/use-round-e
 import { showInLeague } from "../league-view";
 
 export function ToPickCard({ leagueId }: { leagueId: string }): ReactNode {
-  const { t } = useTranslation("predictions");
+  const { t } = useTranslation("leagues");
   const entries = useRoundEntries(useLeagueMatches({ leagueId })).data ?? [];
   const deadline = useDeadline(entries);
   const count = entries.filter(isUnpicked).length;
@@ -18,7 +18,7 @@ export function ToPickCard({ leagueId }: { leagueId: string }): ReactNode {
   return (
     <Card flush>
       <ListRow
-        title={t("round.unpicked", { count })}
+        title={t("toPick.count", { count })}
         subtitle={deadline}
         leading={<Icon icon={Target} color="warning" />}
         onPress={() => showInLeague({ tab: "picks" })}

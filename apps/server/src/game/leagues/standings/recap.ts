@@ -31,6 +31,9 @@ export async function readRecap(
     winners: named(season, round.winnerIds),
     winningPoints: placeOf(round.winnerIds[0] ?? "").points,
     formerWinners: named(season, round.formerWinnerIds),
+    outstanding: counted.round.matches.filter(
+      ({ result, status }) => !result && status !== "cancelled",
+    ).length,
     climber: climb && climber ? { ...climber, places: climb.places } : null,
     loneExact: prophet && match ? { ...prophet, match } : null,
     players: tallies.size,

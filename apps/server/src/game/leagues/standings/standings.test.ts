@@ -75,6 +75,7 @@ test("a round does not wait for a postponed match, and says when that changes it
   await server.runJobs();
   expect(await gridOf(ana, params)).toMatchObject({
     round: won,
+    recap: { outstanding: 1 },
     missing: [{ displayName: "Ana", unpicked: 1 }, { displayName: "Cleo" }],
   });
   await playOut(server, postponed, "1-1");
