@@ -61,21 +61,27 @@ const regionalCompetitions: Partial<Record<string, CompetitionId[]>> = {
   UA: ["333"],
 };
 
-/** Followed teams' leagues, then their cups, then the competitions of the device's country. */
-export function ownCompetitions(
-  followed: { competitionIds: string[] }[],
-  region: string | null,
-): string[] {
-  const played = new Set(followed.flatMap(({ competitionIds }) => competitionIds));
-  const ofType = (wanted: SupportedCompetition["type"]): string[] =>
+export interface Allegiance {
+  followed: { competitionIds: string[] }[];
+  /** The device's country, such as BR. */
+  region: string | null;
+}
+
+/** Followed teams' leagues and cups, then those of the reader's language and country, then the rest. */
+export function competitionsFor(locale: Locale, fan?: Allegiance): SupportedCompetition[] {
+  const played = new Set(fan?.followed.flatMap(({ competitionIds }) => competitionIds));
+  const followed = (wanted: SupportedCompetition["type"]): string[] =>
     supportedCompetitions
       .filter(({ id, type }) => type === wanted && played.has(id))
       .map(({ id }) => id);
-  return [...ofType("league"), ...ofType("cup"), ...(regionalCompetitions[region ?? ""] ?? [])];
-}
-
-/** The reader's own competitions, then the language's home league, then the rest. */
-export function competitionsFor(locale: Locale, own: string[] = []): SupportedCompetition[] {
-  const order = [...own, homeLeagues[locale], ...supportedCompetitions.map(({ id }) => id)];
+  const regional = regionalCompetitions[fan?.region ?? ""] ?? [];
+  // English is read everywhere, so it says less about home than the device's country does.
+  const home = locale === "en" ? [...regional, homeLeagues.en] : [homeLeagues[locale], ...regional];
+  const order = [
+    ...followed("league"),
+    ...followed("cup"),
+    ...home,
+    ...supportedCompetitions.map(({ id }) => id),
+  ];
   return [...supportedCompetitions].sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
 }

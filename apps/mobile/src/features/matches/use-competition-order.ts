@@ -1,9 +1,5 @@
 import { useTeams } from "@football/client/catalog";
-import {
-  competitionsFor,
-  ownCompetitions,
-  type SupportedCompetition,
-} from "@football/domain/competitions";
+import { competitionsFor, type SupportedCompetition } from "@football/domain/competitions";
 import { useDeviceLocales } from "../../device/region";
 import { useLocale } from "../../i18n/use-locale";
 import { useFollowedIds } from "../follows/use-follows";
@@ -12,5 +8,5 @@ import { useFollowedIds } from "../follows/use-follows";
 export function useCompetitionOrder(): SupportedCompetition[] {
   const followed = useTeams(useFollowedIds("team")).data?.items ?? [];
   const region = useDeviceLocales()[0]?.regionCode ?? null;
-  return competitionsFor(useLocale(), ownCompetitions(followed, region));
+  return competitionsFor(useLocale(), { followed, region });
 }
