@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { fitName, shortName, surname } from "./pitch-names";
+import { fitName, knownAs, shortName, surname } from "./pitch-names";
 
 test.each([
   ["Bukayo Saka", "Saka"],
@@ -30,4 +30,10 @@ test("a long name breaks before it shrinks, and shrinks only so far", () => {
   });
   expect(fitName("Lewandowski", 72).fontSize).toBeLessThan(11);
   expect(fitName("Papastathopoulos", 54).fontSize).toBe(9);
+});
+
+test("a player who goes by two names keeps both", () => {
+  const sheet = [{ name: "Yuri Alberto" }, { name: "M. Rojas" }];
+  expect(sheet.map(({ name }) => shortName(name, sheet))).toEqual(["Yuri Alberto", "Rojas"]);
+  expect(sheet.map(({ name }) => knownAs(name))).toEqual(["Yuri Alberto", "Rojas"]);
 });

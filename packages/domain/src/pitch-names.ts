@@ -12,9 +12,21 @@ export function surname(name: string): string {
   return words.slice(start).join(" ");
 }
 
-/** The surname, or the whole name where a team-mate shares it. */
+const isAbbreviated = (name: string): boolean => /^\p{L}\. /u.test(name);
+
+/** As a sentence calls him: "J. Lucero" is Lucero, while João Ricardo is never just Ricardo. */
+export function knownAs(name: string): string {
+  return isAbbreviated(name) ? name.slice(3) : name;
+}
+
+/**
+ * The surname, or the whole name where a team-mate shares it. On a sheet that abbreviates first
+ * names, two whole words such as Yuri Alberto are what the player is known as.
+ */
 export function shortName(name: string, teamMates: readonly { name: string }[]): string {
   const short = surname(name);
+  const goesByBoth = !isAbbreviated(name) && name.split(" ").length === 2;
+  if (goesByBoth && teamMates.some((other) => isAbbreviated(other.name))) return name;
   const shared = teamMates.some((other) => other.name !== name && surname(other.name) === short);
   return shared ? name : short;
 }

@@ -113,7 +113,10 @@ export function PitchPlayer({
   onPress,
 }: PitchPlayerProps): ReactNode {
   const words = usePlayerWords();
-  const teamMates = [...(side.eleven?.starters ?? []), ...(side.probable?.reserves ?? [])];
+  const teamMates = [
+    ...(side.eleven?.starters ?? []),
+    ...(side.probable?.reserves ?? side.lineup?.subs ?? []),
+  ];
   const { lines, fontSize } = fitName(shortName(player.name, teamMates), cell.width);
   return (
     <Column role="listitem" position="absolute" left={cell.x} top={cell.y}>

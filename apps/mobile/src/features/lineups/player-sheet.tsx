@@ -1,5 +1,5 @@
 import { writeMinute } from "@football/domain/match-clock";
-import { surname } from "@football/domain/pitch-names";
+import { knownAs } from "@football/domain/pitch-names";
 import { Badge } from "@football/ui/badge";
 import { Button } from "@football/ui/button";
 import { Sheet } from "@football/ui/sheet";
@@ -125,7 +125,7 @@ function PlayerSheet({
       key={key}
       variant="ghost"
       icon={icon}
-      label={surname(to.player.name)}
+      label={knownAs(to.player.name)}
       aria-label={t(`sheet.${key}`, { name: to.player.name })}
       flex={1}
       flexDirection={direction}

@@ -1,5 +1,5 @@
 import type { Headline, Selection } from "@football/domain/api/lineups";
-import { surname } from "@football/domain/pitch-names";
+import { knownAs } from "@football/domain/pitch-names";
 import type { TFunction } from "i18next";
 
 /** More are counted and not named. */
@@ -8,7 +8,7 @@ const MOST_HEADLINES = 3;
 
 function clauseOf(t: TFunction<"lineups">, { subject, place, players }: Headline): string {
   if (place === "starting") return t("headline.fullStrength");
-  const [name = "", other = ""] = players.map((player) => surname(player.name));
+  const [name = "", other = ""] = players.map((player) => knownAs(player.name));
   if (subject !== "regulars") return t(`headline.${subject}.${place}`, { name });
   if (players.length > MOST_NAMED)
     return t(`headline.several.${place}`, { regulars: players.length });

@@ -23,7 +23,7 @@ export function KeepOrChange(props: { pick: Prediction; onChange?: () => void })
     dispatch(pickKept(pick.matchId));
   };
   return (
-    <Row gap="$sm">
+    <Row gap="$sm" paddingTop="$xs">
       {kept ? (
         <Row flex={1} gap="$xs">
           <Icon icon={Check} size={16} color="success" />
