@@ -31,9 +31,14 @@ function article(title: string): ArticlePage {
     players: [],
     move: null,
     publisherCount: 1,
+    articleCount: 1,
+    publisher: "the post",
+    matchId: null,
+    matchRole: null,
     trendScore: 0,
     hidden: false,
     coverage: [],
+    coverageElsewhere: [],
   };
 }
 

@@ -1,11 +1,11 @@
 import { configureClient } from "@football/client/call";
-import { prefetchFeed } from "@football/client/news";
+import { prefetchFeed } from "@football/client/feed";
 import { createQueryClient } from "@football/client/query-client";
 import { languageOf } from "@football/domain/languages";
 import { deviceLocales } from "../device/region";
 import { serverUrl } from "../device/server-url";
 import { type AppData, resumeSession } from "../features/accounts/session";
-import { chooseFeed } from "../features/feed/feed-choice";
+import { chooseFeed, chooseLanguages } from "../features/feed/feed-choice";
 import { chooseLocale } from "../i18n/choose-locale";
 import { switchLocale } from "../i18n/i18n";
 import { persistQueries } from "../store/query-cache";
@@ -21,11 +21,12 @@ export async function startApp(path: string): Promise<RunningApp> {
   const store = await openStore();
   const queryClient = createQueryClient();
   const stopPersisting = persistQueries(store, queryClient);
-  const { preferences, follows } = store.getState();
+  const { preferences, follows, newsChoices } = store.getState();
   const locale = chooseLocale(preferences.language, deviceLocales());
   if (path === "/" && preferences.onboarded) {
     // The news travels while the first screen is built.
-    prefetchFeed(queryClient, chooseFeed("all", languageOf(locale), follows));
+    const languages = chooseLanguages(languageOf(locale), newsChoices.languages);
+    prefetchFeed(queryClient, chooseFeed("all", languages, follows));
   }
   await Promise.all([resumeSession({ store, queryClient }), switchLocale(locale)]);
 

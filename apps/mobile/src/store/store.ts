@@ -15,6 +15,7 @@ import { draftsSlice } from "./drafts";
 import { followedRumorsSlice } from "./followed-rumors";
 import { followsSlice } from "./follows";
 import { keptPicksSlice } from "./kept-picks";
+import { newsChoicesSlice } from "./news-choices";
 import { ownXisSlice } from "./own-xis";
 import { preferencesSlice } from "./preferences";
 import { readArticlesSlice } from "./read-articles";
@@ -48,6 +49,7 @@ const personalParts = {
   followedRumors: followedRumorsSlice.reducer,
   drafts: draftsSlice.reducer,
   readArticles: readArticlesSlice.reducer,
+  newsChoices: newsChoicesSlice.reducer,
   bells: bellsSlice.reducer,
   keptPicks: keptPicksSlice.reducer,
   ownXis: ownXisSlice.reducer,

@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { cachedValue } from "../platform/cache";
 import { describeOnEachDatabase, describeOnPostgres } from "../../test/harness";
 import { createJobLock } from "../platform/database/open-database";
 import { openData } from "../platform/open-data";
@@ -27,13 +28,14 @@ describeOnEachDatabase("servers on one database", (start) => {
 
   it("reload what they derived once any of them announces a change", async () => {
     const server = await start();
-    const { changes } = (await server.startSibling()).context;
+    const { context } = await server.startSibling();
     let loads = 0;
-    const derived = changes.derive(["standings"], async () => ++loads);
+    const countOf = cachedValue(["standings"], async () => ++loads);
+    const derived = () => countOf(context);
     expect(await Promise.all([derived(), derived()])).toEqual([1, 1]);
 
     await server.context.changes.announce("alerts");
-    await changes.sync();
+    await context.changes.sync();
     expect(await derived()).toBe(1);
     await server.context.changes.announce("standings");
     await expect.poll(derived).toBe(2);

@@ -117,7 +117,7 @@ withSharedData("the provider's recorded replies", (path) => {
       const wrongWayRound: string[] = [];
       for (const { fixture, goals, lineups } of recorded) {
         const match = JSON.parse(
-          String((await serve(String(fixture.id), "en")).text),
+          String((await serve(String(fixture.id), "en")).bytes),
         ) as MatchDetail;
         const goalsFor = (id: string) =>
           match.events.filter(({ type, teamId }) => type.endsWith("goal") && teamId === id).length;

@@ -2,18 +2,19 @@ import { setImmediate, setTimeout } from "node:timers/promises";
 
 type Queue = <Result>(place: "first" | "last", task: () => Promise<Result>) => Promise<Result>;
 
-/** Runs tasks one at a time. */
-export function createQueue(): Queue {
+/** Runs tasks one at a time, or so many. */
+export function createQueue(atOnce = 1): Queue {
   const waiting: (() => void)[] = [];
-  let busy = false;
+  let free = atOnce;
   return async (place, task) => {
-    if (busy) await new Promise<void>((go) => waiting[place === "first" ? "unshift" : "push"](go));
-    busy = true;
+    if (free > 0) free--;
+    else await new Promise<void>((go) => waiting[place === "first" ? "unshift" : "push"](go));
     try {
       return await task();
     } finally {
-      busy = waiting.length > 0;
-      waiting.shift()?.();
+      const next = waiting.shift();
+      if (next) next();
+      else free++;
     }
   };
 }

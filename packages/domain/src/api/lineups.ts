@@ -7,7 +7,7 @@ const slotSchema = z.object({ row: z.int(), column: z.int() });
 export type Slot = z.infer<typeof slotSchema>;
 
 /** Colours as `#rrggbb`. */
-const shirtSchema = z.object({ colour: z.string(), numberColour: z.string().nullable() });
+export const shirtSchema = z.object({ colour: z.string(), numberColour: z.string().nullable() });
 export type Shirt = z.infer<typeof shirtSchema>;
 
 const kitSchema = z.object({

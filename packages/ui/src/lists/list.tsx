@@ -21,6 +21,7 @@ export function LongList<Item>({ ref, renderItem, ...props }: LongListProps<Item
       ListEmptyComponent={props.empty}
       contentContainerStyle={props.inset}
       onEndReached={props.onEndReached}
+      onScroll={props.onScroll}
       onEndReachedThreshold={SCREENS_AHEAD}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

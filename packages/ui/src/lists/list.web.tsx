@@ -6,7 +6,7 @@ import type { LongListProps } from "./props";
 import { NO_ANCHOR, Rows } from "./rows";
 
 export function LongList<Item>(props: LongListProps<Item>): ReactNode {
-  const { ref, testID, inset, header, footer, ...content } = props;
+  const { ref, testID, inset, header, footer, onScroll, ...content } = props;
   const margin = useMargin();
   const scroller = useRef<HTMLDivElement>(null);
   useImperativeHandle(ref, () => ({
@@ -18,6 +18,7 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
     <div
       ref={scroller}
       data-testid={testID}
+      onScroll={onScroll}
       style={{
         flex: "1 1 0",
         overflow: "hidden auto",

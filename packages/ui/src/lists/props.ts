@@ -19,6 +19,7 @@ export interface LongListProps<Item> {
   inset?: { paddingHorizontal?: number; paddingTop?: number; paddingBottom?: number };
   /** Called three screens before the end. */
   onEndReached?: () => void;
+  onScroll?: () => void;
   ref?: Ref<LongListHandle>;
   testID?: string;
 }

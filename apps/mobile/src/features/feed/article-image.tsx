@@ -1,11 +1,11 @@
 import type { Article } from "@football/domain/api/news";
-import { TeamBadge } from "@football/ui/avatar";
 import { Icon } from "@football/ui/icon";
 import { RemoteImage } from "@football/ui/remote-image";
 import { Row } from "@football/ui/stack";
 import { useColors } from "@football/ui/theme-provider";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import type { ReactNode } from "react";
+import { ClubPanel } from "./club-panel";
 
 interface ArticleImageProps {
   article: Article;
@@ -15,33 +15,31 @@ interface ArticleImageProps {
   faded?: boolean;
 }
 
+const BADGE = { width: 42, height: 42, borderRadius: 0, objectFit: "contain" } as const;
+
 const shapes = {
   large: { width: "100%", aspectRatio: 16 / 9 },
   small: { width: "30%", maxWidth: 132, aspectRatio: 1.45 },
 } as const;
 
-/** The article's picture or, without one, a tinted panel with the badges of its teams. */
+/** The article's picture or, without one, a panel with its team's badge. */
 export function ArticleImage(props: ArticleImageProps): ReactNode {
   const { article, large = false, borderRadius = 0, faded } = props;
   const { imageUrl, teams } = article;
   const backgroundColor = useColors()[large ? "navy" : "track"];
-  const frame = {
-    ...shapes[large ? "large" : "small"],
-    borderRadius,
-    backgroundColor,
-    opacity: faded ? 0.5 : 1,
-  };
-  const badges = teams.filter(({ badgeUrl }) => badgeUrl).slice(0, large ? 2 : 1);
+  const frame = { ...shapes[large ? "large" : "small"], borderRadius, opacity: faded ? 0.5 : 1 };
+  const badge = teams.find(({ badgeUrl }) => badgeUrl)?.badgeUrl;
   return (
-    <RemoteImage url={imageUrl} style={{ ...frame, objectFit: "cover" }}>
-      <Row aria-hidden justifyContent="center" gap="$xl" {...frame}>
-        {badges.map(({ id, name, badgeUrl }) => (
-          <TeamBadge key={id} name={name} imageUrl={badgeUrl} size={large ? 72 : 42} />
-        ))}
-        {badges.length === 0 && (
-          <Icon icon={Newspaper} size={large ? 56 : 28} color={large ? "onNavyMuted" : "outline"} />
-        )}
-      </Row>
+    <RemoteImage url={imageUrl} style={{ ...frame, backgroundColor, objectFit: "cover" }}>
+      {large ? (
+        <ClubPanel teams={teams} {...frame} />
+      ) : (
+        <Row aria-hidden justifyContent="center" backgroundColor={backgroundColor} {...frame}>
+          <RemoteImage url={badge} style={BADGE}>
+            <Icon icon={Newspaper} size={28} color="outline" />
+          </RemoteImage>
+        </Row>
+      )}
     </RemoteImage>
   );
 }

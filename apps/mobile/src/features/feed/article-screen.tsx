@@ -26,8 +26,11 @@ import { MoveStrip } from "../rumors/move-strip";
 import { ArticleImage } from "./article-image";
 import { ArticleSubjects } from "./article-subjects";
 import { LanguageTag } from "./byline";
+import { ClubPanel } from "./club-panel";
+import { Coverage, otherArticles } from "./coverage";
 import { FeedSkeleton } from "./feed-skeleton";
-import { Headline } from "./headline";
+import { MuteButton } from "./mute-button";
+import { ArticleMatch } from "./score-line";
 import { keepPunctuationAttached } from "./typography";
 
 function ShareButton({ article }: { article: Article }): ReactNode {
@@ -41,21 +44,20 @@ function ShareButton({ article }: { article: Article }): ReactNode {
   return <IconButton icon={Share2} label={t("article.share")} onPress={share} />;
 }
 
-function Coverage({ article: { coverage, publisherCount } }: { article: ArticlePage }): ReactNode {
+function MoreOnStory({ article }: { article: ArticlePage }): ReactNode {
   const { t } = useTranslation("feed");
-  if (coverage.length === 0) return null;
-  const count = publisherCount > 1 && (
+  const others = otherArticles(article);
+  if (others.length === 0) return null;
+  const count = article.publisherCount > 1 && (
     <Text variant="small" muted tabular>
-      {t("publishers", { count: publisherCount })}
+      {t("publishers", { count: article.publisherCount })}
     </Text>
   );
   return (
     <>
       <SectionTitle title={t("article.coverage")} action={count} />
       <Card flush>
-        {coverage.map((other, index) => (
-          <Headline key={other.id} article={other} divided={index > 0} />
-        ))}
+        <Coverage articles={others} />
       </Card>
     </>
   );
@@ -71,7 +73,11 @@ function ArticleBody({ article }: { article: ArticlePage }): ReactNode {
 
   return (
     <ScrollBody>
-      <ArticleImage large article={article} borderRadius={radius.feature} />
+      {article.imageUrl ? (
+        <ArticleImage large article={article} borderRadius={radius.feature} />
+      ) : (
+        <ClubPanel teams={article.teams} height={80} borderRadius={radius.feature} />
+      )}
       <Column gap="$sm">
         <Text role="heading" aria-level={2} variant="heading" fontSize={22} lineHeight={29}>
           {keepPunctuationAttached(article.title)}
@@ -98,9 +104,11 @@ function ArticleBody({ article }: { article: ArticlePage }): ReactNode {
         marginVertical="$xs"
         onPress={readAtSource}
       />
+      {article.matchId && <ArticleMatch matchId={article.matchId} />}
       {article.move && <MoveStrip move={article.move} />}
       <ArticleSubjects article={article} />
-      <Coverage article={article} />
+      <MoreOnStory article={article} />
+      <MuteButton article={article} />
     </ScrollBody>
   );
 }

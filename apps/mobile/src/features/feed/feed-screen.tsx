@@ -1,84 +1,90 @@
-import { useFeed } from "@football/client/news";
+import { type Feed, useFeed } from "@football/client/feed";
 import { type FeedFilter, feedFilters } from "@football/domain/feed-ranking";
 import { Chips } from "@football/ui/chips";
-import { EmptyState } from "@football/ui/empty-state";
 import { IconButton } from "@football/ui/icon-button";
-import { useRefresh } from "@football/ui/refresh";
+import { RefreshContext } from "@football/ui/refresh";
 import { Screen } from "@football/ui/screen";
 import { Column, Row } from "@football/ui/stack";
-import Newspaper from "lucide-react-native/icons/newspaper";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
-import Star from "lucide-react-native/icons/star";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, use, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { QueryView } from "../../components/query-view";
-import { useLanguage } from "../../i18n/use-locale";
 import { openSearch } from "../../navigation/links";
 import { useAppSelector } from "../../store/hooks";
 import { TransferCentreButton, TransferCentreCard } from "../rumors/transfer-centre-entry";
 import { SearchButton } from "../search/search-button";
+import { EmptyFeed } from "./empty-feed";
 import { chooseFeed } from "./feed-choice";
 import { FeedSkeleton } from "./feed-skeleton";
+import { MatchDayStrip } from "./match-day-strip";
+import { NewStories } from "./new-stories";
 import { PickTeams } from "./pick-teams";
 import { StoryList } from "./story-list";
+import { useNewsLanguages } from "./use-news-choices";
+import { useStories } from "./use-stories";
 
-function EmptyFeed({
-  chip,
-  followsNothing,
-}: {
-  chip: FeedFilter;
-  followsNothing: boolean;
-}): ReactNode {
-  const { t } = useTranslation("feed");
-  if (chip !== "following") {
-    const title = chip === "transfers" ? t("empty.transfers") : t("empty.news");
-    return <EmptyState icon={Newspaper} title={title} hint={t("empty.hint")} />;
+/** Drawn from the follows that ranked the list, so that a new follow does not push the list down. */
+function Opener({ chip, feed }: { chip: FeedFilter; feed: Feed }): ReactNode {
+  const { teams, players } = feed.choice;
+
+  function pickTeams(): void {
+    feed.release();
+    openSearch();
   }
+
+  const invites = chip === "all" && teams.length + players.length === 0;
+  const card =
+    chip === "transfers" ? <TransferCentreCard /> : invites && <PickTeams onPress={pickTeams} />;
+  const showsMatches = teams.length > 0 && (chip === "all" || chip === "following");
   return (
-    <EmptyState
-      icon={Star}
-      title={followsNothing ? t("pickTeams.title") : t("empty.following")}
-      hint={followsNothing ? t("pickTeams.hint") : t("empty.followingHint")}
-      action={{ label: t("pickTeams.action"), onPress: openSearch }}
-    />
+    <Column paddingTop="$xs">
+      {showsMatches && <MatchDayStrip teams={teams} />}
+      {card && (
+        <Column paddingHorizontal="$lg" paddingBottom="$md">
+          {card}
+        </Column>
+      )}
+    </Column>
   );
+}
+
+/** A browser has no pull to refresh. */
+function RefreshButton({ onDone }: { onDone: () => void }): ReactNode {
+  const { t } = useTranslation("feed");
+  const reload = use(RefreshContext);
+  const [busy, setBusy] = useState(false);
+
+  function refresh(): void {
+    setBusy(true);
+    void reload().then(() => {
+      setBusy(false);
+      onDone();
+    });
+  }
+
+  return <IconButton icon={RotateCw} label={t("refresh")} disabled={busy} onPress={refresh} />;
 }
 
 export function FeedScreen(): ReactNode {
   const { t } = useTranslation(["feed", "common"]);
   const [chip, setChip] = useState<FeedFilter>("all");
-  const [refreshes, setRefreshes] = useState(0);
-  const language = useLanguage();
+  const [restarts, setRestarts] = useState(0);
+  const languages = useNewsLanguages();
   const follows = useAppSelector((state) => state.follows);
-  const followsNothing = follows.items.length === 0;
-  const invites = followsNothing && chip === "all";
-  const feed = useFeed(chooseFeed(chip, language, follows));
-  const { refreshing, onRefresh } = useRefresh();
+  // Another list starts at its top, with the latest news.
+  const list = [chip, languages.language, languages.also, follows.accountId, restarts].join(" ");
+  const feed = useFeed(list, chooseFeed(chip, languages, follows));
+  const data = useStories(feed);
+  const reload = use(RefreshContext);
+  const restart = (): void => setRestarts((count) => count + 1);
 
   const actions = (
     <Row>
-      {/* A browser has no pull to refresh. */}
-      {Platform.OS === "web" && (
-        <IconButton
-          icon={RotateCw}
-          label={t("refresh")}
-          disabled={refreshing}
-          onPress={() => {
-            onRefresh();
-            setRefreshes((count) => count + 1);
-          }}
-        />
-      )}
+      {Platform.OS === "web" && <RefreshButton onDone={restart} />}
       <TransferCentreButton />
       <SearchButton />
     </Row>
-  );
-  const opener = chip === "transfers" ? <TransferCentreCard /> : invites && <PickTeams />;
-  const header = (
-    <Column paddingHorizontal="$lg" paddingTop="$xs" paddingBottom={opener ? "$md" : 0}>
-      {opener}
-    </Column>
   );
 
   return (
@@ -91,18 +97,21 @@ export function FeedScreen(): ReactNode {
           onChange={setChip}
         />
       </Column>
-      <QueryView query={feed} skeleton={<FeedSkeleton />}>
-        {(articles) => (
-          <StoryList
-            // Another list starts at its top.
-            key={`${chip} ${language} ${refreshes}`}
-            articles={articles}
-            header={header}
-            empty={<EmptyFeed chip={chip} followsNothing={followsNothing} />}
-            showsMoves={chip === "transfers"}
-            more={feed.more}
-            loadMore={feed.loadMore}
-          />
+      <QueryView query={{ ...feed, data }} skeleton={<FeedSkeleton />}>
+        {(stories) => (
+          <Column flex={1} position="relative">
+            <RefreshContext value={() => reload().then(feed.release)}>
+              <StoryList
+                key={list}
+                feed={feed}
+                stories={stories}
+                header={<Opener chip={chip} feed={feed} />}
+                empty={<EmptyFeed chip={chip} followsNothing={follows.items.length === 0} />}
+                showsMoves={chip === "transfers"}
+              />
+            </RefreshContext>
+            <NewStories feed={feed} onPress={restart} />
+          </Column>
         )}
       </QueryView>
     </Screen>

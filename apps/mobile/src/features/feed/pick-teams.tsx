@@ -3,10 +3,9 @@ import { Column, Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { openSearch } from "../../navigation/links";
 
 /** Stands above the trending news of a reader who follows nothing yet. */
-export function PickTeams(): ReactNode {
+export function PickTeams({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation("feed");
   return (
     <Row flexWrap="wrap" gap="$md" padding="$md" borderRadius="$tile" backgroundColor="$highlight">
@@ -16,7 +15,7 @@ export function PickTeams(): ReactNode {
           {t("pickTeams.hint")}
         </Text>
       </Column>
-      <Button label={t("pickTeams.action")} flexGrow={1} onPress={openSearch} />
+      <Button label={t("pickTeams.action")} flexGrow={1} onPress={onPress} />
     </Row>
   );
 }

@@ -3,12 +3,15 @@ import { Button } from "@football/ui/button";
 import { Card } from "@football/ui/card";
 import { SectionTitle } from "@football/ui/section-title";
 import { Text } from "@football/ui/text";
-import { type ReactNode, useState } from "react";
+import { Fragment, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "../../components/query-view";
-import { useLanguage } from "../../i18n/use-locale";
 import { HeadlineSkeleton } from "./feed-skeleton";
 import { Headline } from "./headline";
+import { LanguageOffer } from "./language-offer";
+import { StoryFold, useOpenStories } from "./story-fold";
+import { useNewsLanguages } from "./use-news-choices";
+import { useStories } from "./use-stories";
 
 const FIRST_SHOWN = 4;
 const STEP = 8;
@@ -20,10 +23,12 @@ interface RelatedNewsProps {
   untitled?: boolean;
 }
 
-/** A section with a team's or a player's latest articles, for inside a `ScrollBody`. */
+/** A section with a team's or a player's latest stories, for inside a `ScrollBody`. */
 export function RelatedNews({ subject, id, untitled }: RelatedNewsProps): ReactNode {
   const { t } = useTranslation("feed");
-  const news = useRelatedNews(subject, id, useLanguage());
+  const news = useRelatedNews(subject, id, useNewsLanguages());
+  const data = useStories(news);
+  const [open, toggle] = useOpenStories();
   const [shown, setShown] = useState(FIRST_SHOWN);
 
   function showMore(loaded: number): void {
@@ -34,30 +39,38 @@ export function RelatedNews({ subject, id, untitled }: RelatedNewsProps): ReactN
   return (
     <>
       {!untitled && <SectionTitle title={t("related.title")} />}
-      <QueryView query={news} skeleton={<HeadlineSkeleton />}>
-        {(articles) => (
+      <QueryView query={{ ...news, data }} skeleton={<HeadlineSkeleton />}>
+        {(stories) => (
           <Card flush>
-            {articles.length === 0 && (
+            {stories.length === 0 && (
               <Text variant="small" muted padding="$lg">
                 {t("related.empty")}
               </Text>
             )}
-            {articles.slice(0, shown).map((article, index) => (
-              <Headline key={article.id} article={article} divided={index > 0} />
+            {stories.slice(0, shown).map((story, index) => (
+              <Fragment key={story.head.id}>
+                <Headline article={story.head} divided={index > 0} />
+                <StoryFold
+                  story={story}
+                  open={open.includes(story.head.storyId)}
+                  onToggle={toggle}
+                />
+              </Fragment>
             ))}
-            {(articles.length > shown || news.more !== "none") && (
+            {(stories.length > shown || news.more !== "none") && (
               <Button
                 variant="ghost"
                 label={t("related.more")}
                 busy={news.more === "loading"}
                 borderTopColor="$divider"
                 borderRadius={0}
-                onPress={() => showMore(articles.length)}
+                onPress={() => showMore(stories.length)}
               />
             )}
           </Card>
         )}
       </QueryView>
+      <LanguageOffer languages={news.moreIn} />
     </>
   );
 }

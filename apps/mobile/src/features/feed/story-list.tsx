@@ -1,5 +1,4 @@
-import type { ArticleList } from "@football/client/news";
-import type { Article } from "@football/domain/api/news";
+import type { Feed } from "@football/client/feed";
 import { Button } from "@football/ui/button";
 import { Column } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
@@ -8,20 +7,25 @@ import { useScrollToTop } from "expo-router";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { HeadlineSkeleton } from "./feed-skeleton";
-import { groupStories, type Story } from "./stories";
+import { LanguageOffer } from "./language-offer";
+import type { Story } from "./stories";
 import { StoryCard } from "./story-card";
+import { useOpenStories } from "./story-fold";
+import { OnLeaveList } from "./use-reading";
 
-interface StoryListProps extends Pick<ArticleList, "more" | "loadMore"> {
-  articles: Article[];
+interface StoryListProps {
+  feed: Feed;
+  stories: Story[];
   header: ReactElement;
   empty: ReactElement;
   showsMoves: boolean;
 }
 
-function ListEnd({ more, loadMore }: Pick<ArticleList, "more" | "loadMore">): ReactNode {
+function ListEnd({ feed: { more, loadMore, moreIn } }: { feed: Feed }): ReactNode {
   const { t } = useTranslation(["feed", "common"]);
   return (
     <Column gap="$md" paddingHorizontal="$lg" paddingBottom="$xl">
+      <LanguageOffer languages={moreIn} />
       {more === "none" || more === "failed" ? (
         <Text variant="small" muted centered paddingTop="$sm">
           {more === "none" ? t("caughtUp") : t("moreFailed")}
@@ -37,28 +41,47 @@ function ListEnd({ more, loadMore }: Pick<ArticleList, "more" | "loadMore">): Re
 }
 
 const storyKey = ({ head }: Story): string => head.id;
-const storyShape = ({ others }: Story, index: number): string =>
-  index === 0 ? "lead" : others.length > 0 ? "group" : "single";
+const storyShape = ({ beneath }: Story, index: number): string =>
+  index === 0 ? "lead" : beneath.length > 0 ? "group" : "single";
 
-export function StoryList(props: StoryListProps): ReactNode {
-  const { articles, header, empty, showsMoves, more, loadMore } = props;
+export function StoryList({ feed, stories, header, empty, showsMoves }: StoryListProps): ReactNode {
+  const { more, moreIn, loadMore, hold } = feed;
   const list = useRef<LongListHandle>(null);
+  const [open, toggle] = useOpenStories();
   useScrollToTop(list);
+  const isEmpty = stories.length === 0 && more === "none";
+  const nothing = (
+    <>
+      <Column paddingHorizontal="$lg">
+        <LanguageOffer languages={moreIn} />
+      </Column>
+      {empty}
+    </>
+  );
   return (
-    <LongList
-      ref={list}
-      testID="feed-list"
-      items={groupStories(articles)}
-      keyOf={storyKey}
-      kindOf={storyShape}
-      renderItem={(story, index) => (
-        <StoryCard {...story} lead={index === 0} showsMove={showsMoves} />
-      )}
-      rowHeight={200}
-      header={header}
-      empty={empty}
-      footer={articles.length > 0 && <ListEnd more={more} loadMore={loadMore} />}
-      onEndReached={more === "failed" ? undefined : loadMore}
-    />
+    <OnLeaveList value={hold}>
+      <LongList
+        ref={list}
+        testID="feed-list"
+        items={stories}
+        keyOf={storyKey}
+        kindOf={storyShape}
+        renderItem={(story, index) => (
+          <StoryCard
+            story={story}
+            lead={index === 0}
+            showsMove={showsMoves}
+            open={open.includes(story.head.storyId)}
+            onToggle={toggle}
+          />
+        )}
+        rowHeight={200}
+        header={header}
+        empty={isEmpty ? nothing : undefined}
+        footer={!isEmpty && <ListEnd feed={feed} />}
+        onEndReached={more === "failed" ? undefined : loadMore}
+        onScroll={hold}
+      />
+    </OnLeaveList>
   );
 }

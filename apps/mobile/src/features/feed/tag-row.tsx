@@ -3,9 +3,10 @@ import { Pressable } from "@football/ui/pressable";
 import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import { COLUMN_WIDTH, space } from "@football/ui/theme";
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { useWindowDimensions } from "react-native";
 import { openSubject } from "../../navigation/links";
+import { OnLeaveList } from "./use-reading";
 import type { Tag } from "./use-tags";
 
 // Estimated, since measuring would lay out every card twice. If it is wrong, the row wraps.
@@ -22,8 +23,15 @@ function leadingTagsThatFit(tags: Tag[], width: number, fontScale: number): Tag[
 
 function TagChip({ kind, id, name, imageUrl, followed }: Tag): ReactNode {
   const Picture = kind === "team" ? TeamBadge : Avatar;
+  const onLeave = use(OnLeaveList);
+
+  function open(): void {
+    onLeave?.();
+    openSubject(kind, id);
+  }
+
   return (
-    <Pressable role="link" maxWidth="100%" onPress={() => openSubject(kind, id)}>
+    <Pressable role="link" maxWidth="100%" onPress={open}>
       <Row
         gap={5}
         minHeight={28}

@@ -11,6 +11,7 @@ import { useNames } from "../../i18n/use-names";
 import { openPlayer } from "../../navigation/links";
 import { MatchListCard } from "../matches/match-list-card";
 import { OutcomeShares } from "../matches/outcome-shares";
+import { MatchNews } from "./match-news";
 import { RecentForm } from "./recent-form";
 
 const MEETINGS_SHOWN = 5;
@@ -105,6 +106,7 @@ export function FactsTab({ match }: { match: MatchDetail }): ReactNode {
           </Card>
         </>
       )}
+      <MatchNews matchId={match.id} />
       <SectionTitle title={t("facts.form")} />
       <Card gap="$md" padding="$md">
         <RecentForm team={match.homeTeam} matches={facts.homeForm} />

@@ -21,6 +21,7 @@ import { CommentaryTab } from "./commentary-tab";
 import { FactsTab } from "./facts-tab";
 import { MatchActions } from "./match-actions";
 import { MatchHeader } from "./match-header";
+import { MatchNews } from "./match-news";
 import { StatsTab } from "./stats-tab";
 import { useTabScroll } from "./use-tab-scroll";
 
@@ -68,6 +69,7 @@ function MatchPage({ match }: { match: MatchDetail }): ReactNode {
       </Column>
       <Column gap="$md" paddingHorizontal="$lg" paddingTop="$sm" paddingBottom="$xl">
         <MatchStakes match={match} />
+        {tab === "commentary" && match.status === "finished" && <MatchNews matchId={match.id} />}
         <Body match={match} />
       </Column>
     </ScrollView>

@@ -9,6 +9,7 @@ import { AccountActions } from "./account-actions";
 import { DisplaySettings } from "./display-settings";
 import { FollowList } from "./follow-list";
 import { GuestCard, IdentityCard } from "./identity-card";
+import { NewsSettings } from "./news-settings";
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function ProfileScreen(): ReactNode {
         {profile ? <IdentityCard key={profile.id} profile={profile} /> : <GuestCard />}
         <FollowList />
         <DisplaySettings />
+        <NewsSettings />
         <AlertSettings />
         {profile && <AccountActions key={`${profile.id} actions`} />}
       </ScrollBody>

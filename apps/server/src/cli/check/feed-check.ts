@@ -1,42 +1,37 @@
-import { DAY } from "@football/domain/time";
+import { FEED_WINDOW } from "@football/domain/feed-ranking";
 import type { Settings } from "../../platform/settings";
-import { createFeedFetcher, type FeedFetcher } from "../../press/news/feeds/fetch-feed";
-import { parseFeed } from "../../press/news/feeds/parse-feed";
+import { createFeedReader, type FeedReader } from "../../press/news/feeds/feed-reader";
+import type { FeedItem } from "../../press/news/feeds/parse-feed";
 import { readSources } from "../../press/news/sources/source-list";
 import type { Source } from "../../press/news/sources/sources";
 import { about, type Finding, reasonOf } from "./finding";
 
-const AT_ONCE = 16;
-/** Older articles are never shown. */
-const SHOWN_FOR = 14 * DAY;
+function isRecent({ publishedAt }: FeedItem): boolean {
+  return publishedAt === null || Date.now() - publishedAt < FEED_WINDOW;
+}
 
-async function checkFeed(fetcher: FeedFetcher, source: Source): Promise<Finding> {
+async function checkFeed(reader: FeedReader, source: Source): Promise<Finding> {
   const { ok, warning } = about(`Feed ${source.name} (${source.language})`);
   const trouble = (what: string): Finding =>
     warning(`${what}. Mend or remove ${source.url} in NEWS_SOURCES.`);
   try {
-    const feed = await fetcher.fetch(source.url, { etag: null, lastModified: null });
-    const items = feed ? parseFeed(feed.xml, feed.url, source) : [];
-    const recent = items.filter(
-      ({ publishedAt }) => publishedAt === null || Date.now() - publishedAt < SHOWN_FOR,
+    const request = { ...source, etag: null, lastModified: null };
+    const recent = await reader.read(
+      request,
+      new AbortController().signal,
+      (feed) => (feed?.items ?? []).filter(isRecent).length,
     );
-    return recent.length > 0
-      ? ok(`recent articles: ${recent.length}`)
+    return recent > 0
+      ? ok(`recent articles: ${recent}`)
       : trouble("no article from the last 14 days");
   } catch (error) {
     return trouble(reasonOf(error));
   }
 }
 
-async function checkEach(sources: Source[]): Promise<Finding[]> {
-  const fetcher = createFeedFetcher(Date.now);
-  const findings: Finding[] = [];
-  const waiting = sources.entries();
-  async function work(): Promise<void> {
-    for (const [index, source] of waiting) findings[index] = await checkFeed(fetcher, source);
-  }
-  await Promise.all(Array.from({ length: AT_ONCE }, work)).finally(() => fetcher.close());
-  return findings;
+function checkEach(sources: Source[]): Promise<Finding[]> {
+  const reader = createFeedReader(Date.now);
+  return Promise.all(sources.map((each) => checkFeed(reader, each))).finally(() => reader.close());
 }
 
 export async function checkFeeds({ news }: Settings): Promise<Finding[]> {

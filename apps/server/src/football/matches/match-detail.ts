@@ -5,7 +5,7 @@ import { cachedByKey } from "../../platform/cache";
 import type { DataContext } from "../../platform/context";
 import type { Database } from "../../platform/database/schema";
 import { notFound } from "../../platform/http/api-error";
-import { JsonText } from "../../platform/http/reply";
+import { JsonText } from "../../platform/http/json-text";
 import { writeCommentary } from "./commentary/commentary";
 import { readEvents } from "./events/event-store";
 import type { TrackedEvent } from "./events/identity";
@@ -64,22 +64,21 @@ async function readDetail(context: DataContext, wanted: Wanted): Promise<MatchDe
 }
 
 /** Kept by revision, so that a minute in one match spares the others from being written again. */
-const detailOf = cachedByKey<Wanted, JsonText>(
+const detailOf = cachedByKey<Wanted, JsonText<MatchDetail>>(
   {
     topics,
     maxAge: 5 * MINUTE,
     keyOf: ({ row, locale }) => [row.id, row.revision, locale].join(),
     limit: MAX_KEPT_BYTES,
-    sizeOf: ({ text }) => text.length,
+    sizeOf: ({ bytes }) => bytes.length,
   },
-  async (context, wanted) =>
-    new JsonText(Buffer.from(JSON.stringify(await readDetail(context, wanted)))),
+  async (context, wanted) => JsonText.of(await readDetail(context, wanted)),
 );
 
 export function createMatchDetailReader(
   context: DataContext,
   readLineups: ReadLineups,
-): (id: string, locale: Locale) => Promise<JsonText> {
+): (id: string, locale: Locale) => Promise<JsonText<MatchDetail>> {
   return async (id, locale) => {
     const row = await findMatch(context.db, id);
     if (!row) throw notFound("match");

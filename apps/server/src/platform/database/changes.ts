@@ -28,11 +28,6 @@ export interface Changes {
   /** A number that rises whenever one of the topics changes. */
   version: (topics: readonly Topic[]) => number;
   sync: () => Promise<void>;
-  /** A value loaded on first use, and again on the first use after one of the topics changed. */
-  derive: <Value>(
-    topics: readonly Topic[],
-    load: (previous: Value | undefined) => Promise<Value>,
-  ) => () => Promise<Value>;
 }
 
 export function createChanges(db: Database): Changes {
@@ -77,36 +72,5 @@ export function createChanges(db: Database): Changes {
     learn(await db.selectFrom("changes").selectAll().execute());
   }
 
-  function derive<Value>(
-    topics: readonly Topic[],
-    load: (previous: Value | undefined) => Promise<Value>,
-  ): () => Promise<Value> {
-    let latest: Value | undefined;
-    let current: Promise<Value> | undefined;
-    let loading = false;
-    let loadedVersion: number | undefined;
-
-    async function reload(): Promise<Value> {
-      loading = true;
-      loadedVersion = version(topics);
-      try {
-        latest = await load(latest);
-        return latest;
-      } catch (error) {
-        loadedVersion = undefined;
-        throw error;
-      } finally {
-        loading = false;
-      }
-    }
-
-    return async () => {
-      // Loads never overlap, so one may update the previous value in place.
-      if (loading && loadedVersion !== version(topics)) await current;
-      if (!current || (!loading && loadedVersion !== version(topics))) current = reload();
-      return current;
-    };
-  }
-
-  return { announce, version, sync, derive };
+  return { announce, version, sync };
 }

@@ -6,11 +6,6 @@ const SMALLEST_COMPRESSED_BYTES = 1024;
 
 export type Json = string | Buffer<ArrayBuffer>;
 
-/** A handler's result that is JSON already, for routes that join pieces serialised beforehand. */
-export class JsonText {
-  constructor(readonly text: Json) {}
-}
-
 /** `no-cache` still lets a client keep the reply, and ask with its ETag whether it changed. */
 export type CachePolicy = "public, no-cache" | "private, no-cache" | "no-store";
 

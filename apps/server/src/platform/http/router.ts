@@ -12,8 +12,9 @@ import type { DataContext } from "../context";
 import { ApiError } from "./api-error";
 import { createClientGate } from "./clients";
 import { withinDeadline } from "./deadline";
+import { JsonText } from "./json-text";
 import { type Exchange, readInput } from "./read-input";
-import { type CachePolicy, type Json, JsonText, Reply } from "./reply";
+import { type CachePolicy, type Json, Reply } from "./reply";
 import { createReplyCache, type ReplyRule } from "./reply-cache";
 
 export type App = Hono<{ Bindings: HttpBindings }>;
@@ -37,7 +38,7 @@ export type RouteRequest<R extends Route> = ParsedInput<R> & {
   client: string;
 };
 
-type Result<R extends Route> = RouteOutput<R> | JsonText;
+type Result<R extends Route> = RouteOutput<R> | JsonText<RouteOutput<R>>;
 type Handler<R extends Route, Input> = (request: Input) => Result<R> | Promise<Result<R>>;
 type PublicRead = { [R in Route]: Routes[R]["access"] extends "public" ? R : never }[Route] &
   `GET ${string}`;
@@ -78,7 +79,7 @@ export function createRouter(app: App, context: DataContext, options: RouterOpti
 
   function encode({ mediaType }: RouteDefinition, result: unknown, policy: CachePolicy): Reply {
     if (mediaType) return new Reply(result as string, policy, `${mediaType}; charset=utf-8`);
-    const json = result instanceof JsonText ? result.text : JSON.stringify(result);
+    const json = result instanceof JsonText ? result.bytes : JSON.stringify(result);
     return new Reply(options.finishJson(json), policy);
   }
 

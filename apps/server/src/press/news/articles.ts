@@ -2,6 +2,7 @@ import { DAY } from "@football/domain/time";
 import { sql } from "kysely";
 import type { DataContext } from "../../platform/context";
 import type { Database } from "../../platform/database/schema";
+import { underBothSchemes } from "./feeds/links";
 import type { ArticleRow } from "./tables";
 
 /** Longer than the feeds show them, so that a rumor's older reports still open. */
@@ -41,7 +42,11 @@ export function findArticle(
   by: "id" | "url",
   value: string,
 ): Promise<ArticleRow | undefined> {
-  return db.selectFrom("articles").selectAll().where(by, "=", value).executeTakeFirst();
+  return db
+    .selectFrom("articles")
+    .selectAll()
+    .where(by, "in", underBothSchemes(value))
+    .executeTakeFirst();
 }
 
 /** Hidden articles stay, so that a feed which still lists one cannot bring it back. */

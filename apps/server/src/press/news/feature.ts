@@ -2,7 +2,7 @@ import { HOUR, SECOND } from "@football/domain/time";
 import type { Context, Feature } from "../../platform/context";
 import type { Job } from "../../platform/jobs/job";
 import { pruneArticles } from "./articles";
-import { createFeedFetcher } from "./feeds/fetch-feed";
+import { createFeedReader } from "./feeds/feed-reader";
 import { createPipeline, type Pipeline } from "./ingest/pipeline";
 import { createPollJob } from "./ingest/poll-job";
 import { createRefineJob } from "./ingest/refine-job";
@@ -33,7 +33,7 @@ export function newsFeature(context: Context): Feature {
       const model = tagger && { url: tagger.url, name: tagger.model, fetch: context.fetch };
       return [
         createRetagJob(pipeline),
-        createPollJob(context, createFeedFetcher(context.now), pipeline),
+        createPollJob(context, createFeedReader(context.now), pipeline),
         ...(model ? [createRefineJob(context, model, pipeline)] : []),
         { name: "prune-articles", interval: HOUR, run: prune },
       ];

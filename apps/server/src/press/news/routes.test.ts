@@ -88,7 +88,13 @@ describeOnEachDatabase("the feed", (start) => {
       server.call("GET /articles/:id", { params: { id: articleId }, query: {} });
     const rumorSources = async () =>
       (await server.call("GET /rumors", { query: {} })).items[0]?.sourceCount;
-    const covered = { publisherCount: 3, trendScore: 0.5, coverage: [{ id: heraldId }] };
+    const covered = {
+      publisherCount: 3,
+      articleCount: 3,
+      trendScore: 0.5,
+      coverage: [{ id: heraldId }],
+      coverageElsewhere: [{ sourceName: "Diario" }],
+    };
     expect(await article()).toMatchObject(covered);
     expect(await rumorSources()).toBe(3);
 

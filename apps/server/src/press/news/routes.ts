@@ -1,47 +1,32 @@
-import { catalogOf } from "../../football/catalog/catalog";
+import { ownMatchId } from "../../football/matches/own-id";
 import type { DataContext } from "../../platform/context";
-import { notFound } from "../../platform/http/api-error";
-import type { JsonText } from "../../platform/http/reply";
 import type { Router } from "../../platform/http/router";
-import { articleMoves } from "../rumors/article-moves";
-import { findArticle } from "./articles";
-import type { ArticleIndex } from "./ranking/article-index";
-import type { PageRequest } from "./ranking/feed-page";
-import { createCardTags } from "./serve/cards";
-import { createEdition } from "./serve/edition";
-import { type IndexedArticle, updateArticleIndex, toIndexed } from "./serve/indexed-articles";
+import { readHomeShirt } from "./serve/club-colours";
+import { readMatchDay } from "./serve/match-day";
+import { newsTopics as topics, readArticlePage, readFeed, readPage } from "./serve/pages";
 
-const topics = ["articles", "catalog", "rumors"] as const;
+const latest = { filter: "latest", teams: [], players: [] } as const;
 
-export function addNewsRoutes(router: Router, context: DataContext): void {
-  const { db, changes, now } = context;
-  const articleIndex = changes.derive<ArticleIndex<IndexedArticle>>(["articles"], (previous) =>
-    updateArticleIndex(context, previous),
+export function addNewsRoutes({ route, cached }: Router, context: DataContext): void {
+  // Never cached routes: their keys are addresses, and these hold a guest's follows.
+  route("GET /feed", ({ query }) => readFeed(context, query));
+  route("GET /feed/matches", async ({ query }) => ({
+    items: await readMatchDay(context, query.teams),
+  }));
+
+  cached("GET /teams/:id/news", { topics }, ({ params, query }) =>
+    readPage(context, { ...query, ...latest, teams: [params.id] }),
   );
-  const cardTags = changes.derive(["catalog"], async () =>
-    createCardTags(await catalogOf(context)),
+  cached("GET /players/:id/news", { topics }, ({ params, query }) =>
+    readPage(context, { ...query, ...latest, players: [params.id] }),
   );
-  const edition = changes.derive(topics, async () => {
-    const tags = await cardTags();
-    const moveOf = await articleMoves(context);
-    return createEdition({ index: await articleIndex(), ...tags, moveOf }, now);
-  });
-  const page = async (request: PageRequest): Promise<JsonText> => (await edition()).page(request);
-
-  // Never a cached route: its keys are addresses, and these hold a guest's follows.
-  router.route("GET /feed", ({ query }) => page(query));
-
-  router.cached("GET /teams/:id/news", { topics }, ({ params, query }) =>
-    page({ ...query, filter: "latest", teams: [params.id], players: [] }),
+  cached("GET /matches/:id/news", { topics }, async ({ params, query }) =>
+    readPage(context, { ...query, ...latest, matchId: await ownMatchId(context, params.id) }),
   );
-
-  router.cached("GET /players/:id/news", { topics }, ({ params, query }) =>
-    page({ ...query, filter: "latest", teams: [], players: [params.id] }),
+  cached("GET /articles/:id", { topics }, ({ params, query }) =>
+    readArticlePage(context, params.id, query.language),
   );
-
-  router.cached("GET /articles/:id", { topics }, async ({ params, query }) => {
-    const row = await findArticle(db, "id", params.id);
-    if (!row?.football || row.hiddenIn !== null) throw notFound("article");
-    return (await edition()).articlePage(toIndexed(row), query.language);
-  });
+  cached("GET /teams/:id/colours", { topics: ["results"] }, async ({ params }) => ({
+    shirt: await readHomeShirt(context.db, params.id),
+  }));
 }

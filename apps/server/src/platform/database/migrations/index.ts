@@ -13,6 +13,7 @@ import * as matchFigures from "./012-match-figures";
 import * as players from "./013-players";
 import * as rumorClaims from "./014-rumor-claims";
 import * as badgesAndPhotos from "./009-badges-and-photos";
+import * as articleIdentity from "./015-article-identity";
 import * as articleEvidence from "./016-article-evidence";
 
 /** Run in the order of their names. A released migration is never edited: add another. */
@@ -31,5 +32,6 @@ export const migrations: Record<string, Migration> = {
   "012-match-figures": matchFigures,
   "013-players": players,
   "014-rumor-claims": rumorClaims,
+  "015-article-identity": articleIdentity,
   "016-article-evidence": articleEvidence,
 };

@@ -30,6 +30,14 @@ describe("parseFeedDate", () => {
     expect(read(text)).toBe(expected);
   });
 
+  it("takes a zone that it does not know for no date, and not for UTC", () => {
+    const read = (zone: string) =>
+      parseFeedDate(`Mon, 03 Aug 2026 13:45:00 ${zone}`, { language: "en" });
+    expect(["IST", "(AMT)", "Mars/Olympus"].map(read)).toEqual([null, null, null]);
+    expect(read("Asia/Kolkata")).toBe(Date.UTC(2026, 7, 3, 8, 15));
+    expect(read("hrs")).toBe(Date.UTC(2026, 7, 3, 13, 45));
+  });
+
   it("reads a date without a zone in the source's own, summer time included", () => {
     const madrid = { language: "es", timeZone: "Europe/Madrid" } as const;
     expect(read("2026-08-03 13:45:00", madrid)).toBe("2026-08-03T11:45:00");

@@ -31,14 +31,17 @@ const months = [
 
 /** The abbreviations that publishers in the four languages use, by their hours from UTC. */
 const zoneNames: [hours: number, names: string[]][] = [
+  [11, ["aedt"]],
+  [10, ["aest"]],
+  [9, ["jst"]],
   [3, ["eest", "msk"]],
-  [2, ["cest", "eet"]],
-  [1, ["bst", "cet", "west"]],
+  [2, ["cest", "eet", "sast"]],
+  [1, ["bst", "cet", "wat", "west"]],
   [0, ["z", "ut", "utc", "gmt", "wet"]],
   [-2, ["brst"]],
-  [-3, ["art", "brt"]],
+  [-3, ["art", "brt", "uyt"]],
   [-4, ["edt"]],
-  [-5, ["est", "cdt"]],
+  [-5, ["est", "cdt", "cot", "pet"]],
   [-6, ["cst", "mdt"]],
   [-7, ["mst", "pdt"]],
   [-8, ["pst"]],
@@ -76,6 +79,9 @@ function readDay(text: string, language: Language): CalendarDay | null {
   return language === "en" && first <= 12 && first !== second ? null : [year, second, first];
 }
 
+/** A last word that can only be a zone: "IST", "(AMT)" or "Asia/Kolkata", but not "hrs". */
+const zonePattern = /^ ?[([]?(?!(?:hs|hrs|horas)\b)([a-z]{2,5}|[a-z]+\/[a-z_/]+)[)\]]?(?: \d{4})?$/;
+
 /** The zone's distance from UTC, from what follows the time of day. */
 function readOffset(text: string): number | undefined {
   const numeric = /^ ?(?:gmt|utc)? ?([+-])(\d\d?):?(\d\d)?(?![\d/.-])/.exec(text);
@@ -101,7 +107,12 @@ export function parseFeedDate(raw: string, { language, timeZone }: DateContext):
   const overflowed = wall.getUTCMonth() !== month - 1 || wall.getUTCHours() !== hour;
   if (overflowed || year < 1990) return null;
 
-  const offset = clock ? readOffset(text.slice(clock.index + clock[0].length)) : undefined;
+  const afterClock = clock ? text.slice(clock.index + clock[0].length) : "";
+  const offset = readOffset(afterClock);
   if (offset !== undefined) return wall.getTime() - offset;
-  return fromZonedTime(wall.toISOString().slice(0, -1), timeZone ?? "UTC").getTime();
+  // An abbreviation that we do not know could be half a day out, so its date is not clear.
+  const named = zonePattern.exec(afterClock)?.[1];
+  if (named && !named.includes("/")) return null;
+  const time = fromZonedTime(wall.toISOString().slice(0, -1), named ?? timeZone ?? "UTC").getTime();
+  return Number.isNaN(time) ? null : time;
 }

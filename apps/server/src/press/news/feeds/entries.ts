@@ -28,6 +28,9 @@ interface OpenElement {
   holdsTags: boolean;
 }
 
+/** In characters: about a millisecond of work. */
+const STRETCH = 16_384;
+
 const rootNames = new Set(["rss", "feed", "rdf"]);
 const entryNames = new Set(["item", "entry"]);
 
@@ -35,9 +38,13 @@ function localName(name: string): string {
   return name.slice(name.indexOf(":") + 1);
 }
 
-/** Reads as far as the XML allows: a feed cut short still gives its complete entries. */
-export function readEntries(xml: string, feedUrl: string): FeedEntry[] {
+/**
+ * Gives the entries of one stretch of text at a time, as far as the XML allows: a feed cut short
+ * still gives its complete entries.
+ */
+export function* readEntries(xml: string, feedUrl: string): Generator<FeedEntry[]> {
   const entries: FeedEntry[] = [];
+  let count = 0;
   const open: OpenElement[] = [];
   let entry: FeedEntry | null = null;
   let entryDepth = 0;
@@ -76,16 +83,19 @@ export function readEntries(xml: string, feedUrl: string): FeedEntry[] {
           closed.element.content = xml.slice(closed.contentStart, parser.startIndex);
         }
         if (open.length > entryDepth) return;
-        if (!implied) entries.push(entry);
+        if (!implied && count++ < MAX_FEED_ENTRIES) entries.push(entry);
         entry = null;
-        if (entries.length === MAX_FEED_ENTRIES) parser.pause();
       },
     },
     { xmlMode: true, lowerCaseTags: true, lowerCaseAttributeNames: true },
   );
-  parser.end(xml);
+  for (let start = 0; start < xml.length; start += STRETCH) {
+    parser.write(xml.slice(start, start + STRETCH));
+    yield entries.splice(0);
+    if (count >= MAX_FEED_ENTRIES) return;
+  }
+  parser.end();
 
   if (!isFeed) throw new FeedError("not an RSS, Atom or RDF feed");
-  if (entries.length === 0 && !closedRoot) throw new FeedError("cut short before its first item");
-  return entries;
+  if (count === 0 && !closedRoot) throw new FeedError("cut short before its first item");
 }

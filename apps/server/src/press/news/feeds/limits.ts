@@ -6,6 +6,8 @@ export const MAX_FEED_DEPTH = 100;
 /** Later entries are ignored; publishers list the newest first. */
 export const MAX_FEED_ENTRIES = 1000;
 export const MAX_REDIRECTS = 5;
+/** Being fetched, parsed or stored. The others wait their turn. */
+export const FEEDS_AT_ONCE = 16;
 /** For the whole exchange, with its redirects and body. */
 export const FETCH_TIMEOUT = 20 * SECOND;
 

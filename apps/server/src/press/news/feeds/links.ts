@@ -38,3 +38,28 @@ export function articleUrl(text: string, base?: string): string | null {
   if (!/^#[!/]/.test(url.hash)) url.hash = "";
   return url.href;
 }
+
+export function withoutScheme(address: string): string {
+  return address.replace(/^https?:/, "");
+}
+
+/** An address under https and under http. Any other text stands alone. */
+export function underBothSchemes(address: string): string[] {
+  const rest = withoutScheme(address);
+  return rest === address ? [address] : [`https:${rest}`, `http:${rest}`];
+}
+
+/** A day or month such as 20260822, a season such as 202526, or a round sum from a headline. */
+const notAnId = /^\D*((19|20)\d{4}(\d\d)?|[0-3]\d[01]\d20\d\d)$|000$/;
+
+/** The publisher's number for an article, which stays in its address when the words there change. */
+export function idInAddress(address: string): string | null {
+  const { pathname, search } = new URL(address);
+  const ids = (pathname + search)
+    .split(/[^a-z\d]+/i)
+    .filter(
+      (part) => /^[a-z]{0,3}\d{6,}$|^(?=.*\d)[a-f\d]{12,}$/i.test(part) && !notAnId.test(part),
+    );
+  // Some addresses number the section or the hour as well, so only all the numbers together tell.
+  return ids.length > 0 ? ids.join(" ") : null;
+}

@@ -1,10 +1,17 @@
 import { Parser } from "htmlparser2";
 import { MAX_MARKUP_LENGTH } from "./limits";
 
+export interface Picture {
+  /** As written. */
+  address: string;
+  /** NaN if it is not given. */
+  width: number;
+}
+
 export interface Markup {
   text: string;
-  /** Addresses as written, without tracking pixels and emoji. */
-  images: string[];
+  /** Without tracking pixels, emoji and avatars. */
+  images: Picture[];
 }
 
 const inlineTags = new Set(
@@ -12,6 +19,8 @@ const inlineTags = new Set(
 );
 const unreadTags = new Set(["script", "style", "figcaption", "iframe", "noscript", "svg"]);
 const blockTags = /^(p|li|div|h[1-6]|blockquote)$/;
+/** Others that never close, or whose end a shortened text loses. */
+const looseTags = /^([bh]r|wbr|img|[ou]l|t(able|body|[rdh])|figure|center|section|script|style)$/;
 
 /** Single spaces, composed accents, and none of the controls that a database or screen rejects. */
 export function tidyText(text: string): string {
@@ -32,12 +41,26 @@ export function shorten(text: string, length: number): string {
 
 function isPicture({ src = "", width, height, class: kind = "" }: Record<string, string>): boolean {
   const tiny = Number(width) < 50 || Number(height) < 50;
-  return !tiny && !/emoji|smiley/.test(kind) && !/\/~[rf]f?\/|[/.]pixel\b/.test(src);
+  return !tiny && !/emoji|smiley|avatar/.test(kind) && !/\/~[rf]f?\/|[/.]pixel\b/.test(src);
+}
+
+/** Words in angle brackets are text, unless they close later, have attributes or are a bare tag. */
+function escapeQuotations(html: string): string {
+  const closed = new Set(html.toLowerCase().match(/(?<=<\/)[a-z][\w:-]*/g));
+  return html.replace(/<([a-z][^<>]*)>/gi, (whole, inside: string) => {
+    const [name = "", ...words] = inside
+      .toLowerCase()
+      .split(/[\s/]+/)
+      .filter(Boolean);
+    const isBare = inlineTags.has(name) || blockTags.test(name) || looseTags.test(name);
+    const isTag = closed.has(name) || inside.includes("=") || (isBare && words.length === 0);
+    return isTag ? whole : `&lt;${inside}>`;
+  });
 }
 
 /** A publisher's HTML as plain text. With `endSentences`, a paragraph or bullet ends a sentence. */
 export function readMarkup(html: string, { endSentences = false } = {}): Markup {
-  const images: string[] = [];
+  const images: Picture[] = [];
   const paragraphs: string[] = [];
   let paragraph = "";
   let unreadDepth = 0;
@@ -53,7 +76,8 @@ export function readMarkup(html: string, { endSentences = false } = {}): Markup 
     onopentag(name, attributes) {
       if (unreadTags.has(name)) unreadDepth++;
       if (name === "img" && isPicture(attributes)) {
-        images.push(attributes["data-src"] ?? attributes.src ?? "");
+        const address = attributes["data-src"] ?? attributes.src ?? "";
+        images.push({ address, width: Number(attributes.width) });
       }
       crossTag(name);
     },
@@ -64,7 +88,7 @@ export function readMarkup(html: string, { endSentences = false } = {}): Markup 
       if (unreadTags.has(name)) unreadDepth--;
       crossTag(name);
     },
-  }).end(html.slice(0, MAX_MARKUP_LENGTH));
+  }).end(escapeQuotations(html.slice(0, MAX_MARKUP_LENGTH)));
 
   const text = [...paragraphs, paragraph]
     .map(tidyText)

@@ -41,6 +41,11 @@ describe("text", () => {
     ["Brighton & Hove", "Brighton & Hove"],
     ["Saint-&Eacute;tienne &amp;#8216;ready&amp;#8217;", "Saint-Étienne ‘ready’"],
     ["<![CDATA[<b>LIVE</b>: Bar&ccedil;a<br>v Porto]]>", "LIVE: Barça v Porto"],
+    [
+      "Coach: &lt;&lt;a great night&gt;&gt; in &lt;&lt;Porto&gt;&gt;",
+      "Coach: <<a great night>> in <<Porto>>",
+    ],
+    ["<![CDATA[<i>Live</i>: <we believe>]]>", "Live: <we believe>"],
     ["Fans &lt;3 Porto", "Fans <3 Porto"],
     ["Sa\u0303o\u0000 Paulo&lt;script&gt;alert(1)&lt;/script&gt;", "São Paulo"],
   ])("reads the title %j", (title, expected) => {
@@ -101,6 +106,21 @@ describe("images", () => {
       '<description><![CDATA[<img src="/t.gif" width="1"><img src="i.jpg">]]></description>',
       "https://news.test/rss/i.jpg",
     ],
+    ['<media:content url="http://cdn.test/i.jpg"/>', "https://cdn.test/i.jpg"],
+    [
+      '<media:content url="https://2.gravatar.com/avatar/f0?s=96"/><media:thumbnail url="/i.jpg"/>',
+      "https://news.test/i.jpg",
+    ],
+    ['<media:content url="/ana.jpg"><media:category>author</media:category></media:content>', null],
+    ["<author><name>Ana</name><image>https://cdn.test/ana.jpg</image></author>", null],
+    [
+      `<media:thumbnail url="/s72-c/i.jpg"/><description><![CDATA[<img src="/s1600/i.jpg">]]></description>`,
+      "https://news.test/s1600/i.jpg",
+    ],
+    [
+      `<enclosure url="/i-150x150.jpg"/><description><![CDATA[<img class="avatar" src="/a.jpg"><img src="/i.jpg">]]></description>`,
+      "https://news.test/i.jpg",
+    ],
     ['<enclosure type="audio/mpeg" url="/a.mp3"/><media:content url="/v.mp4"/>', null],
     ['<media:content url="data:image/png;base64,AAAA"/>', null],
   ])("chooses from %s", (fields, expected) => {
@@ -109,6 +129,13 @@ describe("images", () => {
 });
 
 describe("broken replies", () => {
+  it("reads an entry alike wherever a step of the parser ends", () => {
+    const entry = linked("a", "<description><p>Saint-&Eacute;tienne <b>win</b></p></description>");
+    for (let padding = 16_200; padding < 16_384; padding += 3) {
+      expect(parse(rss(" ".repeat(padding) + entry))).toEqual(parse(rss(entry)));
+    }
+  });
+
   it("keeps the complete items of a feed that was cut short", () => {
     const xml = rss(linked("whole"), linked("broken-off"));
     expect(parse(xml.slice(0, xml.indexOf("-off")))).toMatchObject([

@@ -1,3 +1,4 @@
+import { groupBy } from "@football/domain/groups";
 import { decodeXML } from "entities";
 import { type DateContext, parseFeedDate } from "./dates";
 import { type FeedElement, type FeedEntry, readEntries } from "./entries";
@@ -9,21 +10,27 @@ import {
   MAX_TITLE_LENGTH,
   MAX_URL_LENGTH,
 } from "./limits";
-import { articleUrl } from "./links";
+import { articleUrl, idInAddress, withoutScheme } from "./links";
 import { type Markup, readMarkup, shorten, tidyText } from "./markup";
 
 export interface FeedItem {
   /** The publisher's own id, which outlives a change of address. */
   guid: string | null;
   url: string;
+  /** The numbers in its address, which outlive a change of the words there. */
+  addressId: string | null;
   title: string;
   /** The opening of the article, as plain text. */
   lead: string;
+  /** False for none, and for a line that the feed puts under several headlines. */
+  hasOwnLead: boolean;
   imageUrl: string | null;
   publishedAt: number | null;
   /** The sections and topics that the publisher files it under. */
   categories: string[];
 }
+
+type ReadItem = Omit<FeedItem, "hasOwnLead">;
 
 const leadNames = ["description", "summary", "content:encoded", "content", "dc:description"];
 const dateNames = ["pubdate", "published", "dc:date", "dcterms:issued", "issued", "updated"];
@@ -69,7 +76,7 @@ function readCategories(entry: FeedEntry): string[] {
   return [...new Set(names)].slice(0, MAX_CATEGORIES);
 }
 
-function readItem(entry: FeedEntry, dates: DateContext): FeedItem | null {
+function readItem(entry: FeedEntry, dates: DateContext): ReadItem | null {
   const url = readLink(entry);
   const titles = children(entry, ["title", "dc:title"]).map((title) => readText(title, false).text);
   const title = titles.find(Boolean);
@@ -80,6 +87,7 @@ function readItem(entry: FeedEntry, dates: DateContext): FeedItem | null {
   return {
     guid: readGuid(entry),
     url,
+    addressId: idInAddress(url),
     title: shorten(title, MAX_TITLE_LENGTH),
     lead: shorten(bodies.find(({ text }) => text)?.text ?? "", MAX_LEAD_LENGTH),
     imageUrl: chooseImage(
@@ -91,18 +99,43 @@ function readItem(entry: FeedEntry, dates: DateContext): FeedItem | null {
   };
 }
 
+/** What a feed gives to several articles identifies none of them. */
+function withOwnMarks(items: ReadItem[]): FeedItem[] {
+  function ownValue(field: "guid" | "addressId" | "lead"): (item: ReadItem) => string | null {
+    const sharing = groupBy(items, (item) => item[field]);
+    return (item) => (sharing.get(item[field])?.length === 1 ? item[field] : null);
+  }
+  const [guid, addressId, lead] = [ownValue("guid"), ownValue("addressId"), ownValue("lead")];
+  return items.map((item) => ({
+    ...item,
+    guid: guid(item),
+    addressId: addressId(item),
+    hasOwnLead: Boolean(lead(item)),
+  }));
+}
+
+/** `parseFeed` in short steps, between which a server can do other work. */
+export function* parseInSteps(
+  xml: string,
+  feedUrl: string,
+  dates: DateContext,
+): Generator<void, FeedItem[]> {
+  const items = new Map<string, ReadItem>();
+  for (const entries of readEntries(xml, feedUrl)) {
+    for (const entry of entries) {
+      const item = readItem(entry, dates);
+      if (item && !items.has(withoutScheme(item.url))) items.set(withoutScheme(item.url), item);
+    }
+    yield;
+  }
+  return withOwnMarks([...items.values()]);
+}
+
 /** The items of an RSS, Atom or RDF feed that have a headline and a web link, each link once. */
 export function parseFeed(xml: string, feedUrl: string, dates: DateContext): FeedItem[] {
-  const items = new Map<string, FeedItem>();
-  const guidUses = new Map<string | null, number>();
-  for (const entry of readEntries(xml, feedUrl)) {
-    const item = readItem(entry, dates);
-    if (!item || items.has(item.url)) continue;
-    items.set(item.url, item);
-    guidUses.set(item.guid, (guidUses.get(item.guid) ?? 0) + 1);
+  const steps = parseInSteps(xml, feedUrl, dates);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
   }
-  // An id that a feed gives to several articles identifies none of them.
-  return [...items.values()].map((item) =>
-    guidUses.get(item.guid) === 1 ? item : { ...item, guid: null },
-  );
 }

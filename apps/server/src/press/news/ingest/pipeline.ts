@@ -11,6 +11,7 @@ import type { Source } from "../sources/sources";
 import type { ArticleRow } from "../tables";
 import { beatOf, latestVerdicts } from "./beat";
 import { type Draft, draftArticles } from "./drafts";
+import { listingOf } from "./identity";
 import { moverOf } from "./mover";
 import { loadReader, type Reader, type Reading, textOf } from "./reader";
 import { scheduleOf } from "./schedule";
@@ -113,14 +114,17 @@ export function createPipeline(context: Context): Pipeline {
   const deskAtHand = async (signal: AbortSignal): Promise<Desk> => current ?? updateDesk(signal);
 
   return {
-    ingest: (source, items, signal) =>
-      inBatches(items, BATCH_SIZE, (batch) =>
+    ingest(source, items, signal) {
+      const listing = listingOf(source, items);
+      return inBatches(items, BATCH_SIZE, (batch) =>
         inTurn("last", async () => {
+          await breathe(signal);
           const desk = await deskAtHand(signal);
-          const drafts = await draftArticles(db, source, batch, now());
+          const drafts = await draftArticles(db, listing, batch, now());
           await publish(desk, await withBeat(desk, source, drafts), signal);
         }),
-      ),
+      );
+    },
     async refine(row, model, signal) {
       const { reader, schedule } = await inTurn("last", () => deskAtHand(signal));
       const reading = await reader.refine(row, schedule, model, signal);

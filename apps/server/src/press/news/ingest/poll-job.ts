@@ -1,10 +1,12 @@
+import { defaultMaxListeners, setMaxListeners } from "node:events";
 import { setTimeout } from "node:timers/promises";
 import { SECOND } from "@football/domain/time";
 import type { Context } from "../../../platform/context";
+import { byKey } from "../../../platform/database/rows";
 import type { Job } from "../../../platform/jobs/job";
 import { FeedError } from "../feeds/feed-error";
-import type { FeedFetcher } from "../feeds/fetch-feed";
-import { parseFeed } from "../feeds/parse-feed";
+import type { FeedReader } from "../feeds/feed-reader";
+import { FEEDS_AT_ONCE } from "../feeds/limits";
 import {
   findDueSources,
   registerSources,
@@ -25,7 +27,7 @@ async function letSquadsArrive({ db, settings }: Context, signal: AbortSignal): 
   if (!player) await setTimeout(SQUADS_HEAD_START, null, { signal });
 }
 
-export function createPollJob(context: Context, fetcher: FeedFetcher, pipeline: Pipeline): Job {
+export function createPollJob(context: Context, reader: FeedReader, pipeline: Pipeline): Job {
   const { db, log, now } = context;
   const { pollInterval } = context.settings.news;
   const interval = Math.min(pollInterval, SECOND);
@@ -33,17 +35,18 @@ export function createPollJob(context: Context, fetcher: FeedFetcher, pipeline: 
   const polling = new Map<string, Promise<void>>();
   let registered: string | undefined;
 
-  async function read(
+  function read(
     source: Source,
     state: SourceRow,
     signal: AbortSignal,
   ): Promise<Partial<SourceRow>> {
-    const feed = await fetcher.fetch(source.url, state, signal);
-    if (!feed) return {};
-    const items = parseFeed(feed.xml, feed.url, source);
-    await pipeline.ingest(source, items, signal);
-    // Saved only after the items are, or a 304 would hide the ones that a crash lost.
-    return { etag: feed.etag, lastModified: feed.lastModified, itemCount: items.length };
+    return reader.read({ ...state, ...source }, signal, async (feed) => {
+      if (!feed) return {};
+      const { items, ...validators } = feed;
+      await pipeline.ingest(source, items, signal);
+      // Saved only after the items are, or a 304 would hide the ones that a crash lost.
+      return { ...validators, itemCount: items.length };
+    });
   }
 
   async function poll(source: Source, state: SourceRow, signal: AbortSignal): Promise<void> {
@@ -83,9 +86,12 @@ export function createPollJob(context: Context, fetcher: FeedFetcher, pipeline: 
     if (listed !== registered) await registerSources(db, sources);
     registered = listed;
 
-    const idle = sources.filter(({ url }) => !polling.has(url));
+    const idle = byKey(
+      sources.filter(({ url }) => !polling.has(url)),
+      "url",
+    );
     for (const state of await findDueSources(db, now())) {
-      const source = idle.find(({ url }) => url === state.url);
+      const source = idle.get(state.url);
       if (!source) continue;
       const finished = poll(source, state, signal)
         .catch((err: unknown) => log.error({ err }, "a source's state could not be saved"))
@@ -98,6 +104,7 @@ export function createPollJob(context: Context, fetcher: FeedFetcher, pipeline: 
     name: "poll-feeds",
     interval,
     async run(signal) {
+      setMaxListeners(defaultMaxListeners + FEEDS_AT_ONCE, signal);
       if (registered === undefined) await letSquadsArrive(context, signal);
       // Goes on starting polls while it waits, so that a slow source delays no other.
       do {

@@ -1,6 +1,5 @@
 import { groupBy } from "@football/domain/groups";
 import type { Language } from "@football/domain/languages";
-import { LRUCache } from "lru-cache";
 import type { Moment } from "./moment";
 import { versionsOf } from "./retagging";
 import { type RankingFacts, Stacks, Timeline } from "./timeline";
@@ -20,7 +19,7 @@ export class ArticleIndex<Article extends Indexable> {
   /** Oldest first, hidden ones and replaced versions included. */
   readonly #all: Article[] = [];
   readonly #stories = new Stacks<Article>();
-  readonly #trends = new LRUCache<string, Trends>({ max: MOMENTS_KEPT });
+  readonly #trends = new Map<string, Trends>();
   readonly #timelines: Record<Language, Timeline<Article>> = {
     en: new Timeline(),
     es: new Timeline(),
@@ -46,6 +45,7 @@ export class ArticleIndex<Article extends Indexable> {
     const known = this.#trends.get(key);
     if (known) return known;
     const trends = computeTrends(this.#all, moment);
+    if (this.#trends.size >= MOMENTS_KEPT) this.#trends.clear();
     this.#trends.set(key, trends);
     return trends;
   }

@@ -15,6 +15,7 @@ function article(id: string, overrides: Partial<Indexable> = {}): Indexable {
     category: "news",
     teamIds: [],
     playerIds: [],
+    matchId: null,
     storyId: id,
     publisher: id,
     shownIn: 1,
@@ -169,6 +170,32 @@ describe("the served order", () => {
       }),
       { seed: 7, numRuns: 100 },
     );
+  });
+
+  it("ranks added languages as if they were the reader's own, on every page", () => {
+    fc.assert(
+      fc.property(someArticles("a", 1), someRequest, (articles, request) => {
+        const asOwn = articles.map((each) => ({ ...each, language: request.language }));
+        expect(readAll(articles, [], { ...request, also: ["en", "es", "pt", "fr"] })).toEqual(
+          expectedOrder(asOwn, request),
+        );
+      }),
+      { seed: 9, numRuns: 100 },
+    );
+  });
+
+  it("names the languages that would add to a thin feed", () => {
+    const index = indexOf([
+      article("a", { teamIds: ["1"], language: "es" }),
+      article("b", { teamIds: ["1"] }),
+      article("c", { language: "pt" }),
+    ]);
+    const request: PageRequest = { language: "fr", filter: "following", teams: ["1"], players: [] };
+    expect(feedPage(index, request, NOW)).toMatchObject({
+      articles: [{ id: "b" }],
+      moreIn: ["es"],
+    });
+    expect(feedPage(index, { ...request, also: ["es"] }, NOW).moreIn).toEqual([]);
   });
 
   it("is newest first on a team's own page, however much a story trends", () => {

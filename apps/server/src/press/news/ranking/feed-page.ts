@@ -1,5 +1,5 @@
-import { type FeedFilter, MIN_FEED_LENGTH } from "@football/domain/feed-ranking";
-import type { Language } from "@football/domain/languages";
+import { compareRanked, type FeedFilter, MIN_FEED_LENGTH } from "@football/domain/feed-ranking";
+import { type Language, languages } from "@football/domain/languages";
 import type { ArticleIndex, Indexable } from "./article-index";
 import { readCursor, writeCursor } from "./moment";
 import { currentVersion } from "./retagging";
@@ -11,8 +11,12 @@ const PAGE_SIZE = 20;
 
 export interface PageRequest extends Follows {
   language: Language;
-  /** `latest` is for a team's or player's own page: its articles, newest first. */
+  /** Further languages, which rank alike. */
+  also?: readonly Language[];
+  /** `latest` is for a team's, player's or match's own page: its articles, newest first. */
   filter: FeedFilter | "latest";
+  /** Keeps to one match's articles, whoever they are tagged with. */
+  matchId?: string;
   cursor?: string | undefined;
 }
 
@@ -20,6 +24,8 @@ export interface FeedPage<Article> {
   articles: Article[];
   trends: Trends;
   next: string | undefined;
+  /** On a thin feed, the languages that would add to it. */
+  moreIn?: Language[];
 }
 
 type View = Pick<Selection, "order" | "onlyFollowed" | "accepts">;
@@ -35,6 +41,15 @@ const views: Record<PageRequest["filter"], View> = {
   latest: { order: "time", onlyFollowed: true, accepts: anyArticle },
 };
 
+function viewOf({ filter, matchId }: PageRequest): View {
+  if (matchId === undefined) return views[filter];
+  return {
+    ...views[filter],
+    onlyFollowed: false,
+    accepts: (article) => article.matchId === matchId,
+  };
+}
+
 export function feedPage<Article extends Indexable>(
   index: ArticleIndex<Article>,
   request: PageRequest,
@@ -43,7 +58,7 @@ export function feedPage<Article extends Indexable>(
   const cursor = request.cursor === undefined ? null : readCursor(request.cursor);
   const moment = cursor?.moment ?? { time: now, revision: index.revision };
   const trends = index.trends(moment);
-  const { order, onlyFollowed, accepts } = views[request.filter];
+  const { order, onlyFollowed, accepts } = viewOf(request);
   const selection: Selection = {
     order,
     onlyFollowed,
@@ -56,13 +71,30 @@ export function feedPage<Article extends Indexable>(
     limit: PAGE_SIZE + 1,
   };
 
+  const read = new Set([request.language, ...(request.also ?? [])]);
   const found = selectArticles(index.timeline(request.language), selection);
-  const articles = found.slice(0, PAGE_SIZE).map(({ article }) => currentVersion(article));
-  if (!cursor && request.language !== "en" && articles.length < MIN_FEED_LENGTH) {
-    articles.push(...englishFill(index, selection, articles));
+  for (const language of read) {
+    if (language === request.language) continue;
+    found.push(...selectArticles(index.timeline(language), selection));
+    found.sort(compareRanked);
   }
-  const last = found.length > PAGE_SIZE ? found[PAGE_SIZE - 1] : undefined;
-  return { articles, trends, next: last && writeCursor({ moment, last }) };
+  const articles = found.slice(0, PAGE_SIZE).map(({ article }) => currentVersion(article));
+  if (cursor || articles.length >= MIN_FEED_LENGTH) {
+    const last = found.length > PAGE_SIZE ? found[PAGE_SIZE - 1] : undefined;
+    return { articles, trends, next: last && writeCursor({ moment, last }) };
+  }
+
+  if (!read.has("en")) articles.push(...englishFill(index, selection, articles));
+  const unshown: Selection = {
+    ...selection,
+    limit: 1,
+    accepts: (article) => accepts(article) && !articles.some(({ id }) => id === article.id),
+  };
+  const moreIn = languages.filter(
+    (language) =>
+      !read.has(language) && selectArticles(index.timeline(language), unshown).length > 0,
+  );
+  return { articles, trends, next: undefined, moreIn };
 }
 
 function englishFill<Article extends Indexable>(

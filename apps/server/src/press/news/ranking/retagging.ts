@@ -13,8 +13,8 @@ export function currentVersion<Article extends RankingFacts>(article: Article): 
   return (article.replacedBy as Article | undefined) ?? article;
 }
 
-function placing({ category, teamIds, playerIds, storyId }: RankingFacts): string {
-  return JSON.stringify([category, teamIds, playerIds, storyId]);
+function placing({ category, teamIds, playerIds, matchId, storyId }: RankingFacts): string {
+  return JSON.stringify([category, teamIds, playerIds, matchId, storyId]);
 }
 
 /** What to keep of a changed article, given the versions that the index held of it. */

@@ -8,6 +8,7 @@ export interface RankingFacts {
   category: Category;
   teamIds: readonly string[];
   playerIds: readonly string[];
+  matchId: string | null;
   storyId: string;
   publisher: string;
   /** The revision at which it entered the feeds. */

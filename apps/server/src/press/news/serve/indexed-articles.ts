@@ -1,51 +1,50 @@
 import { FEED_WINDOW } from "@football/domain/feed-ranking";
-import { DAY, isoTime } from "@football/domain/time";
+import { DAY } from "@football/domain/time";
 import { setImmediate } from "node:timers/promises";
-import { LRUCache } from "lru-cache";
+import { cachedValue } from "../../../platform/cache";
 import type { DataContext } from "../../../platform/context";
 import type { Database } from "../../../platform/database/schema";
 import { splitIds } from "../articles";
 import { ArticleIndex, type Indexable } from "../ranking/article-index";
 import type { ArticleRow } from "../tables";
-import { fieldsPiece, type Piece } from "./pieces";
 
 /** A little longer than the feed shows, for readers who opened it a while ago. */
 const INDEX_WINDOW = FEED_WINDOW + DAY;
 const ROWS_PER_READ = 1000;
 
-export type IndexedArticle = Indexable & {
-  /** The fields that only its card needs. */
-  text: Piece;
-};
-
-// Each row brings its own copy of every text, where thousands of articles can share one.
-const texts = new LRUCache<string, string>({ max: 50_000, memoMethod: (text) => text });
-
-function shared<Text extends string>(text: Text): Text {
-  return texts.memo(text) as Text;
-}
+export type IndexedArticle = Indexable &
+  Pick<ArticleRow, "url" | "sourceName" | "title" | "summary" | "imageUrl" | "matchRole">;
 
 export function toIndexed(row: ArticleRow): IndexedArticle {
-  const { url, sourceName, title, summary, imageUrl } = row;
-  const publishedAt = isoTime(row.publishedAt);
   return {
     id: row.id,
-    language: shared(row.language),
+    language: row.language,
     publishedAt: row.publishedAt,
-    category: shared(row.category),
-    teamIds: splitIds(row.teamIds).map(shared),
-    playerIds: splitIds(row.playerIds).map(shared),
+    category: row.category,
+    teamIds: splitIds(row.teamIds),
+    playerIds: splitIds(row.playerIds),
+    matchId: row.matchId,
     storyId: row.storyId,
-    publisher: shared(row.publisher),
+    publisher: row.publisher,
     shownIn: row.shownIn,
     hiddenIn: row.hiddenIn,
     revision: row.revision,
-    text: fieldsPiece({ url, sourceName, title, summary, imageUrl, publishedAt }),
+    url: row.url,
+    sourceName: row.sourceName,
+    title: row.title,
+    summary: row.summary,
+    imageUrl: row.imageUrl,
+    matchRole: row.matchRole,
   };
 }
 
+export const articleIndexOf = cachedValue<ArticleIndex<IndexedArticle>>(
+  ["articles"],
+  updateArticleIndex,
+);
+
 /** Brings the index up to date, reading only the rows that changed since it last was. */
-export async function updateArticleIndex(
+async function updateArticleIndex(
   { db, now }: DataContext,
   index = new ArticleIndex<IndexedArticle>(),
 ): Promise<ArticleIndex<IndexedArticle>> {

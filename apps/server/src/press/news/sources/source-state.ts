@@ -1,5 +1,6 @@
 import { backoff } from "@football/domain/backoff";
 import { DAY, HOUR } from "@football/domain/time";
+import { inBatches } from "../../../platform/database/batches";
 import type { Database } from "../../../platform/database/schema";
 import type { SourceRow } from "../tables";
 import type { Source } from "./sources";
@@ -19,21 +20,28 @@ export async function registerSources(db: Database, sources: Source[]): Promise<
     .deleteFrom("newsSources")
     .$if(urls.length > 0, (all) => all.where("url", "not in", urls))
     .execute();
-  for (const { url, name, language } of sources) {
-    await db
+  const unread = { itemCount: 0, failures: 0, nextPollAt: 0 };
+  await inBatches(sources, 100, (batch) =>
+    db
       .insertInto("newsSources")
-      .values({ url, name, language, itemCount: 0, failures: 0, nextPollAt: 0 })
-      .onConflict((conflict) => conflict.column("url").doUpdateSet({ name, language }))
-      .execute();
-  }
+      .values(batch.map(({ url, name, language }) => ({ url, name, language, ...unread })))
+      .onConflict((conflict) =>
+        conflict.column("url").doUpdateSet((eb) => ({
+          name: eb.ref("excluded.name"),
+          language: eb.ref("excluded.language"),
+        })),
+      )
+      .execute(),
+  );
 }
 
-/** A poll that lies ahead was timed by a clock that has since stepped back. */
+/** Healthy ones first. A poll that lies ahead was timed by a clock that has since stepped back. */
 export function findDueSources(db: Database, now: number): Promise<SourceRow[]> {
   return db
     .selectFrom("newsSources")
     .selectAll()
     .where((eb) => eb("nextPollAt", "<=", now).or("polledAt", ">", now))
+    .orderBy("failures")
     .execute();
 }
 
