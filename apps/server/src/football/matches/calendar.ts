@@ -1,17 +1,26 @@
 import type { Locale } from "@football/domain/languages";
 import { DAY, HOUR, SECOND } from "@football/domain/time";
 import ical, { ICalEventStatus } from "ical-generator";
-import type { Context } from "../../platform/context";
+import { cachedByKey } from "../../platform/cache";
+import type { Context, DataContext } from "../../platform/context";
 import { notFound } from "../../platform/http/api-error";
 import { translator } from "../../platform/translate";
 import { catalogOf } from "../catalog/catalog";
 import { competitionNameIn, teamNameIn } from "../catalog/local-names";
-import { readMatches, teamCalendar } from "./queries";
+import { type CalendarEntry, readMatches, teamCalendar } from "./queries";
 import type { MatchRow } from "./tables";
 
 const LOOKBACK = 60 * DAY;
 const MATCH_LENGTH = 2 * HOUR;
 const REFRESH_INTERVAL = HOUR;
+const MAX_KEPT_CHARACTERS = 8_000_000;
+
+interface Wanted {
+  teamId: string;
+  locale: Locale;
+  publicUrl: string;
+  shown: CalendarEntry[];
+}
 
 function caveatOf(match: MatchRow): "postponed" | "cancelled" | "unconfirmed" | undefined {
   if (match.status === "postponed" || match.status === "cancelled") return match.status;
@@ -19,21 +28,14 @@ function caveatOf(match: MatchRow): "postponed" | "cancelled" | "unconfirmed" | 
 }
 
 /** An event keeps its match's id, so a calendar moves it when the date changes. No score spoils it. */
-export async function writeCalendar(
-  context: Context,
-  teamId: string,
-  locale: Locale,
-): Promise<string> {
-  const { db, now, publicUrl, settings } = context;
+async function write(context: DataContext, wanted: Wanted): Promise<string> {
+  const { db, settings } = context;
+  const { teamId, locale, publicUrl, shown } = wanted;
   const { teams } = await catalogOf(context);
-  if (!teams.has(teamId)) throw notFound("team");
   const t = translator(locale, "calendar");
   const nameOf = (id: string): string => teamNameIn(locale, teams.get(id) ?? { name: "" });
   const marked = (text: string): string => (settings.mode === "demo" ? t("demo", { text }) : text);
 
-  const shown = (await teamCalendar(db, teamId)).filter(
-    ({ kickoff }) => kickoff > now() - LOOKBACK,
-  );
   const calendar = ical({
     name: marked(nameOf(teamId)),
     prodId: { company: "Football News Scores", product: "Fixtures" },
@@ -62,4 +64,22 @@ export async function writeCalendar(
     });
   }
   return calendar.toString();
+}
+
+/** Kept by its matches' revisions, so that other teams' kickoffs do not have it written again. */
+const written = cachedByKey<Wanted, string>(
+  {
+    topics: ["catalog"],
+    keyOf: ({ teamId, locale, shown }) => [teamId, locale, ...shown.flatMap(({ id, revision }) => [id, revision])].join(),
+    limit: MAX_KEPT_CHARACTERS,
+    sizeOf: ({ length }) => length,
+  },
+  write,
+);
+
+export async function writeCalendar(context: Context, teamId: string, locale: Locale): Promise<string> {
+  const { db, now, publicUrl } = context;
+  if (!(await catalogOf(context)).teams.has(teamId)) throw notFound("team");
+  const shown = (await teamCalendar(db, teamId)).filter(({ kickoff }) => kickoff > now() - LOOKBACK);
+  return written(context, { teamId, locale, publicUrl, shown });
 }

@@ -15,7 +15,7 @@ import { serveMatches } from "./served";
 import { readReadings, statsOf } from "./stat-readings";
 import type { MatchRow } from "./tables";
 
-const MAX_KEPT_BYTES = 8 * 1024 * 1024;
+const MAX_KEPT_BYTES = 16 * 1024 * 1024;
 
 /** The lineups feature builds on matches, so the wiring passes its reader in. */
 export type ReadLineups = (

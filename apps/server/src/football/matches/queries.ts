@@ -56,6 +56,7 @@ const calendarColumns = [
   "season",
   "homeTeamId",
   "awayTeamId",
+  "revision",
 ] as const;
 export type CalendarEntry = Pick<MatchRow, (typeof calendarColumns)[number]>;
 
