@@ -1,3 +1,4 @@
+import { sizeForWholeWords } from "@football/domain/pitch-names";
 import { Avatar, TeamBadge } from "@football/ui/avatar";
 import { PressableCard } from "@football/ui/card";
 import { EmptyState, type EmptyStateProps } from "@football/ui/empty-state";
@@ -8,6 +9,7 @@ import { space, TAP_SIZE } from "@football/ui/theme";
 import { inGroupsOf, LongList } from "@football/ui/long-list";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { useNames } from "../../i18n/use-names";
 import type { Followed } from "../../store/follows";
 import { FollowButton } from "./follow-button";
@@ -21,9 +23,15 @@ export interface Candidate {
   onOpen?: () => void;
 }
 
+const COLUMNS = 3;
+/** What a tile's name cannot use of its third of the window. */
+const TILE_FRAME = 26;
+
 function Tile({ target, note, onOpen }: Candidate): ReactNode {
   const name = useNames().team(target);
   const { following, toggle } = useFollowToggle(target);
+  const { width, fontScale } = useWindowDimensions();
+  const fitting = sizeForWholeWords(name, (width / COLUMNS - TILE_FRAME) / fontScale);
   const Picture = target.targetType === "team" ? TeamBadge : Avatar;
   return (
     <PressableCard
@@ -43,7 +51,14 @@ function Tile({ target, note, onOpen }: Candidate): ReactNode {
       onPress={onOpen ?? toggle}
     >
       <Picture name={name} imageUrl={target.imageUrl} size={48} />
-      <Text variant="caption" weight="semibold" centered marginTop="$sm" maxWidth="100%">
+      <Text
+        variant="caption"
+        weight="semibold"
+        fontSize={Math.max(10, Math.min(12, fitting))}
+        centered
+        marginTop="$sm"
+        maxWidth="100%"
+      >
         {name}
       </Text>
       {note ? (
@@ -66,8 +81,6 @@ function Tile({ target, note, onOpen }: Candidate): ReactNode {
     </PressableCard>
   );
 }
-
-const COLUMNS = 3;
 
 function renderRow(candidates: Candidate[]): ReactElement {
   return (

@@ -70,16 +70,23 @@ async function write(context: DataContext, wanted: Wanted): Promise<string> {
 const written = cachedByKey<Wanted, string>(
   {
     topics: ["catalog"],
-    keyOf: ({ teamId, locale, shown }) => [teamId, locale, ...shown.flatMap(({ id, revision }) => [id, revision])].join(),
+    keyOf: ({ teamId, locale, shown }) =>
+      [teamId, locale, ...shown.flatMap(({ id, revision }) => [id, revision])].join(),
     limit: MAX_KEPT_CHARACTERS,
     sizeOf: ({ length }) => length,
   },
   write,
 );
 
-export async function writeCalendar(context: Context, teamId: string, locale: Locale): Promise<string> {
+export async function writeCalendar(
+  context: Context,
+  teamId: string,
+  locale: Locale,
+): Promise<string> {
   const { db, now, publicUrl } = context;
   if (!(await catalogOf(context)).teams.has(teamId)) throw notFound("team");
-  const shown = (await teamCalendar(db, teamId)).filter(({ kickoff }) => kickoff > now() - LOOKBACK);
+  const shown = (await teamCalendar(db, teamId)).filter(
+    ({ kickoff }) => kickoff > now() - LOOKBACK,
+  );
   return written(context, { teamId, locale, publicUrl, shown });
 }
