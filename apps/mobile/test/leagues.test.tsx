@@ -64,7 +64,7 @@ const api: ApiTable = {
   "GET /leagues": { items: [], removals: [], demoCode: null },
   "GET /leagues/:id": league,
   "GET /leagues/:id/table": table,
-  "GET /leagues/:id/rounds": { items: [round], currentId: round.id, openId: round.id },
+  "GET /leagues/:id/rounds": { items: [round], currentId: round.id },
   "GET /game/league-matches": { items: [open] },
   "GET /predictions": { items: [] },
 };

@@ -96,7 +96,7 @@ const gridSchema = tableSchema.extend({
   matches: z.array(matchSchema),
   /** By user id, then match id. Another member's pick is `"hidden"` until play has been seen. */
   picks: z.record(z.string(), z.record(z.string(), gridPickSchema.or(z.literal("hidden")))),
-  /** Members with a match of the round still to pick. */
+  /** Members with a match of the round to pick, once it is the next or two days away. */
   missing: z.array(memberSchema.extend({ unpicked: z.int() })),
   /** How many of them take reminder mails. */
   mailable: z.int(),
@@ -144,8 +144,6 @@ export const leagueTableRoutes = {
     response: listOf(roundSchema).extend({
       /** The round under way or just over, else the next one, else the last. */
       currentId: idSchema.nullable(),
-      /** The round that is next to be picked. */
-      openId: idSchema.nullable(),
     }),
   },
   "GET /leagues/:id/rounds/:roundId": {

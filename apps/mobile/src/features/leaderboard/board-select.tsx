@@ -38,7 +38,6 @@ export function BoardSelect({ board, onChange }: BoardSelectProps): ReactNode {
   const competitions = useCompetitionOptions();
   return (
     <>
-      {" "}
       <Select
         label={t("ranking")}
         closeLabel={t("common:close")}

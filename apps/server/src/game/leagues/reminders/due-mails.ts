@@ -6,7 +6,7 @@ import type { Context, DataContext } from "../../../platform/context";
 import type { Mail } from "../../../platform/mailer";
 import { lookUpMatches } from "../../predictions/match-cache";
 import { type LeagueFixture, type Round, roundsOf } from "../seasons/calendar";
-import { isOpen } from "../seasons/open-round";
+import { dueIn, isOpen } from "../seasons/open-round";
 import { loadSeason } from "../seasons/open-season";
 import { readScope } from "../seasons/scope";
 import { countSeason } from "../standings/count-rounds";
@@ -50,7 +50,7 @@ async function* mailsFor(context: Context, occasion: Occasion): AsyncGenerator<D
   const due = awaiting.filter(({ userId }) => missed(userId).length > 0);
   if (due.length === 0) return;
 
-  const open = round.matches.filter((match) => isOpen(match, now()));
+  const open = dueIn(round, await roundsOf(context, readScope(row)), now());
   const ids = open.map(({ id }) => id);
   const matches = [...(await lookUpMatches(context, ids)).values()].flatMap((match) => match ?? []);
   const unpickedOf = unpickedBy(await picksOf(db, due, open), matches);
@@ -86,8 +86,9 @@ export async function* dueNudges(
   row: SeasonRow,
   roundId: string,
 ): AsyncGenerator<DueMail> {
-  const round = (await roundsOf(context, readScope(row))).find(({ id }) => id === roundId);
+  const rounds = await roundsOf(context, readScope(row));
+  const round = rounds.find(({ id }) => id === roundId);
   if (!round) return;
-  const urgent = round.matches.filter((match) => isOpen(match, context.now()));
+  const urgent = dueIn(round, rounds, context.now());
   yield* mailsFor(context, { row, round, kind: "nudge", urgent });
 }

@@ -40,6 +40,17 @@ function matchLines({ unpicked, subscriber: { language, timeZone } }: Reminder):
   return more > 0 ? [...lines, t("more", { count: more })] : lines;
 }
 
+/** By its dates, since the round just before the mail's may still be under way. */
+function recapTitle({ round }: Recap, { language, timeZone }: Subscriber): string {
+  const days = new Intl.DateTimeFormat(dateLocales[language], {
+    timeZone,
+    day: "numeric",
+    month: "long",
+  });
+  const dates = days.formatRange(Date.parse(round.startsAt), Date.parse(round.endsAt));
+  return translator(language, "leagueMail")("recap.title", { dates });
+}
+
 function recapLines(recap: Recap, language: Language): string[] {
   const t = translator(language, "leagueMail");
   const { winners, winningPoints, formerWinners, climber, loneExact, me, players } = recap;
@@ -54,6 +65,7 @@ function recapLines(recap: Recap, language: Language): string[] {
         points: points(winningPoints),
       }),
     formerWinners.length > 0 && t("recap.changed", { names: list(formerWinners) }),
+    recap.outstanding > 0 && t("recap.outstanding", { count: recap.outstanding }),
     climber && t("recap.climber", { name: climber.displayName, count: climber.places }),
     loneExact &&
       t("recap.loneExact", {
@@ -76,6 +88,7 @@ export async function writeReminder(reminder: Reminder): Promise<Mail> {
   const subject = t("subject", { league, count: unpicked.length });
   const intro = t(`intro.${kind}`);
   const matches = matchLines(reminder);
+  const heading = recap && recapTitle(recap, subscriber);
   const story = recap ? recapLines(recap, language) : [];
   const pickUrl = `${publicUrl}/league/${leagueId}?tab=picks`;
   const stopUrl = `${publicUrl}/unsubscribe/${unsubscribeToken}`;
@@ -99,7 +112,7 @@ export async function writeReminder(reminder: Reminder): Promise<Mail> {
         ${
           recap &&
           html`<div style="padding:4px 18px;border-radius:16px;background:#486284;color:#fff">
-            <h2 style="font-size:16px">${t("recap.title")}</h2>
+            <h2 style="font-size:16px">${heading}</h2>
             ${story.map((line) => html`<p>${line}</p>`)}
           </div>`
         }
@@ -111,7 +124,7 @@ export async function writeReminder(reminder: Reminder): Promise<Mail> {
   const paragraphs = [
     [intro, ...matches.map((line) => `- ${line}`)],
     [t("button"), pickUrl],
-    recap ? [t("recap.title"), ...story] : [],
+    heading ? [heading, ...story] : [],
     [why, t("unsubscribe"), stopUrl],
   ];
   return {

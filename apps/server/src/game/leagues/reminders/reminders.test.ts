@@ -58,7 +58,7 @@ test("a reminder is in the member's language and time, with the last round's rec
   const { subject, text, html } = server.mails[0] ?? {};
   expect(subject).toBe(`${name}\u00a0: 1 match à pronostiquer`);
   expect(text).toContain("dim. 15 mars, 08:00");
-  expect(text).toContain("Ana l’a gagnée avec 5 points.");
+  expect(text).toContain("La journée du 14 mars\nAna l’a gagnée avec 5 points.");
   expect(text).toContain("n° 2 sur 2, avec 2 points");
   expect(text).not.toContain("7–6");
   expect(html).toContain("&lt;b&gt;Bureau");

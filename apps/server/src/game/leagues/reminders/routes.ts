@@ -5,12 +5,12 @@ import { type RateLimit, spend } from "../../../platform/http/rate-limit";
 import type { Router } from "../../../platform/http/router";
 import { requireOwner } from "../membership";
 import { ownLeague } from "../read-leagues";
-import { isOpen } from "../seasons/open-round";
+import { dueIn } from "../seasons/open-round";
 import { openSeason, roundIn } from "../seasons/open-season";
 import { askForNudge, wasNudged } from "./nudges";
 import { setReminders, unsubscribe } from "./subscriptions";
 
-// A season has many rounds, and its owner must not be able to mail for all of them at once.
+// A change of competitions makes new rounds, each with a reminder of its own.
 const nudgesOfLeague: RateLimit = { name: "nudges", count: 3, period: DAY };
 
 export function serveReminders({ route, file }: Router, context: Context): void {
@@ -24,13 +24,14 @@ export function serveReminders({ route, file }: Router, context: Context): void 
   route("POST /leagues/:id/rounds/:roundId/nudge", async (request) => {
     const { params, session } = request;
     requireOwner(await ownLeague(context, params.id, session.userId), session.userId);
-    const round = roundIn(await openSeason(context, request), params.roundId);
+    const season = await openSeason(context, request);
+    const round = roundIn(season, params.roundId);
     const nudge = { leagueId: params.id, roundId: round.id };
     if (await wasNudged(db, nudge)) {
       throw new ApiError(409, "already_nudged", "This round's extra reminder has been used.");
     }
-    if (!round.matches.some((match) => isOpen(match, now()))) {
-      throw new ApiError(409, "round_locked", "No match of this round can be picked.");
+    if (dueIn(round, season.rounds, now()).length === 0) {
+      throw new ApiError(409, "nothing_due", "This round is locked, or is not the next to pick.");
     }
     await spend(context, nudgesOfLeague, params.id);
     await askForNudge(db, nudge);

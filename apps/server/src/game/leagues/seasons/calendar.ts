@@ -84,10 +84,12 @@ const matchdaysIn = cachedByKey(
   },
 );
 
-const storedSeasons = cachedValue(["fixtures"], ({ db }) =>
+/** By competition, oldest first. */
+export const storedSeasons = cachedValue(["fixtures"], ({ db }) =>
   db
     .selectFrom("matches")
-    .select(({ fn }) => ["competitionId", "season", fn.max("kickoff").as("lastKickoff")])
+    .select(["competitionId", "season"])
+    .select(({ fn }) => [fn.min("kickoff").as("firstKickoff"), fn.max("kickoff").as("lastKickoff")])
     .groupBy(["competitionId", "season"])
     .orderBy("competitionId")
     .orderBy("season")

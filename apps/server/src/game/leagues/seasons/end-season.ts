@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import { isDeepStrictEqual } from "node:util";
 import { isInPlay } from "@football/domain/match-polling";
 import { DAY } from "@football/domain/time";
 import type { DataContext } from "../../../platform/context";
@@ -6,8 +7,9 @@ import type { Database } from "../../../platform/database/schema";
 import { lockLeague } from "../membership";
 import { countSeason } from "../standings/count-rounds";
 import type { SeasonRow } from "../tables";
+import { storedSeasons } from "./calendar";
 import { loadSeason } from "./open-season";
-import { currentSeasonsOf, readCompetitionIds, storedScope } from "./scope";
+import { currentSeasonsOf, readCompetitionIds, readScope, storedScope } from "./scope";
 
 async function startNextSeason(db: Database, ended: SeasonRow, startsAt: number): Promise<void> {
   const { leagueId, number } = ended;
@@ -83,10 +85,35 @@ async function endOf(
   return lastKickoff + 1;
 }
 
+/**
+ * A league's season may begin in a competition's break, before the provider names its next season.
+ * If that one has begun by `until`, it is the one being played, and the league has to wait for it.
+ */
+async function seasonsPlayed(
+  context: DataContext,
+  row: SeasonRow,
+  until: number,
+): Promise<Record<string, string>> {
+  const { competitionSeasons, startsAt } = readScope(row);
+  if (startsAt === null) return competitionSeasons;
+  const stored = await storedSeasons(context);
+  const played = Object.entries(competitionSeasons).map(([id, named]) => {
+    const first = stored.find(
+      ({ competitionId, season, lastKickoff }) =>
+        competitionId === id && season >= named && lastKickoff >= startsAt,
+    );
+    return [id, first && first.firstKickoff < until ? first.season : named] as const;
+  });
+  return Object.fromEntries(played);
+}
+
 async function moveOn(context: DataContext, row: SeasonRow, endsAt: number): Promise<void> {
   const { db } = context;
-  if (await wasPlayed(context, row, endsAt)) return endSeason(db, row, endsAt);
-  const seasons = await currentSeasonsOf(db, readCompetitionIds(row.competitionIds));
+  const seasons = (await wasPlayed(context, row, endsAt))
+    ? await seasonsPlayed(context, row, endsAt)
+    : await currentSeasonsOf(db, readCompetitionIds(row.competitionIds));
+  if (isDeepStrictEqual(seasons, readScope(row).competitionSeasons))
+    return endSeason(db, row, endsAt);
   await db
     .updateTable("leagueSeasons")
     .set({ competitionSeasons: JSON.stringify(seasons) })

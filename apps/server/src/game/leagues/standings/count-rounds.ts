@@ -1,5 +1,4 @@
 import { hash } from "node:crypto";
-import { setImmediate } from "node:timers/promises";
 import type { LeagueRound } from "@football/domain/api/league-tables";
 import {
   type CountedPick,
@@ -14,7 +13,7 @@ import { cachedByKey } from "../../../platform/cache";
 import type { DataContext } from "../../../platform/context";
 import type { Round } from "../seasons/calendar";
 import type { LeagueSeason } from "../seasons/open-season";
-import { picksOf } from "./member-picks";
+import { picksInTurn } from "./member-picks";
 
 /** About 20 MB of members' sums. */
 const SUMS_KEPT = 200_000;
@@ -41,8 +40,7 @@ interface RoundOfMembers {
 async function sumRound({ db }: DataContext, input: RoundOfMembers): Promise<RoundSums> {
   const { round, members } = input;
   const scored = round.matches.filter(({ result }) => result !== null);
-  if (scored.length > 0) await setImmediate();
-  const picks = await picksOf(db, members, scored);
+  const picks = await picksInTurn(db, members, scored);
   const results = new Map(scored.map(({ id, result }) => [id, result]));
   const firstResults = new Map(
     scored

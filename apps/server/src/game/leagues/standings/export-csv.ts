@@ -9,7 +9,7 @@ import { inBatches } from "../../../platform/database/batches";
 import { translator } from "../../../platform/translate";
 import { lookUpMatches } from "../../predictions/match-cache";
 import { matchTitle } from "../match-title";
-import { picksOf } from "./member-picks";
+import { picksInTurn } from "./member-picks";
 import type { Standings } from "./standings";
 import { rowsOf } from "./table";
 
@@ -53,7 +53,10 @@ async function pickColumns(
   const begun = season.rounds.flatMap(({ matches }) => matches.filter(({ playSeen }) => playSeen));
   const columns: Column[] = [];
   await inBatches(begun, MATCHES_AT_ONCE, async (batch) => {
-    const picks = groupBy(await picksOf(context.db, season.members, batch), (pick) => pick.matchId);
+    const picks = groupBy(
+      await picksInTurn(context.db, season.members, batch),
+      (pick) => pick.matchId,
+    );
     const matches = await lookUpMatches(context, [...picks.keys()]);
     for (const { id, kickoff, result } of batch) {
       const match = matches.get(id);

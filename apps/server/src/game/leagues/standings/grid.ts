@@ -7,7 +7,7 @@ import type { DataContext } from "../../../platform/context";
 import { notFound } from "../../../platform/http/api-error";
 import { lookUpMatches } from "../../predictions/match-cache";
 import { wasNudged } from "../reminders/nudges";
-import { firstLock, isOpen } from "../seasons/open-round";
+import { dueIn, firstLock } from "../seasons/open-round";
 import { isVisibleTo } from "../visible-picks";
 import { serveRound } from "./count-rounds";
 import { picksOf, unpickedBy } from "./member-picks";
@@ -37,7 +37,7 @@ export async function readGrid(
   standings: Standings,
   view: { userId: string; roundId: string },
 ): Promise<RoundGrid> {
-  const { members, leagueId } = standings.season;
+  const { members, leagueId, rounds } = standings.season;
   const counted = standings.rounds.find(({ round }) => round.id === view.roundId);
   if (!counted) throw notFound("round");
   const fixtures = counted.round.matches;
@@ -49,8 +49,7 @@ export async function readGrid(
     ...live.flatMap((match) => match.picks),
     ...(await picksOf(context.db, members, unread)),
   ];
-  const open = fixtures.filter((match) => isOpen(match, context.now()));
-  const unpickedOf = unpickedBy(picks, open);
+  const unpickedOf = unpickedBy(picks, dueIn(counted.round, rounds, context.now()));
   const late = members
     .map((member) => ({ member, unpicked: unpickedOf(member.userId) }))
     .filter(({ unpicked }) => unpicked.length > 0)

@@ -3,8 +3,8 @@ import { MAX_FOLLOWS } from "@football/domain/limits";
 import type { DataContext } from "../../../platform/context";
 import type { Router } from "../../../platform/http/router";
 import { lookUpMatches } from "../../predictions/match-cache";
-import { roundsOf } from "../seasons/calendar";
-import { currentRound, matchesToPick, openRound } from "../seasons/open-round";
+import { type LeagueFixture, roundsOf } from "../seasons/calendar";
+import { currentRound, isOpen, matchesToPick } from "../seasons/open-round";
 import { currentSeasonRows, openSeason, ownSeasonRows, roundIn } from "../seasons/open-season";
 import { readScope } from "../seasons/scope";
 import { countSeason, serveRound } from "./count-rounds";
@@ -28,9 +28,11 @@ async function readLeagueMatches(
   const due = [];
   for (const row of rows)
     due.push(...matchesToPick(await roundsOf(context, readScope(row)), now()));
-  const ids = new Set(due.sort((one, other) => one.kickoff - other.kickoff).map(({ id }) => id));
-  // As many as the app can ask for the picks of at once, and of those the latest to lock.
-  const matches = await lookUpMatches(context, [...ids].slice(-MAX_FOLLOWS));
+  const isLocked = (match: LeagueFixture): number => Number(!isOpen(match, now()));
+  due.sort((one, other) => isLocked(one) - isLocked(other) || one.kickoff - other.kickoff);
+  // As many as the app can ask for the picks of at once, and of those the next to lock.
+  const ids = [...new Set(due.map(({ id }) => id))].slice(0, MAX_FOLLOWS);
+  const matches = await lookUpMatches(context, ids);
   return { items: [...matches.values()].flatMap((match) => match ?? []) };
 }
 
@@ -51,7 +53,6 @@ export function serveStandings({ route }: Router, context: DataContext): void {
     return {
       items: (await countSeason(context, season)).map(serveRound),
       currentId: currentRound(season.rounds, now())?.id ?? null,
-      openId: openRound(season.rounds, now())?.id ?? null,
     };
   });
 

@@ -131,6 +131,82 @@ test("the matches to pick are those of the open round of each league", async () 
   expect(await toPick()).toEqual([spanish.id, next.id]);
 });
 
+test("members are chased only for matches that their list offers", async () => {
+  const server = await startTestServer();
+  const { ana, params } = await foundLeague(server, premierLeague);
+  const [monday, tuesday, , later] = await schedule(server, [
+    { hours: 2 },
+    { hours: 23, matchday: 2 },
+    { hours: 900, matchday: 2 },
+    { hours: 300, matchday: 3 },
+  ]);
+  await pick(ana, monday.id, "1-0");
+  await ana.call("PUT /leagues/:id/reminders", { params, body: { reminders: true } });
+  await server.runJobs("league-reminders");
+
+  const { items } = await ana.call("GET /game/league-matches", { query: {} });
+  expect(items.map(({ id }) => Number(id))).toEqual([monday.id, tuesday.id]);
+  expect(server.mails).toMatchObject([{ subject: "The Office: 1 match to pick" }]);
+  await pick(ana, tuesday.id, "1-0");
+  expect((await gridOf(ana, params, 1)).missing).toMatchObject([
+    { displayName: "Ben", unpicked: 1 },
+    { displayName: "Cleo", unpicked: 1 },
+  ]);
+  const far = await gridOf(ana, params, 2);
+  expect(far).toMatchObject({ matches: [{ id: String(later.id) }], missing: [] });
+  await expect(
+    ana.call("POST /leagues/:id/rounds/:roundId/nudge", {
+      params: { ...params, roundId: far.round.id },
+    }),
+  ).rejects.toMatchObject({ code: "nothing_due" });
+});
+
+test("a rearranged match brings its round back while it is on", async () => {
+  const server = await startTestServer();
+  const { ana, params } = await foundLeague(server, premierLeague);
+  const [first, second, rearranged] = await schedule(server, [
+    { hours: 1 },
+    { hours: 170, matchday: 2 },
+    { hours: 250 },
+    { hours: 340, matchday: 3 },
+  ]);
+  const current = async () =>
+    (await ana.call("GET /leagues/:id/rounds", { params, query: {} })).currentId;
+  await playOut(server, first, "1-0");
+  await playOut(server, second, "1-0");
+  await kickOff(server, rearranged);
+  expect(await current()).toBe("2026-regular-season-1");
+  await playOut(server, rearranged, "1-0");
+  expect(await current()).toBe("2026-regular-season-3");
+});
+
+test("a season that began in one competition's break does not end in the middle of its next", async () => {
+  const server = await startTestServer();
+  const [english, brazilian] = await schedule(server, [
+    { hours: 1 },
+    { hours: 300, competition: 71 },
+  ]);
+  await playOut(server, english, "1-0");
+  const { ana, params } = await foundLeague(server, {
+    competitionIds: ["39", "71"],
+    startsAt: "now",
+  });
+  const seasonNow = async () => (await ana.call("GET /leagues/:id", { params })).season;
+  server.standIn.rollOver();
+  const [opener, closer] = await schedule(server, [{ hours: 100 }, { hours: 600, matchday: 2 }]);
+  await pick(ana, opener.id, "1-0");
+  await playOut(server, opener, "1-0");
+  server.clock.advance(9 * DAY);
+  await finishMatch(server, String(brazilian.id), "0-0");
+  await server.runDueJobs("league-seasons");
+  expect(await seasonNow()).toBe(1);
+
+  await playOut(server, closer, "1-0");
+  server.standIn.rollOver();
+  await server.runJobs();
+  expect(await seasonNow()).toBe(2);
+});
+
 test("the owner ends a season once, and it is kept with those who were in it", async () => {
   const server = await startTestServer();
   const { ana, ben, cleo, params } = await foundLeague(server, premierLeague);
