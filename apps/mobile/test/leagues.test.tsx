@@ -3,7 +3,7 @@ import type { LeagueRound, LeagueRow, LeagueTable } from "@football/domain/api/l
 import type { League } from "@football/domain/api/leagues";
 import { DAY, HOUR, isoTime } from "@football/domain/time";
 import { scheduleNotificationAsync } from "expo-notifications";
-import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { fireEvent, screen, waitFor, within } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import { captureRef } from "react-native-view-shot";
@@ -193,6 +193,27 @@ test("the recap is shared as a picture, and the export as a file", async () => {
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
   expect(mockWrite).toHaveBeenCalledWith("\ufeffRank,Name");
   expect(jest.mocked(shareAsync).mock.calls[1]?.[0]).toBe("file:///cache/The-Office.csv");
+});
+
+test("with no match left, the owner is offered the season's end above the table", async () => {
+  const owned = { ...league, ownerId: me.userId };
+  const { requests } = await renderApp("/league/office", {
+    signedIn: true,
+    api: {
+      ...api,
+      "GET /leagues/:id": owned,
+      "GET /game/league-matches": { items: [] },
+      "POST /leagues/:id/seasons": owned,
+    },
+  });
+  const card = await screen.findByLabelText("No more matches are scheduled");
+  fireEvent.press(within(card).getByRole("button", { name: "End the season" }));
+  await press("End it and start the next");
+  await waitFor(() =>
+    expect(requests.find(({ route }) => route.startsWith("POST /leagues"))?.body).toEqual({
+      ends: 1,
+    }),
+  );
 });
 
 test("Predict opens on what the leagues need, and the device reminds of each day's first match", async () => {

@@ -124,7 +124,9 @@ async function scoreGoal(world: World, { a, b }: Move) {
   const [home, away] = match.score;
   await update(world, match, { score: side === "home" ? [home + 1, away] : [home, away + 1] });
 
-  const told = table.stakes.filter((stake) => stake.matchId === match.id && stake.side === side);
+  const told = (round?.stakes ?? []).filter(
+    (stake) => stake.matchId === match.id && stake.side === side,
+  );
   for (const [roundId, before] of [
     [null, table],
     [round?.round.id, round],

@@ -10,7 +10,6 @@ import { IconButton } from "@football/ui/icon-button";
 import { ListRow } from "@football/ui/list-row";
 import { ScrollBody } from "@football/ui/screen";
 import { Row } from "@football/ui/stack";
-import Flag from "lucide-react-native/icons/flag";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Pencil from "lucide-react-native/icons/pencil";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -26,6 +25,7 @@ import { RemindersSwitch } from "../reminders-switch";
 import { useTimeZone } from "../use-time-zone";
 import { Confirmation, type Question } from "./confirmation";
 import { EditLeagueSheet } from "./edit-league-sheet";
+import { EndSeasonButton } from "./end-season";
 import { useQuestions } from "./use-questions";
 
 function Reminders({ league }: { league: League }): ReactNode {
@@ -48,7 +48,7 @@ export function MembersTab({ league, shown, header }: LeagueTabProps): ReactNode
   const { t } = useTranslation("leagues");
   const ownId = useProfile()?.id ?? "";
   const table = useLeagueTable(shown);
-  const { removal, handover, renewal, seasonEnd, leaving } = useQuestions(league, ownId);
+  const { removal, handover, renewal, leaving } = useQuestions(league, ownId);
   const [question, ask] = useState<Question>();
   const [editing, setEditing] = useState(false);
   const isOwner = league.ownerId === ownId;
@@ -72,7 +72,6 @@ export function MembersTab({ league, shown, header }: LeagueTabProps): ReactNode
   const ownerTools = [
     { label: t("edit.title"), icon: Pencil, onPress: () => setEditing(true) },
     { label: renewal.title, icon: RefreshCw, onPress: () => ask(renewal) },
-    { label: seasonEnd.title, icon: Flag, onPress: () => ask(seasonEnd) },
   ];
 
   return (
@@ -81,6 +80,7 @@ export function MembersTab({ league, shown, header }: LeagueTabProps): ReactNode
       <InviteCard league={league} />
       <Reminders league={league} />
       {isOwner && ownerTools.map((tool) => <Button key={tool.label} variant="outline" {...tool} />)}
+      <EndSeasonButton league={league} />
       <QueryView query={table}>
         {({ items }) => (
           <Card flush>

@@ -4,14 +4,12 @@ import type { League } from "@football/domain/api/leagues";
 import { showToast } from "@football/ui/toast";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { showInLeague } from "../league-view";
 import type { Question } from "./confirmation";
 
 interface Questions {
   removal: (member: Member) => Question;
   handover: (member: Member) => Question;
   renewal: Question;
-  seasonEnd: Question;
   leaving: Question;
 }
 
@@ -21,8 +19,7 @@ export function useQuestions(league: League, ownId: string): Questions {
   const remove = useLeagueChange("DELETE /leagues/:id/members/:userId").mutateAsync;
   const change = useLeagueChange("PATCH /leagues/:id").mutateAsync;
   const renew = useLeagueChange("POST /leagues/:id/code").mutateAsync;
-  const endSeason = useLeagueChange("POST /leagues/:id/seasons").mutateAsync;
-  const { id, ownerId, memberCount, season } = league;
+  const { id, ownerId, memberCount } = league;
   const params = { id };
   const asOwner = memberCount === 1 ? t("leave.last") : t("leave.owner");
   return {
@@ -43,15 +40,6 @@ export function useQuestions(league: League, ownId: string): Questions {
       message: t("renew.message"),
       confirmLabel: t("renew.confirm"),
       act: () => renew({ params }).then(() => showToast(t("renew.done"))),
-    },
-    seasonEnd: {
-      title: t("season.end"),
-      message: t("season.endMessage"),
-      confirmLabel: t("season.endConfirm"),
-      act: () =>
-        endSeason({ params, body: { ends: season } }).then(() =>
-          showInLeague({ tab: "table", round: "" }),
-        ),
     },
     leaving: {
       title: t("leave.title"),

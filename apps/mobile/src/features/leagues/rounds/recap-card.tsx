@@ -34,7 +34,7 @@ export function RecapCard({ league, recap }: { league: League; recap: Recap }): 
           </Column>
           <Column flex={1}>
             <Text variant="caption" color="$onNavyMuted">{`${title} · ${round}`}</Text>
-            <Text variant="heading" color="$onNavy">
+            <Text variant={recap.winners.length > 1 ? "title" : "heading"} color="$onNavy">
               {winners}
             </Text>
             <Text variant="small" weight="semibold" color="$onNavy">

@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { QueryView } from "../../../components/query-view";
 import { InviteCard } from "../invite-card";
 import type { LeagueTabProps } from "../league-view";
+import { EndSeasonButton, LastMatchCard } from "../manage/end-season";
 import { ExportButton } from "../manage/export-button";
 import { RecapCard } from "../rounds/recap-card";
 import { LiveCard } from "../stakes-card";
@@ -23,6 +24,7 @@ function SeasonTable(props: Omit<LeagueTabProps, "header"> & { table: LeagueTabl
   const now = useServerNow(MINUTE);
   const pastSeasons = usePastSeasons(league).data?.items ?? [];
   const hasBegun = items.some(({ liveRank }) => liveRank !== null);
+  const isRunning = hasBegun && !shown.season;
   // The last champion reigns at the top until the new season has a table.
   const crowned = pastSeasons.find(
     ({ season }) => season === (shown.season ?? (hasBegun ? 0 : league.season - 1)),
@@ -34,11 +36,13 @@ function SeasonTable(props: Omit<LeagueTabProps, "header"> & { table: LeagueTabl
       {crowned && <ChampionCard past={crowned} />}
       {live && <LiveCard stakes={stakes} />}
       {!shown.season && <ToPickCard leagueId={league.id} />}
+      {isRunning && !live && <LastMatchCard league={league} />}
       {isFresh && recapCard}
       <Standings items={items} shown={shown} />
       {!isFresh && recapCard}
       <Honours seasons={pastSeasons} />
       {hasBegun && <ExportButton name={league.name} shown={shown} />}
+      {isRunning && <EndSeasonButton league={league} />}
     </>
   );
 }

@@ -27,8 +27,18 @@ function byInterest(one: Stake, other: Stake): number {
   );
 }
 
-/** What the next goal of each of these matches would do to the user, in its round and the season. */
-export function stakesOf(standings: Standings, matches: LiveMatch[], userId: string): Stake[] {
+/**
+ * What the next goal of each of these matches would do to the user, in its round and the season.
+ * "The round" would be taken for the one being played, so another speaks only where it is on show.
+ */
+export function stakesOf(
+  standings: Standings,
+  matches: LiveMatch[],
+  { userId, roundId: shownId }: { userId: string; roundId?: string },
+): Stake[] {
+  const plainIds = standings.season.rounds
+    .filter(({ id, state }) => state === "under_way" || id === shownId)
+    .map(({ id }) => id);
   const tables = new Map<string | null, Tallies>();
   function tableOf(roundId: string | null): Tallies {
     const table = tables.get(roundId) ?? liveTotalOf(narrowTo(standings, roundId ?? undefined));
@@ -38,7 +48,7 @@ export function stakesOf(standings: Standings, matches: LiveMatch[], userId: str
 
   const stakes = matches.filter(countsGoals).flatMap(({ match, score, picks, roundId: ownRound }) =>
     sides.flatMap((side) =>
-      [ownRound, null].flatMap((roundId) => {
+      (plainIds.includes(ownRound) ? [ownRound, null] : [null]).flatMap((roundId) => {
         const goal = { side, score, picks };
         const overtaking = afterOneMoreGoal(tableOf(roundId), goal, userId);
         if (!overtaking) return [];
@@ -65,7 +75,9 @@ export async function readMatchStakes(
     const standings = await readStandings(context, await loadSeason(context, row));
     const ofMatch = standings.live.filter((live) => live.match.id === matchId);
     const league = { leagueId: row.leagueId, leagueName: row.name };
-    items.push(...stakesOf(standings, ofMatch, userId).map((stake) => ({ ...stake, ...league })));
+    items.push(
+      ...stakesOf(standings, ofMatch, { userId }).map((stake) => ({ ...stake, ...league })),
+    );
   }
   return { items };
 }

@@ -161,9 +161,9 @@ test("members are chased only for matches that their list offers", async () => {
   ).rejects.toMatchObject({ code: "nothing_due" });
 });
 
-test("a rearranged match brings its round back while it is on", async () => {
+test("a rearranged match brings its round back while it is on, and speaks of it only there", async () => {
   const server = await startTestServer();
-  const { ana, params } = await foundLeague(server, premierLeague);
+  const { ana, ben, params } = await foundLeague(server, premierLeague);
   const [first, second, rearranged] = await schedule(server, [
     { hours: 1 },
     { hours: 170, matchday: 2 },
@@ -172,10 +172,16 @@ test("a rearranged match brings its round back while it is on", async () => {
   ]);
   const current = async () =>
     (await ana.call("GET /leagues/:id/rounds", { params, query: {} })).currentId;
+  await pick(ana, rearranged.id, "1-0");
+  await pick(ben, rearranged.id, "0-0");
   await playOut(server, first, "1-0");
   await playOut(server, second, "1-0");
   await kickOff(server, rearranged);
-  expect(await current()).toBe("2026-regular-season-1");
+  const roundId = "2026-regular-season-1";
+  expect(await current()).toBe(roundId);
+  expect((await gridOf(ana, params)).stakes).toMatchObject([{ roundId }, { roundId: null }]);
+  const table = await ana.call("GET /leagues/:id/table", { params, query: {} });
+  expect(table.stakes).toMatchObject([{ roundId: null }]);
   await playOut(server, rearranged, "1-0");
   expect(await current()).toBe("2026-regular-season-3");
 });

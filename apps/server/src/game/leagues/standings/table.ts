@@ -45,7 +45,7 @@ export async function readTable(
   return {
     items: rowsOf(shown),
     live: shown.live.length > 0,
-    stakes: stakesOf(standings, shown.live, userId),
+    stakes: stakesOf(standings, shown.live, { userId, roundId }),
     recap: recapped ? (await readRecap(context, standings, recapped))(userId) : null,
   };
 }
