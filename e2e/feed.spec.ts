@@ -221,3 +221,18 @@ test("For you opens with the fan's matches, and an article and its match lead to
   await page.getByTestId(`match-card-${match.id}`).click();
   await expect(page.getByRole("link", { name: `Report ${DERBY}` })).toBeVisible();
 });
+
+test("left open, an untouched list holds still and offers what is new", async ({ page, server, open }) => {
+  const { post } = await publishNews(server);
+  await page.clock.install();
+  await open("/");
+  await expect(page.getByRole("article")).toHaveCount(3);
+  post.publish(unrelated(1));
+  await newsroom(server).poll();
+  await page.clock.fastForward(3 * MINUTE);
+  const newStories = page.getByRole("button", { name: "New stories" });
+  await expect(newStories).toBeVisible();
+  await expect(page.getByRole("article")).toHaveCount(3);
+  await newStories.click();
+  await expect(page.getByRole("article")).toHaveCount(4);
+});

@@ -8,7 +8,7 @@ describeOnEachDatabase("news and matches together", (start) => {
   it("opens with the live, just finished and next matches of the followed teams", async () => {
     const server = await start();
     const { standIn, clock } = server;
-    const [porto, braga] = [standIn.team({ name: "Porto" }), standIn.team({ name: "Braga" })];
+    const [porto, braga] = [standIn.team({ name: "Porto", colors: ["00428c", "ffffff"] }), standIn.team({ name: "Braga" })];
     const at = (offset: number, home = porto) =>
       standIn.match({ home, kickoff: clock.now() + offset });
     at(-22 * HOUR, braga)
@@ -17,7 +17,7 @@ describeOnEachDatabase("news and matches together", (start) => {
     const result = at(-5 * HOUR, braga);
     result.kickOff().finish();
     const live = at(-30 * MINUTE);
-    live.kickOff().playTo(30);
+    live.announceLineups().kickOff().playTo(30);
     const [next] = [at(3 * DAY), at(7 * DAY), standIn.match({ kickoff: clock.now() + HOUR })];
     await importAll(server);
     const query = { teams: [porto.id, braga.id].join() };
@@ -28,7 +28,7 @@ describeOnEachDatabase("news and matches together", (start) => {
     await pollMatches(server);
     expect((await read())[0]).toMatchObject({ homeScore: 1 });
     const params = { id: String(porto.id) };
-    expect(await server.call("GET /teams/:id/colours", { params })).toEqual({ shirt: null });
+    expect(await server.call("GET /teams/:id/colours", { params })).toEqual({ shirt: { colour: "#00428c", numberColour: "#ffffff" } });
   });
 
   it("lists a match's articles, and names the match on each", async () => {

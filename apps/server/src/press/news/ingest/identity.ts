@@ -74,7 +74,7 @@ function sharesWords(one: string, other: string): boolean {
 }
 
 /** Whether an item is a stored article under another address. */
-export function isReissue(item: FeedItem, row: ArticleRow, source: Source): boolean {
+function isReissue(item: FeedItem, row: ArticleRow, source: Source): boolean {
   if (row.language !== source.language) return false;
   const signs = [
     item.publishedAt === row.publishedAt,

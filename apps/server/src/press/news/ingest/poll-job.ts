@@ -1,4 +1,3 @@
-import { defaultMaxListeners, setMaxListeners } from "node:events";
 import { setTimeout } from "node:timers/promises";
 import { SECOND } from "@football/domain/time";
 import type { Context } from "../../../platform/context";
@@ -6,7 +5,6 @@ import { byKey } from "../../../platform/database/rows";
 import type { Job } from "../../../platform/jobs/job";
 import { FeedError } from "../feeds/feed-error";
 import type { FeedReader } from "../feeds/feed-reader";
-import { FEEDS_AT_ONCE } from "../feeds/limits";
 import {
   findDueSources,
   registerSources,
@@ -104,7 +102,6 @@ export function createPollJob(context: Context, reader: FeedReader, pipeline: Pi
     name: "poll-feeds",
     interval,
     async run(signal) {
-      setMaxListeners(defaultMaxListeners + FEEDS_AT_ONCE, signal);
       if (registered === undefined) await letSquadsArrive(context, signal);
       // Goes on starting polls while it waits, so that a slow source delays no other.
       do {
