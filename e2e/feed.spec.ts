@@ -222,7 +222,11 @@ test("For you opens with the fan's matches, and an article and its match lead to
   await expect(page.getByRole("link", { name: `Report ${DERBY}` })).toBeVisible();
 });
 
-test("left open, an untouched list holds still and offers what is new", async ({ page, server, open }) => {
+test("left open, an untouched list holds still and offers what is new", async ({
+  page,
+  server,
+  open,
+}) => {
   const { post } = await publishNews(server);
   await page.clock.install();
   await open("/");

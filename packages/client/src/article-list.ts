@@ -4,9 +4,6 @@ import { type QueryKey, useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useOnReconnect } from "./connection";
 
-/** Ends the key of every stored reply that holds articles, and rises when their shape changes. */
-export const ARTICLE_SHAPE = 2;
-
 export interface ArticleSource {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<NewsPage>;

@@ -4,7 +4,7 @@ import type { FeedFilter } from "@football/domain/feed-ranking";
 import { MINUTE, SECOND } from "@football/domain/time";
 import type { QueryClient, UseQueryOptions, UseQueryResult } from "@tanstack/react-query";
 import { useCallback, useState } from "react";
-import { ARTICLE_SHAPE, type ArticleList, type ArticleSource, usePagesFrom } from "./article-list";
+import { type ArticleList, type ArticleSource, usePagesFrom } from "./article-list";
 import { call } from "./call";
 import { freshness } from "./freshness";
 import { inAnyLanguage, type Likeness } from "./likeness";
@@ -35,7 +35,7 @@ function feedSource({ filter, teams, players, ...languages }: FeedChoice): Artic
   const follows = filter === "trending" ? {} : { teams: teams.join(), players: players.join() };
   const query = { ...languagesQuery(languages), filter, ...follows };
   return {
-    queryKey: ["GET /feed", { query }, ARTICLE_SHAPE],
+    queryKey: ["GET /feed", { query }],
     fetchPage: (cursor, signal) => call("GET /feed", { query: { ...query, cursor } }, signal),
   };
 }

@@ -3,13 +3,7 @@ import type { Article, ArticlePage } from "@football/domain/api/news";
 import type { Language } from "@football/domain/languages";
 import { MINUTE } from "@football/domain/time";
 import { type QueryClient, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
-import {
-  ARTICLE_SHAPE,
-  type ArticleList,
-  type ArticleSource,
-  laterPagesKey,
-  usePagesFrom,
-} from "./article-list";
+import { type ArticleList, type ArticleSource, laterPagesKey, usePagesFrom } from "./article-list";
 import { call } from "./call";
 import { freshness } from "./freshness";
 import { routeQuery } from "./route-query";
@@ -46,7 +40,7 @@ export function useRelatedNews(
   const queryClient = useQueryClient();
   const [route, query] = [newsRoutes[subject], languagesQuery(languages)];
   const source: ArticleSource = {
-    queryKey: [route, { params: { id }, query }, ARTICLE_SHAPE],
+    queryKey: [route, { params: { id }, query }],
     fetchPage: (cursor, signal) =>
       call(route, { params: { id }, query: { ...query, cursor } }, signal),
   };
@@ -67,9 +61,7 @@ function articleQuery(
   id: string,
   language: Language,
 ): ReturnType<typeof routeQuery<"GET /articles/:id">> {
-  const input = { params: { id }, query: { language } };
-  const query = routeQuery("GET /articles/:id", input, freshness.calm);
-  return { ...query, queryKey: [...query.queryKey, ARTICLE_SHAPE] };
+  return routeQuery("GET /articles/:id", { params: { id }, query: { language } }, freshness.calm);
 }
 
 export function useArticle(id: string, language: Language): UseQueryResult<ArticlePage> {

@@ -5,7 +5,7 @@ import {
   type EnhancedStore,
   type Reducer,
 } from "@reduxjs/toolkit";
-import { persistReducer, persistStore } from "redux-persist";
+import { createMigrate, persistReducer, persistStore } from "redux-persist";
 import { accountSlice } from "./account";
 import { alertsSlice } from "./alerts";
 import { bellsSlice } from "./bells";
@@ -15,6 +15,7 @@ import { draftsSlice } from "./drafts";
 import { followedRumorsSlice } from "./followed-rumors";
 import { followsSlice } from "./follows";
 import { keptPicksSlice } from "./kept-picks";
+import { migrations, STORE_VERSION } from "./migrations";
 import { newsChoicesSlice } from "./news-choices";
 import { ownXisSlice } from "./own-xis";
 import { preferencesSlice } from "./preferences";
@@ -27,8 +28,9 @@ import { personLeft, sessionSlice } from "./session";
  */
 function persisted(key: string, reducer: Reducer): Reducer {
   // With a timeout, a slow read would count as nothing stored, and then be overwritten.
-  const config = { key, storage: AsyncStorage, version: 1, timeout: 0 };
-  return persistReducer(config, reducer);
+  const config = { key, storage: AsyncStorage, version: STORE_VERSION, timeout: 0 };
+  const migrate = createMigrate(migrations[key] ?? {});
+  return persistReducer({ ...config, migrate }, reducer);
 }
 
 /** What stays when another person takes the device. */

@@ -4,7 +4,7 @@ import { RemoteImage } from "@football/ui/remote-image";
 import { Column, Row, type StackProps } from "@football/ui/stack";
 import { useColors } from "@football/ui/theme-provider";
 import type { ReactNode } from "react";
-import Svg, { Circle, G, Path } from "react-native-svg";
+import Svg, { Circle, Path } from "react-native-svg";
 import { useFollows } from "../follows/use-follows";
 import { type ClubLook, clubLook } from "./club-look";
 
@@ -23,17 +23,14 @@ interface ClubPanelProps extends StackProps {
   teams: TeamSummary[];
 }
 
-/** Stands for a picture: a centre circle and a scarf in the club's colours, behind the teams' badges. */
+/** Stands for a picture: a corner arc and a scarf in the club's colours, behind the teams' badges. */
 export function ClubPanel({ teams, ...frame }: ClubPanelProps): ReactNode {
   const { ground, bands } = useClubLook(teams);
   return (
     <Column aria-hidden position="relative" overflow="hidden" backgroundColor={ground} {...frame}>
       <Column position="absolute" top={0} right={0}>
         <Svg width={260} height={110}>
-          <G stroke="#ffffff" strokeOpacity={0.14} strokeWidth={2} fill="none">
-            <Circle cx={84} cy={0} r={60} />
-            <Circle cx={84} cy={0} r={4} />
-          </G>
+          <Circle cx={260} cy={0} r={108} fill="#ffffff" fillOpacity={0.07} />
           <Path d="M150 0h40l70 70v40z" fill={bands[0]} />
           <Path d="M190 0h14l56 56v14z" fill={bands[1]} />
           <Path d="M204 0h40l16 16v40z" fill={bands[0]} />

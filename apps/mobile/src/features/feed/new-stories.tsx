@@ -12,7 +12,7 @@ interface NewStoriesProps {
   onPress: () => void;
 }
 
-/** Floats over the list while articles wait that it does not hold. */
+/** Floats over the foot of the list, clear of the scores, while articles wait that it does not hold. */
 export function NewStories({
   feed: { data, waiting, isOutdated },
   onPress,
@@ -29,7 +29,7 @@ export function NewStories({
     <Row
       aria-live="polite"
       position="absolute"
-      top="$sm"
+      bottom="$md"
       left={0}
       right={0}
       justifyContent="center"

@@ -18,7 +18,6 @@ function Score({ match }: { match: Match }): ReactNode {
   const names = useNames();
   const format = useFormat();
   const { score, shortStatus, tone, spoken } = useMatchWords(match);
-  const day = match.status === "scheduled" ? `${format.day(match.kickoff)} ` : "";
   return (
     <Pressable
       role="link"
@@ -29,10 +28,17 @@ function Score({ match }: { match: Match }): ReactNode {
       paddingHorizontal="$md"
       onPress={() => openMatch(match.id)}
     >
-      <Text variant="small" weight="semibold" tabular flex={1}>
-        {names.shortTeam(match.homeTeam)} {score ?? "–"} {names.shortTeam(match.awayTeam)}
-      </Text>
-      <Badge label={day + shortStatus} tone={tone} maxWidth="55%" />
+      <Column flex={1}>
+        <Text variant="small" weight="semibold" tabular>
+          {names.shortTeam(match.homeTeam)} {score ?? "–"} {names.shortTeam(match.awayTeam)}
+        </Text>
+        {match.status === "scheduled" && (
+          <Text variant="micro" muted>
+            {format.day(match.kickoff)}
+          </Text>
+        )}
+      </Column>
+      <Badge label={shortStatus} tone={tone} />
     </Pressable>
   );
 }

@@ -8,7 +8,10 @@ describeOnEachDatabase("news and matches together", (start) => {
   it("opens with the live, just finished and next matches of the followed teams", async () => {
     const server = await start();
     const { standIn, clock } = server;
-    const [porto, braga] = [standIn.team({ name: "Porto", colors: ["00428c", "ffffff"] }), standIn.team({ name: "Braga" })];
+    const [porto, braga] = [
+      standIn.team({ name: "Porto", colors: ["00428c", "ffffff"] }),
+      standIn.team({ name: "Braga" }),
+    ];
     const at = (offset: number, home = porto) =>
       standIn.match({ home, kickoff: clock.now() + offset });
     at(-22 * HOUR, braga)
@@ -28,7 +31,9 @@ describeOnEachDatabase("news and matches together", (start) => {
     await pollMatches(server);
     expect((await read())[0]).toMatchObject({ homeScore: 1 });
     const params = { id: String(porto.id) };
-    expect(await server.call("GET /teams/:id/colours", { params })).toEqual({ shirt: { colour: "#00428c", numberColour: "#ffffff" } });
+    expect(await server.call("GET /teams/:id/colours", { params })).toEqual({
+      shirt: { colour: "#00428c", numberColour: "#ffffff" },
+    });
   });
 
   it("lists a match's articles, and names the match on each", async () => {
