@@ -2,6 +2,8 @@ import { Command } from "commander";
 import { casesOf, readCase } from "../moves/cases";
 import { type Material, readMaterial, withFullCatalog } from "../moves/labelled";
 import { scoreMoves } from "../moves/score";
+import { readTraps, scoreTraps } from "../moves/traps";
+import { labelsFolder } from "../tagging/corpus";
 
 function score(material: Material): Record<string, number> {
   return scoreMoves(casesOf(material).map((each) => readCase(each)));
@@ -13,7 +15,7 @@ function evaluate(folder: string, options: { articles?: boolean }): void {
     for (const article of material.articles) console.log(JSON.stringify(article));
     return;
   }
-  const scores = { givenCatalog: score(material), fullCatalog: score(withFullCatalog(material)) };
+  const scores = { givenCatalog: score(material), fullCatalog: score(withFullCatalog(material)), traps: scoreTraps(readTraps(new URL("moves-traps-held-out.tsv", labelsFolder))) };
   console.log(JSON.stringify(scores, null, 2));
 }
 

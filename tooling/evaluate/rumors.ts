@@ -1,41 +1,32 @@
-import { groupBy } from "@football/domain/groups";
-import { peakHeatOf } from "@football/server/press/rumors/evidence/heat";
-import { type Report, reportsOf } from "@football/server/press/rumors/move";
-import { subjectOf } from "@football/server/press/rumors/names";
-import { readMoves } from "@football/server/press/rumors/reading/read-move";
-import { sagasOf } from "@football/server/press/rumors/evidence/saga";
-import { createTagger } from "@football/server/press/tagging/tagger";
+import type { Rumor } from "@football/domain/api/rumors";
 import { Command } from "commander";
-import { readCorpus } from "../tagging/corpus";
-import { textOf } from "../tagging/material";
+import { serveFortnight } from "../moves/fortnight";
 
-function listHottest(folder: string, { count }: { count: number }): void {
-  const { catalog, all } = readCorpus(folder);
-  const tagger = createTagger(catalog);
-  const reports = all.flatMap((row): Report[] => {
-    const publishedAt = Date.parse(row.date ?? row.firstSeen ?? "");
-    if (Number.isNaN(publishedAt)) return [];
-    const source = { articleId: row.id, publisher: row.source ?? "", sourceName: "", publishedAt };
-    return readMoves(textOf(row), tagger.tag(textOf(row))).flatMap((move, position) =>
-      reportsOf(move, { ...source, position }),
-    );
-  });
-  const titles = new Map(all.map(({ id, title }) => [id, title]));
-  const sagas = [...groupBy(reports, ({ player }) => subjectOf(player)).values()]
-    .flatMap((subjectReports) => sagasOf(subjectReports, []))
-    // The articles span years, so each rumor is ranked as it stood at its last report.
-    .sort((one, other) => peakHeatOf(other) - peakHeatOf(one));
-  for (const { player, from, to, stage, fees, reports: sources } of sagas.slice(0, count)) {
-    const timeline = sources.map((report) => `${report.stage}: ${titles.get(report.articleId)}`);
-    console.log(JSON.stringify({ player, from, to, stage, fees, timeline }));
+async function listBoard(folder: string, day: string, { squads }: { squads: boolean }): Promise<void> {
+  const until = Date.parse(day);
+  if (Number.isNaN(until)) throw new Error(`${day} is not a date such as 2026-08-23.`);
+  const server = await serveFortnight({ folder, until, squads });
+  const rumors: Rumor[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await server.call("GET /rumors", { query: { cursor } });
+    rumors.push(...page.items);
+    cursor = page.next;
+  } while (cursor);
+  for (const { id, player, from, to, stage, corroborated, fees } of rumors) {
+    const { reports } = await server.call("GET /rumors/:id", { params: { id }, query: {} });
+    const timeline = reports.map((report) => `${report.stage}: ${report.title}`);
+    console.log(JSON.stringify({ player, from, to, stage, corroborated, fees, timeline }));
   }
+  await server.close();
 }
 
 export async function run(args: string[]): Promise<void> {
   await new Command("npm run -s evaluate -- rumors")
-    .description("Prints the hottest rumors in a set of articles, with their sources, for reading")
+    .description("Prints the board that a server makes of a fortnight's articles, hottest first")
     .argument("<folder>", "holds articles/ and labelled/")
-    .option("--count <number>", "how many", Number, 50)
-    .action(listHottest)
+    .argument("<day>", "the day after the fortnight, such as 2026-08-23")
+    .option("--no-squads", "leave out the players' clubs, which are those of 2025-26")
+    .action(listBoard)
     .parseAsync(args, { from: "user" });
 }

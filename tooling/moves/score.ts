@@ -21,7 +21,7 @@ function share(pairs: MovePair[], holds: (pair: MovePair) => boolean): number {
   return Number((pairs.filter(holds).length / Math.max(pairs.length, 1)).toFixed(3));
 }
 
-export function isReversed({ expected, printed }: MovePair): boolean {
+function isReversed({ expected, printed }: MovePair): boolean {
   return Boolean(
     (printed?.to && printed.to === expected?.from) ||
     (printed?.from && printed.from === expected?.to),

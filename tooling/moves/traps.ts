@@ -21,7 +21,7 @@ const players = Object.entries({
   "Mateo Lindqvarn": "Ajax",
   "Sam Okonjwe": "Brighton & Hove Albion",
   "Tiago Valadim": "FC Porto",
-  "Bastien Ferroux": "Lyon",
+  "Bastien Ferroux": "Olympique Lyonnais",
   "Dario Quintanel": "Real Sociedad",
   "Ivo Brandrup": "Aston Villa",
   "Teo Marzolini": "Juventus",

@@ -22,7 +22,7 @@ export function FollowRumor({ rumor: { id, confirmed, closed } }: { rumor: Rumor
   }
 
   return (
-    <Card flush>
+    <Card paddingHorizontal="$md" paddingVertical="$xs">
       <SwitchRow
         label={t("follow.label")}
         hint={t(alertsAreOn ? "follow.hint" : "follow.alertsOff")}

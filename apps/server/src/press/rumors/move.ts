@@ -12,6 +12,8 @@ export interface Move {
   player: Named | null;
   /** He is in the catalogue, or the article shows that the name is a player's. */
   vouched?: boolean;
+  /** The article says so in as many words. */
+  outright?: boolean;
   from: Named | null;
   to: Named | null;
   stage: RumorStage | null;

@@ -31,7 +31,7 @@ export const french: Wording = {
     imminent: [
       /(va|vont|doit|allait|s' apprête à)(?= (\S+ )?(signer|s' engager|rejoindre|quitter|être|boucler|finaliser|partir|prêter|acheter|parapher))/,
       /imminent\S*|en route|en passe d[e']|sur point d[e']|évoluera|signera|rejoindra/,
-      /pour signer(?= (\S+ )?(à|au|avec|contrat))|prochain(e)?s (heures|jours)|(?<=<[pn]\S+ (est )?)attendu/,
+      /pour signer(?= (\S+ )?(à|au|avec|contrat))|prochain(e)?s (heures|jours)|(?<=(?<!de )<[pn]\S+ (est )?)attendu/,
     ],
     medical: [/visites? médicales?|est arrivé/],
     close: [

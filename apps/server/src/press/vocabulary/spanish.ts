@@ -25,7 +25,7 @@ export const spanish: Wording = {
       /presenta(do|ción)|(anunciado|oficializado) (por|como)/,
     ],
     agreed: [
-      /(principio de )?acuerdo( total| cerrado| verbal)?|cierra|cerr(ado|ada|ó)|pact\S*/,
+      /(principio de )?acuerdo( total| cerrado| verbal)?|cierra(?! (puerta|filas|en banda))|cerr(ado|ada|ó)|pact\S*/,
       /acuerdan?|acord\S*|ata|atado|da sí|acept(a|ó)|arregl\S*/,
     ],
     imminent: [

@@ -14,7 +14,7 @@ export function couldBeFee(fee: Fee): boolean {
 }
 
 /** Among three or more sums, one this many times above or below the middle one is about something else. */
-const OUTLIER_FACTOR = 1.75;
+const OUTLIER_FACTOR = 1.5;
 
 /** The range in the currency that most reports use, since one sum is often quoted in two. */
 export function feeRange(fees: Fee[]): Rumor["fees"] {

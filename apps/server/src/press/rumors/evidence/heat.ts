@@ -2,7 +2,9 @@ import type { RumorStage } from "@football/domain/rumor-stages";
 import { DAY } from "@football/domain/time";
 import type { Saga } from "./saga";
 
-const HALF_LIFE = 2 * DAY;
+const HALF_LIFE = 3 * DAY;
+/** What only one publisher has told of counts for this much. */
+const LONE_VOICE = 0.5;
 
 const stageWeights: Record<RumorStage, number> = {
   interest: 1,
@@ -16,7 +18,8 @@ const stageWeights: Record<RumorStage, number> = {
 /** One publisher's word for a deal weighs no more than what others bear out. */
 function weightOf({ stage, corroborated, milestone }: Saga): number {
   const isLoneDeal = !corroborated && (stage === "agreed" || stage === "official");
-  return stageWeights[isLoneDeal ? (milestone?.stage ?? "interest") : stage];
+  const weight = stageWeights[isLoneDeal ? (milestone?.stage ?? "interest") : stage];
+  return milestone ? weight : weight * LONE_VOICE;
 }
 
 /** The heat just after the last report. Each publisher counts once, by its latest report. */

@@ -6,9 +6,10 @@ import { rumorStages } from "@football/domain/rumor-stages";
 import { DAY } from "@football/domain/time";
 import { feeRange } from "./fees";
 import type { Named, Report, TransferRecord } from "../move";
-import { clubKey, isSameClub, isShortFor, subjectOf } from "../names";
+import { clubKey, isSameClub, subjectOf } from "../names";
 import { mostReported } from "./most-reported";
 import { mendReversals } from "./reversals";
+import { fullNames, withOneNameForEachClub } from "./spellings";
 import { type Progress, progressOf } from "./stage";
 
 /** After this much silence, the same player and club make a new rumor. */
@@ -25,7 +26,7 @@ const CLOSES_FROM = 14 * DAY;
 export interface Saga extends Progress {
   id: string;
   player: Named;
-  /** He is in the catalogue, or some report shows that the name is a player's. */
+  /** Some report states the move outright, and he is known to be a player. */
   vouched: boolean;
   from: Named | null;
   to: Named;
@@ -54,23 +55,6 @@ function compareReports(one: Report, other: Report): number {
   );
 }
 
-/** Tells namesakes outside the catalogue apart, and gives a bare surname to its only bearer. */
-function fullNames(reports: readonly Report[]): Map<string, string> {
-  const names = [...new Set(reports.map(({ player }) => player.name))];
-  const longest = names.filter(
-    (name, index) =>
-      !names.some(
-        (other, at) => isShortFor(name, other) && (!isShortFor(other, name) || at < index),
-      ),
-  );
-  return new Map(
-    names.map((name) => {
-      const [bearer = name, ...others] = longest.filter((full) => isShortFor(name, full));
-      return [name, others.length === 0 ? bearer : name];
-    }),
-  );
-}
-
 function splitAtSilences(reports: readonly Report[]): Run[] {
   const runs: Run[] = [];
   let previousAt = -Infinity;
@@ -80,6 +64,12 @@ function splitAtSilences(reports: readonly Report[]): Run[] {
     previousAt = report.publishedAt;
   }
   return runs;
+}
+
+function isVouchedFor(player: Named, reports: readonly Report[]): boolean {
+  const isPlayer = player.id !== null || reports.some(({ vouched }) => vouched);
+  // What an earlier reader stored has no such mark, and stands until it is read again.
+  return isPlayer && reports.some(({ outright }) => outright !== false);
 }
 
 function sagaOf(id: string, player: Named, reports: Run, records: readonly TransferRecord[]): Saga {
@@ -115,7 +105,7 @@ function sagaOf(id: string, player: Named, reports: Run, records: readonly Trans
     ...settled,
     id,
     player,
-    vouched: player.id !== null || reports.some(({ vouched }) => vouched),
+    vouched: Boolean(confirming) || isVouchedFor(player, reports),
     from: confirming?.from ?? seller ?? record?.from ?? null,
     to,
     kind:
@@ -141,7 +131,7 @@ export function sagasOf(reports: readonly Report[], records: readonly TransferRe
   const datedRecords = records.toSorted(
     (one, other) => one.date - other.date || one.to.name.localeCompare(other.to.name, "en"),
   );
-  const byClub = groupBy(mendReversals(reports, records).sort(compareReports), ({ to }) =>
+  const byClub = groupBy(mendReversals(withOneNameForEachClub(reports), records).sort(compareReports), ({ to }) =>
     clubKey(to),
   );
   return [...byClub].flatMap(([club, clubReports]) => {

@@ -44,7 +44,9 @@ function standsAlone(piece: Clause, before: Clause): boolean {
   const said = before.tokens.some(isPredicate);
   const namesAnother = piece.movers.some((mover) => !before.movers.includes(mover));
   if (piece.link !== "and") return says || namesAnother;
-  if (said) return says || namesAnother;
+  // "A deal between Porto and Arsenal for X" is one clause.
+  const joinsSides = /^(between|entre)$/.test(before.tokens.at(-2)?.word ?? "");
+  if (said) return !joinsSides && (says || namesAnother);
   const continuesList = !!before.tokens.at(-1)?.party && piece.tokens[1]?.party === piece.movers[0];
   return says && namesAnother && before.movers.length > 0 && !continuesList;
 }

@@ -2,7 +2,8 @@ import type { Clause } from "./clauses";
 import { doneCues, isPredicate, nearlyDoneCues, openCues, setbackCues } from "./context";
 import { isAboutOtherBusiness } from "./other-business";
 import { isInTitle, tokensOf } from "./passages";
-import { isBystander, listedWith } from "./people";
+import { couldBePerson, isBystander, listedWith } from "./people";
+import { isPlainStatement } from "./plain-statement";
 import { hasCue, hasMark, type Party, type Token } from "./tokens";
 
 /** One player's clauses, and the clubs that were read from them. */
@@ -119,11 +120,24 @@ function isTakenBack(clause: Clause, token: Token, claim: Claim): boolean {
 
 function factsIn(clause: Clause, claim: Claim): Token[] {
   if (isAboutOtherBusiness(clause)) return [];
+  const { player, passage } = claim;
+  const tokens = tokensOf(passage);
+  const isOfPlayers =
+    player?.kind === "player" ||
+    player?.vouched === true ||
+    tokens.some((token) => hasCue(token, "position", "newcomer", "needs", "loan"));
+  const isStranger =
+    player !== null &&
+    couldBePerson(player) &&
+    (passage.some(({ movers }) => movers.includes(player)) ||
+      tokens.some((token) => hasCue(token, "move", "toSign", "toJoin") && token.word !== "deal"));
+  if (!isOfPlayers && !isStranger) return [];
   return clause.tokens.filter(
     (token, index) =>
       token.mood === "fact" &&
       hasCue(token, ...doneCues, ...nearlyDoneCues, "leaves") &&
       hasObject(clause, index, claim) &&
+      isPlainStatement(clause, index, isOfPlayers ? null : player) &&
       isOfPlayer(clause, index, claim) &&
       reachesBuyer(clause, token, claim) &&
       !isTakenBack(clause, token, claim),
@@ -136,8 +150,6 @@ export function assertedSettlement(claim: Claim): Settlement | null {
   const title = passage.filter(
     (clause) => isInTitle(clause) && clause.link !== "background" && concerns(clause, claim),
   );
-  if (!player && !tokensOf(passage).some((token) => hasCue(token, "position", "newcomer", "needs")))
-    return null;
   const isOpen = (clause: Clause): boolean =>
     clause.tokens.some((token) => hasCue(token, ...openCues, "bid")) &&
     factsIn(clause, claim).length === 0;

@@ -8,7 +8,9 @@ import { hasCue, hasMark, type Party, type Token } from "./tokens";
 const impersonalWords = wordSet(`
   league liga ligue laliga serie bundesliga eredivisie premier championship champions cup copa coupe taca
   mundial euro europa mls fifa uefa stadium stade estadio arena bridge road lane nation nations sport
-  sports group media news tv fc cf sc ac united city town real atletico club clube academy`);
+  sports group media news tv fc cf sc ac park united city town real atletico club clube academy`);
+/** Shorter ones are more often initials, or the end of a word that a feed has garbled. */
+const SHORTEST_NAME = 4;
 const AGE = /^(1[5-9]|[23]\d|4[0-2])$/;
 
 function isAdjective(token: Token | undefined): boolean {
@@ -73,8 +75,8 @@ export function standsAsMover(tokens: readonly Token[], index: number): boolean 
   );
 }
 
-function couldBePerson({ name }: Party): boolean {
-  return !foldedWords(name).some((word) => impersonalWords.has(word));
+export function couldBePerson({ name }: Party): boolean {
+  return name.length >= SHORTEST_NAME && !foldedWords(name).some((word) => impersonalWords.has(word));
 }
 
 function hasGivenName({ name }: Party): boolean {

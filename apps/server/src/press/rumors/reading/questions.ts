@@ -1,10 +1,23 @@
 import type { Fee } from "@football/domain/api/rumors";
 import { type RumorStage, rumorStages } from "@football/domain/rumor-stages";
+import { present } from "../../../platform/linear-model";
 import { couldBeFee } from "../evidence/fees";
 import { classOf, contextFeatures, isVerb, placeOf, type Scene, sidesOf, toneOf } from "./context";
 import { option, type Option } from "./choices";
 import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";
-import type { Mood, Party } from "./tokens";
+import { isBystander, moversIn } from "./people";
+import type { Mood, Party, Token } from "./tokens";
+
+function roleFeatures(tokens: readonly Token[], party: Party): string[] {
+  const order = moversIn(tokens).indexOf(party);
+  const isMentioned = tokens.some((token, at) => token.party === party && isBystander(tokens, at));
+  return present({
+    [`mover ${Math.min(order, 2)}`]: true,
+    bystander: isMentioned,
+    "only a bystander": isMentioned && order < 0,
+    vouched: party.vouched,
+  });
+}
 
 /** Who is moving? */
 export function playerOptions(scene: Scene): Option<Party | null>[] {
@@ -21,7 +34,7 @@ export function playerOptions(scene: Scene): Option<Party | null>[] {
       option(
         party,
         "player",
-        partyFeatures(scene, party, () => []),
+        [...partyFeatures(scene, party, () => []), ...roleFeatures(tokens, party)],
       ),
     ),
   ];

@@ -8,6 +8,7 @@ import type { Clause } from "./clauses";
 import { isPredicate, type Scene } from "./context";
 import learnedWeights from "./moves.weights.json" with { type: "json" };
 import { isNoMove } from "./other-business";
+import { isStatedOutright } from "./outright";
 import { parse, passageOf, tokensOf } from "./passages";
 import { listedWith } from "./people";
 import { feeOptions, playerOptions } from "./questions";
@@ -16,7 +17,7 @@ import { readSides } from "./sides";
 import type { Party } from "./tokens";
 
 /** How likely an answer must be before we print it. Chosen by cross-validation. */
-const floors = { player: 0.25, fee: 0.3, furtherPlayer: 0.4, furtherBuyer: 0.75 };
+const floors = { player: 0.25, fee: 0.3, furtherPlayer: 0.4, outright: 0.7 };
 const MAX_FURTHER_PLAYERS = 6;
 
 // Loan verbs count as selling or joining, so their stems tell a loan and not their cues.
@@ -54,6 +55,18 @@ function named(party: Party | null): Named | null {
   return party && { id: party.id, name: party.name };
 }
 
+/** Where an article tells of several players, a sum is one player's only in a clause that is his alone. */
+function readFee(reading: Reading, passage: Clause[], player: Party | null): Fee | "free" | null {
+  const { clauses, language, scoreOf } = reading;
+  const tellsOfOthers = clauses.some(
+    ({ movers, tokens }) => tokens.some(isPredicate) && movers.some((mover) => mover !== player),
+  );
+  const isHis = ({ tokens, movers }: Clause): boolean =>
+    !player || (movers.includes(player) && listedWith(tokens, player).length === 0);
+  const tokens = tokensOf(tellsOfOthers ? passage.filter(isHis) : passage);
+  return likeliest(weigh(feeOptions({ tokens, language, player }), scoreOf), floors.fee);
+}
+
 function readMoveOf(reading: Reading, player: Party | null, leads: boolean): Move | null {
   const { clauses, language, scoreOf } = reading;
   const passage = passageOf(clauses, player, leads);
@@ -61,15 +74,17 @@ function readMoveOf(reading: Reading, player: Party | null, leads: boolean): Mov
   const scene: Scene = { tokens: tokensOf(passage), language, player };
   const { from, to, certainty, otherSuitors, involved } = readSides(scene, scoreOf);
   if (!to && (isMereTalk(scene) || !(player ?? involved))) return null;
-  if (!leads && certainty < floors.furtherBuyer) return null;
-  const isShared = player && passage.some(({ tokens }) => listedWith(tokens, player).length > 0);
-  const fee = isShared ? null : likeliest(weigh(feeOptions(scene), scoreOf), floors.fee);
-  const stage = readStage({ ...scene, to }, { passage, player, from, to }, scoreOf);
+  const fee = readFee(reading, passage, player);
+  const claim = { passage, player, from, to };
+  const stage = readStage({ ...scene, to }, claim, scoreOf);
+  const outright = certainty >= floors.outright && isStatedOutright(claim);
+  if (!leads && !outright) return null;
   // Once a deal is settled or off, the other clubs are those that once wanted him.
   const isRace = stage === "interest" || stage === "talks" || stage === "bid";
   return {
     player: named(player),
     vouched: player?.kind === "player" || player?.vouched === true,
+    outright,
     from: named(from),
     to: named(to),
     stage,

@@ -6,7 +6,7 @@ import { stageOptions } from "./questions";
 import { hasCue } from "./tokens";
 
 /** How likely a stage must be before we print it. Chosen by cross-validation. */
-export const floors = { open: 0.12, settled: 0.6, official: 0.5, denied: 0.3 };
+const floors = { open: 0.12, settled: 0.65, official: 0.5, denied: 0.3 };
 
 /** Advice and memories report nothing. */
 export function isMereTalk({ tokens }: Scene): boolean {
@@ -32,10 +32,12 @@ export function readStage(scene: Scene, claim: Claim, scoreOf: Scorer): RumorSta
   if (chanceAs("agreed", "official") >= floors.settled)
     return scene.tokens.some((token) => hasCue(token, "close", "talks")) ? "talks" : null;
   const mayBeDenied = chanceAs("denied") >= floors.denied && assertsDenial(claim);
+  const isOffered = scene.tokens.some(
+    (token) => hasCue(token, "bid", "rejects") && ["fact", "failed"].includes(token.mood ?? ""),
+  );
+  const allowed = { interest: true, talks: true, bid: isOffered, denied: mayBeDenied };
   return likeliest(
-    beliefs.filter(({ answer }) =>
-      answer === "denied" ? mayBeDenied : answer !== "agreed" && answer !== "official",
-    ),
+    beliefs.filter(({ answer }) => answer && answer !== "agreed" && answer !== "official" && allowed[answer]),
     floors.open,
   );
 }

@@ -1,11 +1,14 @@
 import { chanceOf, likeliest, type Scorer, weigh } from "./choices";
 import type { Scene } from "./context";
 import { type Direction, directionOptions } from "./direction";
+import { grammarFeatures } from "./grammar";
 import { listedSuitors } from "./suitors";
 import type { Party } from "./tokens";
 
 /** How likely a club must be before we print it. Chosen by cross-validation. */
-export const floors = { to: 0.3, from: 0.8, anyClub: 0.5, unknownClub: 0.75, risk: 0.13 };
+const floors = { to: 0.3, from: 0.85, anyClub: 0.5, unknownClub: 0.75, unwordedBuyer: 0.72 };
+/** A club more likely than this to be on the other side of the deal is left out. */
+const MAX_REVERSAL_RISK = 0.15;
 
 export interface Sides extends Direction {
   /** How likely the buyer is. */
@@ -13,6 +16,13 @@ export interface Sides extends Direction {
   otherSuitors: Party[];
   /** Some club buys or sells, even if its side is too uncertain to print. */
   involved: boolean;
+}
+
+function isWordedAsBuyer(scene: Scene, club: Party): boolean {
+  return scene.tokens.some(
+    ({ party }, index) =>
+      party === club && grammarFeatures(scene, index).some((feature) => feature.endsWith("buyer")),
+  );
 }
 
 /** Who sells and who buys, where that is clear. */
@@ -25,7 +35,10 @@ export function readSides(scene: Scene, scoreOf: Scorer): Sides {
       beliefs.map(({ answer, probability }) => ({ answer: answer[role], probability })),
       floors[role],
     );
-    if (!club || chanceAs(opposite, club) > floors.risk) return null;
+    if (!club || chanceAs(opposite, club) > MAX_REVERSAL_RISK) return null;
+    // Gossip about one club often leaves its side unsaid, and most reversals come from guessing it.
+    const isGuess = role === "to" && !isWordedAsBuyer(scene, club);
+    if (isGuess && chanceAs(role, club) < floors.unwordedBuyer) return null;
     // A name that no list knows is as often a coach's as a club's.
     return club.kind === "name" && chanceAs(role, club) < floors.unknownClub ? null : club;
   };
@@ -35,7 +48,7 @@ export function readSides(scene: Scene, scoreOf: Scorer): Sides {
     to,
     certainty: to ? chanceAs("to", to) : 0,
     otherSuitors: listedSuitors({ ...scene, to }).filter(
-      (club) => chanceAs("from", club) <= floors.risk,
+      (club) => chanceAs("from", club) <= MAX_REVERSAL_RISK,
     ),
     involved: chanceOf(beliefs, ({ from, to: buyer }) => !!(from ?? buyer)) >= floors.anyClub,
   };

@@ -7,11 +7,11 @@ export const english: Marks = {
   background: [/after|following|amid|despite|before|since|because|having/],
   asks: [
     /(?<=^|[:;|.!,-] )(will|has|have|is|are|can|could|should|did|does|do|would)(?= <[tpn])/,
-    /whether|true or false|fact or fiction|fact-? ?check\S*|(truth|facts) (about|behind|on)/,
+    /whether|or not|true or false|fact or fiction|fact-? ?check\S*|(truth|facts) (about|behind|on)/,
     /asked (about|if)|what we know/,
   ],
   condition: [
-    /if|unless|provid(ed|ing)|(as|so) long as|on (one |\S+ )?conditions?|only (when|after|once)/,
+    /if|unless|provid(ed|ing)|(as|so) long as|on (one |\S+ )?(conditions?|proviso)|(?<!^)when|only (when|after|once)/,
     /once(?= <[tpn]| they| he)|as soon as|depend\S*|hing(e|es|ing)|contingent|conditional|assuming/,
     /(subject to|pending)(?! (\S+ )?(medical|international|work|visa))|in (event|case)/,
     /must first|when they|should (they|he)/,
@@ -31,7 +31,7 @@ export const english: Marks = {
     /what (happened|became)|where are they now|back in (19|20)\d\d|as (teenager|boy|kid|child)/,
   ],
   untrue: [
-    /fake|false(ly)?|hoax|prank|untrue|not true|nonsense|rubbish\S*|premature|wide of mark|baseless/,
+    /fake|false(ly)?|hoax|prank|untrue|not true|nonsense|rubbish\S*|premature|anything but|wide of mark|baseless/,
     /by mistake|mistaken(ly)?|accidental(ly)?|wrongly|in error|hacked|jok(e|es|ed|ing)|april fools?/,
     /den(y|ies|ied|ial)|dismiss\S*|refut\S*|quash\S*|debunk\S*|play(s|ed)? down|cold water|laughs? off/,
   ],
@@ -44,7 +44,7 @@ export const english: Marks = {
   ],
   failure: [
     /fail\S*|collaps\S*|(fell|falls?|fallen) (through|apart)|br(oke|eaks?|oken) down|unable|cannot/,
-    /call(s|ed)? off|(is|now|move|deal|transfer) off|cancel\S*|scrap\S*|abort\S*|abandon\S*|scupper\S*/,
+    /call(s|ed)? off|(is|now|move|deal|transfer) off|cancel\S*|halt\S*|hijacked|scrap\S*|abort\S*|abandon\S*|scupper\S*/,
     /(pull|back|drop)(s|ed|ped)? out|pull\S* plug|walk\S* away|withdr\S*|u-turn|reneg(e|es|ed)|t(ears?|ore|orn) up/,
     /miss\S* out|los(e|es|t|ing) (out|race)|block(s|ed)?|veto\S*|dead|in tatters|chang\S+ (of )?(mind|heart)/,
     /refus\S*|reject\S*|turn(s|ed)? down|snub\S*|declin\S*|says? no|struggl\S*/,
@@ -66,6 +66,14 @@ export const english: Marks = {
   infinitive: [/to(?! <)/],
   speech: [/says?|said|claims?|insists?|tells?|sure|certain|promis\S*|vows?|admits?/],
   questionWord: [/what|who|how|why|where|which|but|so|and/],
+  plain: [
+    /is|are|has|have|been|be|he|they|on|as|until|over|between|after|this|it|who|why|ahead/,
+    /now|finally|already|just|also|today|tomorrow|tonight|\S+day|week|summer|morning|report(s|edly)?|according to/,
+    /breaking|exclusive|latest|news|update|new|first|second|third|full|total|verbal(ly)?|principle|record|shock|surprise/,
+    /club|clubs|side|giants?|champions|promoted|league|young|veteran|contract|years?|seasons?|worth|undergo\S*|pass(es|ed)?|become|subject/,
+  ],
+  dealNoun: [/agreement|(?<=^|as |'s )agreed|personal terms|medicals?|done deal/],
+  reached: [/(reach|strike|struck|find|found|have|has|pass|undergo|complete)\S*( \S+)?(?= (agreement|personal terms|medical))/],
   renewal: [
     /(new|fresh|improved|bumper) (\S+ ){0,3}(contract|terms)|new (\S+-(year|term) |<team> |<money> )*deal/,
     /exten(d|ds|ded|ding|sion)|renew\S*|(commit|pledg)\S* (\S+ )?(future|to <team>)|ties? down|tied down/,
@@ -76,13 +84,13 @@ export const english: Marks = {
     /(sponsor|partner)\S*|naming rights|(tv|broadcast|media|image) (rights|deal)|takeover|stake|invest(ors?|ment)/,
     /(kit|shirt|boot|sleeve|commercial|endorsement|book) (deal|supplier|contract)|ambassador|agency|representation/,
     /stadium|ground-?shar\S*|training ground|(play|host|stage) (\S+ ){0,3}(games?|matches|fixtures|ties)|lease/,
-    /friendly|friendlies|tour|tickets?|documentary|settlement|autographs?|charity|nike|adidas|puma/,
+    /friendly|friendlies|tour|tickets?|documentary|settlement|compensation|autographs?|charity|nike|adidas|puma/,
     /(to )?train(s|ing)? with|(joins?|returns? to) (\S+ )?(training|camp|squad|team-?mates)/,
   ],
   job: [
     /((head|assistant|first-team|goalkeeping|set-piece|academy|fitness) )?coach(es)?|manager|boss|assistant/,
     /((sporting|technical|football) )?director( of \S+)?|head of \S+|chief( \S+)?|ceo|executive/,
-    /president|chairman|owner|scout|analyst|physio|doctor|(coaching|backroom) (staff|team|role)|dugout/,
+    /president|chairman|owner|scout|analyst|physio|doctor|recruitment|take charge|(coaching|backroom) (staff|team|role)|dugout/,
   ],
   role: [/as|to (be|become)|new|for|appoint\S*|hir(e|es|ed)|names?/],
   newClub: [
@@ -91,9 +99,9 @@ export const english: Marks = {
   ],
   beforeBystander: [
     /replac(e|es|ing)|(replacement|successor|alternative|cover|heir|competition) (for|to|of)|succeed/,
-    /(brother|son|father|cousin|agent|friend|team-?mate) of|new|next|like|instead of|ahead of|alongside/,
+    /(brother|son|father|cousin|agent|friend|team-?mate) of|new|next|like|instead of|ahead of|alongside|(?<=^|: )after/,
   ],
   afterBystander: [
-    /('s )?(replacement|successor|alternative|cover|heir|brother|son|father|cousin|team-?mate)/,
+    /('s )?(replacement|successor|alternative|cover|understudy|heir|brother|son|father|cousin|team-?mate)/,
   ],
 };

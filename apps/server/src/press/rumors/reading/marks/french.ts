@@ -6,11 +6,11 @@ export const french: Marks = {
   while: [/(tandis|alors|pendant) qu[e']/],
   background: [/après|malgré|avant d[e']|depuis|suite (à|au)|car/],
   asks: [
-    /\S+-(t-)?(il|ils|elle|on)|est-ce|info ou intox|vrai ou faux|vérité (sur|éclate)|ce qu[e'] on sait/,
+    /\S+-(t-)?(il|ils|elle|on)|est-ce|ou pas|info ou intox|vrai ou faux|vérité (sur|éclate)|ce qu[e'] on sait/,
   ],
   condition: [
     /si|s' ils?|à moins|sauf(?! (retournement|surprise|rebondissement))|pourvu|en cas d[e']|dès qu[e']|fois qu[e']/,
-    /condition\S*|dépend\S*|suspendu (à|au)|sous réserve(?! (\S+ ){0,2}visite)|(seulement|uniquement) (après|quand)|d' abord/,
+    /condition\S*|dépend\S*|suspendu (à|au)|sous réserve(?! (\S+ ){0,2}visite)|(seulement|uniquement) (après|quand|avec)|lorsqu\S*|d' abord/,
   ],
   opinion: [
     /avis|opinion|édito|sondage|consultant|chroniqueur|selon (lui|moi)|je|j'/,
@@ -53,6 +53,14 @@ export const french: Marks = {
   infinitive: [/pour qu[e']|(trouver|conclure|obtenir|parvenir|arracher)/],
   speech: [/dit|affirme|assure|insiste|promet|sûr|certain|prévient/],
   questionWord: [/qui|que|quel\S*|comment|combien|pourquoi|où|et|mais/],
+  plain: [
+    /est|sont|a|ont|été|être|c'|s'|se|y|il|qui|que|comme|entre|jusqu|vers|après|ce|cet|cette|des|aux|tout|bien/,
+    /déjà|désormais|enfin|finalement|aussi|aujourd hui|demain|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche|semaine|selon|vient d[e']/,
+    /exclu|info|nouveau|nouvelle|premier|première|deuxième|prochaine?s?|total|verbal|principe|surprise|fin|trouvé|conclu/,
+    /club|clubs|équipe|promu|contrat|ans?|saisons?|deux|trois|quatre|cinq|contre|passe|passé|passer|réussie/,
+  ],
+  dealNoun: [/accord|visites? médicales?/],
+  reached: [/(trouv|conclu|obtien|obtenu|pass)\S*(?= (accord|visite))|(a|ont)(?= accord)|accord (trouvé|conclu)|(est|sont|mis|tombés?) d' accord/],
   renewal: [
     /prolong\S*|rempil\S*|renouvel\S*|recondui\S*|étend|extension|blind\S*|nouveau (contrat|bail)|revaloris\S*/,
     /(ans?|années?|saisons?) (de plus|supplémentaires?)|rest(e|er|era) (à|au|chez|fidèle)|(poursui|continu)\S* aventure/,
@@ -68,16 +76,16 @@ export const french: Marks = {
   job: [
     /entraîneur(s|-adjoint)?|entraineur|coach|technicien|sélectionneur|adjoint|préparateur|staff|banc/,
     /direct(eur|ion)( sporti\S+| général| technique| d[eu] \S+)?|président|dirigeant|manager|coordinateur|conseiller/,
-    /recruteur|analyste|responsable d[eu] \S+|kiné\S*|médecin|entraîner/,
+    /recruteur|cellule de recrutement|analyste|responsable d[eu] \S+|kiné\S*|médecin|entraîner/,
   ],
   role: [/comme|en tant qu[e']|nouve(au|l)|prochain|poste d[e']|pour|devient|nomm\S*/],
   newClub: [
     /transf[eé]r\S*|prêt\S*|recru\S*|renfort\S*|arriv\S*|provenance|<money>|ach[eè]t\S*|option|définiti\S*|libre/,
-    /rejoi\S*|débarqu\S*|file|part|quitt\S*|retour\S*|rebondi\S*|s' offre|engag\S*|nouveau joueur|ex|ex-\S+/,
+    /rejoi\S*|débarqu\S*|file|part|quitt\S*|retour\S*|rebondi\S*|s' offre|(?<!s' )engage|nouveau joueur|ex|ex-\S+/,
   ],
   beforeBystander: [
     /(rempla|succ[eéè]|alternative|doublure|héritier|concurren|épauler|suppléer)\S*( (d[e']|à))?|nouveau|comme/,
-    /(frère|fils|père|cousin|neveu|ami|coéquipier|compatriote|place) d[e']|au lieu d[e']|plutôt qu[e']/,
+    /(frère|fils|père|cousin|neveu|ami|coéquipier|compatriote|place) d[e']|au lieu d[e']|en plus d[e']|(?<=^|: )après|plutôt qu[e']/,
   ],
   afterBystander: [/a (déjà )?(successeur|remplaçant)/],
 };

@@ -28,6 +28,11 @@ export type Mark =
   | "speech"
   /** It opens a question of its own, which leaves what came before it standing. */
   | "questionWord"
+  /** It can stand in a statement of fact without changing what is stated. */
+  | "plain"
+  /** A noun for a deal, which asserts nothing by itself, unlike one that has been `reached`. */
+  | "dealNoun"
+  | "reached"
   // The deal is about something other than a player's move.
   | "renewal"
   | "business"

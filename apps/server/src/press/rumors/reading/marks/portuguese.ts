@@ -6,11 +6,11 @@ export const portuguese: Marks = {
   while: [/enquanto|ao passo que|já(?= <[tpn])/],
   background: [/após|depois d[eoa]s?|apesar d[eoa]s?|antes d[eoa]s?|porque|em meio a/],
   asks: [
-    /verdade (ou|sobre)|é verdade que|que se sabe|que sabemos|será que|(saiba|veja|entenda) se/,
+    /ou não|verdade (ou|sobre)|é verdade que|que se sabe|que sabemos|será que|(saiba|veja|entenda) se/,
   ],
   condition: [
     /(?<=^|[:;,.-] |só |mas |apenas )se|se(?= <[tpn]| não| houver| for| ele| clube| \S+[aei]r(em)? )/,
-    /caso(?! d[eoa])|desde que|a menos que|a não ser|contanto|assim que|só (quando|depois|após|com)|quando \S+[aei]r/,
+    /caso(?! d[eoa])|desde que|a menos que|a não ser|contanto|mediante|(?<=^|: )com (venda|saída)|assim que|só (quando|depois|após|com)|quando \S+[aei]r/,
     /condi[cç]\S*|depend\S*|sujeit[oa] a|(antes|primeiro) (precisa|tem de|tem que)/,
   ],
   opinion: [
@@ -41,7 +41,7 @@ export const portuguese: Marks = {
   ],
   past: [
     /quase(?! <money>| \d)|(esteve|estive|ficou|estava) (\S+ )?(perto|a passo|prestes)|por pouco|(podia|poderia) ter/,
-    /(tinha|tinham|havia|teve|chegou a ter|chegou a) (\S+ )?(acertad\S*|assina\S*|fechad\S*|acordado|contratado)|(tinha|havia) acordo/,
+    /(tinha|tinham|havia|teve|chegou a ter|chegou a) (\S+ )?(acertad\S*|assina\S*|fechad\S*|acordado|contratado)|(tinha|havia|teve) acordo|estava (acertad|fechad)\S*/,
     /(?<!(nascido|acaba|termina|expira|contrato) )em (19|20)\d\d|(verão|ano|época|temporada) passad[oa]/,
   ],
   hope: [
@@ -54,6 +54,14 @@ export const portuguese: Marks = {
   infinitive: [/para que|(chegar|alcançar|fechar|conseguir)/],
   speech: [/diz|disse|afirma|garante que|assegura que|insiste|promete|crava|certeza|avisa/],
   questionWord: [/quem|como|quanto|qual|onde|por que|porquê|e|mas/],
+  plain: [
+    /é|está|estão|foi|tem|têm|há|se|que|como|entre|até|por|pelos|nos|nas|das|após|este|esta|nesta|neste|mais|ser|tudo/,
+    /já|agora|hoje|amanhã|finalmente|enfim|mesmo|também|\S+-feira|segunda|terça|quarta|quinta|sexta|sábado|domingo|semana|segundo/,
+    /exclusivo|novo|nova|primeiro|terceiro|próxim[oa]s?|total|verbal|princípio|surpresa|fim|final/,
+    /clube|clubes|time|equipa|veterano|contrato|anos?|épocas?|temporadas?|dois|duas|três|quatro|cinco|faz|fazer|realiza\S*/,
+  ],
+  dealNoun: [/acordo|acerto|exames( médicos)?/],
+  reached: [/(há|chega(m|ou|ram)? a|t[eê]m|alcança\S*|fecha\S*|sela\S*|entra em|faz|realiza)(?= (princípio de )?(acordo|acerto|exames))/],
   renewal: [
     /renov\S*|prolong\S*|prorrog\S*|estend\S*|extensão|ampli\S*|blinda(r|m|gem)?|nov[oa] (contrato|vínculo|ligação)/,
     /mais (\S+ )?(anos?|épocas?|temporadas?)|continu(a|ar|ará) n[oa]|continuidade|perman[eê]\S*|segue n[oa]/,
@@ -69,7 +77,7 @@ export const portuguese: Marks = {
   job: [
     /treinador(es)?|(equipa |comissão |coordenador |diretor )?técnic[oa]|selecionador|adjunto|auxiliar|preparador/,
     /diretor(-\S+| d?esportivo| executivo| de \S+)?|presidente|dirigente|executivo|gerente|coordenador|ceo/,
-    /olheiro|analista|chefe d[eo] \S+|fisio\S*|treinar|comandar|comando/,
+    /olheiro|analista|chefe d[eo] \S+|fisio\S*|treinar|comandar?|comando|estrutura/,
   ],
   role: [/como|novo|próximo|para|será|é|nomeia|assume/],
   newClub: [
@@ -78,7 +86,7 @@ export const portuguese: Marks = {
   ],
   beforeBystander: [
     /(substitu|sucess|suced|alternativa|herdeir|concorr)\S*( (d[eo]|a|para))?|render|novo|como|junta-se a/,
-    /(irmão|filho|pai|primo|sobrinho|amigo|companheiro|colega|rival|vaga|lugar) d[eo]|em vez de/,
+    /(irmão|filho|pai|primo|sobrinho|amigo|companheiro|colega|rival|vaga|lugar|posição) d[eo]|em vez de|além de|(?<=^|: )(após|depois de)/,
   ],
   afterBystander: [/já tem (substituto|sucessor)/],
 };

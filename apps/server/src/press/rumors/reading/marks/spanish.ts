@@ -6,11 +6,11 @@ export const spanish: Marks = {
   while: [/mientras( que| tanto)?|en tanto/],
   background: [/tras|después del?|pese a|a pesar del?|antes del?|luego del?|porque/],
   asks: [
-    /verdad (o|sobre|del?)|qué hay de cierto|qué se sabe|que se sabe|incógnita|pregunta(n|do)? si/,
+    /o no|verdad (o|sobre|del?)|qué hay de cierto|qué se sabe|que se sabe|incógnita|pregunta(n|do)? si/,
   ],
   condition: [
     /si|siempre (que|y cuando)|a menos que|salvo( que)?|a no ser|con tal de|en caso de|en cuanto/,
-    /condici[oó]n\S*|depend\S*|supeditad\S*|sujet[oa] a|(solo|sólo) (cuando|tras)|cuando \S+(a|e|an|en)/,
+    /condici[oó]n\S*|depend\S*|supeditad\S*|sujet[oa] a|(solo|sólo) (cuando|tras|con)|cuando \S+(a|e|an|en)/,
     /antes (debe|tiene que|hay que)|primero (debe|tiene que|hay que)/,
   ],
   opinion: [
@@ -39,7 +39,7 @@ export const spanish: Marks = {
     /fracas\S*|frustr\S*|fallid\S*|(se )?(cae|cayó|caído)|romp\S*|rot[oa]s?|ruptura|trunc\S*|tuerce|naufrag\S*/,
     /cancel\S*|anul\S*|abort\S*|suspend\S*|marcha atrás|(echa|echó|vuelve) atrás|arrepient\S*|por aires|al traste/,
     /rechaz\S*|dice no|dijo no|plant(a|ón)|calabazas|veta|vetó|portazo|descart\S*|renunci\S*|desist\S*|se retira/,
-    /no (supera|pasa|logra|consigue)\S*|se queda sin|se esfuma|cambia de (idea|opinión)/,
+    /no (supera|pasa|logra|consigue)\S*|se queda sin|se esfuma|adiós al (acuerdo|fichaje)|cambia de (idea|opinión)/,
   ],
   past: [
     /casi(?! <money>| \d)|(estuvo|estuvieron|estuve|estaba) (a|muy|cerca)|pud(o|e|ieron)|ib(a|an) a|rozó/,
@@ -57,6 +57,14 @@ export const spanish: Marks = {
   infinitive: [/para que|(llegar|alcanzar|lograr|cerrar|conseguir)/],
   speech: [/dice|dijo|asegura|afirma|insiste|promete|tiene claro|segur[oa]|sentencia|avisa/],
   questionWord: [/qué|quién|cómo|cuánto|cuál|dónde|por qué|y|pero/],
+  plain: [
+    /es|está|están|ha|han|hay|se|le|que|como|entre|hasta|desde|sobre|tras|este|esta|ante|más|sólo|solo/,
+    /ya|ahora|hoy|mañana|finalmente|por fin|también|lunes|martes|miércoles|jueves|viernes|sábado|domingo|semana|verano|según/,
+    /bombazo|exclusiva|última hora|nuevo|primer|segundo|tercer|próxim[oa]s?|total|verbal|principio|sorpresa|casi/,
+    /club|clubes|equipo|filial|joven|veterano|contrato|años?|temporadas?|dos|tres|cuatro|cinco|llegada|pasa|pasar|pasará|supera|firma/,
+  ],
+  dealNoun: [/(principio de )?acuerdo|pacto|(revisión|reconocimiento|pruebas?)( médic\S*)?/],
+  reached: [/(hay|alcanzan?|alcanzado|llegan? a|llegado a|logran?|tienen?|sellan?|cierran?|pasa|supera)(?= (principio|acuerdo|revisión|reconocimiento))/],
   renewal: [
     /renu?[eo]v\S*|ampl[ií]\S*|prolong\S*|prorrog\S*|prórroga|exti?end\S*|extensión|blind(a|an|ar|aje|ó)/,
     /nuevo (contrato|vínculo)|(años?|temporadas?|campañas?|cursos?) más|otr[oa]s? (\S+ )?(años?|temporadas?)/,
@@ -72,7 +80,7 @@ export const spanish: Marks = {
   ],
   job: [
     /entrenador(es)?|(cuerpo |secretario |director )?técnico|seleccionador|dt|míster|banquillo|preparador|ayudante/,
-    /director( deportivo| general| de \S+)?|dirección deportiva|presidente|directivo|ejecutivo|mánager/,
+    /director( deportivo| general| de \S+)?|dirección deportiva|secretaría técnica|presidente|directivo|ejecutivo|mánager/,
     /ojeador|analista|jefe de \S+|fisio\S*|entrenar|dirigir\S*/,
   ],
   role: [/como|nuevo|próximo|para|será|es|nombra\S*/],
@@ -81,7 +89,7 @@ export const spanish: Marks = {
     /contrat(a|ó|ación)|nuevo (jugador|futbolista)|ya es (jugador|del?)|en propiedad|deja|vuelve|regres\S*|presenta\S*/,
   ],
   beforeBystander: [
-    /(sustitu|recambio|reemplaz|suces|relevo|alternativa|hereder|suplir)\S*( (del?|al?))?|nuevo|como|junto a/,
+    /(sustitu|recambio|reemplaz|suces|relevo|alternativa|hereder|suplir)\S*( (del?|al?|para))?|nuevo|como|junto a|(?<=^|: )tras/,
     /(hermano|hijo|padre|primo|sobrino|amigo|compañero|verdugo) del?|en (lugar|vez) de/,
   ],
   afterBystander: [/ya tiene (sustituto|recambio|relevo)/],
