@@ -102,6 +102,7 @@ const patterns = {
     `(?:NEEDS|REPLACES) (?:${OF} )?(?:<player> )?(?:${OF}|${TO}) CLUB`,
     `(?<!(?:${RECIPIENT}|${WITH}) )CLUB ${FEW}(?:sur|por|pour) PLAYER`,
     `CLUB (?:latest|news) : `,
+    `CLUB (?:lead|leads|RIVAL) <team> (?:in WANTS|TOSIGN)`,
     `PLAYER 's CLUB (?:MOVE|LOAN|return)`,
     `(?:NEEDS|MOVE|TOSIGN) ${ADJECTIVES}(?:${OF}|para|pour|for) CLUB`,
     `PLAYER [^<]*(?:SIGNS|JOINS|NEWCOMER|IMMINENT) [^<]*CLUB`,
