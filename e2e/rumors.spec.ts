@@ -50,7 +50,7 @@ test("reports in three languages become one rumor, which the provider confirms",
   await page.getByRole("button", { name: /Juventus\s*Went elsewhere/ }).click();
   await expect(page.getByText(/show a move to Arsenal instead/)).toBeVisible();
 
-  await page.goto("/team/42?tab=transfers");
+  await page.goto(`${server.url}/team/42?tab=transfers`);
   await expect(page.getByTestId(/^deal-row-/)).toContainText(["From FC Porto · Transfer"]);
   await expect(page.getByTestId(/^rumor-row-/)).toHaveCount(0);
 });
@@ -82,7 +82,7 @@ test("a followed rumor alerts when a second publisher backs it, unless switched 
   await expect(page.getByText(/Valadim → Arsenal/)).toBeVisible();
   await expect(page.getByText(/At least two sources say/)).toBeVisible();
 
-  await page.goto("/profile");
+  await page.goto(`${server.url}/profile`);
   await page.getByRole("switch", { name: "Transfers" }).click();
   await publish("en", "Arsenal's move for Tiago Valadim collapses");
   await expect(page.getByText(/Valadim → Arsenal/)).toHaveCount(0);

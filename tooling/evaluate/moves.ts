@@ -15,7 +15,11 @@ function evaluate(folder: string, options: { articles?: boolean }): void {
     for (const article of material.articles) console.log(JSON.stringify(article));
     return;
   }
-  const scores = { givenCatalog: score(material), fullCatalog: score(withFullCatalog(material)), traps: scoreTraps(readTraps(new URL("moves-traps-held-out.tsv", labelsFolder))) };
+  const scores = {
+    givenCatalog: score(material),
+    fullCatalog: score(withFullCatalog(material)),
+    traps: scoreTraps(readTraps(new URL("moves-traps-held-out.tsv", labelsFolder))),
+  };
   console.log(JSON.stringify(scores, null, 2));
 }
 

@@ -2,7 +2,11 @@ import type { Rumor } from "@football/domain/api/rumors";
 import { Command } from "commander";
 import { serveFortnight } from "../moves/fortnight";
 
-async function listBoard(folder: string, day: string, { squads }: { squads: boolean }): Promise<void> {
+async function listBoard(
+  folder: string,
+  day: string,
+  { squads }: { squads: boolean },
+): Promise<void> {
   const until = Date.parse(day);
   if (Number.isNaN(until)) throw new Error(`${day} is not a date such as 2026-08-23.`);
   const server = await serveFortnight({ folder, until, squads });

@@ -38,7 +38,9 @@ async function storeCatalog(
   await inBatches(teams, 500, (batch) =>
     db
       .insertInto("teams")
-      .values(batch.map((team) => ({ ...team, shortName: team.name, national: Number(team.national) })))
+      .values(
+        batch.map((team) => ({ ...team, shortName: team.name, national: Number(team.national) })),
+      )
       .execute(),
   );
   await inBatches(players, 500, (batch) =>

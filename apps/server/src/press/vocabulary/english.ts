@@ -75,7 +75,9 @@ export const english: Wording = {
       /(to )?(re)?join|(re)?join(ing)?|to sign for/,
       /(move|switch|transfer|return|loan) to/,
     ],
-    toLeave: [/leave|leaving|exit|departure|(to )?(sell|send)|selling|sale|away from|cash in|move away/],
+    toLeave: [
+      /leave|leaving|exit|departure|(to )?(sell|send)|selling|sale|away from|cash in|move away/,
+    ],
     needs: [/reinforcements?|strengthen|bolster|in (search|need) of/],
     future: [/future/],
     unnamedClubs: [/(several|other|many|two|three) (\S+ )?clubs|suitors?/],

@@ -28,7 +28,10 @@ export const portuguese: Wording = {
       /é (mais )?(novo |recente )?reforço( d[oa]s?)?|(novo|como) reforço( d[oa]s?)?/,
       /apresentado|(anunciad|oficializad|confirmad)[oa] (pel[oa]|n[oa]|como)|(nova aquisição|cara nova)/,
     ],
-    agreed: [/acordo|acord(aram|ado)|acert(a|ou|o|ado|ada)|fech(a|ou|ado|ada)(?! (a )?porta)/, /aceit(a|ou)/],
+    agreed: [
+      /acordo|acord(aram|ado)|acert(a|ou|o|ado|ada)|fech(a|ou|ado|ada)(?! (a )?porta)/,
+      /aceit(a|ou)/,
+    ],
     imminent: [
       /a caminho( d[oae]s?)?/,
       /(vai|irá|deverá|deve)(?= (ser|reforçar|jogar|assinar|rumar|representar|contratar|emprestar|deixar|rodar) )/,

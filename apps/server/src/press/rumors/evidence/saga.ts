@@ -131,8 +131,9 @@ export function sagasOf(reports: readonly Report[], records: readonly TransferRe
   const datedRecords = records.toSorted(
     (one, other) => one.date - other.date || one.to.name.localeCompare(other.to.name, "en"),
   );
-  const byClub = groupBy(mendReversals(withOneNameForEachClub(reports), records).sort(compareReports), ({ to }) =>
-    clubKey(to),
+  const byClub = groupBy(
+    mendReversals(withOneNameForEachClub(reports), records).sort(compareReports),
+    ({ to }) => clubKey(to),
   );
   return [...byClub].flatMap(([club, clubReports]) => {
     const names = fullNames(clubReports);

@@ -20,12 +20,15 @@ export function fullNames(reports: readonly Report[]): Map<string, string> {
 
 /** "Radomiak Radom" as a bare name is the "Radomiak" that another report found in the catalogue. */
 export function withOneNameForEachClub(reports: readonly Report[]): Report[] {
-  const listed = reports.flatMap(({ to }) => (to.id ? to : [])).sort((one, other) => one.name.localeCompare(other.name, "en"));
+  const listed = reports
+    .flatMap(({ to }) => (to.id ? to : []))
+    .sort((one, other) => one.name.localeCompare(other.name, "en"));
   return reports.map((report) => {
     const { id, name } = report.to;
-    const alike = id ? [] : listed.filter((club) => isShortFor(club.name, name) || isShortFor(name, club.name));
+    const alike = id
+      ? []
+      : listed.filter((club) => isShortFor(club.name, name) || isShortFor(name, club.name));
     const [to] = alike;
     return to && alike.every((club) => club.id === to.id) ? { ...report, to } : report;
   });
 }
-

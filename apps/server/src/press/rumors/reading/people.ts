@@ -76,7 +76,9 @@ export function standsAsMover(tokens: readonly Token[], index: number): boolean 
 }
 
 export function couldBePerson({ name }: Party): boolean {
-  return name.length >= SHORTEST_NAME && !foldedWords(name).some((word) => impersonalWords.has(word));
+  return (
+    name.length >= SHORTEST_NAME && !foldedWords(name).some((word) => impersonalWords.has(word))
+  );
 }
 
 function hasGivenName({ name }: Party): boolean {

@@ -7,7 +7,8 @@ function isUnexplained(token: Token, index: number, tokens: readonly Token[]): b
   if (token.party ?? token.fee) return false;
   if (hasMark(token, "plain", "reached", "and", "while")) return false;
   if (token.cue) return hasCue(token, "not", "maybe", "source", "asks");
-  const isAdjective = hasCue(tokens[index - 1], "position") || hasCue(tokens[index + 1], "position");
+  const isAdjective =
+    hasCue(tokens[index - 1], "position") || hasCue(tokens[index + 1], "position");
   return !isAdjective && !linkWords.has(token.word) && /^(ex-)?\p{L}+'?$/u.test(token.word);
 }
 

@@ -31,11 +31,10 @@ export function playerOptions(scene: Scene): Option<Party | null>[] {
       ...cuesIn(tokens.filter(({ sentence }) => sentence === 0)),
     ]),
     ...candidates.map((party) =>
-      option(
-        party,
-        "player",
-        [...partyFeatures(scene, party, () => []), ...roleFeatures(tokens, party)],
-      ),
+      option(party, "player", [
+        ...partyFeatures(scene, party, () => []),
+        ...roleFeatures(tokens, party),
+      ]),
     ),
   ];
 }

@@ -37,7 +37,9 @@ export function readStage(scene: Scene, claim: Claim, scoreOf: Scorer): RumorSta
   );
   const allowed = { interest: true, talks: true, bid: isOffered, denied: mayBeDenied };
   return likeliest(
-    beliefs.filter(({ answer }) => answer && answer !== "agreed" && answer !== "official" && allowed[answer]),
+    beliefs.filter(
+      ({ answer }) => answer && answer !== "agreed" && answer !== "official" && allowed[answer],
+    ),
     floors.open,
   );
 }

@@ -73,7 +73,9 @@ export const english: Marks = {
     /club|clubs|side|giants?|champions|promoted|league|young|veteran|contract|years?|seasons?|worth|undergo\S*|pass(es|ed)?|become|subject/,
   ],
   dealNoun: [/agreement|(?<=^|as |'s )agreed|personal terms|medicals?|done deal/],
-  reached: [/(reach|strike|struck|find|found|have|has|pass|undergo|complete)\S*( \S+)?(?= (agreement|personal terms|medical))/],
+  reached: [
+    /(reach|strike|struck|find|found|have|has|pass|undergo|complete)\S*( \S+)?(?= (agreement|personal terms|medical))/,
+  ],
   renewal: [
     /(new|fresh|improved|bumper) (\S+ ){0,3}(contract|terms)|new (\S+-(year|term) |<team> |<money> )*deal/,
     /exten(d|ds|ded|ding|sion)|renew\S*|(commit|pledg)\S* (\S+ )?(future|to <team>)|ties? down|tied down/,

@@ -60,7 +60,9 @@ export const french: Marks = {
     /club|clubs|équipe|promu|contrat|ans?|saisons?|deux|trois|quatre|cinq|contre|passe|passé|passer|réussie/,
   ],
   dealNoun: [/accord|visites? médicales?/],
-  reached: [/(trouv|conclu|obtien|obtenu|pass)\S*(?= (accord|visite))|(a|ont)(?= accord)|accord (trouvé|conclu)|(est|sont|mis|tombés?) d' accord/],
+  reached: [
+    /(trouv|conclu|obtien|obtenu|pass)\S*(?= (accord|visite))|(a|ont)(?= accord)|accord (trouvé|conclu)|(est|sont|mis|tombés?) d' accord/,
+  ],
   renewal: [
     /prolong\S*|rempil\S*|renouvel\S*|recondui\S*|étend|extension|blind\S*|nouveau (contrat|bail)|revaloris\S*/,
     /(ans?|années?|saisons?) (de plus|supplémentaires?)|rest(e|er|era) (à|au|chez|fidèle)|(poursui|continu)\S* aventure/,

@@ -61,7 +61,9 @@ export const portuguese: Marks = {
     /clube|clubes|time|equipa|veterano|contrato|anos?|épocas?|temporadas?|dois|duas|três|quatro|cinco|faz|fazer|realiza\S*/,
   ],
   dealNoun: [/acordo|acerto|exames( médicos)?/],
-  reached: [/(há|chega(m|ou|ram)? a|t[eê]m|alcança\S*|fecha\S*|sela\S*|entra em|faz|realiza)(?= (princípio de )?(acordo|acerto|exames))/],
+  reached: [
+    /(há|chega(m|ou|ram)? a|t[eê]m|alcança\S*|fecha\S*|sela\S*|entra em|faz|realiza)(?= (princípio de )?(acordo|acerto|exames))/,
+  ],
   renewal: [
     /renov\S*|prolong\S*|prorrog\S*|estend\S*|extensão|ampli\S*|blinda(r|m|gem)?|nov[oa] (contrato|vínculo|ligação)/,
     /mais (\S+ )?(anos?|épocas?|temporadas?)|continu(a|ar|ará) n[oa]|continuidade|perman[eê]\S*|segue n[oa]/,

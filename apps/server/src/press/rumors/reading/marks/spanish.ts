@@ -64,7 +64,9 @@ export const spanish: Marks = {
     /club|clubes|equipo|filial|joven|veterano|contrato|años?|temporadas?|dos|tres|cuatro|cinco|llegada|pasa|pasar|pasará|supera|firma/,
   ],
   dealNoun: [/(principio de )?acuerdo|pacto|(revisión|reconocimiento|pruebas?)( médic\S*)?/],
-  reached: [/(hay|alcanzan?|alcanzado|llegan? a|llegado a|logran?|tienen?|sellan?|cierran?|pasa|supera)(?= (principio|acuerdo|revisión|reconocimiento))/],
+  reached: [
+    /(hay|alcanzan?|alcanzado|llegan? a|llegado a|logran?|tienen?|sellan?|cierran?|pasa|supera)(?= (principio|acuerdo|revisión|reconocimiento))/,
+  ],
   renewal: [
     /renu?[eo]v\S*|ampl[ií]\S*|prolong\S*|prorrog\S*|prórroga|exti?end\S*|extensión|blind(a|an|ar|aje|ó)/,
     /nuevo (contrato|vínculo)|(años?|temporadas?|campañas?|cursos?) más|otr[oa]s? (\S+ )?(años?|temporadas?)/,
