@@ -1,5 +1,6 @@
 import type { Member, Recap } from "@football/domain/api/league-tables";
 import type { Match } from "@football/domain/api/matches";
+import { groupBy } from "@football/domain/groups";
 import type { Language } from "@football/domain/languages";
 import { html } from "hono/html";
 import type { Mail } from "../../../platform/mailer";
@@ -20,7 +21,9 @@ interface Reminder extends Mailing {
 /** Plain "en" would write American times. */
 const dateLocales: Record<Language, string> = { en: "en-GB", es: "es", pt: "pt", fr: "fr" };
 
-function matchLines({ unpicked, subscriber: { language, timeZone } }: Reminder): string[] {
+/** The first matches, under their kickoff times. */
+function matchesByTime({ unpicked, subscriber }: Reminder): [time: string, titles: string[]][] {
+  const { language, timeZone } = subscriber;
   const t = translator(language, "leagueMail");
   const kickoffs = new Intl.DateTimeFormat(dateLocales[language], {
     timeZone,
@@ -31,13 +34,13 @@ function matchLines({ unpicked, subscriber: { language, timeZone } }: Reminder):
     minute: "2-digit",
     timeZoneName: "short",
   });
-  const lines = unpicked.slice(0, MATCHES_LISTED).map((match) => {
-    const isUnsure = match.detail === "time_to_be_confirmed";
-    const time = isUnsure ? t("timeUnconfirmed") : kickoffs.format(Date.parse(match.kickoff));
-    return `${matchTitle(match, language)} · ${time}`;
-  });
-  const more = unpicked.length - lines.length;
-  return more > 0 ? [...lines, t("more", { count: more })] : lines;
+  const byTime = groupBy(unpicked.slice(0, MATCHES_LISTED), ({ detail, kickoff }) =>
+    detail === "time_to_be_confirmed" ? t("timeUnconfirmed") : kickoffs.format(Date.parse(kickoff)),
+  );
+  return [...byTime].map(([time, matches]) => [
+    time,
+    matches.map((match) => matchTitle(match, language)),
+  ]);
 }
 
 /** By its dates, since the round just before the mail's may still be under way. */
@@ -87,7 +90,9 @@ export async function writeReminder(reminder: Reminder): Promise<Mail> {
   const t = translator(language, "leagueMail");
   const subject = t("subject", { league, count: unpicked.length });
   const intro = t(`intro.${kind}`);
-  const matches = matchLines(reminder);
+  const matches = matchesByTime(reminder);
+  const unlisted = unpicked.length - MATCHES_LISTED;
+  const more = unlisted > 0 ? [t("more", { count: unlisted })] : [];
   const heading = recap && recapTitle(recap, subscriber);
   const story = recap ? recapLines(recap, language) : [];
   const pickUrl = `${publicUrl}/league/${leagueId}?tab=picks`;
@@ -99,9 +104,11 @@ export async function writeReminder(reminder: Reminder): Promise<Mail> {
       <body style="margin:0;padding:24px;background:#fdfdfc;color:#12110d;font:16px/1.5 sans-serif">
         <h1 style="font-size:20px">${subject}</h1>
         <p>${intro}</p>
-        <ul>
-          ${matches.map((line) => html`<li>${line}</li>`)}
-        </ul>
+        ${matches.map(
+          ([time, titles]) =>
+            html`<p><b>${time}</b>${titles.map((title) => html`<br />${title}`)}</p>`,
+        )}
+        ${more.map((line) => html`<p>${line}</p>`)}
         <p>
           <a
             href="${pickUrl}"
@@ -122,7 +129,9 @@ export async function writeReminder(reminder: Reminder): Promise<Mail> {
       </body>
     </html>`;
   const paragraphs = [
-    [intro, ...matches.map((line) => `- ${line}`)],
+    [intro],
+    ...matches.map(([time, titles]) => [time, ...titles.map((title) => `- ${title}`)]),
+    more,
     [t("button"), pickUrl],
     heading ? [heading, ...story] : [],
     [why, t("unsubscribe"), stopUrl],

@@ -5,7 +5,7 @@ import { createTurnstile } from "../../../platform/turns";
 import { countedPicks } from "../../predictions/counted-picks";
 
 // A few milliseconds of the embedded database.
-const PICKS_AT_ONCE = 1000;
+const PICKS_AT_ONCE = 500;
 
 type Listed<Key extends string> = readonly Record<Key, string>[];
 
