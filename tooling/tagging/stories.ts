@@ -106,7 +106,7 @@ function likenessExamples(articles: readonly StoryArticle[], stories: Stories): 
       .candidatesFor(profile)
       .filter((story) => !standsApart(profile, story))
       .map((story) => {
-        const likeness = likenessOf(profile, story, shelf.rarity);
+        const likeness = likenessOf(profile, story, shelf);
         return {
           features: Object.keys(likeness),
           values: Object.values(likeness),

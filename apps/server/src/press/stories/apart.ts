@@ -32,10 +32,13 @@ const ROUND_UP_PLAYERS = 3;
 function angleOf({ article, terms, headlineNames }: Profile): "round-up" | "successor" | "event" {
   if (article.category !== "transfer") return "event";
   const players = Math.min(article.playerIds.length, headlineNames);
-  if (players >= ROUND_UP_PLAYERS || terms.cue.get("roundUp") === IN_HEADLINE) {
-    return "round-up";
-  }
-  return terms.cue.get("successor") === IN_HEADLINE ? "successor" : "event";
+  const leadsWithOneMove = Boolean(article.mover) && headlineNames <= 1;
+  const isColumn = terms.cue.get("roundUp") === IN_HEADLINE;
+  if (players >= ROUND_UP_PLAYERS || (isColumn && !leadsWithOneMove)) return "round-up";
+  // A headline that names nobody leaves it to the lead.
+  const seeksSuccessor =
+    headlineNames > 0 ? terms.cue.get("successor") === IN_HEADLINE : terms.cue.has("successor");
+  return seeksSuccessor ? "successor" : "event";
 }
 
 /**

@@ -78,18 +78,16 @@ const angles: readonly Cue[] = [
 
 export function angleMeasures(profile: Profile, story: Story): Measures {
   const { article, terms } = profile;
-  let shared = 0;
-  const measures: Measures = {};
-  for (const cue of angles) {
-    const [ours, theirs] = [terms.cue.get(cue) ?? 0, story.shareOf("cue", cue)];
-    if (ours + theirs === 0) continue;
-    measures[`${cue} shared`] = Math.min(ours, theirs);
-    shared = Math.max(shared, Math.min(ours, theirs));
-    measures[`${cue} unshared`] = Math.abs(ours - theirs);
-  }
+  const shared = Math.max(
+    ...angles.map((cue) => Math.min(terms.cue.get(cue) ?? 0, story.shareOf("cue", cue))),
+  );
+  const unshared = (cue: Cue): number =>
+    Math.abs((terms.cue.get(cue) ?? 0) - story.shareOf("cue", cue));
   const sameClub = story.shareOf("side", article.teamIds[0] ?? "");
   const clubDay = sameClub * Number(isDated(article) && story.distanceTo(profile) < SAME_DAY);
-  measures["club's day"] = clubDay * shared;
-  measures["club's day in training"] = clubDay * (measures["training shared"] ?? 0);
-  return measures;
+  return {
+    "club's day": clubDay * shared,
+    "women unshared": unshared("women"),
+    "youth unshared": unshared("youth"),
+  };
 }

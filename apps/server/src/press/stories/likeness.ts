@@ -4,7 +4,8 @@ import { committedUsage } from "../tagging/linker/name-usage";
 import { angleMeasures, matchMeasures, moveMeasures } from "./event-measures";
 import { isDated, type Channel, type Profile } from "./profile";
 import type { Story } from "./story";
-import { subjectChannels, termMeasures, type Rarity } from "./term-measures";
+import type { StoryShelf } from "./story-shelf";
+import { subjectChannels, termMeasures } from "./term-measures";
 
 /** Further articles give a story no more pull, or the largest would swallow its neighbours. */
 const ESTABLISHED = 4;
@@ -46,7 +47,7 @@ function fameOfShared({ terms }: Profile, story: Story): number {
   return fame / Math.log(STAR_ARTICLES);
 }
 
-/** What one measure means depends on another: two reports of one match name different players. */
+/** What one measure means depends on another: shared words say more of news than of transfers. */
 function combinedMeasures(measures: Measures, profile: Profile, story: Story): Measures {
   const of = (name: string): number => measures[name] ?? 0;
   const sharesNone = (channel: Channel): number =>
@@ -66,10 +67,6 @@ function combinedMeasures(measures: Measures, profile: Profile, story: Story): M
     "news name": news * of("name strongest"),
     "words in one language": of("sameLanguage") * of("word total"),
     "subject and words": subject * of("word total"),
-    "fixture player conflict": of("fixture") * of("player conflict"),
-    "fixture name conflict": of("fixture") * of("name conflict"),
-    "fixture name unmatched": of("fixture") * of("name unmatched"),
-    "fixture name strongest": of("fixture") * of("name strongest"),
     "same move": of("bothTransfers") * of("player strongest"),
     "other move": of("bothTransfers") * of("player conflict"),
     "no team shared": sharesNone("team"),
@@ -82,9 +79,9 @@ function combinedMeasures(measures: Measures, profile: Profile, story: Story): M
 }
 
 /** How well an article fits a story. */
-export function likenessOf(profile: Profile, story: Story, rarity: Rarity): Measures {
+export function likenessOf(profile: Profile, story: Story, shelf: StoryShelf): Measures {
   const measures = Object.assign(
-    termMeasures(profile, story, rarity),
+    termMeasures(profile, story, shelf),
     generalMeasures(profile, story),
     moveMeasures(profile, story),
     matchMeasures(profile, story),

@@ -1,10 +1,12 @@
 import type { Language } from "@football/domain/languages";
+import { foldersOf } from "../tagging/filing";
 import { inAnyLanguage } from "../tagging/lexicon/cue-words";
 import { committedUsage } from "../tagging/linker/name-usage";
 import { looksLikeName, type Reading } from "../tagging/linker/reading";
 import { createReader } from "../tagging/tagger";
 import type { Category } from "../tagging/types";
-import { continuesName } from "../../football/catalog/words";
+import { indexTeams } from "../tagging/linker/team-names";
+import { continuesName, nameKey } from "../../football/catalog/words";
 
 export interface StoryArticle {
   id: string;
@@ -16,6 +18,7 @@ export interface StoryArticle {
   /** The same as `publishedAt` if its feed gave no date. */
   firstSeenAt?: number;
   publisher?: string | undefined;
+  url?: string | undefined;
   category: Category;
   /** In order of first mention, as the tagger gives them. */
   teamIds: readonly string[];
@@ -26,19 +29,13 @@ export interface StoryArticle {
   mover?: string | null;
 }
 
-/** Teams, players, names and cues hold across languages; words and phrases do not. */
-export const comparedChannels = [
-  "team",
-  "player",
-  "name",
-  "coach",
-  "figure",
-  "word",
-  "phrase",
-  "cue",
-] as const;
+/**
+ * All but words hold across languages. A `team` is a tag. A `club` is any team of the lexicon that
+ * the text or its address names, such as a friendly's opponent or a women's side, which get no tag.
+ */
+export const comparedChannels = ["team", "club", "player", "name", "figure", "word"] as const;
 /** `side` holds the two leading teams. `match` is a fixture of ours. */
-export const channels = [...comparedChannels, "side", "mover", "match"] as const;
+export const channels = [...comparedChannels, "cue", "side", "mover", "match"] as const;
 export type Channel = (typeof channels)[number];
 
 /** Each term with its prominence: 1 in the headline, less in the summary. */
@@ -48,7 +45,7 @@ export type Terms = Map<string, number>;
 export interface Profile {
   article: StoryArticle;
   terms: Record<Channel, Terms>;
-  /** How many people, or other things with a name, the headline names. */
+  /** How many people, or other things with a name, the headline names. Coaches do not count. */
   headlineNames: number;
 }
 
@@ -56,6 +53,8 @@ const STEM_LENGTH = 6;
 const SHORTEST_WORD = 4;
 export const IN_HEADLINE = 1;
 const IN_SUMMARY = 0.5;
+/** A coach speaks on all of his club's matters, so his name would chain them into one story. */
+const COACH_SHARE = 0.5;
 // Competitions and the like head many stories, so they count as plain words.
 const genericNames = inAnyLanguage({
   all: `al fc sc cf cd premier league liga laliga ligue serie bundesliga champions europa conference
@@ -76,13 +75,23 @@ export function byChannel<Value>(valueOf: (channel: Channel) => Value): Record<C
   return Object.fromEntries(entries) as Record<Channel, Value>;
 }
 
-// With no catalogue it still finds the lexicon's teams, whose words must not count twice.
-const read = createReader({ teams: [], players: [] }, committedUsage);
+// With no catalogue these still find the lexicon's teams, whose words must not count twice.
+const noCatalog = { teams: [], players: [] };
+const read = createReader(noCatalog, committedUsage);
+const teamNames = indexTeams(noCatalog).byKey;
+
+/** A paper's section on a club (`/futbol/fc-barcelona/`) leaves its name out of the headlines. */
+function clubsOfAddress(url = ""): string[] {
+  return foldersOf(url).flatMap((folder) => {
+    const [{ team } = {}] = teamNames.get(nameKey(folder)) ?? [];
+    return team && !team.national ? team.name : [];
+  });
+}
 
 function channelOf(reading: Reading, index: number): Channel | undefined {
   const { key = "", capital = false } = reading.words[index] ?? {};
-  if (reading.spanAt[index]?.teams.length) return undefined;
-  if (reading.spanAt[index]?.nonPlayer) return "coach";
+  const span = reading.spanAt[index];
+  if (span?.teams.length || span?.nonPlayer) return undefined;
   if (/^\d{2,3}$/.test(key)) return "figure";
   if (genericNames.has(key)) return key.length > 2 ? "word" : undefined;
   if (looksLikeName(reading, index) && key.length > 2) return "name";
@@ -93,37 +102,35 @@ function channelOf(reading: Reading, index: number): Channel | undefined {
 
 export function profileOf(article: StoryArticle): Profile {
   const reading = read({ title: article.title, text: article.summary, language: article.language });
+  // A gossip column's lead lists other moves than the one in its headline.
+  const isColumn = article.category === "transfer" && reading.titleCues.includes("roundUp");
+  const words = isColumn ? reading.words.filter(({ field }) => field === "title") : reading.words;
+  const teamIds = isColumn ? article.teamIds.slice(0, 2) : article.teamIds;
+  const playerIds = isColumn ? article.playerIds.slice(0, 1) : article.playerIds;
   const terms = byChannel((): Terms => new Map());
   const note = (channel: Channel, term: string, prominence: number): void => {
     if (!terms[channel].has(term)) terms[channel].set(term, prominence);
   };
 
-  let previous = "";
   let previousChannel: Channel | undefined;
   let headlineNames = 0;
-  reading.words.forEach((word, index) => {
+  words.forEach((word, index) => {
     const prominence = word.field === "title" ? IN_HEADLINE : IN_SUMMARY;
     for (const cue of reading.cues[index] ?? []) note("cue", cue, prominence);
-    // Women's and youth articles carry no tags, so their clubs are known by name alone.
-    const club =
-      article.teamIds.length === 0 &&
-      reading.spanAt[index]?.teams.find(({ doubtful }) => !doubtful);
-    if (club) note("team", club.team.name, prominence);
+    const [club] = reading.spanAt[index]?.teams ?? [];
+    if (club) note("club", club.team.name, prominence);
+    if (reading.spanAt[index]?.nonPlayer) note("name", word.key, prominence * COACH_SHARE);
     const channel = channelOf(reading, index);
     const goesOn = continuesName(word) && previousChannel === "name";
     if (channel === "name" && word.field === "title" && !goesOn) headlineNames++;
     previousChannel = channel;
     if (!channel) return;
-    const stem =
-      channel === "name" || channel === "coach" ? word.key : word.key.slice(0, STEM_LENGTH);
-    note(channel, stem, prominence);
-    if (channel === "coach") note("name", stem, prominence);
-    if (word.gap !== "stop") note("phrase", `${previous} ${stem}`, prominence);
-    previous = stem;
+    note(channel, channel === "name" ? word.key : word.key.slice(0, STEM_LENGTH), prominence);
   });
-  article.teamIds.forEach((id, index) => note("team", id, index < 2 ? 1 : IN_SUMMARY));
-  article.playerIds.forEach((id, index) => note("player", id, index < 1 ? 1 : IN_SUMMARY));
-  for (const id of article.teamIds.slice(0, 2)) note("side", id, 1);
+  for (const club of clubsOfAddress(article.url)) note("club", club, IN_HEADLINE);
+  teamIds.forEach((id, index) => note("team", id, index < 2 ? 1 : IN_SUMMARY));
+  playerIds.forEach((id, index) => note("player", id, index < 1 ? 1 : IN_SUMMARY));
+  for (const id of teamIds.slice(0, 2)) note("side", id, 1);
   if (article.mover) note("mover", article.mover, 1);
   if (article.matchId) note("match", article.matchId, 1);
   return { article, terms, headlineNames };

@@ -2,7 +2,9 @@ import type { Language } from "@football/domain/languages";
 import { describe, expect, it } from "vitest";
 import { catalog } from "../../../test/tagging-catalog";
 import { createTagger } from "../tagging/tagger";
+import { profileOf } from "./profile";
 import { createStoryIndex, STORY_WINDOW, type StoryArticle } from "./story-index";
+import { StoryShelf } from "./story-shelf";
 
 const tagger = createTagger(catalog);
 const NOON = Date.UTC(2026, 7, 8, 12);
@@ -42,13 +44,30 @@ describe("the story index", () => {
   });
 
   it.each([
-    "Transfer gossip: Barcelona bid for Arsenal captain Odegaard",
+    "Transfer gossip: Barcelona bid for Arsenal captain Odegaard, Inter want Neuer",
     "Barcelona bid for Arsenal captain Odegaard, Neuer and Lautaro",
     "Arsenal seek Odegaard replacement as Barcelona make £60m bid",
   ])("keeps a round-up or the search for a successor out of a move: %s", (title) => {
     const index = createStoryIndex();
     for (const article of [bid, offer]) index.assign(article);
     expect(index.assign(articleOf("other", "en", title))).toBe("other");
+  });
+
+  it("files a gossip column under the one move of its headline", () => {
+    const index = createStoryIndex();
+    const mover = bid.playerIds[0];
+    const column = articleOf("column", "en", "Barcelona bid for Odegaard - Sunday's gossip");
+    index.assign({ ...bid, mover });
+    const summary = "Inter want Neuer, and Bayern Munich consider Lautaro.";
+    expect(index.assign({ ...column, summary, mover })).toBe("bid");
+  });
+
+  it("joins a friendly by an opponent outside the catalogue, and the club of the address", () => {
+    const index = createStoryIndex();
+    const url = "https://paper.example/futbol/fc-barcelona/20260808/cronica.html";
+    index.assign(articleOf("result", "es", "El Barça golea al Feyenoord en un amistoso"));
+    const bare = articleOf("bare", "es", "Goleada al Feyenoord en el último amistoso");
+    expect(index.assign({ ...bare, url })).toBe("result");
   });
 
   it("keeps a club's next match apart from its last", () => {
@@ -117,5 +136,17 @@ describe("the story index", () => {
     index.assign(bid);
     index.forgetBefore(NOON + 1);
     expect(index.assign(offer)).toBe("offer");
+  });
+});
+
+describe("the story shelf", () => {
+  it("finds a club no rarer for one story holding all its articles", () => {
+    const [together, apart] = [new StoryShelf(), new StoryShelf()];
+    for (const article of [bid, offer, stadium, win]) {
+      together.put(profileOf(article), "one");
+      apart.put(profileOf(article), article.id);
+    }
+    expect(together.rarity("club", "Arsenal")).toBe(apart.rarity("club", "Arsenal"));
+    expect(together.rarity("club", "Arsenal")).toBeLessThan(together.rarity("club", "Benfica"));
   });
 });

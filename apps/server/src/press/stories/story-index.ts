@@ -27,8 +27,8 @@ export interface StoryIndex {
   forgetBefore(time: number): void;
 }
 
-/** Chosen by leaving out each labelled day in turn. */
-const LEAST_LIKENESS = 0.5;
+/** Chosen by cross-validation. A wrong join hides an article, which is worse than a repeat. */
+const LEAST_LIKENESS = 0.55;
 /** The mean likeness of one story's articles to another, at which the two are one. */
 const LEAST_TO_MERGE = 0.4;
 /** An article this near to a second story is a reason to compare the two stories. */
@@ -49,7 +49,7 @@ export function createStoryIndex(weights: Weights = committedWeights): StoryInde
 
   function chanceOf(profile: Profile, story: Story): number {
     if (standsApart(profile, story)) return 0;
-    const likeness = likenessOf(profile, story, shelf.rarity);
+    const likeness = likenessOf(profile, story, shelf);
     const chance = chanceFrom(likeness, weights);
     // The same move is enough to join. Likeness still chooses between several such stories.
     return isSameMove(profile, likeness) ? LEAST_LIKENESS + (1 - LEAST_LIKENESS) * chance : chance;

@@ -32,8 +32,12 @@ function filingAmong(sections: string[], first: string | undefined): Filing | un
   return sections.some((section) => offPitchSections.has(section)) ? "offPitch" : undefined;
 }
 
+export function foldersOf(url: string): string[] {
+  return URL.parse(url)?.pathname.toLowerCase().split("/").slice(1, -1) ?? [];
+}
+
 function filingByAddress(url: string): Filing | undefined {
-  const folders = URL.parse(url)?.pathname.toLowerCase().split("/").slice(1, -1) ?? [];
+  const folders = foldersOf(url);
   const sports = [footballSections, otherSports, otherSportFolders];
   const first = folders.find((folder) => sports.some((sections) => sections.has(folder)));
   return filingAmong(folders, first);
