@@ -116,6 +116,25 @@ test("the final whistle tells the user's pick and points", async () => {
   ]);
 });
 
+test("a second leg gives the aggregate, and at the end who won the tie", async () => {
+  const inTie = { ...goal, aggregate: { home: 1, away: 2 } };
+  const end: Alert = { ...inTie, type: "full_time", teamId: null, playerName: null };
+  const level = { aggregate: { home: 2, away: 2 }, shootOut: { home: 3, away: 4 } };
+  const log = logOf(
+    inTie,
+    { ...end, eventId: "f", tieWinnerId: "49" },
+    { ...end, ...level, eventId: "p", tieWinnerId: "49" },
+  );
+  await renderApp(null, { api: log, follows });
+  await nextPoll();
+
+  expect(raised().map(({ content }) => content.body)).toEqual([
+    "Goal! · Tom Vale (Arsenal) · Aggregate 1–2",
+    "Full time · Aggregate 1–2: Chelsea win the tie",
+    expect.stringMatching(/^Chelsea .*4–3.* · Aggregate 2–2$/),
+  ]);
+});
+
 test("an own goal, an overturned red card and a shoot-out say what happened", async () => {
   const red: Alert = { ...goal, eventId: "r", type: "red_card" };
   const log = logOf(

@@ -1,6 +1,7 @@
 import type { Match, MatchDetail } from "@football/domain/api/matches";
 import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { Share } from "react-native";
 import * as matchWords from "../src/features/matches/use-match-words";
 import { renderApp } from "./support/render-app";
 
@@ -83,6 +84,29 @@ it("leads from the day's matches to a match's commentary, stats and facts", asyn
   expect(await screen.findByText("62%")).toBeOnTheScreen();
   fireEvent.press(screen.getByRole("tab", { name: "Facts" }));
   expect(await screen.findByText("50%")).toBeOnTheScreen();
+});
+
+it.each([
+  ["/match/1", "FC Porto 1 – 0 SC Braga (Live · 45+2')"],
+  ["/team/212", "FC Porto"],
+  ["/player/5", "R. Costa"],
+])("shares %s with its title and address", async (path, title) => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  const unknown = { photoUrl: null, position: null, nationality: null, age: null, number: null };
+  const noRecord = { team: null, teamId: null, absence: null, seasons: [], form: [] };
+  await renderApp(path, {
+    api: {
+      "GET /matches/:id": detail(),
+      "GET /teams/:id": { ...porto, country: "Portugal", competitionIds: [], squad: [] },
+      "GET /players/:id": { ...unknown, ...noRecord, id: "5", name: "R. Costa" },
+    },
+  });
+  fireEvent.press(await screen.findByRole("button", { name: "Share" }));
+  const { message, url } = share.mock.lastCall?.[0] ?? {};
+  expect([message, url].join("\n").trim().split("\n")).toEqual([
+    title,
+    expect.stringMatching(new RegExp(`^https?://[^/]+${path}$`)),
+  ]);
 });
 
 it("opens a finished match on its key moments", async () => {

@@ -19,10 +19,11 @@ const UNLABELLED_FEED = `<rss><channel><link>http://www.jornal.example/</link>
 let folder: string;
 let replay: ReplayStandIn;
 
-const start = (providerFolder: string) =>
+const start = (providerFolder: string, day?: string) =>
   startReplayStandIn({
     providerDirectory: join(folder, providerFolder),
     feedsDirectory: folder,
+    day,
     now: () => NOW,
   });
 
@@ -65,6 +66,17 @@ test("the full recording of a club that the feeds mention is played today", asyn
   expect(goals).toEqual({ home: 1, away: 0 });
   expect(events).toHaveLength(1);
   expect(replay.fullMatches).toEqual([expect.stringMatching(/^Leeds v /)]);
+});
+
+test("another recorded day can be asked for, but not one without a match", async () => {
+  const later = await start("provider", "2021-11-06");
+  const [third] = (await ask<WireFullFixture>(later, "/fixtures?ids=3")).response;
+  await later.close();
+  expect(third?.goals).toEqual({ home: 4, away: 4 });
+  expect(new Date(third!.fixture.date).toDateString()).toBe(new Date(NOW).toDateString());
+  for (const day of ["2021-11-07", "06/11/2021"]) {
+    await expect(start("provider", day)).rejects.toThrow(`no match was recorded on "${day}"`);
+  }
 });
 
 test("earlier results stand and later ones are withheld", async () => {

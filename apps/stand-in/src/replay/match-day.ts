@@ -9,6 +9,13 @@ export const localDay = (time: number): number => new Date(time).setHours(0, 0, 
 export const wholeDaysBetween = (from: number, to: number): number =>
   Math.round((localDay(to) - localDay(from)) / DAY) * DAY;
 
+/** The day written as YYYY-MM-DD, which must have a recorded match. */
+export function askedMatchDay(matches: RecordedFixture[], date: string): number {
+  const day = new Date(`${date}T00:00`).getTime();
+  if (matches.some((match) => localDay(kickoffOf(match)) === day)) return day;
+  throw new Error(`no match was recorded on "${date}". Name a day with one, as YYYY-MM-DD`);
+}
+
 /**
  * The recorded day that makes the best today: its matches are recorded in full, the feeds write
  * about their clubs, and the weeks around it hold other matches.
