@@ -19,7 +19,10 @@ test("a tie shows who went through, in its round and in the bracket", async ({
   const second = standIn.match({ ...leg(1), home: villa, away: paris });
   second.card("away", "Red", { minute: 80 });
   second.finish({ home: 3, away: 2 });
-  standIn.match({ ...leg(-9), round: "Semi-finals", home: paris });
+  const semi = { round: "Semi-finals" };
+  const inter = standIn.team({ name: "Inter", competition: 2 });
+  standIn.match({ ...leg(-9), ...semi, home: paris, away: inter });
+  standIn.match({ ...leg(-16), ...semi, home: inter, away: paris });
   await server.runJobs();
   await open(`/match/${second.id}`);
 
@@ -41,6 +44,7 @@ test("a tie shows who went through, in its round and in the bracket", async ({
   await expect(page.getByRole("button", { description: /Paris go through/ })).toHaveText(
     /Paris325.*Villa134/,
   );
+  await expect(page.getByText(/^1st leg · Mon 23 Mar/)).toBeVisible();
   await page.getByRole("tab", { name: "Fixtures" }).click();
   await expect(page.getByRole("button", { description: "Round: Semi-finals" })).toBeVisible();
 });

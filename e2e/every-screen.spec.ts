@@ -14,6 +14,7 @@ const plainScreens = ({ ids }: Demo) => [
   `/join/${ids.invite}`,
   `/match/${ids.upcomingMatch}?tab=predict`,
   `/match/${ids.upcomingMatch}?tab=lineups`,
+  "/competition/2?tab=bracket",
   "/sign-in?token=none",
 ];
 
@@ -87,6 +88,11 @@ for (const { language, locale, axeIn } of looks) {
           await inspect(`${path} ${await tab.innerText()}`);
         }
       }
+      await page.goto(`${demo.url}/match/${demo.ids.secondLeg}?tab=lineups`);
+      await inspect("a second leg");
+      await page.getByTestId("edit-own-xi").first().click();
+      await expect(page.getByRole("dialog")).toBeVisible();
+      await inspect("the editor of a fan's XI");
       expect(faults).toEqual([]);
     });
   });

@@ -36,6 +36,9 @@ export async function startDemo(webDirectory: string) {
   const { items: matches } = await call("GET /matches", { query: range });
   const live = matches.find(({ status }) => status === "live")!;
   const upcoming = matches.findLast(({ status, detail }) => status === "scheduled" && !detail)!;
+  const secondLeg = matches.findLast(
+    ({ competitionId, leg }) => competitionId === "2" && leg === 2,
+  )!;
   await call("PUT /predictions/:matchId", {
     params: { matchId: upcoming.id },
     body: { homeGoals: 2, awayGoals: 1 },
@@ -56,6 +59,7 @@ export async function startDemo(webDirectory: string) {
       invite: league.code,
       liveMatch: live.id,
       upcomingMatch: upcoming.id,
+      secondLeg: secondLeg.id,
     },
     close: () => server.close().finally(() => rm(folder, { recursive: true })),
   };

@@ -1,4 +1,4 @@
-import type { Lineup, LineupPlayer, ProbableXi } from "@football/domain/api/lineups";
+import type { Lineup, LineupPlayer, TeamNews } from "@football/domain/api/lineups";
 import type { MatchDetail } from "@football/domain/api/matches";
 import { slotsOf } from "@football/domain/lineup-layout";
 import { shareAsync } from "expo-sharing";
@@ -59,7 +59,7 @@ const lineup: Lineup = {
   droppedOut: null,
 };
 
-function show(facts: Partial<MatchDetail>, probable: ProbableXi[] = [], restart = false) {
+function show(facts: Partial<MatchDetail>, news: Partial<TeamNews> = {}, restart = false) {
   const match = {
     id: "1",
     kickoff: "2026-03-14T15:00:00Z",
@@ -70,7 +70,9 @@ function show(facts: Partial<MatchDetail>, probable: ProbableXi[] = [], restart 
     lineups: [],
     ...facts,
   } as MatchDetail;
-  const api = { "GET /matches/:id/team-news": { probable, absences: [], backgrounds: [] } };
+  const api = {
+    "GET /matches/:id/team-news": { probable: [], absences: [], backgrounds: [], ...news },
+  };
   return renderApp(<LineupsTab match={match} />, { api, restart });
 }
 
@@ -94,6 +96,18 @@ test("a player on the pitch opens his figures, and can be followed only if he ha
   fireEvent.press(screen.getByRole("button", { name: /Number 1,/ }));
   expect(screen.getByText("41")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /^Follow/ })).toBeNull();
+});
+
+test("a season says how much of it is counted, and one known age makes no layer", async () => {
+  const { playerId } = starters[8]!;
+  const player = { playerId: playerId!, age: 30, nationality: null, goals: 2, assists: 1 };
+  const cover = { teamId: "42", played: 12, counted: 9, regulars: null };
+  const backgrounds = [{ ...cover, players: [{ ...player, regular: true }] }];
+  await show({ status: "finished", lineups: [lineup] }, { backgrounds });
+  expect(await screen.findByRole("tab", { name: "Goals and assists" })).toBeOnTheScreen();
+  expect(screen.queryByRole("tab", { name: "Age" })).toBeNull();
+  fireEvent.press(screen.getByRole("button", { name: /Number 9,/ }));
+  expect(screen.getByText(/2 goals, 1 assist \(matches counted: 9 of 12\)$/)).toBeOnTheScreen();
 });
 
 test.each([{ screenReader: true }, { fontScale: 1.5 }])("%o gets the list", async (device) => {
@@ -143,7 +157,7 @@ test("a fan's XI is shared, outlasts a restart and is scored", async () => {
     starters: starters.map(guessed),
     reserves: [guessed({ ...newcomer, slot: null })],
   };
-  await show({ status: "scheduled" }, [probable]);
+  await show({ status: "scheduled" }, { probable: [probable] });
   fireEvent.press(await screen.findByRole("button", { name: "Edit as your own XI: Arsenal" }));
   fireEvent.press(screen.getAllByRole("button", { name: /Number 9$/ }).at(-1)!);
   fireEvent.press(screen.getByText("Nuno Novo"));
@@ -154,6 +168,6 @@ test("a fan's XI is shared, outlasts a restart and is scored", async () => {
 
   screen.unmount();
   const announced = { ...lineup, starters: starters.with(8, newcomer) };
-  await show({ status: "scheduled", lineups: [announced] }, [], true);
+  await show({ status: "scheduled", lineups: [announced] }, {}, true);
   expect(await screen.findByText("You got 11 of 11; our model got 10")).toBeOnTheScreen();
 });

@@ -125,8 +125,21 @@ it("opens a finished match on its key moments", async () => {
   await renderApp("/match/1", { api });
   expect(await screen.findByText("Own goal by R. Costa")).toBeOnTheScreen();
   expect(screen.queryByText("A corner")).toBeNull();
+  expect(screen.queryByText(/^Not every goal/)).toBeNull();
   fireEvent.press(screen.getByRole("tab", { name: "Everything" }));
   expect(screen.getByText("A corner")).toBeOnTheScreen();
+});
+
+it("says when a result's goals or the season's scorers are incomplete", async () => {
+  const played = detail({ status: "finished", awayScore: 2 });
+  const scorers = [{ teamId: porto.id, playerId: "8", name: "Sold", goals: 4, listed: false }];
+  const facts = { ...played.facts, scorers, scorersPartial: true };
+  await renderApp("/match/1", { api: { "GET /matches/:id": { ...played, facts } } });
+  expect(await screen.findByText(/^Not every goal/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole("tab", { name: "Facts" }));
+  expect(screen.getByText(/^Incomplete/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText("Sold"));
+  expect(screen).toHavePathname("/match/1");
 });
 
 it("joins a score in the commentary, so that no line ends at its dash", async () => {

@@ -116,8 +116,17 @@ const matchFactsSchema = z.object({
   awayForm: z.array(matchSchema),
   /** Each team's leading scorers in this competition and season. */
   scorers: z.array(
-    z.object({ teamId: idSchema, playerId: idSchema, name: z.string(), goals: z.int() }),
+    z.object({
+      teamId: idSchema,
+      playerId: idSchema,
+      name: z.string(),
+      goals: z.int(),
+      /** He is in a squad, and so has a page. */
+      listed: z.boolean(),
+    }),
   ),
+  /** Some of the teams' goals in it have no known scorer. */
+  scorersPartial: z.boolean().optional(),
 });
 export type MatchFacts = z.infer<typeof matchFactsSchema>;
 

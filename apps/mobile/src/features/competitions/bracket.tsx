@@ -10,7 +10,8 @@ import { ScrollView } from "react-native";
 import { useNames } from "../../i18n/use-names";
 import { TieCard } from "./tie-card";
 
-const TIE_WIDTH = 174;
+const ROUND_WIDTH = { least: 190, most: 320 };
+const TIE_HEIGHT = 100;
 const LINK_WIDTH = 8;
 
 /** The line from a tie towards the next. Two that meet each draw half of the fork. */
@@ -32,22 +33,27 @@ function Link({ feeds, index }: { feeds: BracketRound["feeds"]; index: number })
 
 function RoundColumn({ round, ties, feeds, isFed }: BracketRound & { isFed: boolean }): ReactNode {
   return (
-    <Column>
+    <Column width={ROUND_WIDTH.least} maxWidth={ROUND_WIDTH.most} flexGrow={1}>
       <Text
         role="heading"
         aria-level={2}
         variant="label"
         centered
-        width={TIE_WIDTH}
         marginHorizontal={LINK_WIDTH}
         numberOfLines={1}
       >
         {useNames().round(round.replace(/^.+ - /, ""))}
       </Text>
       {ties.map((legs, index) => (
-        <Row key={legs[0].id} flexGrow={1} flexBasis={0} minHeight={84} alignItems="stretch">
+        <Row
+          key={legs[0].id}
+          flexGrow={1}
+          flexBasis={0}
+          minHeight={TIE_HEIGHT}
+          alignItems="stretch"
+        >
           <Link feeds={isFed ? 1 : null} index={index} />
-          <Column width={TIE_WIDTH} justifyContent="center" paddingVertical="$xs">
+          <Column flex={1} flexBasis={0} justifyContent="center" paddingVertical="$xs">
             <TieCard legs={legs} />
           </Column>
           <Link feeds={feeds} index={index} />

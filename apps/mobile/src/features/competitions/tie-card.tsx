@@ -9,6 +9,7 @@ import { spokenAs } from "@football/ui/spoken";
 import { Row } from "@football/ui/stack";
 import { Text } from "@football/ui/text";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format";
 import { useNames } from "../../i18n/use-names";
 import { openMatch } from "../../navigation/links";
@@ -41,25 +42,35 @@ function TieLine({ legs, team }: { legs: Legs; team: TeamSummary }): ReactNode {
       <Text
         variant="label"
         tabular
-        centered
-        minWidth={16}
+        textAlign="right"
+        minWidth={20}
         color={legs.some(isInPlay) ? "$live" : beaten ? "$muted" : "$color"}
       >
         {total}
-        {last.shootOut && <Text variant="micro" muted tabular>{` (${last.shootOut[side]})`}</Text>}
       </Text>
+      {last.shootOut && (
+        <Text variant="micro" muted tabular centered minWidth={18}>
+          ({last.shootOut[side]})
+        </Text>
+      )}
     </Row>
   );
 }
 
 /** It opens the leg in play or to come, or else the last. */
 export function TieCard({ legs }: { legs: Legs }): ReactNode {
+  const { t } = useTranslation("matches");
   const format = useFormat();
   const [first] = legs;
   const next = legs.find((leg) => leg.status === "scheduled" || isInPlay(leg));
   const match = next ?? legs.at(-1) ?? first;
   const { spoken, status } = useMatchWords(match);
   const timed = match.status === "scheduled" && match.detail === null;
+  // Without the leg, a first leg's score above a date reads as that day's result.
+  const footing = [
+    match.leg && t(`tie.leg${match.leg}`),
+    timed ? format.dayAndTime(match.kickoff) : status,
+  ];
   return (
     <PressableCard
       {...spokenAs(spoken)}
@@ -71,7 +82,7 @@ export function TieCard({ legs }: { legs: Legs }): ReactNode {
       <TieLine legs={legs} team={first.awayTeam} />
       {match.status !== "finished" && (
         <Text variant="micro" color={isInPlay(match) ? "$live" : "$muted"}>
-          {timed ? format.dayAndTime(match.kickoff) : status}
+          {footing.filter(Boolean).join(" · ")}
         </Text>
       )}
     </PressableCard>

@@ -12,17 +12,21 @@ export type Layer = "chance" | "match" | "age" | "nationality" | "season";
 
 const LIKELY = 0.75;
 const EVEN = 0.5;
+const FEWEST_MARKED = 6;
 
 /** The layers that have something to show, the usual one first. */
 export function layersOf(sides: Side[]): Layer[] {
   const known = sides.flatMap((side) =>
     (side.eleven?.starters ?? []).flatMap((player) => backgroundOf(player, side) ?? []),
   );
+  // One or two marks among the starters would look like a fault.
+  const isKnown = (fact: "age" | "nationality"): boolean =>
+    known.filter((player) => player[fact] !== null).length >= FEWEST_MARKED;
   const offered: Record<Layer, boolean> = {
     chance: sides.some(({ probable }) => probable),
     match: sides.some(({ lineup }) => lineup),
-    age: known.some(({ age }) => age !== null),
-    nationality: known.some(({ nationality }) => nationality !== null),
+    age: isKnown("age"),
+    nationality: isKnown("nationality"),
     season: known.some(({ goals, assists }) => goals + assists > 0),
   };
   return (Object.keys(offered) as Layer[]).filter((layer) => offered[layer]);

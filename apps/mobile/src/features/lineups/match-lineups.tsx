@@ -57,7 +57,15 @@ export function MatchLineups({ match }: { match: MatchDetail }): ReactNode {
   function actionFor(side: Side): ReactNode {
     if (side.probable) {
       const label = t("own.edit", { team: names.team(side.team) });
-      return <IconButton icon={Pencil} label={label} color="link" onPress={() => edit(side)} />;
+      return (
+        <IconButton
+          testID="edit-own-xi"
+          icon={Pencil}
+          label={label}
+          color="link"
+          onPress={() => edit(side)}
+        />
+      );
     }
     if (side.lineup?.layout === "incomplete") return null;
     const title = !latest ? "start" : over ? "end" : "now";

@@ -1,4 +1,4 @@
-import type { Moment } from "@football/domain/api/lineups";
+import type { Background, Moment } from "@football/domain/api/lineups";
 import { writeMinute } from "@football/domain/match-clock";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format";
@@ -76,6 +76,16 @@ export function usePlayerWords(): PlayerWords {
   const rivalry: PlayerWords["rivalry"] = ({ rival }) =>
     rival ? [t("player.rival", { name: rival.name, chance: format.percent(rival.chance) })] : [];
 
+  function seasonOf({ goals, assists }: Background, { background }: Side): string | false {
+    if (!background?.counted) return false;
+    const { counted, played } = background;
+    const season = t("player.season", {
+      goals: t("player.goals", { count: goals }),
+      assists: t("player.assists", { count: assists }),
+    });
+    return counted < played ? t("player.seasonPartial", { season, counted, played }) : season;
+  }
+
   const fact: PlayerWords["fact"] = (player, side, layer) => {
     const known = backgroundOf(player, side);
     const { chance } = player;
@@ -84,13 +94,7 @@ export function usePlayerWords(): PlayerWords {
       chance: chance != null && t("player.chance", { chance: format.percent(chance) }),
       age: known?.age != null && t("player.age", { count: known.age }),
       nationality: known?.nationality && names.country(known.nationality),
-      season:
-        known &&
-        Boolean(side.background?.counted) &&
-        t("player.season", {
-          goals: t("player.goals", { count: known.goals }),
-          assists: t("player.assists", { count: known.assists }),
-        }),
+      season: known && seasonOf(known, side),
     };
     return present([facts[layer]]);
   };

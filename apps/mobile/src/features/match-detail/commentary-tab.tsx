@@ -94,6 +94,10 @@ export function CommentaryTab({ match }: { match: MatchDetail }): ReactNode {
   const keyMoments = match.events.filter(({ keyMoment, subject }) => keyMoment ?? !subject);
   const canShorten = keyMoments.length > 0 && keyMoments.length < match.events.length;
   const shown = canShorten && extent === "key" ? keyMoments : match.events;
+  // During play a goal's event often follows the score by a moment.
+  const lacksGoals =
+    match.status === "finished" &&
+    match.events.filter(isGoal).length < (match.homeScore ?? 0) + (match.awayScore ?? 0);
   return (
     <>
       {canShorten && (
@@ -109,6 +113,11 @@ export function CommentaryTab({ match }: { match: MatchDetail }): ReactNode {
           <Line key={event.id} event={event} match={match} divided={index > 0} />
         ))}
       </Card>
+      {lacksGoals && (
+        <Text variant="caption" muted>
+          {t("commentary.goalsMissing")}
+        </Text>
+      )}
     </>
   );
 }

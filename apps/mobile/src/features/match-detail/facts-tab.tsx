@@ -47,7 +47,7 @@ function TopScorers({ match }: { match: MatchDetail }): ReactNode {
     <>
       <SectionTitle title={t("facts.scorers")} />
       <Card flush>
-        {match.facts.scorers.map(({ teamId, playerId, name, goals }, index) => {
+        {match.facts.scorers.map(({ teamId, playerId, name, goals, listed }, index) => {
           const team = teamId === match.homeTeamId ? match.homeTeam : match.awayTeam;
           return (
             <ListRow
@@ -57,11 +57,16 @@ function TopScorers({ match }: { match: MatchDetail }): ReactNode {
               leading={<TeamBadge name={team.name} imageUrl={team.badgeUrl} size={26} />}
               trailing={<Text variant="label">{t("facts.goals", { count: goals })}</Text>}
               divided={index > 0}
-              onPress={() => openPlayer(playerId)}
+              onPress={listed ? () => openPlayer(playerId) : undefined}
             />
           );
         })}
       </Card>
+      {match.facts.scorersPartial && (
+        <Text variant="caption" muted>
+          {t("facts.scorersPartial")}
+        </Text>
+      )}
     </>
   );
 }
@@ -90,12 +95,13 @@ function Occasion({ match }: { match: MatchDetail }): ReactNode {
 export function FactsTab({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation("matches");
   const { probabilities, facts } = match;
+  const question = match.leg ? "facts.probabilitiesOfLeg" : "facts.probabilities";
   return (
     <>
       {probabilities && match.status !== "cancelled" && (
         <>
           <SectionTitle
-            title={t(match.playSeen ? "facts.probabilitiesBefore" : "facts.probabilities")}
+            title={t(match.playSeen ? "facts.probabilitiesBefore" : question)}
             paddingTop={0}
           />
           <Card gap="$md">

@@ -15,7 +15,7 @@ export function ScoreWithCards({
   if (!redCards) return children;
   const width = 12 * Math.max(redCards.home, redCards.away);
   return (
-    <Row gap="$xs">
+    <Row gap={6}>
       <Column width={width} alignItems="flex-end">
         <RedCards count={redCards.home} height={14} />
       </Column>

@@ -37,7 +37,9 @@ function bareWords(text: string): string[] {
 function fits({ words, initial }: Entry<unknown>, terms: string[]): boolean {
   const [missing, ...others] = terms.filter((term) => !words.includes(term));
   if (missing === undefined) return true;
-  return others.length === 0 && terms.length > 1 && missing.charAt(1) === initial;
+  if (others.length > 0 || terms.length === 1 || missing.charAt(1) !== initial) return false;
+  // Only the last word can be half typed: "Mo Salah" is no "S. Montiel".
+  return terms.slice(0, -1).every((term) => term === missing || words.includes(`${term} `));
 }
 
 /** Lower is better: a whole name, then the usual name before others, and whole words first. */

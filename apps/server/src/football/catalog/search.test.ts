@@ -45,8 +45,11 @@ it("finds what fans type, and puts it first", async () => {
   for (const [typed, name] of Object.entries(teams)) {
     expect((await search(typed)).teams[0]?.name, typed).toBe(name);
   }
-  expect((await search("Erling Haaland")).players.map(({ name }) => name)).toEqual(["E. Haaland"]);
+  for (const typed of ["Erling Haaland", "Erling Haa", "Haaland Erling"]) {
+    expect((await search(typed)).players.map(({ name }) => name)).toEqual(["E. Haaland"]);
+  }
   expect((await search("Erling Zidane")).players).toEqual([]);
+  expect((await search("Ha Mbappé")).players).toEqual([]);
   for (const typed of ["Champions League", "ligue des champions", "la Champions"]) {
     expect((await search(typed)).competitionIds, typed).toEqual(["2"]);
   }

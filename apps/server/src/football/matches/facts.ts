@@ -1,7 +1,7 @@
 import type { MatchFacts } from "@football/domain/api/matches";
 import { resultFor, type TeamResult } from "@football/domain/match-result";
 import type { DataContext } from "../../platform/context";
-import { type CalendarEntry, resultsOf, teamCalendar } from "./queries";
+import { type CalendarEntry, readMatches, resultsOf, teamCalendar } from "./queries";
 import { countScorers, leadersBy } from "./scorers";
 import { loadFirst } from "./served";
 
@@ -13,11 +13,13 @@ async function leadingScorers(
   context: DataContext,
   teamId: string,
   newestFirst: CalendarEntry[],
-): Promise<MatchFacts["scorers"]> {
-  const { scorers } = await countScorers(context, newestFirst.toReversed(), teamId);
-  return leadersBy("goals", scorers)
+): Promise<{ leaders: MatchFacts["scorers"]; partial: boolean }> {
+  const results = await readMatches(context.db, newestFirst.map(({ id }) => id).reverse());
+  const { scorers, counted } = await countScorers(context, results, teamId);
+  const leaders = leadersBy("goals", scorers)
     .slice(0, SCORERS_PER_TEAM)
-    .map(({ playerId, name, goals }) => ({ teamId, playerId, name, goals }));
+    .map(({ playerId, name, goals, listed }) => ({ teamId, playerId, name, goals, listed }));
+  return { leaders, partial: counted < results.length };
 }
 
 /** What was known of the two teams going into the match. */
@@ -37,6 +39,10 @@ export async function readFacts(context: DataContext, match: CalendarEntry): Pro
   const homeResults = meetings.map((meeting) => resultFor(homeTeamId, meeting));
   const count = (result: TeamResult): number =>
     homeResults.filter((each) => each === result).length;
+  const scorers = [
+    await leadingScorers(context, homeTeamId, home.filter(isThisSeason)),
+    await leadingScorers(context, awayTeamId, away.filter(isThisSeason)),
+  ];
   return {
     headToHead: {
       homeWins: count("win"),
@@ -46,9 +52,7 @@ export async function readFacts(context: DataContext, match: CalendarEntry): Pro
     },
     homeForm: await loadFirst(db, FORM_LENGTH, home),
     awayForm: await loadFirst(db, FORM_LENGTH, away),
-    scorers: [
-      ...(await leadingScorers(context, homeTeamId, home.filter(isThisSeason))),
-      ...(await leadingScorers(context, awayTeamId, away.filter(isThisSeason))),
-    ],
+    scorers: scorers.flatMap(({ leaders }) => leaders),
+    scorersPartial: scorers.some(({ partial }) => partial),
   };
 }

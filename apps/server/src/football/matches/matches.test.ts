@@ -104,8 +104,26 @@ describeOnEachDatabase("matches", (start) => {
       [home.shirt(9).id, 3],
       [home.shirt(10).id, 1],
     ]);
+    expect(facts.scorersPartial).toBe(false);
     const season = await server.call("GET /competitions/:id/matches", { params: { id: "39" } });
     expect(idsOf(season.items)).toEqual(idsOf([...recent.toReversed(), match]));
+  });
+
+  it("says when its scorers lack goals, and which of them has no page", async () => {
+    const server = await start();
+    const { standIn, clock } = server;
+    const home = standIn.team({ name: "Arsenal" });
+    const reported = standIn.match({ home, kickoff: clock.now() - 14 * DAY });
+    reported.goal("home", { player: { id: 999_001, name: "Sold Since" } });
+    reported.finish();
+    const unreported = standIn.match({ home, kickoff: clock.now() - 7 * DAY });
+    unreported.finish({ home: 3, away: 0 }).details.events.length = 0;
+    const match = standIn.match({ home });
+    await importAll(server);
+    expect((await detailOf(server, match)).facts).toMatchObject({
+      scorers: [{ name: "Sold Since", goals: 1, listed: false }],
+      scorersPartial: true,
+    });
   });
 });
 

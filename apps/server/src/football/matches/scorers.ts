@@ -8,14 +8,19 @@ import { summaryOf } from "../catalog/teams";
 
 const LIST_LENGTH = 20;
 
-/** Every scorer and provider of goals in some finished matches, which are given by kickoff. */
+type Result = Pick<Match, "id" | "homeScore" | "awayScore">;
+
+/**
+ * Every scorer and provider of goals in some finished matches, which are given by kickoff, and how
+ * many of those matches have all their goals reported.
+ */
 export async function countScorers(
   context: DataContext,
-  matches: { id: string }[],
+  matches: Result[],
   onlyTeamId?: string,
-): Promise<{ scorers: Scorer[]; goalsByMatch: Map<string, number> }> {
+): Promise<{ scorers: Scorer[]; counted: number }> {
   const ids = matches.map(({ id }) => id);
-  if (ids.length === 0) return { scorers: [], goalsByMatch: new Map() };
+  if (ids.length === 0) return { scorers: [], counted: 0 };
   const { teams, players } = await catalogOf(context);
   const events = await context.db
     .selectFrom("matchEvents")
@@ -54,8 +59,11 @@ export async function countScorers(
     if (kind === "penalty_goal") credit(scorer, "penalties");
     else credit({ id: goal.otherPlayerId, name: goal.otherPlayerName, teamId }, "assists");
   }
-  const goalsByMatch = new Map([...byMatch].map(([id, goals]) => [id, goals.length]));
-  return { scorers: [...scorers.values()], goalsByMatch };
+  const counted = matches.filter(
+    ({ id, homeScore, awayScore }) =>
+      (byMatch.get(id)?.length ?? 0) === (homeScore ?? 0) + (awayScore ?? 0),
+  );
+  return { scorers: [...scorers.values()], counted: counted.length };
 }
 
 export function leadersBy(figure: "goals" | "assists", scorers: Scorer[]): Scorer[] {
@@ -70,15 +78,11 @@ export async function readScorers(
   season: Match[],
 ): Promise<RouteOutput<"GET /competitions/:id/scorers">> {
   const finished = season.filter(({ status }) => status === "finished");
-  const { scorers, goalsByMatch } = await countScorers(context, finished);
-  const counted = finished.filter(
-    ({ id, homeScore, awayScore }) =>
-      (goalsByMatch.get(id) ?? 0) === (homeScore ?? 0) + (awayScore ?? 0),
-  );
+  const { scorers, counted } = await countScorers(context, finished);
   return {
     items: leadersBy("goals", scorers).slice(0, LIST_LENGTH),
     assists: leadersBy("assists", scorers).slice(0, LIST_LENGTH),
     matchesPlayed: finished.length,
-    matchesCounted: counted.length,
+    matchesCounted: counted,
   };
 }
