@@ -32,9 +32,9 @@ export function OutcomeBar(outcomes: Record<"home" | "draw" | "away", Outcome>):
             />
           ))}
       </Row>
-      <Row gap="$sm" alignItems="flex-start">
+      <Row gap="$xs" alignItems="flex-start">
         {parts.map(({ name, textAlign }) => (
-          <Column key={name} flex={name === "draw" ? 2 : 3} flexBasis={0}>
+          <Column key={name} {...(name !== "draw" && { flex: 1, flexBasis: 0 })}>
             <Text variant="title" tabular textAlign={textAlign}>
               {outcomes[name].value}
             </Text>

@@ -11,7 +11,7 @@ import { useNames } from "../../i18n/use-names";
 import { TieCard } from "./tie-card";
 
 const ROUND_WIDTH = { least: 190, most: 320 };
-const TIE_HEIGHT = 100;
+const TIE_HEIGHT = 96;
 const LINK_WIDTH = 8;
 
 /** The line from a tie towards the next. Two that meet each draw half of the fork. */

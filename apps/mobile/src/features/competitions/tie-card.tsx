@@ -18,7 +18,7 @@ import { useMatchWords } from "../matches/use-match-words";
 const sideOf = (match: Match, { id }: TeamSummary): Side =>
   match.homeTeamId === id ? "home" : "away";
 
-/** A team's goals in each leg, then in all, with any shoot-out. */
+/** A team's goals in each leg, then in all. A shoot-out takes the legs' room. */
 function TieLine({ legs, team }: { legs: Legs; team: TeamSummary }): ReactNode {
   const name = useNames().shortTeam(team);
   const last = legs.at(-1) ?? legs[0];
@@ -26,7 +26,7 @@ function TieLine({ legs, team }: { legs: Legs; team: TeamSummary }): ReactNode {
   const winner = winnerOf(last);
   const beaten = winner !== undefined && winner !== side;
   const goalsIn = (leg: Match): number | null => leg[`${sideOf(leg, team)}Score`];
-  const byLeg = last.aggregate && last.playSeen ? legs : [];
+  const byLeg = last.aggregate && last.playSeen && !last.shootOut ? legs : [];
   const total = last.aggregate?.[side] ?? goalsIn(legs[0]);
   return (
     <Row gap="$xs">
