@@ -60,8 +60,8 @@ export function FormChart({ form }: { form: PlayerMatch[] }): ReactNode {
           );
         })}
       </Row>
-      <Row justifyContent="space-between">
-        {[form.at(-1), form.length > 1 ? form[0] : undefined].map((match, index) => (
+      <Row justifyContent={form.length > 1 ? "space-between" : "center"}>
+        {[...new Set([form.at(-1), form[0]])].map((match, index) => (
           <Text key={index} variant="micro" muted>
             {match && format.shortDate(match.kickoff)}
           </Text>

@@ -58,7 +58,7 @@ export function PlayerRecord({ player }: { player: PlayerPage }): ReactNode {
   const options = years.map((year) => ({ value: year.season, label: seasonName(year) }));
   return (
     <>
-      {form.length > 1 && (
+      {form.length > 0 && (
         <>
           <SectionTitle title={t("page.form")} />
           <FormChart form={form} />
