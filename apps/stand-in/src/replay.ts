@@ -1,4 +1,10 @@
-import { askedMatchDay, chooseMatchDay, kickoffOf, localDay, wholeDaysBetween } from "./replay/match-day";
+import {
+  askedMatchDay,
+  chooseMatchDay,
+  kickoffOf,
+  localDay,
+  wholeDaysBetween,
+} from "./replay/match-day";
 import { readFeeds } from "./replay/recorded-feeds";
 import { readRecordings, recordedFixtures } from "./replay/recordings";
 import { ReplayData } from "./replay/replay-data";

@@ -27,13 +27,24 @@ function caveatOf(match: MatchRow): "postponed" | "cancelled" | "unconfirmed" | 
   return match.detail === "time_to_be_confirmed" ? "unconfirmed" : undefined;
 }
 
+/** A season repeats its names, and looking them all up is a third of the work. */
+function oncePerId(lookUp: (id: string) => string): (id: string) => string {
+  const found = new Map<string, string>();
+  return (id) => {
+    const name = found.get(id) ?? lookUp(id);
+    found.set(id, name);
+    return name;
+  };
+}
+
 /** An event keeps its match's id, so a calendar moves it when the date changes. No score spoils it. */
 async function write(context: DataContext, wanted: Wanted): Promise<string> {
   const { db, settings } = context;
   const { teamId, locale, publicUrl, shown } = wanted;
   const { teams } = await catalogOf(context);
   const t = translator(locale, "calendar");
-  const nameOf = (id: string): string => teamNameIn(locale, teams.get(id) ?? { name: "" });
+  const nameOf = oncePerId((id) => teamNameIn(locale, teams.get(id) ?? { name: "" }));
+  const competitionOf = oncePerId((id) => competitionNameIn(locale, id));
   const marked = (text: string): string => (settings.mode === "demo" ? t("demo", { text }) : text);
 
   const calendar = ical({
@@ -58,7 +69,7 @@ async function write(context: DataContext, wanted: Wanted): Promise<string> {
       allDay: !timed,
       status: caveat && timed ? ICalEventStatus.CANCELLED : usualStatus,
       summary: marked(caveat ? t(caveat, { match: title }) : title),
-      description: competitionNameIn(locale, match.competitionId),
+      description: competitionOf(match.competitionId),
       location: match.venue,
       url: `${publicUrl}/match/${match.id}`,
     });
