@@ -29,6 +29,11 @@ export async function leaveOpen<Name extends string>(
     /** Lets the time pass on every device, after which each must show what a fresh load does. */
     async expectTrueAfter(wait: number) {
       server.clock.advance(wait);
+      // A real server would have gone on polling, and would not take the wait for an outage.
+      await server.runDueJobs("live-scores");
+      await expect
+        .poll(async () => (await server.call("GET /health")).provider.available)
+        .toBe(true);
       for (const name of names) await pages[name].clock.fastForward(wait);
       const fresh = await newDevice();
       for (const name of names) {

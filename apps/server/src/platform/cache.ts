@@ -1,5 +1,5 @@
-// Every cache is declared here or in `http/reply-cache.ts`, once for its module. Each server holds
-// its own copy, which ends when any server announces one of its topics.
+// A feature declares each cache with these, once for its module. Each server holds its own copy,
+// which ends when any server announces one of its topics.
 import { hasPassed } from "@football/domain/time";
 import { LRUCache } from "lru-cache";
 import type { DataContext } from "./context";
