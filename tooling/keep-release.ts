@@ -27,6 +27,18 @@ async function browse(page: Page, server: TestServer, world: LivedInWorld): Prom
   const { matches, arsenal, leagues } = world;
   const [article] = (await server.call("GET /feed", { query: {} })).items;
   await visit(`/article/${article?.id}`);
+  const [inPortuguese] = (await server.call("GET /feed", { query: { language: "pt" } })).items;
+  await visit(`/article/${inPortuguese?.id}`, () =>
+    page.getByRole("button", { name: /^Mute/ }).click(),
+  );
+  const [rumor] = (await server.call("GET /rumors", { query: {} })).items;
+  await visit(`/rumor/${rumor?.id}`, () =>
+    page.getByRole("switch", { name: /Follow this rumor/ }).click(),
+  );
+  await visit(`/match/${matches.coming.id}?tab=lineups`, async () => {
+    await page.getByRole("button", { name: "Pick your XI: Arsenal" }).click();
+    await page.getByRole("button", { name: "Save my XI" }).click();
+  });
   await visit(`/match/${matches.live.id}`, () =>
     page.getByRole("switch", { name: "Alerts for this match" }).click(),
   );
@@ -41,6 +53,13 @@ async function browse(page: Page, server: TestServer, world: LivedInWorld): Prom
 
 const server = await createTestServer({ time: "2026-03-14T12:00:00Z", webDirectory });
 const world = await liveIn(server);
+const endedLeague = { id: world.leagues[1].id };
+await world.bruno.call("PUT /leagues/:id/reminders", {
+  params: endedLeague,
+  body: { reminders: true },
+});
+await world.bruno.call("POST /leagues/:id/seasons", { params: endedLeague, body: { ends: 1 } });
+await server.runJobs();
 const time = isoTime(server.clock.now());
 await keep("server", "database.sql", await dumpAsSql(server.db));
 await keep("server", "session.json", { time, token: world.ana.token });

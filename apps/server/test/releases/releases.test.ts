@@ -105,6 +105,21 @@ describe.each(releases)("the database of release %s", (release) => {
   });
 });
 
+describeOnEachDatabase("a league from 0.2.0", (start, engine) => {
+  it("keeps its ended season's table", async () => {
+    const { token, ...options } = await unpack("0.2.0", engine);
+    const server = await start(options);
+    const call = createCaller(() => server.url, token);
+    const league = (await call("GET /leagues")).items.find(({ name }) => name === "Family");
+    expect(league).toMatchObject({ season: 2 });
+    const table = await call("GET /leagues/:id/table", {
+      params: { id: league?.id ?? "" },
+      query: { season: "1" },
+    });
+    expect(table.items).toMatchObject([{ points: 5 }, { points: 3 }]);
+  });
+});
+
 describeOnEachDatabase("a league from 0.1.0", (start, engine) => {
   it("keeps its table: of all time, or of its one competition's season", async () => {
     const narrow = `update leagues set "competitionId" = '2' where name = 'Family';`;
