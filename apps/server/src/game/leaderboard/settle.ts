@@ -1,5 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import type { DataContext } from "../../platform/context";
+import { inBatches } from "../../platform/database/batches";
 import type { Database, Engine } from "../../platform/database/schema";
 import { letRequestsIn, nextRange } from "../predictions/player-ranges";
 import { addPoints } from "./add-points";
@@ -15,8 +16,9 @@ import {
 
 // A step holds the embedded database for about twenty milliseconds. On PostgreSQL it holds up no
 // reader, but each of its round trips waits its turn among the requests.
-const PLAYERS_PER_STEP: Record<Engine, number> = { libsql: 2500, postgres: 25_000 };
-const PLAYERS_PER_COUNT = 25_000;
+const PLAYERS_PER_STEP: Record<Engine, number> = { libsql: 2500, postgres: 50_000 };
+const PLAYERS_PER_COUNT: Record<Engine, number> = { libsql: 25_000, postgres: 100_000 };
+const BOARDS_AT_ONCE: Record<Engine, number> = { libsql: 1, postgres: 3 };
 // Small matches share an edition, and so one count of the boards. Big ones do not keep them waiting.
 const STEPS_PER_EDITION = 200;
 
@@ -87,6 +89,21 @@ async function writeEdition(context: DataContext, options: Required<SettleOption
   }
 }
 
+/** Side by side on PostgreSQL. The embedded database would run their steps with no pause between. */
+async function countBoards(
+  { db, engine }: DataContext,
+  boardIds: string[],
+  { signal, playersPerStep }: Required<SettleOptions>,
+): Promise<BoardCount[]> {
+  const rangeSize = Math.min(10 * playersPerStep, PLAYERS_PER_COUNT[engine]);
+  const counts: BoardCount[] = [];
+  await inBatches([...new Set(boardIds)], BOARDS_AT_ONCE[engine], async (batch) => {
+    if (signal.aborted) return;
+    counts.push(...(await Promise.all(batch.map((id) => countBoard(db, id, rangeSize)))));
+  });
+  return counts;
+}
+
 /**
  * Brings totals and ranks in line with the stored matches. Readers see nothing of an edition until
  * it is whole, so this can stop or crash at any point and carry on later.
@@ -101,11 +118,8 @@ export async function settleMatches(
     const state = await readScoringState(db);
     if (state.cursor !== null || state.staleBoardIds.length === 0) return;
 
-    const counts: BoardCount[] = [];
-    for (const boardId of new Set(state.staleBoardIds)) {
-      if (signal.aborted) return;
-      counts.push(await countBoard(db, boardId, Math.min(10 * playersPerStep, PLAYERS_PER_COUNT)));
-    }
+    const counts = await countBoards(context, state.staleBoardIds, { signal, playersPerStep });
+    if (signal.aborted) return;
     await publishEdition(db, state, counts);
     await changes.announce("leaderboard");
   }
