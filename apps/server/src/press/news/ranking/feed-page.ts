@@ -15,8 +15,6 @@ export interface PageRequest extends Follows {
   also?: readonly Language[];
   /** `latest` is for a team's, player's or match's own page: its articles, newest first. */
   filter: FeedFilter | "latest";
-  /** Keeps to one match's articles, whoever they are tagged with. */
-  matchId?: string;
   cursor?: string | undefined;
 }
 
@@ -41,15 +39,6 @@ const views: Record<PageRequest["filter"], View> = {
   latest: { order: "time", onlyFollowed: true, accepts: anyArticle },
 };
 
-function viewOf({ filter, matchId }: PageRequest): View {
-  if (matchId === undefined) return views[filter];
-  return {
-    ...views[filter],
-    onlyFollowed: false,
-    accepts: (article) => article.matchId === matchId,
-  };
-}
-
 export function feedPage<Article extends Indexable>(
   index: ArticleIndex<Article>,
   request: PageRequest,
@@ -58,7 +47,7 @@ export function feedPage<Article extends Indexable>(
   const cursor = request.cursor === undefined ? null : readCursor(request.cursor);
   const moment = cursor?.moment ?? { time: now, revision: index.revision };
   const trends = index.trends(moment);
-  const { order, onlyFollowed, accepts } = viewOf(request);
+  const { order, onlyFollowed, accepts } = views[request.filter];
   const selection: Selection = {
     order,
     onlyFollowed,

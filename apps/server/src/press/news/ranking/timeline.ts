@@ -24,6 +24,8 @@ export interface RankingFacts {
 export interface Follows {
   teams: readonly string[];
   players: readonly string[];
+  /** On a match's own page, its articles count as followed, whoever they are tagged with. */
+  matchId?: string;
 }
 
 /** Lists by key, each changed only at its end. */
@@ -46,6 +48,7 @@ export class Timeline<Article extends RankingFacts> {
   /** Each tag's positions in `articles`. */
   readonly #teams = new Stacks<number>();
   readonly #players = new Stacks<number>();
+  readonly #fixtures = new Stacks<number>();
   /** A Buffer, for its fast search of one byte. */
   #matches = Buffer.alloc(0);
 
@@ -54,6 +57,7 @@ export class Timeline<Article extends RankingFacts> {
     this.times.push(article.publishedAt);
     for (const id of article.teamIds) this.#teams.push(id, position);
     for (const id of article.playerIds) this.#players.push(id, position);
+    if (article.matchId) this.#fixtures.push(article.matchId, position);
   }
 
   pop(): void {
@@ -61,15 +65,17 @@ export class Timeline<Article extends RankingFacts> {
     this.times.pop();
     for (const id of article?.teamIds ?? []) this.#teams.pop(id);
     for (const id of article?.playerIds ?? []) this.#players.pop(id);
+    if (article?.matchId) this.#fixtures.pop(article.matchId);
   }
 
   /** How many follows each position matches, good until the next call, and the highest count. */
-  countMatches({ teams, players }: Follows): { matches: Buffer; most: number } {
+  countMatches({ teams, players, matchId }: Follows): { matches: Buffer; most: number } {
     if (this.#matches.length !== this.times.length) this.#matches = Buffer.alloc(this.times.length);
     const matches = this.#matches.fill(0);
     let most = 0;
     for (const id of teams) most = Math.max(most, countInto(matches, this.#teams.get(id)));
     for (const id of players) most = Math.max(most, countInto(matches, this.#players.get(id)));
+    if (matchId) most = Math.max(most, countInto(matches, this.#fixtures.get(matchId)));
     return { matches, most };
   }
 }
