@@ -1,6 +1,6 @@
 import { isShortFor } from "@football/server/press/rumors/names";
 import { directionOptions } from "@football/server/press/rumors/reading/direction";
-import type { Option } from "@football/server/press/rumors/reading/choices";
+import { type Option, weightNames } from "@football/server/press/rumors/reading/choices";
 import {
   feeOptions,
   playerOptions,
@@ -16,7 +16,7 @@ import { type LabelledArticle, type Role, roles } from "./labelled";
 export type Lesson = { features: string[]; right: boolean }[];
 
 function lesson<Answer>(options: Option<Answer>[], isRight: (answer: Answer) => boolean): Lesson {
-  return options.map(({ answer, features }) => ({ features, right: isRight(answer) }));
+  return options.map(({ answer, evidence }) => ({ features: evidence.flatMap(weightNames), right: isRight(answer) }));
 }
 
 function isLabelledAs(party: Party, role: Role, { move, names }: LabelledArticle): boolean {

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
-import { createScorer, type Weights } from "@football/server/platform/linear-model";
+import type { Weights } from "@football/server/platform/linear-model";
+import { scorerOf } from "@football/server/press/rumors/reading/choices";
 import { Command } from "commander";
 import { type Case, casesOf, readCase } from "../moves/cases";
 import { fitWeights } from "../moves/fit";
@@ -31,7 +32,7 @@ function foldOf({ article }: Case): number {
 
 function crossValidate(cases: Case[]): Record<string, number> {
   const pairs = Array.from({ length: FOLDS }).flatMap((_, fold) => {
-    const scoreOf = createScorer(learn(cases.filter((each) => foldOf(each) !== fold)));
+    const scoreOf = scorerOf(learn(cases.filter((each) => foldOf(each) !== fold)));
     return cases.filter((each) => foldOf(each) === fold).map((each) => readCase(each, scoreOf));
   });
   return scoreMoves(pairs);

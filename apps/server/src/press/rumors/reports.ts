@@ -5,7 +5,7 @@ import { subjectOf } from "./names";
 import { reviseSubjects } from "./subjects";
 
 /** Raise it when the reader changes its mind about stored reports, and they are read again. */
-export const READER_VERSION = 2;
+export const READER_VERSION = 3;
 const BATCH_SIZE = 500;
 
 export type MoveEntry = Omit<Tables["rumorReports"], "readerVersion"> & { moves: ClearMove[] };

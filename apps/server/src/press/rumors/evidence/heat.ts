@@ -16,7 +16,8 @@ const stageWeights: Record<RumorStage, number> = {
 };
 
 /** One publisher's word for a deal weighs no more than what others bear out. */
-function weightOf({ stage, corroborated, milestone }: Saga): number {
+function weightOf({ stage, corroborated, milestone, overtaken }: Saga): number {
+  if (overtaken) return stageWeights.denied * LONE_VOICE;
   const isLoneDeal = !corroborated && (stage === "agreed" || stage === "official");
   const weight = stageWeights[isLoneDeal ? (milestone?.stage ?? "interest") : stage];
   return milestone ? weight : weight * LONE_VOICE;

@@ -35,6 +35,8 @@ export interface Saga extends Progress {
   /** The provider's record of this move, or of the move elsewhere that closed it. */
   record: TransferRecord | null;
   confirmed: boolean;
+  /** Since its last report, two publishers have told of his signing for another club. */
+  overtaken: boolean;
   /** Oldest first. */
   reports: Report[];
   firstReportedAt: number;
@@ -113,10 +115,33 @@ function sagaOf(id: string, player: Named, reports: Run, records: readonly Trans
     fees: feeRange(reports.flatMap(({ fee }) => fee ?? [])),
     record,
     confirmed: Boolean(confirming),
+    overtaken: false,
     reports,
     firstReportedAt,
     lastReportedAt,
   };
+}
+
+/** What the same player's other rumors tell of this one. */
+function amongRivals(saga: Saga, sagas: readonly Saga[]): Saga {
+  // Outside the catalogue, one name may be two men's.
+  if (saga.player.id === null || saga.record) return saga;
+  const rivals = sagas.filter(
+    (other) => other !== saga && Math.abs(other.lastReportedAt - saga.lastReportedAt) < STALE_AFTER,
+  );
+  const overtaken = rivals.some(
+    ({ milestone, to }) =>
+      milestone?.stage === "official" &&
+      milestone.at > saga.lastReportedAt &&
+      // A club that has just bought him may be lending him on.
+      !(saga.from && isSameClub(to, saga.from)),
+  );
+  // Once he has signed somewhere, the club that sold him is no longer his.
+  const sellers = rivals.some(({ stage }) => stage === "official") && !overtaken
+    ? []
+    : rivals.flatMap(({ reports }) => reports.flatMap(({ from }) => from ?? []));
+  const seller = mostReported(sellers.filter((club) => !isSameClub(club, saga.to)), clubKey);
+  return { ...saga, overtaken: overtaken && isOpen(saga), from: saga.from ?? seller };
 }
 
 function idOf(...parts: (string | number)[]): string {
@@ -135,7 +160,7 @@ export function sagasOf(reports: readonly Report[], records: readonly TransferRe
     mendReversals(withOneNameForEachClub(reports), records).sort(compareReports),
     ({ to }) => clubKey(to),
   );
-  return [...byClub].flatMap(([club, clubReports]) => {
+  const sagas = [...byClub].flatMap(([club, clubReports]) => {
     const names = fullNames(clubReports);
     const nameOf = ({ player }: Report): string => names.get(player.name) ?? player.name;
     const byPlayer = groupBy(
@@ -152,6 +177,7 @@ export function sagasOf(reports: readonly Report[], records: readonly TransferRe
       }),
     );
   });
+  return sagas.map((saga) => amongRivals(saga, sagas));
 }
 
 export function isOpen({ stage }: Saga): boolean {
@@ -159,5 +185,5 @@ export function isOpen({ stage }: Saga): boolean {
 }
 
 export function isStale(saga: Saga, now: number): boolean {
-  return isOpen(saga) && now - saga.lastReportedAt >= STALE_AFTER;
+  return isOpen(saga) && (saga.overtaken || now - saga.lastReportedAt >= STALE_AFTER);
 }

@@ -14,13 +14,13 @@ export const doneCues: Cue[] = ["signs", "joins", "sells", "announces", "officia
 export const nearlyDoneCues: Cue[] = ["agreed", "imminent", "medical"];
 export const openCues: Cue[] = ["wants", "wanted", "talks", "close"];
 export const setbackCues: Cue[] = ["denies", "rejects", "stalls", "stays", "renews"];
-const predicates: Cue[] = [
+const predicates = new Set<Cue>([
   ...doneCues,
   ...nearlyDoneCues,
   ...openCues,
   ...setbackCues,
   ...(["leaves", "bid", "toSign", "toJoin", "toLeave"] as const),
-];
+]);
 export const linkWords = new Set(
   [
     "to for with at of by and in 's",
@@ -37,7 +37,15 @@ export function isVerb(token: Token): boolean {
 
 /** Whether the token says something of a move, and so can carry a clause. */
 export function isPredicate(token: Token): boolean {
-  return hasCue(token, ...predicates);
+  return token.cue !== undefined && predicates.has(token.cue);
+}
+
+/** "…, the player prefers Madrid": a verb comes next, and no adjective. */
+export function isPlayerAsSubject(tokens: readonly Token[], index: number): boolean {
+  return (
+    /^(player|jugador|jogador|joueur)$/.test(tokens[index]?.word ?? "") &&
+    /^[,:;-]$/.test(tokens[index - 1]?.word ?? "")
+  );
 }
 
 /** What a token is to the model: its role, its cue, or failing both the word itself. */

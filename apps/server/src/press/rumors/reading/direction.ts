@@ -1,8 +1,9 @@
-import { classOf, isVerb, type Scene, sidesOf, skeletonOf, toneOf } from "./context";
+import type { Cue } from "../../vocabulary/wording";
+import { classOf, isVerb, placeOf, type Scene, sidesOf, skeletonOf, toneOf } from "./context";
 import { grammarFeatures } from "./grammar";
 import { option, type Option } from "./choices";
 import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";
-import type { Party } from "./tokens";
+import { hasCue, type Party } from "./tokens";
 
 /** The grammar that joins a club to the player in the same sentence. */
 function pathsToPlayer(scene: Scene, index: number): string[] {
@@ -36,6 +37,28 @@ function topicFeatures({ tokens }: Scene, club: Party): string[] {
   return tokens.filter(isVerb).map(({ cue }) => `${topic}, ${cue}`);
 }
 
+/** "Porto clear out. X joins Montréal": where he goes to another name, this club is the one he leaves. */
+function elsewhereFeatures({ tokens }: Scene, club: Party): string[] {
+  const arrivals = tokens.filter((token) => token.sentence < 2 && hasCue(token, "joins", "toJoin", "newcomer"));
+  return arrivals.flatMap((token) => {
+    const index = tokens.indexOf(token);
+    const goal = tokens.slice(index + 1, index + 4).find(({ party }) => party)?.party;
+    if (!goal || goal.kind === "player" || goal.kind === "coach") return [];
+    const relation = goal === club ? "goes here" : "goes elsewhere";
+    return [relation, `${relation}, ${placeOf(token)} ${token.mood}`];
+  });
+}
+
+/** Gossip that names a club and no side: whether its words are those of buying or of leaving. */
+function driftFeatures({ tokens }: Scene, club: Party): string[] {
+  const clubs = partiesIn(tokens, "team");
+  const says = (...cues: Cue[]): boolean => tokens.some((token) => hasCue(token, ...cues));
+  const buying = says("signs", "toSign", "wants", "wanted", "bid", "newcomer", "needs");
+  const leaving = says("leaves", "toLeave", "sells", "stays", "renews", "future", "asks");
+  const place = `club ${Math.min(clubs.indexOf(club), 1)} of ${Math.min(clubs.length, 2)}`;
+  return [`${place}, buying ${buying}, leaving ${leaving}`];
+}
+
 /** The grammar that joins the two clubs, where one sentence names both. */
 function pairFeatures(scene: Scene, { from, to }: Direction): string[] {
   const { tokens } = scene;
@@ -45,29 +68,25 @@ function pairFeatures(scene: Scene, { from, to }: Direction): string[] {
       one.party === to &&
       tokens.some((other) => from && other.party === from && other.sentence === one.sentence),
   )?.sentence;
-  const shape = [`pair: ${Boolean(from)} ${Boolean(to)}`];
+  const shape = [`${Boolean(from)} ${Boolean(to)}`];
   if (sentence === undefined) return shape;
   const outline = tokens
     .filter((token) => token.sentence === sentence)
-    .flatMap((token) => {
-      if (token.party === from) return "SELLER";
-      const kept =
-        isVerb(token) || (token.party && (token.party === to || token.party === scene.player));
-      return kept ? classOf({ ...scene, to }, token) : [];
-    });
+    .filter((token) => isVerb(token) || (token.party && [from, to, scene.player].includes(token.party)))
+    .map((token) => (token.party === from ? "SELLER" : classOf({ ...scene, to }, token)));
   const runs = outline.flatMap((_, start) =>
     [3, 4].map((length) => outline.slice(start, start + length)),
   );
   return [
     ...shape,
-    `pair: ${outline
+    outline
       .filter((part) => ["SELLER", "BUYER", "PLAYER"].includes(part))
       .slice(0, 3)
-      .join(" ")}`,
+      .join(" "),
     ...new Set(
       runs
         .filter((run) => run.includes("SELLER") && run.includes("BUYER"))
-        .map((run) => `pair: ${run.join(" ")}`),
+        .map((run) => run.join(" ")),
     ),
   ];
 }
@@ -92,6 +111,8 @@ function clubFeatures(scene: Scene, club: Party): string[] {
     ...features,
     ...verdictFeatures(features),
     ...topicFeatures(scene, club),
+    ...elsewhereFeatures(scene, club),
+    ...driftFeatures(scene, club),
     ...squadFeatures(scene, club),
   ];
 }
@@ -119,10 +140,8 @@ export function directionOptions(scene: Scene): Option<Direction>[] {
       .filter((from) => from.answer === null || from.answer !== to.answer)
       .map((from) => {
         const answer = { from: from.answer, to: to.answer };
-        return {
-          answer,
-          features: [...to.features, ...from.features, ...pairFeatures(scene, answer)],
-        };
+        const pair = { question: "pair", features: pairFeatures(scene, answer) };
+        return { answer, evidence: [...to.evidence, ...from.evidence, pair] };
       }),
   );
 }

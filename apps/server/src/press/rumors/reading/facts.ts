@@ -1,3 +1,4 @@
+import { isAmbiguous } from "./ambiguity";
 import type { Clause } from "./clauses";
 import { doneCues, isPredicate, nearlyDoneCues, openCues, setbackCues } from "./context";
 import { isAboutOtherBusiness } from "./other-business";
@@ -125,7 +126,7 @@ function factsIn(clause: Clause, claim: Claim): Token[] {
   const isOfPlayers =
     player?.kind === "player" ||
     player?.vouched === true ||
-    tokens.some((token) => hasCue(token, "position", "newcomer", "needs", "loan"));
+    tokens.some((token) => hasCue(token, "position", "newcomer", "needs", "loan") || hasMark(token, "footballer"));
   const isStranger =
     player !== null &&
     couldBePerson(player) &&
@@ -138,6 +139,7 @@ function factsIn(clause: Clause, claim: Claim): Token[] {
       hasCue(token, ...doneCues, ...nearlyDoneCues, "leaves") &&
       hasObject(clause, index, claim) &&
       isPlainStatement(clause, index, isOfPlayers ? null : player) &&
+      !isAmbiguous(clause, index, claim) &&
       isOfPlayer(clause, index, claim) &&
       reachesBuyer(clause, token, claim) &&
       !isTakenBack(clause, token, claim),

@@ -47,6 +47,8 @@ const patterns = {
     `CLUB (?:AGREED|REJECTS) (?:<money> |<team> |'s )+BID`,
     `CLUB ${FEW}(?:ASKS ${FEW}){1,2}(?:(?:for|por|pour|de|a|on) )PLAYER`,
     `^CLUB (?:ANNOUNCES|OFFICIAL) (?:TOLEAVE|LEAVES)`,
+    `LEAVES (?:par|by) CLUB`,
+    `CLUB (?:have )?(?:\\S+ ){0,3}LEAVES (?:with|com|con) `,
   ],
   seller: [
     `(?<!${SOLD_TO} )CLUB (?:'s )?${ADJECTIVES}POSITION`,
@@ -87,6 +89,7 @@ const patterns = {
     `TOSIGN (?:POSITION )*PLAYER (?:por|pelo|pela|à|au) CLUB`,
     `(?:AGREED|REJECTS) (?:<money> )?CLUB (?:'s )?(?:<money> )?BID`,
     `PLAYER (?:, )?BID ${TO} CLUB`,
+    `PLAYER DENIES (?:por|al) CLUB`,
     `(?:^|[:,-] )CLUB (?:AGREED|CLOSE|TALKS|BID|WANTS) (?:<money> |MOVE |LOAN )*(?:for |TOSIGN |on )?(?:(?:\\S+ ){0,3}POSITION|PLAYER) (?!${TO} )`,
   ],
   buyer: [
@@ -129,9 +132,7 @@ export function grammarFeatures(scene: Scene, index: number): string[] {
       ? "of another"
       : "of nobody";
   const place = scene.tokens[index]?.sentence === 0 ? "title" : "text";
-  return rules.flatMap(({ role, index: rule, pattern }) =>
-    pattern.test(sentence)
-      ? [role, `${role} ${about}`, `${role} in ${place}`, `${role} rule ${rule}`]
-      : [],
-  );
+  return rules
+    .filter(({ pattern }) => pattern.test(sentence))
+    .flatMap(({ role, index: rule }) => [role, `${role} ${about}`, `${role} in ${place}`, `${role} rule ${rule}`]);
 }

@@ -20,6 +20,16 @@ function askedTokens(statement: readonly Token[]): readonly Token[] {
   return statement.slice(Math.max(start, 0));
 }
 
+/** "X joins Porto. Really?" doubts what came before it. */
+function isTagQuestion(statement: readonly Token[]): boolean {
+  return (
+    statement.length <= 4 &&
+    statement.at(-1)?.word === "?" &&
+    statement.every(({ sentence, party }) => sentence === 0 && !party) &&
+    !anyMarked(statement, "questionWord")
+  );
+}
+
 function statementMood(statement: readonly Token[]): Mood | undefined {
   const unquoted = statement.filter(({ quoted }) => !quoted);
   if (anyMarked(unquoted, "recollection")) return "recalled";
@@ -57,9 +67,12 @@ function moodInClause({ tokens }: Clause, index: number, statement: readonly Tok
 
 /** Gives each cue its mood. One that anything around it puts in doubt is no fact. */
 export function markMoods(clauses: readonly Clause[]): void {
-  for (const parts of groupBy(clauses, ({ statement }) => statement).values()) {
-    const statement = parts.flatMap(({ tokens }) => tokens);
-    const asked = askedTokens(statement);
+  const statements = [...groupBy(clauses, ({ statement }) => statement).values()].map((parts) => ({
+    parts,
+    statement: parts.flatMap(({ tokens }) => tokens),
+  }));
+  for (const [order, { parts, statement }] of statements.entries()) {
+    const asked = isTagQuestion(statements[order + 1]?.statement ?? []) ? statement : askedTokens(statement);
     const overall = statementMood(statement);
     for (const clause of parts) {
       clause.tokens.forEach((token, index) => {

@@ -15,7 +15,8 @@ export function parse(article: ArticleText, tags: Tags): Clause[] {
 }
 
 export function tokensOf(clauses: readonly Clause[]): Token[] {
-  return clauses.flatMap(({ tokens }) => tokens);
+  // Several times faster than `flatMap`, and every rule calls it.
+  return ([] as Token[]).concat(...clauses.map(({ tokens }) => tokens));
 }
 
 export function isInTitle({ tokens }: Clause): boolean {

@@ -1,14 +1,15 @@
 import { foldedWords } from "@football/domain/fold-text";
 import { wordSet } from "../../../football/catalog/words";
 import { committedUsage } from "../../tagging/linker/name-usage";
-import { isPredicate, linkWords } from "./context";
+import { isPlayerAsSubject, isPredicate, linkWords } from "./context";
 import { hasCue, hasMark, type Party, type Token } from "./tokens";
 
 /** Words of competitions, grounds, firms and clubs, which are in nobody's name. */
 const impersonalWords = wordSet(`
   league liga ligue laliga serie bundesliga eredivisie premier championship champions cup copa coupe taca
   mundial euro europa mls fifa uefa stadium stade estadio arena bridge road lane nation nations sport
-  sports group media news tv fc cf sc ac park united city town real atletico club clube academy`);
+  sports group media news tv fc cf sc ac park united city town real atletico club clube academy
+  islands islas ilhas iles`);
 /** Shorter ones are more often initials, or the end of a word that a feed has garbled. */
 const SHORTEST_NAME = 4;
 const AGE = /^(1[5-9]|[23]\d|4[0-2])$/;
@@ -21,7 +22,7 @@ function isAdjective(token: Token | undefined): boolean {
 function isIntroduced(tokens: Token[], index: number, by: (token?: Token) => boolean): boolean {
   const [last, second, third] = [1, 2, 3].map((back) => tokens[index - back]);
   if (by(last)) return true;
-  if (tokens[index]?.party?.id) return false;
+  if (tokens[index]?.party?.id || isPlayerAsSubject(tokens, index - 2)) return false;
   const isOfClub = last?.party?.kind === "team" && linkWords.has(second?.word ?? "");
   return (isAdjective(last) && by(second)) || (isOfClub && by(third));
 }

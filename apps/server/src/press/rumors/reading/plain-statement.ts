@@ -1,14 +1,15 @@
 import type { Clause } from "./clauses";
-import { linkWords } from "./context";
+import { isPlayerAsSubject, linkWords } from "./context";
 import { hasCue, hasMark, type Party, type Token } from "./tokens";
 
 /** A word of unknown effect. It may be the verb that halts, doubts or demands the deal. */
-function isUnexplained(token: Token, index: number, tokens: readonly Token[]): boolean {
+export function isUnexplained(token: Token, index: number, tokens: readonly Token[]): boolean {
   if (token.party ?? token.fee) return false;
   if (hasMark(token, "plain", "reached", "and", "while")) return false;
   if (token.cue) return hasCue(token, "not", "maybe", "source", "asks");
   const isAdjective =
-    hasCue(tokens[index - 1], "position") || hasCue(tokens[index + 1], "position");
+    hasCue(tokens[index + 1], "position") ||
+    (hasCue(tokens[index - 1], "position") && !isPlayerAsSubject(tokens, index - 1));
   return !isAdjective && !linkWords.has(token.word) && /^(ex-)?\p{L}+'?$/u.test(token.word);
 }
 

@@ -1,12 +1,13 @@
 import type { Fee } from "@football/domain/api/rumors";
 import { type RumorStage, rumorStages } from "@football/domain/rumor-stages";
 import { present } from "../../../platform/linear-model";
+import type { Cue } from "../../vocabulary/wording";
 import { couldBeFee } from "../evidence/fees";
-import { classOf, contextFeatures, isVerb, placeOf, type Scene, sidesOf, toneOf } from "./context";
+import { classOf, contextFeatures, doneCues, isVerb, nearlyDoneCues, placeOf, type Scene, sidesOf, toneOf } from "./context";
 import { option, type Option } from "./choices";
 import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";
 import { isBystander, moversIn } from "./people";
-import type { Mood, Party, Token } from "./tokens";
+import { hasCue, type Mood, type Party, type Token } from "./tokens";
 
 function roleFeatures(tokens: readonly Token[], party: Party): string[] {
   const order = moversIn(tokens).indexOf(party);
@@ -52,6 +53,15 @@ const moodNames: Record<Mood, string> = {
   failed: "not ",
 };
 
+const ladder: Cue[][] = [doneCues, nearlyDoneCues, ["bid"], ["talks", "close"], ["wants", "wanted"]];
+
+/** A report's stage is its furthest, which a sum of its words' weights cannot express. */
+function furthestFact(tokens: readonly Token[]): number {
+  return ladder.findIndex((cues) =>
+    tokens.some((token) => token.mood === "fact" && hasCue(token, ...cues)),
+  );
+}
+
 function stageFeatures(scene: Scene): string[] {
   const { tokens, language } = scene;
   const title = tokens.filter(({ sentence }) => sentence === 0);
@@ -78,6 +88,8 @@ function stageFeatures(scene: Scene): string[] {
     "always",
     language,
     `first verb ${tokens.find(isVerb)?.cue}`,
+    `furthest ${furthestFact(tokens)}`,
+    `furthest in title ${furthestFact(title)}`,
     `buyer ${Boolean(scene.to)}`,
     ...(title.some(({ word }) => word === "?") ? ["question"] : []),
     ...features,

@@ -1,9 +1,8 @@
 import type { Fee, MoveKind } from "@football/domain/api/rumors";
-import { createScorer } from "../../../platform/linear-model";
 import type { ArticleText, Tags } from "../../tagging/types";
 import type { Cue } from "../../vocabulary/wording";
 import { type ClearMove, isClear, type Move, type Named } from "../move";
-import { likeliest, type Scorer, weigh } from "./choices";
+import { likeliest, type Scorer, scorerOf, weigh } from "./choices";
 import type { Clause } from "./clauses";
 import { isPredicate, type Scene } from "./context";
 import learnedWeights from "./moves.weights.json" with { type: "json" };
@@ -23,7 +22,7 @@ const MAX_FURTHER_PLAYERS = 6;
 // Loan verbs count as selling or joining, so their stems tell a loan and not their cues.
 const loanStem = /loan|cesión|cedid|\bced(e|ió|eu)\b|préstamo|empr[eé]st|(?<!ap)prêt/;
 
-const shippedScorer = createScorer(learnedWeights);
+const shippedScorer = scorerOf(learnedWeights);
 
 interface Reading {
   clauses: Clause[];

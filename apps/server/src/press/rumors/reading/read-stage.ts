@@ -6,7 +6,7 @@ import { stageOptions } from "./questions";
 import { hasCue } from "./tokens";
 
 /** How likely a stage must be before we print it. Chosen by cross-validation. */
-const floors = { open: 0.12, settled: 0.65, official: 0.5, denied: 0.3 };
+const floors = { open: 0.05, looksSettled: 0.5, settled: 0.8, official: 0.5, denied: 0.3 };
 
 /** Advice and memories report nothing. */
 export function isMereTalk({ tokens }: Scene): boolean {
@@ -29,7 +29,7 @@ export function readStage(scene: Scene, claim: Claim, scoreOf: Scorer): RumorSta
       : "agreed";
   if (isMereTalk(scene)) return null;
   // It reads like a deal but asserts none: at most it is being worked on.
-  if (chanceAs("agreed", "official") >= floors.settled)
+  if (chanceAs("agreed", "official") >= floors.looksSettled)
     return scene.tokens.some((token) => hasCue(token, "close", "talks")) ? "talks" : null;
   const mayBeDenied = chanceAs("denied") >= floors.denied && assertsDenial(claim);
   const isOffered = scene.tokens.some(

@@ -1,14 +1,13 @@
 import { chanceOf, likeliest, type Scorer, weigh } from "./choices";
 import type { Scene } from "./context";
 import { type Direction, directionOptions } from "./direction";
-import { grammarFeatures } from "./grammar";
 import { listedSuitors } from "./suitors";
 import type { Party } from "./tokens";
 
 /** How likely a club must be before we print it. Chosen by cross-validation. */
-const floors = { to: 0.3, from: 0.85, anyClub: 0.5, unknownClub: 0.75, unwordedBuyer: 0.72 };
+const floors = { to: 0.3, from: 0.9, anyClub: 0.5, unknownClub: 0.75 };
 /** A club more likely than this to be on the other side of the deal is left out. */
-const MAX_REVERSAL_RISK = 0.15;
+const MAX_REVERSAL_RISK = 0.09;
 
 export interface Sides extends Direction {
   /** How likely the buyer is. */
@@ -16,13 +15,6 @@ export interface Sides extends Direction {
   otherSuitors: Party[];
   /** Some club buys or sells, even if its side is too uncertain to print. */
   involved: boolean;
-}
-
-function isWordedAsBuyer(scene: Scene, club: Party): boolean {
-  return scene.tokens.some(
-    ({ party }, index) =>
-      party === club && grammarFeatures(scene, index).some((feature) => feature.endsWith("buyer")),
-  );
 }
 
 /** Who sells and who buys, where that is clear. */
@@ -36,9 +28,6 @@ export function readSides(scene: Scene, scoreOf: Scorer): Sides {
       floors[role],
     );
     if (!club || chanceAs(opposite, club) > MAX_REVERSAL_RISK) return null;
-    // Gossip about one club often leaves its side unsaid, and most reversals come from guessing it.
-    const isGuess = role === "to" && !isWordedAsBuyer(scene, club);
-    if (isGuess && chanceAs(role, club) < floors.unwordedBuyer) return null;
     // A name that no list knows is as often a coach's as a club's.
     return club.kind === "name" && chanceAs(role, club) < floors.unknownClub ? null : club;
   };

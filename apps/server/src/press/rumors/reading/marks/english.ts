@@ -14,21 +14,21 @@ export const english: Marks = {
     /if|unless|provid(ed|ing)|(as|so) long as|on (one |\S+ )?(conditions?|proviso)|(?<!^)when|only (when|after|once)/,
     /once(?= <[tpn]| they| he)|as soon as|depend\S*|hing(e|es|ing)|contingent|conditional|assuming/,
     /(subject to|pending)(?! (\S+ )?(medical|international|work|visa))|in (event|case)/,
-    /must first|when they|should (they|he)/,
+    /(?<=^\S+ )first(?= , then)|(for|at) right price|must first|when they|should (they|he)/,
   ],
   opinion: [
     /pundits?|columnist|opinion|verdict|comment(?= :)|poll|vote/,
     /should(n 't)?|must|ought|needs? to|(?<!will )(has|have) to|urg(e|es|ed|ing)|advi[sc]\S*|recommend\S*/,
     /(tells?|told|warns?|warned|begs?|begged|calls? (on|for)|pleads?) (\S+ ){0,3}to|tipp?(s|ed)?/,
     /predict\S*|believ\S*|thinks?|reckons?|convinced|backs|backed to|bets?|suggest\S*|hints?/,
-    /would (be|suit|make|love|fit)|(ideal|perfect) (signing|fit)|(right|wrong|mad|crazy) to/,
-    /simulat\S*|supercomputer|imagin\S*|dream (xi|team|line-?up|window|summer)|football manager/,
+    /(?<=<[pn]\S+ )is worth|would (be|suit|make|love|fit)|(ideal|perfect) (signing|fit)|(right|wrong|mad|crazy) to/,
+    /simulat\S*|supercomputer|imagin\S*|dream (xi|team|line-?up|window|summer)|football manager|career mode|ea fc|our (picks|choices)|(ideal|perfect) (\S+ )?window/,
   ],
   recollection: [
     /on this day|(remember|recall|reliv|revisit|reminisc)\S*|look(s|ing)? back|anniversary/,
     /throwback|flashback|nostalgia|retro|archive|(?<=^|: )(day|night|summer|time|year)(?= (that |when )?<)/,
     /(?<=^|: )when(?= <)|(years?|decades?|seasons) (ago|on|since|later)|(inside )?story (of|behind)/,
-    /what (happened|became)|where are they now|back in (19|20)\d\d|as (teenager|boy|kid|child)/,
+    /what (happened|became)|where are they now|back in (19|20)\d\d|as (teenager|boy|kid|child|1\d-year-old)/,
   ],
   untrue: [
     /fake|false(ly)?|hoax|prank|untrue|not true|nonsense|rubbish\S*|premature|anything but|wide of mark|baseless/,
@@ -47,7 +47,7 @@ export const english: Marks = {
     /call(s|ed)? off|(is|now|move|deal|transfer) off|cancel\S*|halt\S*|hijacked|scrap\S*|abort\S*|abandon\S*|scupper\S*/,
     /(pull|back|drop)(s|ed|ped)? out|pull\S* plug|walk\S* away|withdr\S*|u-turn|reneg(e|es|ed)|t(ears?|ore|orn) up/,
     /miss\S* out|los(e|es|t|ing) (out|race)|block(s|ed)?|veto\S*|dead|in tatters|chang\S+ (of )?(mind|heart)/,
-    /refus\S*|reject\S*|turn(s|ed)? down|snub\S*|declin\S*|says? no|struggl\S*/,
+    /refus\S*|reject\S*|turn(s|ed)? down|snub\S*|declin\S*|says? no|struggl\S*|too late|in vain/,
   ],
   past: [
     /almost|nearly|came (\S+ )?close|once(?! (again|more))|previously|(could|would|might) have/,
@@ -86,7 +86,7 @@ export const english: Marks = {
     /(sponsor|partner)\S*|naming rights|(tv|broadcast|media|image) (rights|deal)|takeover|stake|invest(ors?|ment)/,
     /(kit|shirt|boot|sleeve|commercial|endorsement|book) (deal|supplier|contract)|ambassador|agency|representation/,
     /stadium|ground-?shar\S*|training ground|(play|host|stage) (\S+ ){0,3}(games?|matches|fixtures|ties)|lease/,
-    /friendly|friendlies|tour|tickets?|documentary|settlement|compensation|autographs?|charity|nike|adidas|puma/,
+    /(on|for) trial|trialist|friendly|friendlies|tour|tickets?|documentary|settlement|compensation|autographs?|charity|nike|adidas|puma/,
     /(to )?train(s|ing)? with|(joins?|returns? to) (\S+ )?(training|camp|squad|team-?mates)/,
   ],
   job: [
@@ -95,15 +95,16 @@ export const english: Marks = {
     /president|chairman|owner|scout|analyst|physio|doctor|recruitment|take charge|(coaching|backroom) (staff|team|role)|dugout/,
   ],
   role: [/as|to (be|become)|new|for|appoint\S*|hir(e|es|ed)|names?/],
+  footballer: [/academy (graduate|product)|loanee|free agent/],
   newClub: [
-    /(re)?join\S*|transfers?|moves?|switch|loan\S*|permanent(ly)?|signing|arriv\S*|from|fee|<money>/,
+    /(re)?join\S*|transfers?|moves?|switch|loan\S*|permanent(ly)?|signing|arriv\S*|from|fee|<money>(?! (\S+ )?clause)/,
     /buys?|bought|recruit\S*|(?<=<team> (have )?)sign(ed)?|free agent|medical|leav\S*|returns?/,
   ],
   beforeBystander: [
     /replac(e|es|ing)|(replacement|successor|alternative|cover|heir|competition) (for|to|of)|succeed/,
-    /(brother|son|father|cousin|agent|friend|team-?mate) of|new|next|like|instead of|ahead of|alongside|(?<=^|: )after/,
+    /(brother|son|father|cousin|agent|friend|team-?mate) of|new|next|like|instead of|ahead of|alongside|discovered|(?<=^|: )after/,
   ],
   afterBystander: [
-    /('s )?(replacement|successor|alternative|cover|understudy|heir|brother|son|father|cousin|team-?mate)/,
+    /('s (\S+er )?)?(replacement|successor|alternative|cover|understudy|heir|brother|son|father|cousin|team-?mate)/,
   ],
 };

@@ -10,7 +10,7 @@ export const french: Marks = {
   ],
   condition: [
     /si|s' ils?|à moins|sauf(?! (retournement|surprise|rebondissement))|pourvu|en cas d[e']|dès qu[e']|fois qu[e']/,
-    /condition\S*|dépend\S*|suspendu (à|au)|sous réserve(?! (\S+ ){0,2}visite)|(seulement|uniquement) (après|quand|avec)|lorsqu\S*|d' abord/,
+    /condition\S*|dépend\S*|suspendu (à|au)|sous réserve(?! (\S+ ){0,2}visite)|(seulement|uniquement) (après|quand|avec)|lorsqu\S*|d' abord|(vente|départ) et(?= <[pn])/,
   ],
   opinion: [
     /avis|opinion|édito|sondage|consultant|chroniqueur|selon (lui|moi)|je|j'/,
@@ -31,16 +31,16 @@ export const french: Marks = {
     /loin|difficile|improbable|impossible|incertain\S*|doutes?|menac\S*|en (péril|danger|suspens|stand-by|attente)|point mort/,
     /impasse|(bloqu|coinc|compliqu|retard|traîn|patin|refroid|éloign|gel[eé])\S*|tarde|reporté\S*|compromise?/,
     /(toujours|pas) (pas|encore|aucun)|manque|attend(ent)?|reste à|optimis\S*|(bon|garde) espoir|confian\S*/,
-    /(accord|signature|transfert|deal) (\S+ )?(proche|en vue|espéré|attendu|possible|imminent)|rumeurs?|presque|quasi\S*/,
+    /(accord|signature|transfert|deal) (\S+ )?(proche|en vue|espéré|attendu|possible|imminent)|rumeurs?|presque|quasi\S*|rendez-vous/,
   ],
   failure: [
     /éch(ec|ou)\S*|capot\S*|avort\S*|tomb\S* à eau|rat(e|é|ée|ent)|manqué|romp\S*|rupture|caduc|coup de théâtre/,
     /annul\S*|volte-face|(marche|machine) arrière|chang\S+ d' avis|se (rétracte|retire|désiste)|faux bond|veto/,
-    /refus\S*|rejet\S*|recal\S*|dit non|snob\S*|renonc\S*|abandonn\S*|échapp\S*|peinent?/,
+    /refus\S*|rejet\S*|recal\S*|dit (non|stop)|jette éponge|hors délais?|snob\S*|renonc\S*|abandonn\S*|échapp\S*|peinent?/,
   ],
   past: [
     /failli|(était|étaient|été|passé) (tout |très )?(proche|près|à deux doigts|sur point|d' accord)|aurai(t|s) (pu|dû)|allait|devait/,
-    /(avait|avaient|s' était) (\S+ ){0,2}(accord|signé|engagé|recruté|rejoint|bouclé)|un temps/,
+    /(avait|avaient|s' était) (\S+ ){0,2}(accord|signé|engagé|recruté|rejoint|bouclé)|un temps|actuellement(?= prêté)/,
     /(?<!(né|jusqu|expire|contrat) )en (19|20)\d\d|(été|an|année|saison|hiver|janvier) (derni\S+|passée?)/,
   ],
   hope: [
@@ -72,7 +72,7 @@ export const french: Marks = {
     /sponsor\S*|partena\S*|droits (tv|télé|de diffusion|d' image)|naming|équipementier|diffuseur|rachat|actionnaires?/,
     /investisseurs?|repreneurs?|ambassadeur|égérie|agence|marque de|crampons|dncg|baisse des? salaires?/,
     /(au|du|nouveau|de) stade(?! <)|centre d' entraînement|(jouer|disputer)\S* (\S+ ){0,2}(matche?s|rencontres|à domicile)|location/,
-    /amica(l|ux)|tournée|billet\S*|documentaire|autographes?|prud\S*|nike|adidas|puma/,
+    /à essai|amica(l|ux)|tournée|billet\S*|documentaire|autographes?|prud\S*|nike|adidas|puma/,
     /(rejoint|retrouve|retourne à) (groupe|entraînement|stage|coéquipiers|sélection|infirmerie)/,
   ],
   job: [
@@ -81,13 +81,14 @@ export const french: Marks = {
     /recruteur|cellule de recrutement|analyste|responsable d[eu] \S+|kiné\S*|médecin|entraîner/,
   ],
   role: [/comme|en tant qu[e']|nouve(au|l)|prochain|poste d[e']|pour|devient|nomm\S*/],
+  footballer: [/ex-(joueur|attaquant|défenseur|milieu|gardien)|(1[6-9]|2\d) ans/],
   newClub: [
     /transf[eé]r\S*|prêt\S*|recru\S*|renfort\S*|arriv\S*|provenance|<money>|ach[eè]t\S*|option|définiti\S*|libre/,
     /rejoi\S*|débarqu\S*|file|part|quitt\S*|retour\S*|rebondi\S*|s' offre|(?<!s' )engage|nouveau joueur|ex|ex-\S+/,
   ],
   beforeBystander: [
     /(rempla|succ[eéè]|alternative|doublure|héritier|concurren|épauler|suppléer)\S*( (d[e']|à))?|nouveau|comme/,
-    /(frère|fils|père|cousin|neveu|ami|coéquipier|compatriote|place) d[e']|au lieu d[e']|en plus d[e']|(?<=^|: )après|plutôt qu[e']/,
+    /(frère|fils|père|cousin|neveu|ami|coéquipier|compatriote|mentor|place) d[e']|au lieu d[e']|en plus d[e']|(?<=^|: )après|plutôt qu[e']/,
   ],
   afterBystander: [/a (déjà )?(successeur|remplaçant)/],
 };

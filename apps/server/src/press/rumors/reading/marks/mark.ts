@@ -39,6 +39,8 @@ export type Mark =
   | "job"
   /** Leads to the job that somebody takes: "as", "to become". */
   | "role"
+  /** It shows that an unnamed signing is a player. */
+  | "footballer"
   /** A word that no renewal would use. */
   | "newClub"
   /** The name beside it is only mentioned: "X's brother", "to replace X". */

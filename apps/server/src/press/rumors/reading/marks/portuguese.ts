@@ -37,7 +37,7 @@ export const portuguese: Marks = {
   failure: [
     /fracass\S*|falh\S*|frustr\S*|(cai|caiu)|mel(a|ou)|colaps\S*|romp\S*|naufrag\S*|gorad\S*|por água abaixo/,
     /cancel\S*|anul\S*|abort\S*|suspen\S*|desf(az|ez|eit\S*)|recu(a|ou|o)|(volta|voltou) atrás|muda de ideias?/,
-    /recus\S*|rejeit\S*|diz não|disse não|vet(a|ou|ad\S*)|descart\S*|desist\S*|reprov\S*|chumb\S*|perde (corrida|disputa)/,
+    /recus\S*|rejeit\S*|diz não|disse não|vet(a|ou|ad\S*)|descart\S*|desist\S*|reprov\S*|chumb\S*|perde (corrida|disputa)|(leva|toma) chapéu|fora do prazo|sem efeito/,
   ],
   past: [
     /quase(?! <money>| \d)|(esteve|estive|ficou|estava) (\S+ )?(perto|a passo|prestes)|por pouco|(podia|poderia) ter/,
@@ -73,7 +73,7 @@ export const portuguese: Marks = {
     /patroc\S*|direitos (de (tv|transmissão|imagem)|televisivos)|naming|parceri\S*|protocolo|fornecedor\S*/,
     /investidor\S*|ações|saf|embaixador|garoto-propaganda|agência|marca (d?esportiva|de \S+)|chuteiras?|dívidas?/,
     /estádio|centro de treinos?|(mandar|jogar|disputar) (\S+ ){0,2}(jogos|partidas)|casa emprestada|alug\S*|obras|gramado|relvado/,
-    /amistosos?|amigável|digressão|ingressos|bilhetes|documentário|autógrafos|justiça|nike|adidas|puma/,
+    /à experiência|período de testes?|amistosos?|amigável|digressão|ingressos|bilhetes|documentário|autógrafos|justiça|nike|adidas|puma/,
     /(junta-se|volta|regressa|retorna|chega) (ao|aos|à|a) (treinos?|grupo|estágio|trabalhos?|convocados|relvados|gramados)/,
   ],
   job: [
@@ -82,13 +82,14 @@ export const portuguese: Marks = {
     /olheiro|analista|chefe d[eo] \S+|fisio\S*|treinar|comandar?|comando|estrutura/,
   ],
   role: [/como|novo|próximo|para|será|é|nomeia|assume/],
+  footballer: [/ex-(jogador|atacante|zagueiro|meia|goleiro)|(1[6-9]|2\d) anos|sub-\d\d/],
   newClub: [
     /contrat(a|ou|ado|ação|ações)|transfer\S*|empr[eé]st\S*|cedid\S*|refor[cç]\S*|cheg\S*|proveniente|oriundo|<money>/,
     /compr\S*|recrut\S*|definitivo|deix\S*|rum\S*|regress\S*|volta|apresent\S*|ex|ex-\S+|troc\S*|vend\S*|custo zero|novo/,
   ],
   beforeBystander: [
     /(substitu|sucess|suced|alternativa|herdeir|concorr)\S*( (d[eo]|a|para))?|render|novo|como|junta-se a/,
-    /(irmão|filho|pai|primo|sobrinho|amigo|companheiro|colega|rival|vaga|lugar|posição) d[eo]|em vez de|além de|(?<=^|: )(após|depois de)/,
+    /(irmão|filho|pai|primo|sobrinho|amigo|companheiro|colega|mentor|rival|vaga|lugar|posição) d[eo]|em vez de|além de|(?<=^|: )(após|depois de)/,
   ],
   afterBystander: [/já tem (substituto|sucessor)/],
 };

@@ -17,12 +17,12 @@ export const spanish: Marks = {
     /opini[oó]n|opina\S*|encuesta|tertuliano|comentarista|analista/,
     /deber[ií]a\S*|deben?|(tiene|tienen|tendría|hay) que|aconsej\S*|consejo|recomiend\S*|recomend\S*|recado/,
     /(pide|piden|anima|insta|ruega|suplica|reclama) (\S+ ){0,3}(que|fichar|fichaje)|cree(n)?|creo|convencid\S*/,
-    /predi(ce|cción)|pronostic\S*|vaticin\S*|augur\S*|apuesta (a )?que|sugier\S*|insinú\S*|imagin\S*/,
+    /predi(ce|cción)|pronostic\S*|vidente|vaticin\S*|augur\S*|apuesta (a )?que|sugier\S*|insinú\S*|imagin\S*/,
     /(fichaje|refuerzo) (ideal|perfecto|soñado)|yo|ojalá|simulaci\S*|inteligencia artificial/,
   ],
   recollection: [
     /tal día como hoy|(día|noche|verano|vez|año) (en )?que|(?<=^|: )cuando|recuerd\S*|record(ó|ar|amos)|rememor\S*/,
-    /aniversario|efeméride\S*|se cumplen?|hace (\S+ ){1,2}(años?|décadas?|temporadas|veranos)|años después/,
+    /aniversario|efeméride\S*|se cumplen?|hace (\S+ ){1,2}(años?|décadas?|temporadas|veranos)|años después|(?<=^\S+ )años del?/,
     /qué fue de|(intra)?historia del? (fichaje|cómo|traspaso)|aquel(la)?|hemeroteca/,
   ],
   untrue: [
@@ -39,7 +39,7 @@ export const spanish: Marks = {
     /fracas\S*|frustr\S*|fallid\S*|(se )?(cae|cayó|caído)|romp\S*|rot[oa]s?|ruptura|trunc\S*|tuerce|naufrag\S*/,
     /cancel\S*|anul\S*|abort\S*|suspend\S*|marcha atrás|(echa|echó|vuelve) atrás|arrepient\S*|por aires|al traste/,
     /rechaz\S*|dice no|dijo no|plant(a|ón)|calabazas|veta|vetó|portazo|descart\S*|renunci\S*|desist\S*|se retira/,
-    /no (supera|pasa|logra|consigue)\S*|se queda sin|se esfuma|adiós al (acuerdo|fichaje)|cambia de (idea|opinión)/,
+    /no (supera|pasa|logra|consigue)\S*|se queda sin|se esfuma|fuera de plazo|adiós al (acuerdo|fichaje)|cambia de (idea|opinión)/,
   ],
   past: [
     /casi(?! <money>| \d)|(estuvo|estuvieron|estuve|estaba) (a|muy|cerca)|pud(o|e|ieron)|ib(a|an) a|rozó/,
@@ -77,7 +77,7 @@ export const spanish: Marks = {
     /patroc\S*|sponsor|derechos (de (tv|televisión|imagen|emisión)|televisivos|audiovisuales)|naming|colaboración/,
     /convenio|alianza|inversor\S*|accion(es|istas?)|embajador|imagen de|agencia|marca (deportiva|de \S+)|botas/,
     /estadio|ciudad deportiva|(jugar|disputar)\S* (\S+ ){0,2}(partidos?|como local|de local)|alquil\S*|obras/,
-    /amistosos?|gira|entradas|documental|autógrafos|hacienda|fiscalía|nike|adidas|puma|spotify/,
+    /a prueba|amistosos?|gira|entradas|documental|autógrafos|hacienda|fiscalía|nike|adidas|puma|spotify/,
     /(incorpora|une|vuelve|regresa|llega) al? (entrenamientos?|grupo|concentración|pretemporada|trabajo|convocatoria)/,
   ],
   job: [
@@ -86,13 +86,14 @@ export const spanish: Marks = {
     /ojeador|analista|jefe de \S+|fisio\S*|entrenar|dirigir\S*/,
   ],
   role: [/como|nuevo|próximo|para|será|es|nombra\S*/],
+  footballer: [/exjugador|canterano|juvenil|filial/],
   newClub: [
     /fich\S*|traspas\S*|cesión|cedid\S*|préstamo|refuer\S*|incorpor\S*|lleg\S*|procedente|<money>|compra\S*/,
     /contrat(a|ó|ación)|nuevo (jugador|futbolista)|ya es (jugador|del?)|en propiedad|deja|vuelve|regres\S*|presenta\S*/,
   ],
   beforeBystander: [
     /(sustitu|recambio|reemplaz|suces|relevo|alternativa|hereder|suplir)\S*( (del?|al?|para))?|nuevo|como|junto a|(?<=^|: )tras/,
-    /(hermano|hijo|padre|primo|sobrino|amigo|compañero|verdugo) del?|en (lugar|vez) de/,
+    /(hermano|hijo|padre|primo|sobrino|amigo|compañero|verdugo|descubridor|mentor) del?|en (lugar|vez) de/,
   ],
   afterBystander: [/ya tiene (sustituto|recambio|relevo)/],
 };
