@@ -130,6 +130,8 @@ function factsIn(clause: Clause, claim: Claim): Token[] {
   const isStranger =
     player !== null &&
     couldBePerson(player) &&
+    // What follows "to play at" is a place.
+    !tokens.some(({ party }, at) => party === player && hasCue(tokens[at - 1], "toJoin")) &&
     (passage.some(({ movers }) => movers.includes(player)) ||
       tokens.some((token) => hasCue(token, "move", "toSign", "toJoin") && token.word !== "deal"));
   if (!isOfPlayers && !isStranger) return [];
