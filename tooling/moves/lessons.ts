@@ -16,7 +16,10 @@ import { type LabelledArticle, type Role, roles } from "./labelled";
 export type Lesson = { features: string[]; right: boolean }[];
 
 function lesson<Answer>(options: Option<Answer>[], isRight: (answer: Answer) => boolean): Lesson {
-  return options.map(({ answer, evidence }) => ({ features: evidence.flatMap(weightNames), right: isRight(answer) }));
+  return options.map(({ answer, evidence }) => ({
+    features: evidence.flatMap(weightNames),
+    right: isRight(answer),
+  }));
 }
 
 function isLabelledAs(party: Party, role: Role, { move, names }: LabelledArticle): boolean {

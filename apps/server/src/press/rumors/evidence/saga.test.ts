@@ -105,14 +105,21 @@ describe("grouping", () => {
     const signed = (publisher: string) => report("official", 2, { to: chelsea, publisher });
     const [byOne] = sagasOf([report("agreed", 0), signed("A")], []);
     const [byTwo] = sagasOf([report("agreed", 0), signed("A"), signed("B")], []);
-    const [since] = sagasOf([report("agreed", 3), signed("A"), signed("B")], []).filter(({ to }) => to.id === arsenal.id);
-    expect([byOne, byTwo, since].map((saga) => isStale(saga!, START + 4 * DAY))).toEqual([false, true, false]);
+    const [since] = sagasOf([report("agreed", 3), signed("A"), signed("B")], []).filter(
+      ({ to }) => to.id === arsenal.id,
+    );
+    expect([byOne, byTwo, since].map((saga) => isStale(saga!, START + 4 * DAY))).toEqual([
+      false,
+      true,
+      false,
+    ]);
     expect(heatOf(byTwo!)).toBeLessThan(heatOf(byOne!));
   });
 
   it("takes an unnamed seller from his other rumors, unless he has moved since", () => {
     const sellerAfter = (stage: RumorStage) =>
-      sagasOf([report(stage, 0, { to: chelsea }), report("interest", 1, { from: null })], [])[1]?.from;
+      sagasOf([report(stage, 0, { to: chelsea }), report("interest", 1, { from: null })], [])[1]
+        ?.from;
     expect([sellerAfter("talks"), sellerAfter("official")]).toEqual([porto, null]);
   });
 

@@ -137,10 +137,14 @@ function amongRivals(saga: Saga, sagas: readonly Saga[]): Saga {
       !(saga.from && isSameClub(to, saga.from)),
   );
   // Once he has signed somewhere, the club that sold him is no longer his.
-  const sellers = rivals.some(({ stage }) => stage === "official") && !overtaken
-    ? []
-    : rivals.flatMap(({ reports }) => reports.flatMap(({ from }) => from ?? []));
-  const seller = mostReported(sellers.filter((club) => !isSameClub(club, saga.to)), clubKey);
+  const sellers =
+    rivals.some(({ stage }) => stage === "official") && !overtaken
+      ? []
+      : rivals.flatMap(({ reports }) => reports.flatMap(({ from }) => from ?? []));
+  const seller = mostReported(
+    sellers.filter((club) => !isSameClub(club, saga.to)),
+    clubKey,
+  );
   return { ...saga, overtaken: overtaken && isOpen(saga), from: saga.from ?? seller };
 }
 

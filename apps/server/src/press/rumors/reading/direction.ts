@@ -39,7 +39,9 @@ function topicFeatures({ tokens }: Scene, club: Party): string[] {
 
 /** "Porto clear out. X joins Montréal": where he goes to another name, this club is the one he leaves. */
 function elsewhereFeatures({ tokens }: Scene, club: Party): string[] {
-  const arrivals = tokens.filter((token) => token.sentence < 2 && hasCue(token, "joins", "toJoin", "newcomer"));
+  const arrivals = tokens.filter(
+    (token) => token.sentence < 2 && hasCue(token, "joins", "toJoin", "newcomer"),
+  );
   return arrivals.flatMap((token) => {
     const index = tokens.indexOf(token);
     const goal = tokens.slice(index + 1, index + 4).find(({ party }) => party)?.party;
@@ -72,7 +74,9 @@ function pairFeatures(scene: Scene, { from, to }: Direction): string[] {
   if (sentence === undefined) return shape;
   const outline = tokens
     .filter((token) => token.sentence === sentence)
-    .filter((token) => isVerb(token) || (token.party && [from, to, scene.player].includes(token.party)))
+    .filter(
+      (token) => isVerb(token) || (token.party && [from, to, scene.player].includes(token.party)),
+    )
     .map((token) => (token.party === from ? "SELLER" : classOf({ ...scene, to }, token)));
   const runs = outline.flatMap((_, start) =>
     [3, 4].map((length) => outline.slice(start, start + length)),

@@ -126,7 +126,10 @@ function factsIn(clause: Clause, claim: Claim): Token[] {
   const isOfPlayers =
     player?.kind === "player" ||
     player?.vouched === true ||
-    tokens.some((token) => hasCue(token, "position", "newcomer", "needs", "loan") || hasMark(token, "footballer"));
+    tokens.some(
+      (token) =>
+        hasCue(token, "position", "newcomer", "needs", "loan") || hasMark(token, "footballer"),
+    );
   const isStranger =
     player !== null &&
     couldBePerson(player) &&

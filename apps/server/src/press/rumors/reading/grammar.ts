@@ -134,5 +134,10 @@ export function grammarFeatures(scene: Scene, index: number): string[] {
   const place = scene.tokens[index]?.sentence === 0 ? "title" : "text";
   return rules
     .filter(({ pattern }) => pattern.test(sentence))
-    .flatMap(({ role, index: rule }) => [role, `${role} ${about}`, `${role} in ${place}`, `${role} rule ${rule}`]);
+    .flatMap(({ role, index: rule }) => [
+      role,
+      `${role} ${about}`,
+      `${role} in ${place}`,
+      `${role} rule ${rule}`,
+    ]);
 }

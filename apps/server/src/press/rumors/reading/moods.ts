@@ -72,7 +72,9 @@ export function markMoods(clauses: readonly Clause[]): void {
     statement: parts.flatMap(({ tokens }) => tokens),
   }));
   for (const [order, { parts, statement }] of statements.entries()) {
-    const asked = isTagQuestion(statements[order + 1]?.statement ?? []) ? statement : askedTokens(statement);
+    const asked = isTagQuestion(statements[order + 1]?.statement ?? [])
+      ? statement
+      : askedTokens(statement);
     const overall = statementMood(statement);
     for (const clause of parts) {
       clause.tokens.forEach((token, index) => {

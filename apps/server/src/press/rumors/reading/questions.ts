@@ -3,7 +3,17 @@ import { type RumorStage, rumorStages } from "@football/domain/rumor-stages";
 import { present } from "../../../platform/linear-model";
 import type { Cue } from "../../vocabulary/wording";
 import { couldBeFee } from "../evidence/fees";
-import { classOf, contextFeatures, doneCues, isVerb, nearlyDoneCues, placeOf, type Scene, sidesOf, toneOf } from "./context";
+import {
+  classOf,
+  contextFeatures,
+  doneCues,
+  isVerb,
+  nearlyDoneCues,
+  placeOf,
+  type Scene,
+  sidesOf,
+  toneOf,
+} from "./context";
 import { option, type Option } from "./choices";
 import { cuesIn, MAX_CANDIDATES, partiesIn, partyFeatures } from "./party-features";
 import { isBystander, moversIn } from "./people";
@@ -53,7 +63,13 @@ const moodNames: Record<Mood, string> = {
   failed: "not ",
 };
 
-const ladder: Cue[][] = [doneCues, nearlyDoneCues, ["bid"], ["talks", "close"], ["wants", "wanted"]];
+const ladder: Cue[][] = [
+  doneCues,
+  nearlyDoneCues,
+  ["bid"],
+  ["talks", "close"],
+  ["wants", "wanted"],
+];
 
 /** A report's stage is its furthest, which a sum of its words' weights cannot express. */
 function furthestFact(tokens: readonly Token[]): number {

@@ -69,6 +69,7 @@ export const english: Marks = {
   plain: [
     /is|are|has|have|been|be|he|they|on|as|until|over|between|after|this|it|who|why|ahead/,
     /now|finally|already|just|also|today|tomorrow|tonight|\S+day|week|summer|morning|report(s|edly)?|according to/,
+    /says? (reports?|sources)|(reports?|sources) says?/,
     /breaking|exclusive|latest|news|update|new|first|second|third|full|total|verbal(ly)?|principle|record|shock|surprise/,
     /club|clubs|side|giants?|champions|promoted|league|young|veteran|contract|years?|seasons?|worth|undergo\S*|pass(es|ed)?|become|subject/,
   ],
