@@ -26,6 +26,12 @@ const tabbedScreens = ({ ids }: Demo) => [
   `/league/${ids.league}`,
 ];
 
+// The demo's goals fall at any moment, and axe-core would judge a toast halfway through its fade.
+const noAlerts = {
+  alerts: { goal: false, redCard: false, kickoff: false, fullTime: false, lineups: false },
+  transferAlerts: false,
+};
+
 // Each theme gets axe-core once. Every language gets the layout checks.
 const looks: { language: Language; locale: string; axeIn?: "light" | "dark" }[] = [
   { language: "en", locale: "en-GB", axeIn: "light" },
@@ -73,7 +79,7 @@ for (const { language, locale, axeIn } of looks) {
       await inspect("/sign-in");
 
       await page.evaluate("localStorage.clear()");
-      await prepareDevice(context, { teams: [ARSENAL], user: demo.user });
+      await prepareDevice(context, { teams: [ARSENAL], user: demo.user, preferences: noAlerts });
       for (const path of plainScreens(demo)) {
         await page.goto(demo.url + path);
         await inspect(path);
