@@ -44,7 +44,7 @@ export interface World {
   current: ModelSeason;
 }
 
-const any = fc.nat(99);
+const choice = fc.nat(99);
 const kinds = {
   play: 5,
   goal: 4,
@@ -69,8 +69,8 @@ export const moves = fc.record({
       arbitrary: fc.constant(kind as keyof typeof kinds),
     })),
   ),
-  a: any,
-  b: any,
+  a: choice,
+  b: choice,
 });
 export type Move = typeof moves extends fc.Arbitrary<infer Value> ? Value : never;
 

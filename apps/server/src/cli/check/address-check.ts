@@ -3,8 +3,9 @@ import { SECOND } from "@football/domain/time";
 import { fetch } from "undici";
 import { namesPrivateAddress } from "../../platform/addresses";
 import { readAtMost, withTimeout } from "../../platform/bounded";
+import { reasonOf } from "../../platform/error-reason";
 import type { Settings } from "../../platform/settings";
-import { about, type Finding, reasonOf } from "./finding";
+import { about, type Finding } from "./finding";
 
 const TIMEOUT = 10 * SECOND;
 const MAX_BYTES = 64 * 1024;

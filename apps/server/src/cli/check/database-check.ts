@@ -10,8 +10,9 @@ import {
   openExistingDatabase,
 } from "../../platform/database/open-database";
 import { postgresDialect } from "../../platform/database/postgres";
+import { reasonOf } from "../../platform/error-reason";
 import type { Settings } from "../../platform/settings";
-import { about, type Finding, reasonOf } from "./finding";
+import { about, type Finding } from "./finding";
 
 const OLDEST_POSTGRES = 140_000;
 const { ok, fault } = about("Database");

@@ -1,10 +1,11 @@
 import { FEED_WINDOW } from "@football/domain/feed-ranking";
+import { reasonOf } from "../../platform/error-reason";
 import type { Settings } from "../../platform/settings";
 import { createFeedReader, type FeedReader } from "../../press/news/feeds/feed-reader";
 import type { FeedItem } from "../../press/news/feeds/parse-feed";
 import { readSources } from "../../press/news/sources/source-list";
 import type { Source } from "../../press/news/sources/sources";
-import { about, type Finding, reasonOf } from "./finding";
+import { about, type Finding } from "./finding";
 
 function isRecent({ publishedAt }: FeedItem): boolean {
   return publishedAt === null || Date.now() - publishedAt < FEED_WINDOW;

@@ -16,13 +16,6 @@ export function about(subject: string): Record<Finding["verdict"], Say> {
   };
 }
 
-/** The innermost cause, since `fetch` and its like say only that they failed. */
-export function reasonOf(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  if (error.cause) return reasonOf(error.cause);
-  return error.message || ("code" in error ? String(error.code) : error.name);
-}
-
 const labels = { ok: "ok     ", warning: "warning", fault: "FAULT  " } as const;
 
 export function printFinding({ verdict, subject, message }: Finding): string {

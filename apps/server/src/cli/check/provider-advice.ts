@@ -1,5 +1,5 @@
+import { reasonOf } from "../../platform/error-reason";
 import type { ProviderError } from "../../provider/wire/envelope";
-import { reasonOf } from "./finding";
 
 const remedies: Partial<Record<string, string>> = {
   token:

@@ -7,6 +7,7 @@ import {
   namesPrivateAddress,
   privateAddressError,
 } from "../../../platform/addresses";
+import { reasonOf } from "../../../platform/error-reason";
 import { FeedError } from "./feed-error";
 import { FETCH_TIMEOUT, MAX_FEED_BYTES, MAX_REDIRECTS } from "./limits";
 import { webUrl } from "./links";
@@ -65,7 +66,7 @@ export function createFeedFetcher(now: () => number, timeout = FETCH_TIMEOUT): F
           readReply(await follow(new URL(url), validators, ended), now()),
         );
       } catch (error) {
-        throw asFeedError(error);
+        throw error instanceof FeedError ? error : new FeedError(reasonOf(error));
       }
     },
     async close() {
@@ -115,12 +116,4 @@ async function readBody(response: Response): Promise<Buffer> {
 /** The header holds either seconds or a date. */
 function retryAfter(header: string, now: number): number {
   return /^\d+$/.test(header) ? Number(header) * SECOND : Date.parse(header) - now || 0;
-}
-
-function asFeedError(error: unknown): FeedError {
-  if (error instanceof FeedError) return error;
-  if (!(error instanceof Error)) return new FeedError(String(error));
-  // `fetch` says only "fetch failed", and keeps the reason as the cause.
-  if (error.cause) return asFeedError(error.cause);
-  return new FeedError(error.message || ("code" in error ? String(error.code) : error.name));
 }
